@@ -1,0 +1,59 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const inApp = (file: string): string => path.join(__dirname, file);
+
+// Babel is the slow step, so it sees only the code that can hold worklets.
+const HOLDS_WORKLETS =
+  /node_modules\/(react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)|@gorhom)\/|\/App\/app\/(components|features)\/.*\.tsx$/;
+
+export default defineConfig({
+  root: inApp('web'),
+  cacheDir: inApp('../.cache/vite'),
+  logLevel: 'warn',
+  plugins: [
+    rnw({
+      exclude: /\/node_modules\/(?!react-native|@react-native|@expo|@gorhom)/,
+      babel: id => ({
+        plugins: HOLDS_WORKLETS.test(id)
+          ? [
+              [
+                'react-native-worklets/plugin',
+                { disableSourceMaps: true, omitNativeOnlyData: true },
+              ],
+            ]
+          : [],
+      }),
+    }),
+  ],
+  resolve: {
+    alias: [
+      { find: '@app', replacement: inApp('app') },
+      // Paper asks for the entry that loads its font natively; web/fonts.css declares ours.
+      {
+        find: /^@react-native-vector-icons\/material-design-icons$/,
+        replacement: '@react-native-vector-icons/material-design-icons/static',
+      },
+      // op-sqlite's worker imports the binary as a file address.
+      {
+        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
+        replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url',
+      },
+    ],
+  },
+  worker: { format: 'es' },
+  optimizeDeps: {
+    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+  },
+  build: {
+    outDir: inApp('../dist/web'),
+    emptyOutDir: true,
+    // The server's content security policy allows no inline fonts or scripts.
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { checks: { pluginTimings: false } },
+  },
+});

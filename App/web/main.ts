@@ -1,0 +1,11 @@
+import './fonts.css';
+import './page.css';
+
+import { AppRegistry } from 'react-native';
+
+import App from '@app/App';
+
+import { name } from '../app.json';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
