@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { changeSchemaOf } from '../edits';
+import { id, instant } from '../fields';
+import { entityOf, type RecordType } from '../records';
+
+import { done, type Endpoint } from './endpoint';
+
+const params = z.object({ id });
+const stamp = { updatedAt: instant.optional() };
+const listQuery = z.object({
+  propertyId: id.optional(),
+  assetId: id.optional(),
+  /** The `next` of the page before. */
+  after: id.optional(),
+  limit: z.coerce.number().int().min(1).max(1000).default(200),
+});
+
+type OnOne = Endpoint & { params: typeof params };
+type WithFields = { body: z.ZodType<Record<string, unknown>> };
+
+export interface RecordEndpoints {
+  list: Endpoint & { query: typeof listQuery };
+  get: OnOne;
+  create: Endpoint & WithFields;
+  update: OnOne & WithFields;
+  remove: OnOne;
+}
+
+export function recordEndpoints(type: RecordType): RecordEndpoints {
+  const { plural, input, record } = entityOf(type);
+  const path = `/api/${plural}`;
+  const one = { path: `${path}/:id`, params, response: record };
+  return {
+    list: {
+      method: 'GET',
+      path,
+      summary: `List ${plural}`,
+      query: listQuery,
+      response: z.object({ items: z.array(record), next: id.nullable() }),
+    },
+    get: { ...one, method: 'GET', summary: `Get one ${type}` },
+    create: {
+      method: 'POST',
+      path,
+      summary: `Create one ${type}`,
+      body: input.extend({ id: id.optional(), ...stamp }),
+      response: record,
+    },
+    update: {
+      ...one,
+      method: 'PATCH',
+      summary: `Change fields of one ${type}`,
+      body: changeSchemaOf(type).extend(stamp),
+    },
+    remove: {
+      ...one,
+      method: 'DELETE',
+      summary: `Delete one ${type}, with all that belongs to it`,
+      response: done,
+    },
+  };
+}
+
+export const choosePrimaryProperty = {
+  method: 'POST',
+  path: '/api/properties/:id/primary',
+  summary: 'Make this the property that stays writable without the Fleet plan',
+  params,
+  response: done,
+} satisfies Endpoint;

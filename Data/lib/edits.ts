@@ -1,0 +1,128 @@
+// How a change is written down on a device, and how two of them merge.
+import { z } from 'zod';
+
+import { id, instant } from './fields';
+import {
+  type AnyRecord,
+  entityOf,
+  RECORD_TYPES,
+  type RecordType,
+} from './records';
+import { parseOrRefuse } from './refusal';
+
+export const edit = z.object({
+  /** An edit applies once, however often it is sent. */
+  id,
+  type: z.enum(RECORD_TYPES),
+  recordId: id,
+  /** Creating a record that exists changes nothing, so two devices may both make one with a derived id. */
+  action: z.enum(['create', 'update', 'delete']),
+  /** Only the fields that changed. */
+  fields: z.record(z.string(), z.unknown()).default({}),
+  updatedAt: instant,
+});
+
+export type Edit = z.infer<typeof edit>;
+export type Fields = Record<string, unknown>;
+/** When each field last changed, in epoch milliseconds. A field not listed dates from the record's creation. */
+export type Stamps = Record<string, number>;
+
+const changeSchemas = new Map<RecordType, z.ZodObject>();
+
+/** The fields that an update may carry. Defaults are dropped, or they would reset what it leaves out. */
+export function changeSchemaOf(type: RecordType): z.ZodObject {
+  let schema = changeSchemas.get(type);
+  if (!schema) {
+    const { fields, fixed } = entityOf(type);
+    const changeable = Object.entries(fields)
+      .filter(([name]) => !fixed.includes(name))
+      .map(([name, field]) => [
+        name,
+        z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
+      ]);
+    schema = z.object(Object.fromEntries(changeable));
+    changeSchemas.set(type, schema);
+  }
+  return schema;
+}
+
+/** The record that a create edit makes, before the server adds what only it knows. */
+export function newRecord(
+  {
+    type,
+    recordId,
+    fields,
+    updatedAt,
+  }: Pick<Edit, 'type' | 'recordId' | 'fields' | 'updatedAt'>,
+  userId: string,
+): AnyRecord {
+  const { input, serverFields } = entityOf(type);
+  const record: AnyRecord = {
+    id: recordId,
+    createdAt: updatedAt,
+    updatedAt,
+    byUserId: userId,
+    ...parseOrRefuse(input, fields),
+  };
+  for (const [name, field] of Object.entries(serverFields)) {
+    if (field instanceof z.ZodDefault) record[name] = field.def.defaultValue;
+  }
+  if (type === 'property' || type === 'partner') record.ownerId ??= userId;
+  return record;
+}
+
+/** The valid fields of `wanted` that differ from the record's. */
+export function changedFields(
+  type: RecordType,
+  record: AnyRecord,
+  wanted: Fields,
+): Fields {
+  const valid = Object.entries(parseOrRefuse(changeSchemaOf(type), wanted));
+  return Object.fromEntries(
+    valid.filter(
+      ([name, value]) =>
+        value !== undefined &&
+        JSON.stringify(value) !== JSON.stringify(record[name]),
+    ),
+  );
+}
+
+/** A stamp that beats the value that it replaces, even on a device whose clock is behind. */
+export function nextStamp(now: Date, record?: AnyRecord): string {
+  const after = record ? Date.parse(record.updatedAt) + 1 : 0;
+  return new Date(Math.max(now.getTime(), after)).toISOString();
+}
+
+/** A stamp from the future would beat every later edit. */
+export function clampStamp(
+  stamp: string,
+  now: Date,
+  record?: AnyRecord,
+): string {
+  const latest = Math.max(
+    now.getTime(),
+    record ? Date.parse(record.updatedAt) : 0,
+  );
+  return new Date(
+    Math.max(0, Math.min(Date.parse(stamp), latest)),
+  ).toISOString();
+}
+
+/** The later stamp wins, field by field; on a tie, the later arrival. */
+export function mergeFields(
+  current: { record: AnyRecord; stamps: Stamps },
+  fields: Fields,
+  updatedAt: string,
+): { record: AnyRecord; stamps: Stamps } {
+  const record = { ...current.record };
+  const stamps = { ...current.stamps };
+  const stamp = Date.parse(updatedAt);
+  for (const [name, value] of Object.entries(fields)) {
+    if (value === undefined) continue;
+    if (stamp < (stamps[name] ?? Date.parse(record.createdAt))) continue;
+    record[name] = value;
+    stamps[name] = stamp;
+  }
+  if (updatedAt > record.updatedAt) record.updatedAt = updatedAt;
+  return { record, stamps };
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { id, instant, orNull, text } from '../fields';
+
+import { declareEntity, ON_ASSET } from './declare';
+
+export const DOCUMENT_KINDS = ['manual', 'receipt', 'photo', 'other'] as const;
+
+/** The original, and the longest edge in pixels of each preview made from it. */
+export const FILE_VARIANTS = ['original', 'display', 'thumbnail'] as const;
+export const PREVIEW_EDGES = { display: 1600, thumbnail: 240 } as const;
+export type FileVariant = (typeof FILE_VARIANTS)[number];
+
+/** All null until the document's file has arrived. */
+const FILE_FIELDS = {
+  fileKey: orNull(z.string()),
+  mime: orNull(z.string()),
+  size: orNull(z.number()),
+  width: orNull(z.number()),
+  height: orNull(z.number()),
+  pageCount: orNull(z.number()),
+  /** Why a PDF that was kept cannot be previewed or searched. */
+  problem: orNull(z.enum(['encrypted', 'damaged'])),
+  uploadedAt: orNull(instant),
+};
+
+export const fileDetails = z.object(FILE_FIELDS);
+export type FileDetails = z.infer<typeof fileDetails>;
+
+export const document = declareEntity({
+  plural: 'documents',
+  fields: {
+    propertyId: id,
+    assetId: orNull(id),
+    serviceEntryId: orNull(id),
+    kind: z.enum(DOCUMENT_KINDS),
+    title: text().default(''),
+  },
+  serverFields: FILE_FIELDS,
+  references: {
+    ...ON_ASSET,
+    serviceEntryId: { to: 'serviceEntry', onDelete: 'clear' },
+  },
+  fixed: ['propertyId'],
+});
+
+export type Document = z.infer<typeof document.record>;

@@ -1,0 +1,13 @@
+/** "1 part", "3 parts". */
+export function countOf(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Models, serials and part numbers compare without case, spaces or punctuation. */
+export function plainCode(code: string): string {
+  return code.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
