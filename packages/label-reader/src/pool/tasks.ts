@@ -1,0 +1,14 @@
+import { documentTasks, indexingTasks } from '../document-tasks';
+import { readNameplate } from '../nameplate/read-nameplate';
+
+export const interactiveTasks = { readNameplate, ...documentTasks };
+
+export const tasks = { ...interactiveTasks, ...indexingTasks };
+
+export type Tasks = typeof tasks;
+export type TaskName = keyof Tasks;
+export type InteractiveTaskName = keyof typeof interactiveTasks;
+export type TaskInput<Name extends TaskName> = Parameters<Tasks[Name]>[0];
+export type TaskOutput<Name extends TaskName> = Awaited<
+  ReturnType<Tasks[Name]>
+>;
