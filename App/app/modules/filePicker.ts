@@ -1,0 +1,73 @@
+import {
+  type DocumentPickerResponse,
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+
+import { readFile } from '@dr.pogodin/react-native-fs';
+import { toByteArray } from 'base64-js';
+
+import { DeviceError } from './DeviceError';
+import { pathOfUri } from './filePaths';
+import { mimeOf } from './mime';
+import type { PickedFile, PickOptions } from './pickedFile.types';
+
+/** PDFs and images, or none if the user cancels. Throws a `DeviceError`. */
+export function pickDocuments({ multiple = false }: PickOptions = {}): Promise<
+  PickedFile[]
+> {
+  return pickFiles([types.pdf, types.images], multiple);
+}
+
+/** One CSV file, or none if the user cancels. Throws a `DeviceError`. */
+export function pickCsv(): Promise<PickedFile[]> {
+  // Mail and cloud drives often label a CSV file as plain text or as Excel.
+  return pickFiles([types.csv, types.plainText, types.xls].flat(), false);
+}
+
+export async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
+  return toByteArray(await readFile(pathOfUri(file.uri), 'base64'));
+}
+
+async function pickFiles(
+  type: string[],
+  allowMultiSelection: boolean,
+): Promise<PickedFile[]> {
+  try {
+    return await Promise.all(
+      (await pick({ type, allowMultiSelection })).map(copyToCache),
+    );
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
+      return [];
+    throw new DeviceError(
+      'failed',
+      'The file could not be opened. If it is in a cloud drive, download it first.',
+      error,
+    );
+  }
+}
+
+// Android gives a content:// address with short-lived access, and iOS a copy that it soon removes.
+async function copyToCache({
+  uri,
+  name,
+  type,
+  size,
+}: DocumentPickerResponse): Promise<PickedFile> {
+  const shownName = name ?? 'document';
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: shownName.replace(/[^\w.-]/g, '_') }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  return {
+    uri: copy.localUri,
+    name: shownName,
+    mime: mimeOf(shownName, type),
+    size: size ?? 0,
+  };
+}
