@@ -7,6 +7,8 @@ import type * as Runtime from 'onnxruntime-common';
 
 import type { Raster } from '../image/raster';
 
+import { streamlineDetector, streamlineRecogniser } from './graph/streamline';
+
 export type Network = (
   image: Raster,
 ) => Promise<{ values: Float32Array; shape: readonly number[] }>;
@@ -17,6 +19,22 @@ export interface Networks {
   /** The character for each of the recogniser's classes; the first is the blank. */
   alphabet: string[];
 }
+
+/** The recogniser was trained on Chinese too, and often prefers these forms of punctuation. */
+const PLAIN_FORMS: Record<string, string> = {
+  '：': ':',
+  '，': ',',
+  '；': ';',
+  '（': '(',
+  '）': ')',
+  '—': '-',
+  '·': '.',
+  '”': '"',
+  '’': "'",
+};
+const LATIN = new RegExp(
+  `^[ -~°×®™éÉèàäüÜáíóÓú${Object.keys(PLAIN_FORMS).join('')}]?$`,
+);
 
 let threads = Math.min(2, availableParallelism());
 let loading: Promise<Networks> | undefined;
@@ -38,7 +56,7 @@ function toPlanes({ data, width, height }: Raster): Float32Array {
   return planes;
 }
 
-async function openNetwork(model: Uint8Array): Promise<Network> {
+export async function openNetwork(model: Uint8Array): Promise<Network> {
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = createRequire(import.meta.url)(
     'onnxruntime-node',
@@ -46,6 +64,8 @@ async function openNetwork(model: Uint8Array): Promise<Network> {
   const session = await InferenceSession.create(model, {
     intraOpNumThreads: threads,
     logSeverityLevel: 3,
+    // Every input has a new size, so a memory plan would be made and never reused.
+    enableMemPattern: false,
   });
   return async image => {
     const shape = [1, 3, image.height, image.width];
@@ -59,10 +79,16 @@ async function openNetwork(model: Uint8Array): Promise<Network> {
 
 async function load(): Promise<Networks> {
   const dictionary = await readFile(paths.dictionaryPath, 'utf8');
+  const classes = ['', ...dictionary.trimEnd().split(/\r?\n/), ' '];
+  const kept = [...classes.keys()].filter(i => LATIN.test(classes[i]!));
   return {
-    detector: await openNetwork(await readFile(paths.detectionPath)),
-    recogniser: await openNetwork(await readFile(paths.recognitionPath)),
-    alphabet: ['', ...dictionary.trimEnd().split(/\r?\n/), ' '],
+    detector: await openNetwork(
+      streamlineDetector(await readFile(paths.detectionPath)),
+    ),
+    recogniser: await openNetwork(
+      streamlineRecogniser(await readFile(paths.recognitionPath), kept),
+    ),
+    alphabet: kept.map(i => PLAIN_FORMS[classes[i]!] ?? classes[i]!),
   };
 }
 
