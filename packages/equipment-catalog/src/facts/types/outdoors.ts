@@ -1,0 +1,95 @@
+import type { EquipmentTypeFact } from '../shapes';
+
+export const OUTDOORS_TYPES: EquipmentTypeFact[] = [
+  {
+    id: 'shingle-roof',
+    name: 'Shingle roof',
+    module: 'roofing',
+    plateKeywords: ['asphalt shingles', 'roofing shingles'],
+    synonyms: ['roof', 'shingles', 'roofing'],
+  },
+  {
+    id: 'metal-roof',
+    name: 'Metal roof',
+    module: 'roofing',
+    plateKeywords: ['standing seam'],
+  },
+  {
+    id: 'flat-roof',
+    name: 'Flat roof',
+    module: 'roofing',
+    plateKeywords: ['roofing membrane'],
+  },
+  {
+    id: 'gutters',
+    name: 'Gutters',
+    module: 'roofing',
+    synonyms: ['gutter', 'downspout', 'eavestrough'],
+  },
+  {
+    id: 'skylight',
+    name: 'Skylight',
+    module: 'roofing',
+    plateKeywords: ['roof window'],
+  },
+  {
+    id: 'attic-fan',
+    name: 'Attic fan',
+    module: 'roofing',
+    plateKeywords: ['attic ventilator', 'whole house fan'],
+  },
+  {
+    id: 'garage-door-opener',
+    name: 'Garage door opener',
+    module: 'exterior',
+    plateKeywords: ['door operator', 'garage door operator'],
+    synonyms: ['garage opener', 'garage door', 'gate opener'],
+  },
+  {
+    id: 'irrigation-controller',
+    name: 'Irrigation controller',
+    module: 'exterior',
+    plateKeywords: ['sprinkler timer', 'sprinkler controller'],
+    synonyms: ['sprinkler', 'irrigation'],
+  },
+  {
+    id: 'lawn-mower',
+    name: 'Lawn mower',
+    module: 'exterior',
+    plateKeywords: ['lawn tractor'],
+    synonyms: ['mower'],
+  },
+  {
+    id: 'snow-blower',
+    name: 'Snow blower',
+    module: 'exterior',
+    plateKeywords: ['snow thrower'],
+  },
+  {
+    id: 'pressure-washer',
+    name: 'Pressure washer',
+    module: 'exterior',
+    synonyms: ['power washer'],
+  },
+  {
+    id: 'grill',
+    name: 'Grill',
+    module: 'exterior',
+    plateKeywords: ['outdoor cooking gas appliance', 'gas grill'],
+    synonyms: ['barbecue', 'BBQ'],
+  },
+  { id: 'deck', name: 'Deck', module: 'exterior', synonyms: ['decking'] },
+  {
+    id: 'radon-fan',
+    name: 'Radon fan',
+    module: 'other',
+    synonyms: ['radon system', 'radon mitigation'],
+  },
+  {
+    id: 'fire-extinguisher',
+    name: 'Fire extinguisher',
+    module: 'other',
+    synonyms: ['extinguisher'],
+  },
+  { id: 'air-compressor', name: 'Air compressor', module: 'other' },
+];

@@ -1,0 +1,30 @@
+export {
+  type Brand,
+  type BrandMention,
+  BRANDS,
+  findBrand,
+  findBrandsInText,
+  sisterBrands,
+} from './brands';
+export {
+  type CodedCapacity,
+  decodeCapacity,
+  type ModelQuery,
+} from './capacity';
+export {
+  EQUIPMENT_TYPES,
+  type EquipmentType,
+  findEquipmentType,
+  findEquipmentTypes,
+  findTypesInPlateText,
+  typeLineage,
+  type TypeMention,
+  type TypeQuery,
+} from './equipment-types';
+export { SERIAL_KINDS, type SerialKind } from './facts/shapes';
+export type { Source, SourceStrength } from './facts/sources';
+export { findModelFamilies, type ModelFamily } from './model-families';
+export { plainKey } from './phrases';
+export { decodeSerial, type SerialDate } from './serial-dates';
+export { type SettledSerial, settleSerial } from './serial-formats';
+export type { SerialQuery } from './serial-lines';

@@ -1,0 +1,34 @@
+import { type EquipmentType, findEquipmentType } from './equipment-types';
+import { MODEL_FAMILY_FACTS } from './facts/families';
+import { type Source, sourceOf } from './facts/sources';
+import { plainKey } from './phrases';
+
+export interface ModelFamily {
+  /** The brands that sell under this numbering, the most common first. */
+  brands: string[];
+  type: EquipmentType;
+  /** How many of the model's characters the pattern accounts for: more is surer. */
+  matchedLength: number;
+  source: Source;
+}
+
+/** The families whose numbering a model follows, the closest match first. They are hints, not proof. */
+export function findModelFamilies(model: string): ModelFamily[] {
+  const key = plainKey(model);
+  return MODEL_FAMILY_FACTS.flatMap(
+    ([pattern, typeId, brands, source = 'general']) => {
+      const match = pattern.exec(key);
+      const type = match && findEquipmentType(typeId);
+      return type
+        ? [
+            {
+              brands,
+              type,
+              matchedLength: match[0].length,
+              source: sourceOf(source),
+            },
+          ]
+        : [];
+    },
+  ).sort((a, b) => b.matchedLength - a.matchedLength);
+}
