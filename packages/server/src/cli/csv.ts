@@ -1,3 +1,93 @@
-import type { Command } from 'commander';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 
-export function addCsvCommands(_program: Command): void {}
+import { type Command, Option } from 'commander';
+
+import type { DateOrder } from '@home-equipment/data/csv/read-date';
+import { HOME_MODULES, type HomeModule } from '@home-equipment/data/modules';
+
+interface Options {
+  dates?: DateOrder;
+  module?: HomeModule;
+}
+
+async function checkCsv(file: string, options: Options): Promise<void> {
+  const { guessMapping } = await import('@home-equipment/data/csv/columns');
+  const { missingColumns, previewTable } =
+    await import('@home-equipment/data/csv/import-assets');
+  const { MAX_CSV_BYTES, readTable } =
+    await import('@home-equipment/data/csv/read-table');
+  const { formatDate, today } = await import('@home-equipment/data/dates');
+  const { findEquipmentType } =
+    await import('@home-equipment/equipment-catalog/equipment-types');
+
+  // `end` is inclusive: one byte past the limit is enough to refuse a file of any size.
+  const table = readTable(
+    await buffer(createReadStream(file, { end: MAX_CSV_BYTES })),
+  );
+  const mapping = guessMapping(table);
+  const missing = missingColumns(mapping);
+  if (missing.length) {
+    throw new Error(
+      `The header has no ${missing.join(' or ')} column. Its columns are: ${table.header.join(' | ').slice(0, 300)}`,
+    );
+  }
+  const { assets, duplicates, errors, dates } = previewTable(table, mapping, {
+    today: today(),
+    dateOrder: options.dates,
+    defaultModule: options.module,
+    moduleOfEquipment: text => findEquipmentType(text)?.module,
+  });
+  if (dates.basis === 'ambiguous' && dates.example) {
+    const {
+      row,
+      text,
+      'day-first': dayFirst,
+      'month-first': monthFirst,
+    } = dates.example;
+    throw new Error(
+      `Row ${row}: the date ${text} is ambiguous. It can be ${formatDate(monthFirst)} or ${formatDate(dayFirst)}. Add --dates month-first or --dates day-first.`,
+    );
+  }
+  const repeats = duplicates.flatMap(({ row, of }) =>
+    'row' in of
+      ? {
+          row,
+          message: `Duplicate: the same brand and serial number as row ${of.row}.`,
+        }
+      : [],
+  );
+  console.log(
+    JSON.stringify({
+      assets: assets.map(({ fields }) => ({
+        ...fields,
+        propertyId: undefined,
+      })),
+      errors: [...errors, ...repeats]
+        .map(({ row, message }) => ({ row, message }))
+        .sort((a, b) => a.row - b.row),
+    }),
+  );
+}
+
+export function addCsvCommands(program: Command): void {
+  program
+    .command('check-csv')
+    .description(
+      'Print the assets that a CSV file would add and the rows that it would skip, as JSON.',
+    )
+    .argument('<file>', 'the CSV file')
+    .addOption(
+      new Option(
+        '--dates <order>',
+        'how to read a date such as 04/05/2010',
+      ).choices(['day-first', 'month-first']),
+    )
+    .addOption(
+      new Option(
+        '--module <module>',
+        'the module for rows that give none',
+      ).choices(HOME_MODULES),
+    )
+    .action(checkCsv);
+}

@@ -1,0 +1,85 @@
+/** Each column's heading, in the order of an export. */
+export const COLUMN_TITLES = {
+  property: 'Property',
+  name: 'Name',
+  module: 'Module',
+  systemType: 'Type',
+  brand: 'Brand',
+  model: 'Model',
+  serial: 'Serial number',
+  capacity: 'Capacity',
+  mfgDate: 'Manufacture date',
+  installDate: 'Install date',
+  warrantyEndDate: 'Warranty end date',
+  place: 'Place',
+  notes: 'Notes',
+} as const;
+
+export type AssetColumn = keyof typeof COLUMN_TITLES;
+export const ASSET_COLUMNS = Object.keys(COLUMN_TITLES) as AssetColumn[];
+
+/** One row's text, from a file or a typed grid. */
+export type AssetCells = Partial<Record<AssetColumn, string>>;
+
+/** The position in the file's header, from 0, of each column that is imported. */
+export type ColumnMapping = Partial<Record<AssetColumn, number>>;
+
+// Best first: Snipe-IT has both "Model No." and "Model", which holds a description.
+const HEADINGS: Record<AssetColumn, string> = {
+  property: 'property, property name, building, property address',
+  name: 'name, asset name, item name, equipment name, item, asset, equipment, appliance, title, nickname, description',
+  module:
+    'module, home module, category, asset category, equipment category, system, trade, group, tags, labels',
+  systemType:
+    'system type, equipment type, asset type, appliance type, type, kind',
+  brand:
+    'brand, brand name, manufacturer, manufacturer name, make, maker, mfr, mfg, oem',
+  model: 'model no, m/n, mod no, model, model name',
+  serial: 'serial no, serial, s/n, ser no',
+  capacity: 'capacity, size, tonnage',
+  mfgDate:
+    'manufacture date, mfg date, mfr date, manufactured, manufactured date, manufacturing date, date of manufacture, date manufactured, dom, year of manufacture, year made, year built, made, built',
+  installDate:
+    'install date, installation date, installed, installed date, installed on, date installed, date of installation, install, in service date, purchase date, purchased, date purchased, date of purchase, purchase time',
+  warrantyEndDate:
+    'warranty end date, warranty end, warranty ends, warranty expires, warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, warranty until',
+  place: 'place, location, room, area, unit, unit no',
+  notes: 'notes, note, comments, comment, remarks, description',
+};
+
+/** "HB.model_number", "Model #" and "MODEL NO. (required)" all give "modelno". */
+function headingKey(heading: string): string {
+  return heading
+    .toLowerCase()
+    .replace(/^\s*hb\.|\(.*\)/g, '')
+    .replace(/(?:number|num|nr|#)\W*$/, 'no')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+const keysOf = (column: AssetColumn): string[] =>
+  HEADINGS[column].split(',').map(headingKey);
+const KNOWN_KEYS = new Set(ASSET_COLUMNS.flatMap(keysOf));
+
+export function countKnownHeadings(cells: string[]): number {
+  return new Set(cells.map(headingKey).filter(key => KNOWN_KEYS.has(key))).size;
+}
+
+/** Where two headings fit a column, one that has values beats one that is empty. */
+export function guessMapping(table: {
+  header: string[];
+  rows: { cells: string[] }[];
+}): ColumnMapping {
+  const keys = table.header.map(headingKey);
+  const mapping: ColumnMapping = {};
+  for (const column of ASSET_COLUMNS) {
+    const taken = Object.values(mapping);
+    const fitting = keysOf(column)
+      .flatMap(wanted => keys.flatMap((key, at) => (key === wanted ? at : [])))
+      .filter(at => !taken.includes(at));
+    const position =
+      fitting.find(at => table.rows.some(row => row.cells[at]?.trim())) ??
+      fitting[0];
+    if (position !== undefined) mapping[column] = position;
+  }
+  return mapping;
+}

@@ -1,0 +1,137 @@
+import Papa from 'papaparse';
+
+import { decodeText } from '../decode-text';
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+
+import { countKnownHeadings } from './columns';
+
+export interface TableRow {
+  /** As a spreadsheet numbers it: from 1, counting titles and blank rows. */
+  row: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  header: string[];
+  rows: TableRow[];
+}
+
+/** Check a picked file's size against this before loading it. */
+export const MAX_CSV_BYTES = 20 * 1024 * 1024;
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROWS = 20;
+const HEADER_SEARCH_CHARACTERS = 64 * 1024;
+const SAVE_AS_CSV = 'Open it in your spreadsheet and save it as "CSV UTF-8".';
+const OTHER_FORMATS: [RegExp, string][] = [
+  [
+    /^PK.{2}[^ -~]/s,
+    `This is an Excel, Numbers or ZIP file, not a CSV file. ${SAVE_AS_CSV}`,
+  ],
+  [/^ÐÏ.à/, `This is an Excel workbook (.xls), not a CSV file. ${SAVE_AS_CSV}`],
+  [/^%PDF-/, 'This is a PDF, not a CSV file. Export the list as CSV.'],
+  [
+    /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{|\{\\rtf)/i,
+    'This is a web page, XML, JSON or rich text, not a CSV file. Export the list as CSV.',
+  ],
+  [
+    /\0/,
+    `This file is not text, or is in an encoding that cannot be read. ${SAVE_AS_CSV}`,
+  ],
+];
+
+const unreadable = (message: string): Refusal =>
+  new Refusal(400, 'unreadable_csv', message);
+
+export function refuseTooManyRows(count: number): void {
+  if (count <= LIMITS.csvRows) return;
+  throw new Refusal(
+    413,
+    'too_many_rows',
+    `At most ${LIMITS.csvRows} rows can be added at once. Split the list and add each part.`,
+  );
+}
+
+interface ParsedRow extends TableRow {
+  brokenQuotes: boolean;
+}
+
+const filled = (cells: string[]): string[] => cells.filter(cell => cell.trim());
+
+/** The first rows that are not blank. It stops there, so a huge file costs little. */
+function firstRows(
+  text: string,
+  delimiter: string,
+  count: number,
+): ParsedRow[] {
+  const rows: ParsedRow[] = [];
+  let row = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step: ({ data: cells, errors }, parser) => {
+      row += 1;
+      if (filled(cells).length)
+        rows.push({ row, cells, brokenQuotes: errors.length > 0 });
+      if (rows.length === count) parser.abort();
+    },
+  });
+  return rows;
+}
+
+/** The row, under any delimiter, with the most headings that we know; failing that, the widest. */
+function findHeader(
+  text: string,
+): (TableRow & { delimiter: string }) | undefined {
+  const start = text.slice(0, HEADER_SEARCH_CHARACTERS);
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    firstRows(start, delimiter, HEADER_SEARCH_ROWS).map(row => {
+      const known = countKnownHeadings(row.cells);
+      return { ...row, delimiter, known: known > 1 ? known : 0 };
+    }),
+  );
+  return candidates.sort(
+    (a, b) =>
+      b.known - a.known ||
+      (a.known ? 0 : filled(b.cells).length - filled(a.cells).length) ||
+      a.row - b.row,
+  )[0];
+}
+
+/** Throws a Refusal that names the cause when the file as a whole cannot be used. */
+export function readTable(bytes: Uint8Array): CsvTable {
+  if (bytes.length > MAX_CSV_BYTES) {
+    throw unreadable(
+      `This file is over ${MAX_CSV_BYTES / 1024 / 1024} MB, far more than a list of ${LIMITS.csvRows} rows.`,
+    );
+  }
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  for (const [signature, message] of OTHER_FORMATS) {
+    if (signature.test(text)) throw unreadable(message);
+  }
+  const header = findHeader(text);
+  if (!header) throw unreadable('This file is empty.');
+
+  const parsed = firstRows(text, header.delimiter, 2 * LIMITS.csvRows);
+  const headings = filled(header.cells).join();
+  const rows = parsed.filter(
+    ({ row, cells }) => row > header.row && filled(cells).join() !== headings,
+  );
+  refuseTooManyRows(
+    parsed.length === 2 * LIMITS.csvRows ? Infinity : rows.length,
+  );
+  // An open quote swallows the rows after it, so no part of such a file can be trusted.
+  const broken = parsed.find(row => row.brokenQuotes);
+  if (broken) {
+    throw unreadable(
+      `Row ${broken.row} has a quotation mark (") that is not closed or not doubled. Fix that row, or save the file again from a spreadsheet.`,
+    );
+  }
+  if (!rows.length) throw unreadable('This file has no rows under its header.');
+  return {
+    header: header.cells.map(cell => cell.trim()),
+    rows: rows.map(({ row, cells }) => ({ row, cells })),
+  };
+}
