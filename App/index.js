@@ -7,5 +7,10 @@ import { AppRegistry } from 'react-native';
 
 import { name } from './app.json';
 import App from './app/App';
+import { config } from './app/modules/config';
+import { startCrashReports } from './app/modules/crashReports';
+import { receiveNotificationPresses } from './app/modules/notifications';
 
+startCrashReports(config.sentryDsn);
+receiveNotificationPresses();
 AppRegistry.registerComponent(name, () => App);

@@ -1,14 +1,51 @@
-// Replaces every native library, so that any screen renders under Jest.
-jest.mock('react-native-get-random-values', () => ({}));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+// Replaces every native library, so that any screen renders under Jest. Script them through ./phone.
+import { PhoneFormData } from './mocks/formData';
+import { resetPhone } from './phone';
+
+jest.mock('@bam.tech/react-native-image-resizer', () =>
+  require('./mocks/imageResizer'),
 );
+jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystem'));
+jest.mock('@invertase/react-native-apple-authentication', () =>
+  require('./mocks/appleAuthentication'),
+);
+jest.mock('@notifee/react-native', () => require('./mocks/notifee'));
+jest.mock('@react-native-community/geolocation', () =>
+  require('./mocks/geolocation'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
+jest.mock('@react-native-documents/picker', () =>
+  require('./mocks/documentPicker'),
+);
+jest.mock('react-native-iap', () => require('./mocks/inAppPurchases'));
+jest.mock('react-native-image-picker', () => require('./mocks/imagePicker'));
+jest.mock('react-native-pdf', () => require('./mocks/pdf'));
+jest.mock('react-native-permissions', () => require('./mocks/permissions'));
+jest.mock('react-native-sensitive-info', () =>
+  require('./mocks/sensitiveInfo'),
+);
+jest.mock('react-native-share', () => require('./mocks/share'));
+jest.mock('react-native-webview', () => require('./mocks/webView'));
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
+jest.mock('@react-native-clipboard/clipboard', () => ({
+  ...require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+  setString: jest.fn(text => (require('./phone').phone.clipboard = text)),
+}));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
+jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+globalThis.FormData = PhoneFormData;
+
+afterEach(resetPhone);

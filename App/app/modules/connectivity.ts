@@ -10,20 +10,26 @@ export function watchConnection(
 ): () => void {
   let watching = true;
   let last: boolean | undefined;
+  const report = (online: boolean): void => {
+    if (watching && online !== last) listener(online);
+    last = online;
+  };
   // Left alone, NetInfo would ask Google, and would miss a server on a network with no internet.
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/api/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
+    // Reported from here too: Android's own "no internet" reaches the listener, and would stand uncorrected.
+    reachabilityTest: async response => {
+      report(response.ok);
+      return response.ok;
+    },
     reachabilityShouldRun: () => watching,
     useNativeReachability: false,
   });
   const unsubscribe = NetInfo.addEventListener(
     ({ isConnected, isInternetReachable }) => {
       // Null means "not known yet", when a request is worth trying.
-      const online = isConnected !== false && isInternetReachable !== false;
-      if (online !== last) listener(online);
-      last = online;
+      report(isConnected !== false && isInternetReachable !== false);
     },
   );
   return () => {

@@ -28,3 +28,16 @@ export function checkedKey(key: string): string {
   }
   return trimmed;
 }
+
+// A name holds 255 bytes, and a character takes up to 4.
+const NAME_CHARACTERS = 60;
+
+/** A user's title as a name that every file system takes. A long one keeps its start and extension. */
+export function safeFileName(name: string): string {
+  const plain = name
+    .replace(/[\\/:*?"<>|%#\p{Cc}]/gu, '_')
+    .replace(/^[.\s]+/, '');
+  const extension = /\.\w{1,5}$/.exec(plain)?.[0] ?? '';
+  const stem = [...plain.slice(0, plain.length - extension.length)];
+  return (stem.slice(0, NAME_CHARACTERS).join('') || 'file') + extension;
+}

@@ -1,0 +1,12 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { DeviceError } from './DeviceError';
+
+export interface WebPageProps {
+  url: string;
+  /** The page could not be reached, or its server answered with an error. */
+  onError: (error: DeviceError) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const isWebAddress = (url: string): boolean => /^https?:\/\//i.test(url);

@@ -1,0 +1,7 @@
+export interface AppleCredential {
+  /** Apple's signed token. Its `nonce` claim is the SHA-256 of `nonce`, in hex. */
+  identityToken: string;
+  nonce: string;
+  /** Apple gives the name on the first sign-in only. */
+  name: string | null;
+}

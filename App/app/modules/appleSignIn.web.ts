@@ -1,0 +1,13 @@
+import type { AppleCredential } from './appleSignIn.types';
+import { DeviceError } from './DeviceError';
+
+export function isAppleSignInAvailable(): boolean {
+  return false;
+}
+
+export async function signInWithApple(): Promise<AppleCredential | null> {
+  throw new DeviceError(
+    'unavailable',
+    'Sign in with Apple works in the iPhone app.',
+  );
+}

@@ -1,0 +1,83 @@
+import { captureException, type ErrorEvent, init } from '@sentry/react-native';
+
+let started = false;
+
+/** Keeps the kind of error and where in the code it happened. Anything else could hold a user's words. */
+function withoutUserContent(event: ErrorEvent): ErrorEvent {
+  const {
+    type,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    dist,
+    environment,
+    sdk,
+    debug_meta,
+  } = event;
+  const { os, device } = event.contexts ?? {};
+  return {
+    ...{
+      type,
+      event_id,
+      timestamp,
+      platform,
+      level,
+      release,
+      dist,
+      environment,
+      sdk,
+      debug_meta,
+    },
+    contexts: {
+      os: { name: os?.name, version: os?.version },
+      device: { model: device?.model },
+    },
+    exception: {
+      values: event.exception?.values?.map(
+        ({ type, mechanism, stacktrace }) => ({
+          type,
+          mechanism: mechanism && {
+            type: mechanism.type,
+            handled: mechanism.handled,
+          },
+          stacktrace: {
+            frames: stacktrace?.frames?.map(frame => ({
+              filename: frame.filename,
+              function: frame.function,
+              lineno: frame.lineno,
+              colno: frame.colno,
+              in_app: frame.in_app,
+            })),
+          },
+        }),
+      ),
+    },
+  };
+}
+
+/** Does nothing without a DSN. */
+export function startCrashReports(dsn: string): void {
+  if (!dsn) return;
+  init({
+    dsn,
+    beforeSend: withoutUserContent,
+    maxBreadcrumbs: 0,
+    sendDefaultPii: false,
+    sendClientReports: false,
+    attachScreenshot: false,
+    attachViewHierarchy: false,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    enableCaptureFailedRequests: false,
+    // Native reports would bypass beforeSend, and can quote an error's message.
+    enableNative: false,
+  });
+  started = true;
+}
+
+/** For an error that was caught but should not have happened. */
+export function reportError(error: unknown): void {
+  if (started) captureException(error);
+}

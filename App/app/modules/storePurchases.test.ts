@@ -1,0 +1,62 @@
+import { Platform } from 'react-native';
+import { requestPurchase } from 'react-native-iap';
+
+import { phone } from '../../test/phone';
+
+import { storePurchases } from './storePurchases';
+
+const PRO = { id: 'pro', title: 'PRO', displayPrice: '$1' };
+const FLEET = { id: 'fleet', title: 'Fleet', displayPrice: '$2' };
+
+beforeEach(() => {
+  phone.storeProducts = [PRO, FLEET];
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('lists and sells only what the store knows', async () => {
+  expect(await storePurchases.products(['pro', 'other'])).toEqual([PRO]);
+  await expect(storePurchases.buy('other', 'me')).rejects.toMatchObject({
+    reason: 'unavailable',
+  });
+});
+
+test('leaves a purchase unfinished until told, and restores it', async () => {
+  const outcome = await storePurchases.buy('pro', 'me');
+  expect(outcome).toMatchObject({
+    status: 'purchased',
+    purchase: { store: 'apple', token: 'token-pro' },
+  });
+  expect(phone.purchases).toMatchObject([
+    { accountToken: 'me', finished: false },
+  ]);
+  const [restored] = await storePurchases.restore();
+  await restored.finish();
+  expect(phone.purchases[0].finished).toBe(true);
+});
+
+test('tells cancelling, waiting and failing apart', async () => {
+  phone.storeAnswer = 'cancel';
+  expect(await storePurchases.buy('pro', 'me')).toEqual({
+    status: 'cancelled',
+  });
+  phone.storeAnswer = 'defer';
+  expect(await storePurchases.buy('pro', 'me')).toEqual({ status: 'pending' });
+  phone.storeAnswer = 'fail';
+  await expect(storePurchases.buy('pro', 'me')).rejects.toMatchObject({
+    reason: 'failed',
+  });
+});
+
+test('replaces the current subscription on Google Play', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await storePurchases.buy('pro', 'me');
+  await storePurchases.buy('fleet', 'me');
+  expect(
+    jest.mocked(requestPurchase).mock.lastCall[0].request.google,
+  ).toMatchObject({
+    obfuscatedAccountId: 'me',
+    subscriptionOffers: [{ sku: 'fleet', offerToken: 'offer-fleet' }],
+    purchaseToken: 'token-pro',
+    subscriptionProductReplacementParams: { oldProductId: 'pro' },
+  });
+});

@@ -1,0 +1,17 @@
+import { DeviceError } from './DeviceError';
+import type { StorePurchases } from './storePurchases.types';
+
+async function refuse(): Promise<never> {
+  throw new DeviceError(
+    'unavailable',
+    'Plans are bought and restored in the phone app.',
+  );
+}
+
+export const storePurchases: StorePurchases = {
+  isAvailable: false,
+  products: async () => [],
+  buy: refuse,
+  owned: async () => [],
+  restore: refuse,
+};

@@ -1,0 +1,17 @@
+import { phone } from '../phone';
+
+export default {
+  getCurrentPosition(found, failed, { enableHighAccuracy }) {
+    const { position, locationAllowed } = phone;
+    if (!locationAllowed) return failed({ code: 1 });
+    if (!position || (position.indoors && enableHighAccuracy))
+      return failed({ code: 3 });
+    found({
+      coords: {
+        latitude: position.lat,
+        longitude: position.lng,
+        accuracy: position.accuracy ?? 10,
+      },
+    });
+  },
+};
