@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
 const inApp = (file: string): string => path.join(__dirname, file);
@@ -26,6 +27,27 @@ export default defineConfig({
             ]
           : [],
       }),
+    }),
+    VitePWA({
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Home Equipment',
+        short_name: 'Equipment',
+        description:
+          'Your equipment, with its parts, manuals, receipts and service history.',
+        background_color: '#F2F2F6',
+        theme_color: '#F2F2F6',
+        icons: [{ src: 'icon.png', sizes: '512x512', type: 'image/png' }],
+      },
+      workbox: {
+        // The app's own files only, the PDF renderer among them. Nothing under /api is ever cached.
+        globPatterns: ['**/*.{html,js,css,wasm,ttf,woff2,png,svg}'],
+        maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+        navigateFallbackDenylist: [/^\/api\//],
+        // A new version takes over at the next load, and never reloads an open form.
+        skipWaiting: true,
+        clientsClaim: true,
+      },
     }),
   ],
   resolve: {

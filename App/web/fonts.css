@@ -20,7 +20,7 @@
 @font-face {
   font-family: JetBrainsMono-Regular;
   font-display: swap;
-  src: url('../assets/fonts/JetBrainsMono-Regular.ttf');
+  src: url('../assets/bundled/fonts/JetBrainsMono-Regular.ttf');
 }
 
 @font-face {

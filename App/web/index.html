@@ -18,6 +18,7 @@
       media="(prefers-color-scheme: dark)"
     />
     <link rel="icon" type="image/svg+xml" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <title>Home Equipment</title>
   </head>
   <body>

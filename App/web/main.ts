@@ -9,3 +9,6 @@ import { name } from '../app.json';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Edits and photos that wait for a connection exist nowhere else, so ask the browser not to evict them.
+void navigator.storage?.persist?.();

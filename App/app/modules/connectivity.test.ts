@@ -18,9 +18,12 @@ NativeModules.RNCNetInfo = {
 
 test('follows our server, asks nobody else, and stops when told', async () => {
   jest.useFakeTimers();
-  const fetch = jest
-    .spyOn(globalThis, 'fetch')
-    .mockResolvedValue(new Response('ok'));
+  let serverIsUp = true;
+  const fetch = jest.spyOn(globalThis, 'fetch').mockImplementation(async () => {
+    await new Promise(resolve => setTimeout(resolve, 10));
+    if (!serverIsUp) throw new Error('refused');
+    return new Response('ok');
+  });
   const seen = [];
   const stop = require('./connectivity').watchConnection(
     'https://server.test',
@@ -29,10 +32,10 @@ test('follows our server, asks nobody else, and stops when told', async () => {
 
   await jest.advanceTimersByTimeAsync(1_000);
   expect(seen.at(-1)).toBe(true);
-  fetch.mockRejectedValue(new Error('refused'));
+  serverIsUp = false;
   await jest.advanceTimersByTimeAsync(80_000);
   expect(seen.at(-1)).toBe(false);
-  fetch.mockResolvedValue(new Response('ok'));
+  serverIsUp = true;
   await jest.advanceTimersByTimeAsync(6_000);
   expect(seen.at(-1)).toBe(true);
 
