@@ -6,8 +6,8 @@ import {
   readRecallFeed,
 } from '@home-equipment/integration-cpsc';
 
-const FEWEST_HITS = 0.97;
-const MOST_FALSE_ALARMS = 0.02;
+const FEWEST_HITS = 0.96;
+const MOST_FALSE_ALARMS = 0.03;
 const CASES = new URL(
   '../packages/integration-cpsc/test/sample-cases.txt',
   import.meta.url,

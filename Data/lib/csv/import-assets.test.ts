@@ -62,6 +62,7 @@ test.each([
 test('errors carry the row that a spreadsheet shows', () => {
   const { assets, errors } = preview(
     [
+      'sep=,',
       'Title',
       '',
       `${HEADER},Notes`,

@@ -21,6 +21,8 @@ export interface CsvTable {
 export const MAX_CSV_BYTES = 20 * 1024 * 1024;
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// Excel hides this first line, so it has no row number.
+const EXCEL_HINT = /^sep=.\n/;
 const HEADER_SEARCH_ROWS = 20;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;
 const SAVE_AS_CSV = 'Open it in your spreadsheet and save it as "CSV UTF-8".';
@@ -107,7 +109,9 @@ export function readTable(bytes: Uint8Array): CsvTable {
       `This file is over ${MAX_CSV_BYTES / 1024 / 1024} MB, far more than a list of ${LIMITS.csvRows} rows.`,
     );
   }
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes)
+    .replace(/\r\n?/g, '\n')
+    .replace(EXCEL_HINT, '');
   for (const [signature, message] of OTHER_FORMATS) {
     if (signature.test(text)) throw unreadable(message);
   }

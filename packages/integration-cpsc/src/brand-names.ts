@@ -6,7 +6,7 @@ import {
 const COMPANY_WORDS =
   /\b(?:inc|llc|ltd|co|corp|corporation|company|mfg|manufacturing|industries|electronics|appliances|usa|the|and)\b/g;
 const CAPITALISED_PHRASE =
-  /(?:\p{L}*\p{Lu}[\p{L}'’]*(?:(?:[ .+&-]+| and )(?=\p{Lu}))?)+/gu;
+  /(?:\p{L}*\p{Lu}[\p{L}'’]*(?:(?:[ .+&/-]+| and )(?=\p{Lu}))?)+/gu;
 
 /** "A. O. Smith Corp." -> ["a", "o", "smith"] */
 function nameWords(name: string): string[] {

@@ -26,6 +26,7 @@ export const isCode = (text: string): boolean =>
 
 /** Capitals and digits, with the notice's wildcards as `?`. */
 export function normalise(text: string, xIsWildcard: boolean): string {
+  if (!xIsWildcard && !/[^A-Z\d]|XX/.test(text)) return text;
   return text
     .replace(/--.*/, '')
     .replace(/(?<![a-wyz])x|[*#_]|(?<=.)X{2,}/g, run => ANY.repeat(run.length))

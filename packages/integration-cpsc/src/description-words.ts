@@ -34,6 +34,7 @@ export function describeWords(passage: string): Word[] {
   const cleaned = passage
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/~/g, ' - ')
+    .replace(/(?<=[a-z\d.])(?=Model|Serial)/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/(\d),(?=\d{3}\b)(?!\d{3},\d{3},)/g, '$1.')
     .replace(ADDRESS, '.')
@@ -45,7 +46,7 @@ export function describeWords(passage: string): Word[] {
   let prefix = false;
   let codeSinceCue = false;
   for (const raw of cleaned.match(WORD) ?? []) {
-    const text = raw.replace(/\.+$/, '');
+    const text = raw.endsWith('.') ? raw.replace(/\.+$/, '') : raw;
     const cue = MODEL_CUE.test(text)
       ? 'model'
       : OTHER_CUE.test(text) && 'other';

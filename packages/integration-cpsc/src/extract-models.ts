@@ -40,6 +40,7 @@ class PassageReader {
   private readonly xIsWildcard: boolean;
   private readonly models: string[] = [];
   private readonly shapes = new Set<string>();
+  private readonly series: string | undefined;
   private rowHasModel = false;
   private at = 0;
 
@@ -49,6 +50,7 @@ class PassageReader {
   ) {
     this.words = describeWords(passage);
     this.xIsWildcard = /["“]X["”]|\bX (?:can|is|represents|=)/.test(passage);
+    this.series = /\b([A-Z]{2,4})[- ][Ss]eries\b/.exec(passage)?.[1];
     for (const word of this.words) {
       if (isCode(word.text)) this.readCode(word);
       else this.readLetters(word);
@@ -74,11 +76,12 @@ class PassageReader {
     )
       return;
     const code = normalise(text, false);
-    const lastModel = this.models.at(-1) ?? '';
     const continuesList =
       code.length > 3 &&
-      code.length === lastModel.length &&
-      code.startsWith(lastModel.slice(0, 3));
+      this.models.some(
+        model =>
+          model.length === code.length && model.startsWith(code.slice(0, 3)),
+      );
     const isListed =
       topic === 'model' &&
       listed &&
@@ -167,6 +170,8 @@ class PassageReader {
     const fewest = topic === 'model' && listed ? 2 : 5;
     if ((topic === 'model' || topic === 'table') && digits.length >= fewest) {
       this.add(digits, prefix && digits.length > 2);
+      // "QO-series models 115 and 120" are marked QO115 and QO120.
+      if (this.series && listed) this.add(this.series + digits, false);
     }
   }
 

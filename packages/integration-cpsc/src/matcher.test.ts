@@ -87,6 +87,12 @@ test.each([
     ['GH55'],
     ['50', '240V', '40000', '2019', 'K1234', '8005550100'],
   ],
+  [
+    'a series and its numbers',
+    'It involves KB-series models 115 and 230.',
+    ['KB115', 'KB 230'],
+    ['KB250'],
+  ],
 ])('reads %s', (_, Description, hits, others) => {
   const match = matcherFor({ Description });
   const matching = [...hits, ...others].filter(
