@@ -1,3 +1,5 @@
+// Hermes has the other copying array methods, but not this one.
+import 'array.prototype.tosorted/auto';
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 // React Native's own URL leaves out parts of the standard that zod relies on.

@@ -76,14 +76,14 @@ function PageList({
   const scroller = useRef<HTMLDivElement>(null);
 
   const report = useEffectEvent(() => onPageChange?.(inView, pageCount));
-  useEffect(() => report(), [inView]);
+  useEffect(() => void report(), [inView]);
 
   const scrollTo = useEffectEvent((number: number) =>
     scroller.current?.scrollTo(0, (number - 1) * slot),
   );
   const keepPlace = useEffectEvent(() => scrollTo(inView));
   const jump = useEffectEvent(() => asked !== inView && scrollTo(asked));
-  useLayoutEffect(() => keepPlace(), [slot]);
+  useLayoutEffect(() => void keepPlace(), [slot]);
   useLayoutEffect(() => void jump(), [asked]);
 
   const first = clamp(inView - 1);

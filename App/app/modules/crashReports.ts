@@ -1,35 +1,25 @@
 import { captureException, type ErrorEvent, init } from '@sentry/react-native';
 
+const BUILD_FACTS = [
+  'event_id',
+  'timestamp',
+  'platform',
+  'level',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+] as const;
+
 let started = false;
 
 /** Keeps the kind of error and where in the code it happened. Anything else could hold a user's words. */
 function withoutUserContent(event: ErrorEvent): ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-  } = event;
   const { os, device } = event.contexts ?? {};
   return {
-    ...{
-      type,
-      event_id,
-      timestamp,
-      platform,
-      level,
-      release,
-      dist,
-      environment,
-      sdk,
-      debug_meta,
-    },
+    ...Object.fromEntries(BUILD_FACTS.map(key => [key, event[key]])),
+    type: undefined,
     contexts: {
       os: { name: os?.name, version: os?.version },
       device: { model: device?.model },

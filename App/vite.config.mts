@@ -4,7 +4,7 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
-const inApp = (file: string): string => path.join(__dirname, file);
+const inApp = (file: string): string => path.join(import.meta.dirname, file);
 
 // Babel is the slow step, so it sees only the code that can hold worklets.
 const HOLDS_WORKLETS =
