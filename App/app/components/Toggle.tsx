@@ -1,0 +1,26 @@
+import { Switch } from 'react-native';
+import type { ReactElement } from 'react';
+
+import useTheme from '@app/hooks/useTheme';
+
+import type { ToggleProps } from './types';
+
+export default function Toggle({
+  label,
+  value,
+  onChange,
+  disabled,
+}: ToggleProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={{ true: colors.switchOn }}
+      thumbColor={colors.onSolid}
+      style={{ alignSelf: 'center' }}
+    />
+  );
+}

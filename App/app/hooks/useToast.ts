@@ -1,0 +1,5 @@
+import { type ShowToast, ToastContext, useOverlay } from './overlays';
+
+export default function useToast(): ShowToast {
+  return useOverlay(ToastContext);
+}
