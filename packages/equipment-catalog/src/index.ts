@@ -21,9 +21,20 @@ export {
   type TypeMention,
   type TypeQuery,
 } from './equipment-types';
+export type { PartKind } from './facts/shapes';
 export { SERIAL_KINDS, type SerialKind } from './facts/shapes';
 export type { Source, SourceStrength } from './facts/sources';
+export { type FaultCode, faultCodes, findFaultCode } from './fault-codes';
+export { type CatalogPart, findFits, findPart, type Fit } from './fits';
+export {
+  type MaintenanceTask,
+  maintenanceTasks,
+  type TypicalLife,
+  typicalLife,
+} from './lifecycle';
 export { findModelFamilies, type ModelFamily } from './model-families';
+export { brandKey, modelKey, modelStem } from './model-keys';
+export { type PartSlot, partTemplate } from './part-templates';
 export { plainKey } from './phrases';
 export { decodeSerial, type SerialDate } from './serial-dates';
 export { type SettledSerial, settleSerial } from './serial-formats';

@@ -88,3 +88,64 @@ export interface CapacityRuleFact {
   unit: CapacityUnit;
   source: SourceId;
 }
+
+export type PartKind = 'filter' | 'wear' | 'critical';
+
+export interface PartSlotFact {
+  /** Assets derive their parts' ids from it, so it must never change. */
+  slot: string;
+  kind: PartKind;
+  name: string;
+  purpose: string;
+  /** Where its number is printed. */
+  whereToFind: string;
+  quantity?: number;
+  boughtBySize?: boolean;
+}
+
+export interface FitFact {
+  maker: string;
+  partNumber: string;
+  type: string;
+  slot: string;
+  detail?: string;
+  size?: string;
+  productLine?: string;
+  note?: string;
+  /** Other brands whose units take it, separated by commas. */
+  soldFor?: string;
+  /** Superseded numbers, separated by spaces. */
+  replaces?: string;
+  /** Whole model numbers, separated by spaces. */
+  models?: string;
+  /** The pairing is inferred, conditional or weakly sourced, so it is never an exact fit. */
+  unconfirmed?: boolean;
+  source: SourceId;
+}
+
+export interface TaskFact {
+  types: string[];
+  /** Assets derive their tasks' ids from it, so it must never change. */
+  key: string;
+  title: string;
+  intervalDays: number;
+  slot?: string;
+  /** The brand whose own interval this is. For other brands it is only typical. */
+  statedBy?: string;
+  onlyModels?: RegExp;
+  source: SourceId;
+}
+
+export type LifeFact = [
+  typeId: string,
+  minYears: number,
+  maxYears: number,
+  source: SourceId,
+];
+
+export interface FaultTableFact {
+  brands: string[];
+  type: string;
+  source: SourceId;
+  codes: [code: string, meaning: string, slot?: string][];
+}

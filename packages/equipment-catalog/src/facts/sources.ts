@@ -118,6 +118,194 @@ const SOURCES = {
     'Goodman GMSS96 specifications',
     'https://pdfkiwi.com/documents/gmss96-gcss96-single-stage-multi-speed-gas-furnace-up-to-96-afue-5c1957c24f584',
   ],
+  partSelect: [
+    'trade',
+    'PartSelect listings, from public datasets',
+    'https://github.com/rorocoder/instalily-case-study',
+  ],
+  aprilaireMedia: [
+    'trade',
+    'Discount Filter Store',
+    'https://www.discountfilterstore.com/blogs/article/how-to-replace-an-aprilaire-filter',
+  ],
+  swimClear: [
+    'trade',
+    'PoolDial',
+    'https://pooldial.com/resources/articles/hayward/swimclear/hayward-swimclear-clean-cartridges',
+  ],
+  lennoxMedia: [
+    'maker',
+    'Lennox manual 505,132M',
+    'https://abcdocz.com/doc/1349808/warning-caution-caution',
+  ],
+  starClear: [
+    'maker',
+    'Hayward Star-Clear manual',
+    'https://manualshive.com/ru/manual/hayward/star-clear/2111149?page=5',
+  ],
+  saltCells: [
+    'trade',
+    'PST Pool Supplies',
+    'https://www.pstpoolsupplies.com/collections/salt-chlorine-generator-chlorinator-parts-replacement-cell',
+  ],
+  lennoxBoxFilters: [
+    'weak',
+    'Engineer Fix',
+    'https://engineerfix.com/how-to-replace-an-hcc16-28-replacement-filter',
+  ],
+  hvacForum: [
+    'weak',
+    'HVAC Site forum',
+    'https://www.hvacsite.com/threads/control-board-not-seeing-flame-sensor-complicated.6412/?u=29110',
+  ],
+  repairGroup: [
+    'weak',
+    'sci.electronics.repair',
+    'http://groups.google.com/group/sci.electronics.repair/t/637a15cbd17126b',
+  ],
+  aprilaire400: [
+    'trade',
+    'IAQ Source',
+    'http://www.iaqsource.com/article.php/maintenance-tips-for-aprilaire-model-400-400a-humidifier/?id=38',
+  ],
+  aprilaire600: [
+    'weak',
+    'Grokipedia',
+    'https://grokipedia.com/page/AprilAire_600A',
+  ],
+  honeywellWick: [
+    'weak',
+    'Engineer Fix',
+    'https://engineerfix.com/how-to-maintain-and-troubleshoot-a-honeywell-hcm-350',
+  ],
+  lgManual: [
+    'maker',
+    'LG refrigerator manual',
+    'https://pro-manuals.com/m/lg/refrigerators/24-cu-ft-smart-wi-fi-enabled-french-door-counter-depth-refrigerator-lrfxc2406d-32867/user-manual-50292/page-47.html',
+  ],
+  furnaceOutlet: [
+    'trade',
+    'The Furnace Outlet',
+    'https://thefurnaceoutlet.com/blogs/videos/what-is-a-furnace-hot-surface-ignitor-and-how-does-it-work',
+  ],
+  hvacChecklist: [
+    'trade',
+    'HomeWorks',
+    'https://blog.myhomeworks.ca/2019/06/13/checklist-to-extend-the-life-of-your-homes-hvac/',
+  ],
+  seasonalCheck: [
+    'trade',
+    'TJ’s Air and Heat, citing ENERGY STAR',
+    'http://tjsairandheat.com/checklist/',
+  ],
+  aprilaireInterval: [
+    'maker',
+    'Aprilaire',
+    'http://blog.aprilaire.com/2011/06/how-often-should-i-change-my-aprilaire-air-cleaner-filter/',
+  ],
+  aprilaireHumidifiers: [
+    'maker',
+    'Aprilaire',
+    'https://www.aprilaire.com/blog/faqs-aprilaire-humidifiers/',
+  ],
+  generacManual: [
+    'maker',
+    'Generac air-cooled generator manual',
+    'https://manualsonline.com/manuals/mfg/generac/6461.html?p=25',
+  ],
+  haywardCell: [
+    'trade',
+    'PoolGear, citing Hayward',
+    'http://www.poolgear.com/blog/2012/10/maintaining-the-pro-logic-pool-control/',
+  ],
+  fridgeFilters: [
+    'trade',
+    'CBS News',
+    'https://www.cbsnews.com/newyork/essentials/how-often-should-you-change-your-refrigerators-water-filter/',
+  ],
+  homeChecklist: [
+    'trade',
+    'Dome',
+    'https://domehomeapp.com/articles/home-energy-savings-checklist',
+  ],
+  microwaveFilters: [
+    'trade',
+    'SlashGear',
+    'https://www.slashgear.com/1970757/how-to-clean-microwave-filter/',
+  ],
+  lifeChart: [
+    'trade',
+    'InterNACHI’s chart, as reported by Homes and Order',
+    'https://homesandorder.com/post/how-long-will-it-last',
+  ],
+  lifeTable: [
+    'trade',
+    'Triple M life expectancy table',
+    'https://triplem.us.com/ArtLifeExpTable.html',
+  ],
+  lifeList: [
+    'trade',
+    'Get Orlando Real Estate',
+    'https://www.getorlandorealestate.com/blog/life-expectancies-appliances',
+  ],
+  lifeBlog: [
+    'weak',
+    'Home appliances blog',
+    'http://hi-appliances.blogspot.com/2009/05/home-appliances-how-long-do-they-last.html',
+  ],
+  carrierManual: ['maker', 'Carrier 59TP6A manual, page 89'],
+  carrierCodes: [
+    'trade',
+    'Adrian HVAC',
+    'https://adrianhvac.ca/furnace-error-code/',
+  ],
+  goodmanManual: [
+    'maker',
+    'Goodman furnace manual',
+    'http://homeappliance.manualsonline.com/manuals/mfg/goodman_mfg_co_lp/gasfired_warm_air_furnace.html?p=43',
+  ],
+  goodmanCodes: [
+    'trade',
+    'FurnacePrices.ca',
+    'https://www.furnaceprices.ca/table/goodman-furnace-error-codes/',
+  ],
+  traneManual: [
+    'maker',
+    'Trane furnace manual',
+    'https://manualshive.com/en/manual/trane/adh1b040a9h21b/1149947?page=36',
+  ],
+  traneCodes: [
+    'trade',
+    'Furnace Reviews',
+    'http://www.furnacereviews.net/trane-furnace-diagnostic-codes.html',
+  ],
+  lennoxManual: [
+    'maker',
+    'Lennox furnace manual',
+    'https://manualsdump.com/amp/en/manuals/39576/27',
+  ],
+  rinnaiManual: [
+    'maker',
+    'Rinnai troubleshooting manual',
+    'https://manualmachine.com/rinnai/bypassservo/20437473-troubleshooting-manual',
+  ],
+  rinnaiCodes: [
+    'weak',
+    'Fix It Fast',
+    'https://fix-it-fast-ai.madethis.ai/fixes/rinnai-tankless-water-heater-error-codes',
+  ],
+  navienCodes: ['weak', 'ErrBase', 'https://errbase.com/navien/waterheater'],
+  washerCodes: [
+    'trade',
+    'Barton Appliance Repair',
+    'https://bartonappliancerepair.com/lg-samsung-washing-machine-error-codes/',
+  ],
+  maytagManual: ['maker', 'Maytag technical manual W11663204'],
+  boschCodes: [
+    'trade',
+    'FixitBay',
+    'https://fixitbay.net/blog/bosch-dishwasher-error-codes',
+  ],
 } satisfies Record<string, SourceFact>;
 
 export type SourceId = keyof typeof SOURCES;

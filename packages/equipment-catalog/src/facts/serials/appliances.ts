@@ -7,12 +7,22 @@ export const APPLIANCE_AND_POOL_RULES: SerialRuleFact[] = [
     brands: WHIRLPOOL,
     kinds: ['appliance'],
     pattern: /^[A-Z]{1,2}(?<year>[A-Z\d])(?<week>\d{2})\d{5}$/,
-    layout:
-      'After the plant letters come a code for the year, and the week. Year codes repeat every 30 years.',
+    layout: 'After the plant letters come a code for the year, and the week.',
     from: 1990,
     yearCodes: 'XABCDEFGHJKLMPRSTUWY0123456789',
-    repeats: true,
+
     source: 'whirlpoolSerials',
+  },
+  // No page confirms that the codes restarted in 2020. Without this row, a new unit would pass for a 1990s one.
+  {
+    brands: WHIRLPOOL,
+    kinds: ['appliance'],
+    pattern: /^[A-Z]{1,2}(?<year>[A-Z])(?<week>\d{2})\d{5}$/,
+    layout:
+      'After the plant letters come a letter for the year, and the week. The letters are thought to have restarted in 2020.',
+    from: 2020,
+    yearCodes: 'XABCDEFGH',
+    source: 'general',
   },
   {
     brands: GE,

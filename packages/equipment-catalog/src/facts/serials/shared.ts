@@ -1,7 +1,14 @@
 export const MONTHS_A_TO_M = 'ABCDEFGHJKLM';
 
 export const CARRIER = ['Carrier', 'Bryant', 'Payne', 'Day & Night'];
-export const ICP = ['ICP', 'Tempstar', 'Arcoaire', 'Airquest'];
+export const ICP = [
+  'ICP',
+  'Tempstar',
+  'Arcoaire',
+  'Airquest',
+  'Heil',
+  'Comfortmaker',
+];
 export const TRANE = ['Trane', 'American Standard'];
 export const LENNOX = [
   'Lennox',
@@ -21,10 +28,17 @@ export const WHIRLPOOL = [
   'KitchenAid',
   'Roper',
   'Estate',
+  'Inglis',
   'Maytag',
   'Amana',
   'Jenn-Air',
 ];
 export const GE = ['GE', 'Hotpoint', 'Café', 'Monogram'];
-export const FRIGIDAIRE = ['Frigidaire', 'Electrolux'];
+export const FRIGIDAIRE = [
+  'Frigidaire',
+  'Electrolux',
+  'Gibson',
+  'Kelvinator',
+  'Tappan',
+];
 export const BOSCH = ['Bosch', 'Thermador', 'Gaggenau'];

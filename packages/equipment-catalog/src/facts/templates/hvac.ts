@@ -1,0 +1,152 @@
+import type { PartSlotFact } from '../shapes';
+
+import { COMMON } from './common';
+
+export const HVAC_TEMPLATES: Record<string, PartSlotFact[]> = {
+  furnace: [
+    COMMON.airFilter,
+    COMMON.igniter,
+    COMMON.flameSensor,
+    COMMON.capacitor,
+    COMMON.blowerMotor,
+    COMMON.pressureSwitch,
+    COMMON.gasValve,
+    COMMON.controlBoard,
+    {
+      slot: 'inducer-motor',
+      kind: 'critical',
+      name: 'Draft inducer',
+      purpose: 'Draws exhaust out through the flue.',
+      whereToFind: 'On the motor’s own label.',
+    },
+  ],
+  'oil-furnace': [
+    COMMON.airFilter,
+    COMMON.blowerMotor,
+    {
+      slot: 'oil-filter',
+      kind: 'filter',
+      name: 'Oil filter',
+      purpose: 'Keeps sludge out of the burner.',
+      whereToFind: 'On the side of the cartridge.',
+    },
+    {
+      slot: 'nozzle',
+      kind: 'wear',
+      name: 'Burner nozzle',
+      purpose: 'Sprays the oil.',
+      whereToFind: 'On its flats, with flow and angle.',
+    },
+  ],
+  'electric-furnace': [
+    COMMON.airFilter,
+    COMMON.capacitor,
+    COMMON.heatingElement,
+    COMMON.blowerMotor,
+  ],
+  'air-conditioner': [
+    COMMON.capacitor,
+    COMMON.contactor,
+    COMMON.fanMotor,
+    COMMON.compressor,
+  ],
+  'heat-pump': [
+    COMMON.capacitor,
+    COMMON.contactor,
+    COMMON.fanMotor,
+    COMMON.compressor,
+    COMMON.controlBoard,
+    {
+      slot: 'reversing-valve',
+      kind: 'critical',
+      name: 'Reversing valve',
+      purpose: 'Switches between heating and cooling.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  'geothermal-heat-pump': [
+    COMMON.airFilter,
+    COMMON.capacitor,
+    COMMON.compressor,
+    COMMON.blowerMotor,
+  ],
+  'mini-split': [
+    COMMON.washableFilter,
+    COMMON.fanMotor,
+    COMMON.controlBoard,
+    COMMON.compressor,
+  ],
+  'air-handler': [
+    COMMON.airFilter,
+    COMMON.capacitor,
+    COMMON.blowerMotor,
+    COMMON.controlBoard,
+  ],
+  'packaged-unit': [
+    COMMON.airFilter,
+    COMMON.capacitor,
+    COMMON.contactor,
+    COMMON.blowerMotor,
+    COMMON.compressor,
+  ],
+  'room-air-conditioner': [
+    COMMON.washableFilter,
+    COMMON.capacitor,
+    COMMON.fanMotor,
+  ],
+  boiler: [
+    COMMON.igniter,
+    COMMON.flameSensor,
+    COMMON.reliefValve,
+    COMMON.gasValve,
+    {
+      slot: 'circulator',
+      kind: 'critical',
+      name: 'Circulator pump',
+      purpose: 'Moves hot water to the radiators.',
+      whereToFind: 'On the motor’s own label.',
+    },
+    {
+      slot: 'expansion-tank',
+      kind: 'critical',
+      name: 'Expansion tank',
+      purpose: 'Takes up water as it expands.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  thermostat: [COMMON.battery],
+  humidifier: [
+    COMMON.inletValve,
+    {
+      slot: 'water-panel',
+      kind: 'filter',
+      name: 'Water panel or wick',
+      purpose: 'Holds water for the air to pick up.',
+      whereToFind: 'On its frame or edge.',
+    },
+  ],
+  dehumidifier: [COMMON.washableFilter, COMMON.fanMotor, COMMON.compressor],
+  'air-cleaner': [
+    {
+      slot: 'filter-media',
+      kind: 'filter',
+      name: 'Filter media',
+      purpose: 'Catches dust and pollen.',
+      whereToFind: 'On its frame or edge.',
+      boughtBySize: true,
+    },
+  ],
+  ventilator: [
+    COMMON.airFilter,
+    COMMON.fanMotor,
+    {
+      slot: 'core',
+      kind: 'critical',
+      name: 'Exchange core',
+      purpose: 'Passes heat between the two air streams.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  'exhaust-fan': [COMMON.fanMotor],
+  fireplace: [COMMON.thermocouple, COMMON.igniter, COMMON.gasValve],
+};

@@ -1,0 +1,185 @@
+import type { PartSlotFact } from '../shapes';
+
+import { COMMON } from './common';
+
+export const OUTDOORS_TEMPLATES: Record<string, PartSlotFact[]> = {
+  'electrical-panel': [
+    {
+      slot: 'main-breaker',
+      kind: 'critical',
+      name: 'Main breaker',
+      purpose: 'Cuts power to the whole panel.',
+      whereToFind: 'On its face. The door’s label lists the types allowed.',
+    },
+  ],
+  'standby-generator': [
+    COMMON.engineAirFilter,
+    COMMON.sparkPlug,
+    COMMON.battery,
+    {
+      slot: 'oil-filter',
+      kind: 'filter',
+      name: 'Oil filter',
+      purpose: 'Cleans the engine oil.',
+      whereToFind: 'On the side of the cartridge.',
+    },
+  ],
+  'portable-generator': [COMMON.engineAirFilter, COMMON.sparkPlug],
+  'smoke-alarm': [COMMON.battery],
+  'co-alarm': [COMMON.battery],
+  'solar-inverter': [
+    COMMON.fanMotor,
+    {
+      slot: 'dc-fuse',
+      kind: 'critical',
+      name: 'DC fuse',
+      purpose: 'Protects a string of panels.',
+      whereToFind: 'On its side, with its rating.',
+    },
+  ],
+  'solar-panel': [
+    {
+      slot: 'connector',
+      kind: 'critical',
+      name: 'Cable connector',
+      purpose: 'Joins the panel to its string.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  'shingle-roof': [
+    {
+      slot: 'vent-boot',
+      kind: 'wear',
+      name: 'Vent pipe boot',
+      purpose: 'Seals the roof around a pipe.',
+      whereToFind: 'Measure the pipe’s diameter.',
+      boughtBySize: true,
+    },
+  ],
+  'attic-fan': [COMMON.fanMotor],
+  'pool-pump': [
+    COMMON.shaftSeal,
+    COMMON.capacitor,
+    COMMON.motor,
+    {
+      slot: 'basket',
+      kind: 'filter',
+      name: 'Strainer basket',
+      purpose: 'Catches leaves before the pump.',
+      whereToFind: 'On its frame or edge.',
+    },
+    {
+      slot: 'lid-seal',
+      kind: 'wear',
+      name: 'Lid O-ring',
+      purpose: 'Keeps air out of the pump.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+  ],
+  'pool-filter': [
+    {
+      slot: 'element',
+      kind: 'filter',
+      name: 'Cartridge or grid',
+      purpose: 'Catches dirt from the water.',
+      whereToFind: 'On its end cap.',
+    },
+    {
+      slot: 'tank-seal',
+      kind: 'wear',
+      name: 'Tank seal',
+      purpose: 'Seals the tank’s halves.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
+      slot: 'clamp-bolt',
+      kind: 'wear',
+      name: 'Clamp bolt and nut',
+      purpose: 'Tightens the clamp.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
+      slot: 'drain-plug',
+      kind: 'wear',
+      name: 'Drain plug',
+      purpose: 'Closes the tank’s drain.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
+      slot: 'clamp',
+      kind: 'critical',
+      name: 'Tank clamp',
+      purpose: 'Holds the tank shut under pressure.',
+      whereToFind: 'On its body or label.',
+    },
+    {
+      slot: 'air-valve',
+      kind: 'critical',
+      name: 'Air relief valve',
+      purpose: 'Lets trapped air out.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
+      slot: 'manifold',
+      kind: 'critical',
+      name: 'Top manifold',
+      purpose: 'Joins the elements to the outlet.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+  ],
+  'pool-heater': [
+    COMMON.igniter,
+    COMMON.pressureSwitch,
+    COMMON.temperatureSensor,
+    COMMON.controlBoard,
+  ],
+  'salt-chlorinator': [
+    COMMON.controlBoard,
+    {
+      slot: 'cell',
+      kind: 'wear',
+      name: 'Salt cell',
+      purpose: 'Makes chlorine from salt.',
+      whereToFind: 'On its body or label.',
+    },
+    {
+      slot: 'flow-switch',
+      kind: 'critical',
+      name: 'Flow switch',
+      purpose: 'Stops the cell when no water flows.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  'hot-tub': [
+    COMMON.waterFilter,
+    COMMON.shaftSeal,
+    COMMON.heatingElement,
+    COMMON.controlBoard,
+  ],
+  'garage-door-opener': [
+    COMMON.battery,
+    COMMON.belt,
+    COMMON.controlBoard,
+    {
+      slot: 'safety-sensors',
+      kind: 'critical',
+      name: 'Safety sensors',
+      purpose: 'Reverse the door when something is in the way.',
+      whereToFind: 'On its body or label.',
+    },
+  ],
+  'irrigation-controller': [COMMON.battery],
+  'lawn-mower': [
+    COMMON.engineAirFilter,
+    COMMON.sparkPlug,
+    {
+      slot: 'blade',
+      kind: 'wear',
+      name: 'Blade',
+      purpose: 'Cuts the grass.',
+      whereToFind: 'Stamped near its centre.',
+    },
+  ],
+  'snow-blower': [COMMON.sparkPlug, COMMON.belt],
+  grill: [COMMON.igniter],
+};
