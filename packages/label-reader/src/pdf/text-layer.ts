@@ -6,9 +6,14 @@ export interface TextLayer {
   /** In the order that the PDF gives, which follows the columns. */
   text: string;
   runs: TextRun[];
-  isBlank: boolean;
+  /** The page draws more than its text: a scan, or letters turned into outlines. */
+  hasPictures: boolean;
+  /** The text is a scanner's guess, laid invisibly over the picture. */
+  isScan: boolean;
 }
 
+const INVISIBLE = 3;
+const TEXT_OBJECT = 1;
 const SPACE = 0x20;
 const NO_BREAK_SPACE = 0xa0;
 const LINE_FEED = 0x0a;
@@ -27,13 +32,32 @@ export function readTextLayer(pdf: PdfFile, page: number): TextLayer | null {
     try {
       return {
         ...readCharacters(pdf.pdfium, textPage, box),
-        isBlank: api.FPDFPage_CountObjects(handle) === 0,
+        hasPictures: hasPictures(pdf.pdfium, handle),
+        isScan:
+          api.FPDFTextObj_GetTextRenderMode(
+            api.FPDFText_GetTextObject(textPage, 0),
+          ) === INVISIBLE,
       };
     } finally {
       api.free(box);
       api.FPDFText_ClosePage(textPage);
     }
   });
+}
+
+function hasPictures({ wasmExports: api }: Pdfium, page: number): boolean {
+  for (
+    let index = api.FPDFPage_CountObjects(page) - 1;
+    index >= 0;
+    index -= 1
+  ) {
+    if (
+      api.FPDFPageObj_GetType(api.FPDFPage_GetObject(page, index)) !==
+      TEXT_OBJECT
+    )
+      return true;
+  }
+  return false;
 }
 
 function readCharacters(

@@ -1,0 +1,260 @@
+import { plainKey } from '@home-equipment/equipment-catalog';
+
+import { groupRows, overlap, rowText, type TextRun } from '../pdf/text-run';
+
+import type { Mention, PageText } from './page-text';
+import { isCode, isDistinctCode, namesPart, trimCode } from './part-words';
+
+type Row = TextRun[];
+
+interface Column extends TextRun {
+  /** The first row under the heading. */
+  firstRow: number;
+  /** The heading, where it names the models that the column is for. */
+  model?: string;
+  /** The side on which descriptions stand, where a heading shows it. */
+  side?: 'left' | 'right';
+  /** The heading of a column that gives each row's models. */
+  modelColumn?: TextRun;
+}
+
+const NUMBER_HEADING =
+  /(?:part|kit|order(?:ing)?|catalog|cat\.?|stock|spare)s? ?(?:n[o0°]\b\.?|numbers?|#|code)|\bP\/N\b|^(?:part|PN|SKU)$/gi;
+const NAME_HEADING = /descri|part ?name|^(?:name|component|accessory)$/i;
+const PARTS_TITLE =
+  /^.{0,30}(?:parts? ?list|(?:replacement|repair|service|spare) ?parts|accessories|exploded view).{0,30}$/im;
+const REMARK = /no longer|discontinued|not shown|^(?:each|pkg|n\/a)\b/i;
+const MAX_ROWS_WITHOUT_NUMBER = 14;
+const MIN_UNHEADED_ROWS = 3;
+
+function slice(run: TextRun, start: number, text: string): TextRun {
+  const charWidth = run.width / run.text.length;
+  return {
+    ...run,
+    text,
+    x: run.x + start * charWidth,
+    width: text.length * charWidth,
+  };
+}
+
+function piecesOf(run: TextRun, pattern: RegExp): TextRun[] {
+  return [...run.text.matchAll(pattern)].map(match =>
+    slice(run, match.index, match[0]),
+  );
+}
+
+/** Dot leaders part cells as gaps do. */
+function rowsOf({ runs }: PageText): Row[] {
+  return groupRows(
+    runs.flatMap(([text, x, y, width, height]) =>
+      piecesOf(
+        { text, x, y, width, height },
+        /[^\s.](?:(?!\.{2}|(?: \.){2}).)*/g,
+      ),
+    ),
+  );
+}
+
+function headedColumns(rows: Row[]): Column[] {
+  return rows.flatMap((row, index): Column[] => {
+    const near = rows.slice(Math.max(0, index - 1), index + 2).flat();
+    const names = near.filter(
+      cell => cell.text.length < 40 && NAME_HEADING.test(cell.text),
+    );
+    const modelColumn = row.find(cell =>
+      /^(?:for |fits |used on )?models?\b.{0,8}$/i.test(cell.text),
+    );
+    const toColumn = (heading: TextRun): Column => {
+      // In two tables side by side, each has its columns in the order of the first.
+      const name = names.toSorted((a, b) => a.x - b.x)[0];
+      const first =
+        row.find(cell => cell.text.search(NUMBER_HEADING) >= 0) ?? heading;
+      return {
+        ...heading,
+        firstRow: index + 1,
+        modelColumn,
+        side: name && (name.x < first.x ? 'left' : 'right'),
+      };
+    };
+    const models = row.filter(
+      cell => /\d/.test(cell.text) && cell.text.length < 24,
+    );
+    const isModelRow =
+      models.length > 1 &&
+      names.length > 0 &&
+      row.every(cell => models.includes(cell) || !namesPart(cell.text)) &&
+      (row.some(cell => names.includes(cell)) || row.length === models.length);
+    if (
+      isModelRow &&
+      /part|kit|accessor/i.test(
+        rowText(rows.slice(Math.max(0, index - 4), index + 1).flat()),
+      )
+    ) {
+      return models.map(cell => ({ ...toColumn(cell), model: cell.text }));
+    }
+    return row
+      .filter(
+        cell =>
+          (cell.text.length < 28 || NAME_HEADING.test(cell.text)) &&
+          !/\d{3}/.test(cell.text),
+      )
+      .flatMap(cell => piecesOf(cell, NUMBER_HEADING))
+      .map(toColumn);
+  });
+}
+
+/** Numbers that line up under no heading, as on a list's second page. */
+function unheadedColumns(rows: Row[]): Column[] {
+  const numbers = rows.flatMap((row, firstRow) =>
+    row
+      .flatMap(cell => piecesOf(cell, /^\S+|\S+$/g))
+      .filter(word => isDistinctCode(trimCode(word.text)))
+      .map(word => ({ ...word, firstRow })),
+  );
+  return numbers.filter((number, i) => {
+    const inLine = (other: TextRun): boolean =>
+      overlap(number, other) > number.width / 2;
+    return (
+      numbers.findIndex(inLine) === i &&
+      numbers.filter(inLine).length >= MIN_UNHEADED_ROWS
+    );
+  });
+}
+
+function describe(
+  row: Row,
+  cell: TextRun,
+  word: TextRun,
+  side: Column['side'],
+): string {
+  const at = cell.text.indexOf(word.text);
+  const isName = (text: string): boolean =>
+    /[a-z]{3}/i.test(text) && !isCode(text.trim()) && !REMARK.test(text);
+  const texts = (cells: Row): string[] => cells.map(({ text }) => text);
+  const left = [
+    cell.text.slice(0, at),
+    ...texts(row.slice(0, row.indexOf(cell)).reverse()),
+  ].filter(isName);
+  const right = [
+    cell.text.slice(at + word.text.length),
+    ...texts(row.slice(row.indexOf(cell) + 1)),
+  ].filter(isName);
+  // A comments column can stand between the description and the number.
+  const isLoneTable =
+    row.filter(other => isDistinctCode(other.text)).length < 2 &&
+    right.length === 0;
+  const before = isLoneTable
+    ? (left.findLast(namesPart) ?? left.at(-1))
+    : left[0];
+  const name =
+    (side === 'left' ? before : side === 'right' ? right[0] : undefined) ??
+    [right[0], before].find(text => text && namesPart(text)) ??
+    right[0] ??
+    before ??
+    '';
+  return name.replace(/^[^\w.]*(?:\d{1,3}[.)] )?|[\s,:*(-]+$/g, '');
+}
+
+/** A heading such as "060", "GF80-060" or "GF80*" fits the models that hold it. */
+function fitsModel(heading: string, model: string): boolean {
+  const key = plainKey(model);
+  return heading.split(/[\s,/&]+/).some(name => {
+    const printed = plainKey(name);
+    return (
+      /\d/.test(printed) &&
+      printed.length > 1 &&
+      (key.includes(printed) || (key.length > 3 && printed.startsWith(key)))
+    );
+  });
+}
+
+function readColumn(
+  rows: Row[],
+  column: Column,
+  columns: Column[],
+  page: number,
+): (Mention & { model?: string })[] {
+  const reach = {
+    x: column.x - column.height / 2,
+    width: column.width + column.height,
+  };
+  const next = columns.find(
+    other => other.firstRow > column.firstRow && overlap(other, reach) > 0,
+  );
+  const mentions = [];
+  let misses = 0;
+  for (const row of rows.slice(column.firstRow, next && next.firstRow - 1)) {
+    const found = row.flatMap(cell =>
+      piecesOf(cell, /^(?:\d{1,2} )?\S+|\S+$/g)
+        .flatMap(piece => piecesOf(piece, /\S+/g))
+        .filter(word => overlap(word, reach) > 0 && isCode(trimCode(word.text)))
+        .map(word => ({ cell, word })),
+    );
+    const best = found.sort(
+      (a, b) => overlap(b.word, reach) - overlap(a.word, reach),
+    )[0];
+    misses = best ? 0 : misses + 1;
+    if (misses > MAX_ROWS_WITHOUT_NUMBER) break;
+    if (!best || /\brev\b|printed in|©/i.test(rowText(row))) continue;
+    const { modelColumn } = column;
+    const modelCell =
+      modelColumn &&
+      row.find(cell => cell !== best.cell && overlap(cell, modelColumn) > 0);
+    const model =
+      column.model ??
+      (modelCell && /\d/.test(modelCell.text) ? modelCell.text : undefined);
+    mentions.push({
+      partNumber: trimCode(best.word.text),
+      description: describe(row, best.cell, best.word, column.side),
+      page,
+      model,
+    });
+  }
+  // A table of whole units, or of ratings, names few parts.
+  return mentions.filter(({ description }) => namesPart(description)).length >=
+    mentions.length / 4
+    ? mentions
+    : [];
+}
+
+/** The parts in a page's tables. Where a table names `model`, the other models' numbers are left out. */
+export function findTableParts(
+  page: PageText,
+  followsTable: boolean,
+  model?: string | null,
+): Mention[] {
+  const isPartsPage = followsTable || PARTS_TITLE.test(page.text);
+  if (
+    !isPartsPage &&
+    !/part|kit|order|cat|stock|spare|P\/?N|SKU/i.test(page.text)
+  )
+    return [];
+  const rows = rowsOf(page);
+  const read = (columns: Column[]) =>
+    columns.flatMap(column => readColumn(rows, column, columns, page.page));
+  const headed = read(headedColumns(rows));
+  const mentions =
+    headed.length === 0 && isPartsPage
+      ? read(unheadedColumns(rows)).filter(
+          ({ partNumber, description }) =>
+            description && isDistinctCode(partNumber),
+        )
+      : headed;
+  const fits = (heading?: string): boolean =>
+    Boolean(model && heading && fitsModel(heading, model));
+  if (mentions.some(mention => fits(mention.model)))
+    return mentions.filter(mention => !mention.model || fits(mention.model));
+  return mentions.map(mention => {
+    const models = new Set(
+      mentions
+        .filter(other => other.partNumber === mention.partNumber)
+        .map(other => other.model),
+    );
+    return mention.model
+      ? {
+          ...mention,
+          description: `${mention.description} (for ${[...models].join(', ')})`,
+        }
+      : mention;
+  });
+}

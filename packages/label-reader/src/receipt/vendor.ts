@@ -1,0 +1,98 @@
+import { type Found, NOT_FOUND, type ReadRun } from '../pdf/scanned-text';
+import { rowText } from '../pdf/text-run';
+
+/** Chains whose name is a logo that reads badly, known also by their address on the web. */
+const CHAINS: [string, RegExp][] = [
+  ['The Home Depot', /home ?depot|how ?doers|more ?saving\W*more ?doing/i],
+  ["Lowe's", /\blowe'?s(?:\b|home)/i],
+  ['Menards', /\bmenards/i],
+  ['Harbor Freight Tools', /harbor ?freight/i],
+  ['Tractor Supply Co.', /tractor ?supply/i],
+  ['Walmart', /\bwal[-* ]?mart/i],
+  ['Costco', /\bcostco/i],
+  ['Best Buy', /\bbest ?buy(?:\.com| ?#)|welcome ?to ?best ?buy/i],
+  ['Target', /\btarget\.com|expect ?more\W*pay ?less/i],
+  ['Amazon', /\bamazon\.com/i],
+  ['SupplyHouse', /\bsupplyhouse\.com/i],
+];
+const GREETING =
+  /^\W*(?:welcome\s*to|thank\s*you\s*for\s*(?:shopping|choosing|visiting|dining)\s*(?:at|with)?|sold\s*by:?|from:)\s*/i;
+const NOT_A_NAME =
+  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b|\b[A-Z]{2},? ?\d{5}/i;
+const COMPANY = /(?:\b(?:inc|llc|ltd|corp|co)|sdn\W*bhd|s\/b)\b/i;
+const TRADE =
+  /hardware|supply|plumbing|heating|cooling|hvac|electric|appliance|roofing|lumber|services|mechanical|trading|enterprise|market|restaurant/i;
+const CUSTOMER =
+  /^(?:bill(?:ed)?|ship|sold) ?to\b|^(?:customer|service address)/i;
+const HEAD_ROWS = 9;
+
+export function findVendor(rows: ReadRun[][]): Found {
+  const heights = rows
+    .flat()
+    .map(run => run.height)
+    .sort((a, b) => a - b);
+  const usualHeight = heights[heights.length >> 1] ?? 1;
+  const head = rows.slice(0, HEAD_ROWS);
+  const customer = head.flat().find(run => CUSTOMER.test(run.text));
+  const names = head
+    .flatMap((row, index) => {
+      // Large print is often found a word at a time.
+      const isOneName = row.every(
+        (run, i) =>
+          i === 0 || run.x - row[i - 1]!.x - row[i - 1]!.width < run.height,
+      );
+      return (isOneName ? [{ ...row[0]!, text: rowText(row) }] : row).map(
+        run => ({ run, index }),
+      );
+    })
+    .filter(
+      ({ run }) =>
+        !customer ||
+        run.y < customer.y ||
+        Math.abs(run.x - customer.x) > 3 * run.height,
+    )
+    .map(({ run, index }) => {
+      const value = run.text
+        .replace(GREETING, '')
+        .replace(
+          /\s*(?:store\s*)?#\s*\d.*$|\s*\(\d{5,}.*$|^[^\w(]+|[^\w).]+$/gi,
+          '',
+        );
+      const score =
+        2 * Math.min(1.8, run.height / usualHeight) -
+        0.7 * index +
+        (COMPANY.test(value) ? 2.5 : 0) +
+        (TRADE.test(value) ? 1.5 : 0) +
+        (GREETING.test(run.text) ? 2 : 0) -
+        (/\d{3}/.test(value) ? 2.5 : 0) -
+        (/^[a-z]/.test(value) ? 1 : 0) -
+        (value.length < 5 ? 1.5 : 0) -
+        10 * (1 - (run.line?.confidence ?? 1));
+      return { value, score, run };
+    })
+    .filter(
+      ({ value }) =>
+        /\p{L}{3}/u.test(value) &&
+        value.length <= 60 &&
+        !NOT_A_NAME.test(value),
+    )
+    .sort((a, b) => b.score - a.score);
+  const [best, ...others] = names;
+  // A contractor's invoice can mention the shop where parts were bought.
+  const isFirm =
+    best !== undefined && (COMPANY.test(best.value) || TRADE.test(best.value));
+  for (const [value, pattern] of CHAINS) {
+    const run = (isFirm ? head : rows)
+      .flat()
+      .find(({ text }) => pattern.test(text));
+    if (run) return { value, confidence: 0.9, run };
+  }
+  if (!best) return NOT_FOUND;
+  const isSure = best.score > 1.5 && best.score - (others[0]?.score ?? 0) > 0.5;
+  return {
+    value: best.value,
+    confidence: isSure ? 0.8 : 0.5,
+    alternatives: others.slice(0, 2).map(({ value }) => value),
+    run: best.run,
+  };
+}
