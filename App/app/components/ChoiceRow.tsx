@@ -145,7 +145,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0.011,
+    // Android's screen reader skips a view that is fully transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     fontSize: 16,
   },
 });
