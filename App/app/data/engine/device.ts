@@ -1,0 +1,212 @@
+import type { Account } from '@home-equipment/data/entities/account';
+import type { Property } from '@home-equipment/data/entities/property';
+import { newId } from '@home-equipment/data/ids';
+import {
+  type InputOf,
+  RECORD_TYPES,
+  type RecordOf,
+  type RecordType,
+} from '@home-equipment/data/records';
+import { notFound } from '@home-equipment/data/refusal';
+import type { DeletionPlan } from '@home-equipment/data/rules/deletion';
+
+import type { Sql } from '../../db/connection';
+import type { CallApi } from '../api/client';
+
+import { type Context, type Topic, Watched } from './context';
+import { Downloads } from './downloads';
+import { Overlay } from './overlay';
+import { listRecords, type RecordQuery } from './queries';
+import { discardRefused, retryRefused } from './refused';
+import { readSetting } from './rows';
+import { type Lock, SyncRunner } from './syncRunner';
+import { Uploads } from './uploads';
+import { applyWrites, type CreateOptions, type Write } from './writes';
+
+export interface DeviceSettings extends Omit<Context, 'userId' | 'changed'> {
+  /** As it was at sign-in; each sync replaces it. */
+  account: Account;
+  lock?: Lock;
+  /** Tells the screens, and other tabs. */
+  onChange?: (topics: Topic[]) => void;
+  /** There is something new to send. */
+  onQueued?: () => void;
+}
+
+export interface Backlog {
+  /** Edits and uploads that wait to be sent. */
+  pending: number;
+  refused: number;
+  /** Null until the first sync on this device is complete. */
+  lastSyncedAt: string | null;
+}
+
+const TICK_MS = 60_000;
+
+/** One account's data on this device. */
+export class Device {
+  readonly account: Watched<Account>;
+  /** `now`, as of the last `tick`. */
+  readonly time = new Watched(new Date(0));
+  readonly properties = new Watched<Property[]>([]);
+  readonly backlog = new Watched<Backlog>({
+    pending: 0,
+    refused: 0,
+    lastSyncedAt: null,
+  });
+  readonly uploads: Uploads;
+  readonly downloads: Downloads;
+  readonly sync: SyncRunner;
+  readonly callApi: CallApi;
+  /** For reading. Every change goes through `write`. */
+  readonly sql: Sql;
+  private readonly context: Context;
+  private clockOffset = 0;
+
+  private constructor(private readonly settings: DeviceSettings) {
+    this.context = {
+      ...settings,
+      userId: settings.account.user.id,
+      changed: async topics => {
+        const list = [...topics];
+        await this.reload(list);
+        settings.onChange?.(list);
+      },
+    };
+    this.account = new Watched(settings.account);
+    this.uploads = new Uploads(this.context, () => this.syncNow());
+    this.downloads = new Downloads(this.context);
+    const lock = settings.lock ?? ((_, work) => work());
+    this.sync = new SyncRunner(this.context, this.uploads, lock);
+    this.callApi = settings.api.call;
+    this.sql = settings.database.sql;
+  }
+
+  static async open(settings: DeviceSettings): Promise<Device> {
+    const device = new Device(settings);
+    await device.reload(['account', 'property']);
+    return device;
+  }
+
+  /** The time by the server's clock, as far as the last sync tells. */
+  now(): Date {
+    return new Date(this.settings.clock() + this.clockOffset);
+  }
+
+  tick(): void {
+    const now = this.now();
+    const drift = Math.abs(now.getTime() - this.time.get().getTime());
+    if (drift >= TICK_MS) this.time.set(now);
+  }
+
+  list<Type extends RecordType>(
+    type: Type,
+    query?: RecordQuery<Type>,
+  ): Promise<RecordOf<Type>[]> {
+    return listRecords(this.sql, type, query);
+  }
+
+  async get<Type extends RecordType>(
+    type: Type,
+    id: string,
+  ): Promise<RecordOf<Type> | null> {
+    const query = { where: { id } } as RecordQuery<Type>;
+    return (await this.list(type, query))[0] ?? null;
+  }
+
+  /** Applies all of the writes or, with a `Refusal`, none. It does not wait for the server. */
+  write(writes: Write[]): Promise<void> {
+    return this.change(sql =>
+      applyWrites(sql, writes, this.account.get(), this.now()),
+    );
+  }
+
+  /** Returns the new record's id. */
+  async create<Type extends RecordType>(
+    type: Type,
+    fields: InputOf<Type>,
+    { id = newId(), updatedAt }: CreateOptions = {},
+  ): Promise<string> {
+    await this.write([
+      { action: 'create', type, id, updatedAt, fields } as Write,
+    ]);
+    return id;
+  }
+
+  update<Type extends RecordType>(
+    type: Type,
+    id: string,
+    fields: Partial<InputOf<Type>>,
+  ): Promise<void> {
+    return this.write([{ action: 'update', type, id, fields } as Write]);
+  }
+
+  delete(type: RecordType, id: string): Promise<void> {
+    return this.write([{ action: 'delete', type, id }]);
+  }
+
+  previewDeletion(type: RecordType, id: string): Promise<DeletionPlan> {
+    return this.context.database.transaction(async sql => {
+      const overlay = new Overlay(sql, this.context.userId);
+      const record = await overlay.get(type, id);
+      if (!record) throw notFound();
+      return overlay.planDeletion({ type, record });
+    });
+  }
+
+  /** Resolves once every queued edit is pushed and every change pulled. */
+  syncNow(): Promise<void> {
+    return this.sync.records();
+  }
+
+  /** Without an id, every refused change is sent again. */
+  retryRefused(id?: string): Promise<void> {
+    return this.change(sql => retryRefused(sql, id).then(() => []));
+  }
+
+  discardRefused(id: string): Promise<void> {
+    return this.change(sql =>
+      discardRefused(sql, this.context.userId, id).then(() => RECORD_TYPES),
+    );
+  }
+
+  /** Reads again what is held in memory, after this tab or another changed it. */
+  async reload(topics: Topic[]): Promise<void> {
+    const { sql } = this;
+    if (topics.includes('account')) {
+      const kept = await readSetting<{ account: Account; clockOffset: number }>(
+        sql,
+        'account',
+      );
+      const known = this.account.get();
+      this.clockOffset = kept?.clockOffset ?? 0;
+      this.tick();
+      // The time alone is no reason to draw every screen again.
+      if (kept)
+        this.account.set({ ...kept.account, serverTime: known.serverTime });
+    }
+    if (topics.includes('property')) {
+      this.properties.set(
+        await this.list('property', { orderBy: ['-isPrimary', 'name'] }),
+      );
+    }
+    const [counts] = await sql<Omit<Backlog, 'lastSyncedAt'>>(
+      `SELECT count(*) FILTER (WHERE state IN ('pending', 'queued')) AS pending,
+              count(*) FILTER (WHERE state = 'refused') AS refused
+       FROM (SELECT state FROM edits UNION ALL SELECT state FROM uploads)`,
+    );
+    this.backlog.set({
+      pending: counts?.pending ?? 0,
+      refused: counts?.refused ?? 0,
+      lastSyncedAt: await readSetting<string>(sql, 'lastSyncedAt'),
+    });
+  }
+
+  private async change(
+    work: (sql: Sql) => Promise<Iterable<RecordType>>,
+  ): Promise<void> {
+    const types = await this.context.database.transaction(work);
+    await this.context.changed([...types, 'queue']);
+    this.settings.onQueued?.();
+  }
+}

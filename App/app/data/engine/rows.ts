@@ -1,0 +1,77 @@
+// Records as rows. Lists travel as one JSON parameter, so that any number of them costs one statement.
+import {
+  type AnyRecord,
+  propertyIdOf,
+  type RecordType,
+  type TypedRecord,
+} from '@home-equipment/data/records';
+
+import type { Sql, SqlValue } from '../../db/connection';
+
+import { searchTextOf } from './search';
+
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export async function putRows(
+  sql: Sql,
+  rows: (TypedRecord & { feed: string | null })[],
+): Promise<void> {
+  if (!rows.length) return;
+  const values = rows.map(row => [
+    row.record.id,
+    row.type,
+    row.feed,
+    propertyIdOf(row),
+    row.record.assetId ?? null,
+    searchTextOf(row),
+    row.record,
+  ]);
+  await sql(
+    `INSERT OR REPLACE INTO records
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
+     FROM json_each(?)`,
+    [JSON.stringify(values)],
+  );
+}
+
+export async function deleteRows(sql: Sql, ids: string[]): Promise<void> {
+  if (!ids.length) return;
+  await sql(`DELETE FROM records WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function selectTyped(
+  sql: Sql,
+  condition: string,
+  params: SqlValue[],
+): Promise<TypedRecord[]> {
+  const rows = await sql<{ type: RecordType; data: string }>(
+    `SELECT type, data FROM records WHERE ${condition}`,
+    params,
+  );
+  return rows.map(({ type, data }) => ({
+    type,
+    record: JSON.parse(data) as AnyRecord,
+  }));
+}
+
+export async function readSetting<Value>(
+  sql: Sql,
+  name: string,
+): Promise<Value | null> {
+  const [row] = await sql<{ value: string }>(
+    'SELECT value FROM settings WHERE name = ?',
+    [name],
+  );
+  return row ? (JSON.parse(row.value) as Value) : null;
+}
+
+export async function writeSetting(
+  sql: Sql,
+  name: string,
+  value: unknown,
+): Promise<void> {
+  await sql('INSERT OR REPLACE INTO settings VALUES (?, ?)', [
+    name,
+    JSON.stringify(value),
+  ]);
+}

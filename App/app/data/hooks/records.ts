@@ -1,0 +1,114 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  RECORD_TYPES,
+  type RecordOf,
+  type RecordType,
+} from '@home-equipment/data/records';
+
+import { useDevice } from '../contexts';
+import type { Topic } from '../engine/context';
+import type { Device } from '../engine/device';
+import {
+  countRecords,
+  countRecordsBy,
+  type Counts,
+  type FieldOf,
+  type RecordQuery,
+  type Where,
+} from '../engine/queries';
+import {
+  searchRecords,
+  type SearchResults,
+  type SearchScope,
+} from '../engine/search';
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last result while the next one loads, as when a limit grows. */
+  keepPrevious?: boolean;
+}
+
+/** Any read of the device's data. `key` holds all that `read` depends on; it runs again when one of `topics` changes. */
+export function useDeviceQuery<Result>(
+  key: readonly unknown[],
+  topics: readonly Topic[],
+  read: (device: Device) => Promise<Result>,
+  { enabled = true, keepPrevious }: ReadOptions = {},
+): UseQueryResult<Result> {
+  const device = useDevice();
+  return useQuery({
+    queryKey: ['device', ...key],
+    queryFn: () => read(device),
+    meta: { topics },
+    staleTime: Infinity,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** `data` is null where there is no such record, or no id. */
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null | undefined,
+): UseQueryResult<RecordOf<Type> | null> {
+  return useDeviceQuery(['record', type, id], [type], async device =>
+    id ? device.get(type, id) : null,
+  );
+}
+
+export function useRecords<Type extends RecordType>(
+  type: Type,
+  query?: RecordQuery<Type>,
+  options?: ReadOptions,
+): UseQueryResult<RecordOf<Type>[]> {
+  return useDeviceQuery(
+    ['records', type, query],
+    [type],
+    device => device.list(type, query),
+    options,
+  );
+}
+
+export function useCount<Type extends RecordType>(
+  type: Type,
+  where?: Where<Type>,
+  options?: ReadOptions,
+): UseQueryResult<number> {
+  return useDeviceQuery(
+    ['count', type, where],
+    [type],
+    ({ sql }) => countRecords(sql, type, where),
+    options,
+  );
+}
+
+export function useCountsBy<Type extends RecordType>(
+  type: Type,
+  field: FieldOf<Type>,
+  where?: Where<Type>,
+  options?: ReadOptions,
+): UseQueryResult<Counts> {
+  return useDeviceQuery(
+    ['countsBy', type, field, where],
+    [type],
+    ({ sql }) => countRecordsBy(sql, type, field, where),
+    options,
+  );
+}
+
+export function useSearch(
+  text: string,
+  scope?: SearchScope,
+): UseQueryResult<SearchResults> {
+  return useDeviceQuery(
+    ['search', text, scope],
+    RECORD_TYPES,
+    ({ sql }) => searchRecords(sql, text, scope),
+    { keepPrevious: true },
+  );
+}

@@ -1,0 +1,14 @@
+export { type CallApi, createApi, OfflineError } from './api/client';
+export { useDevice, useSession } from './contexts';
+export { default as DataProvider } from './DataProvider';
+export type { Access } from './engine/access';
+export type { Device } from './engine/device';
+export type { LocalFile } from './engine/downloads';
+export type { RecordQuery, Where } from './engine/queries';
+export type { RefusedChange } from './engine/refused';
+export type { SearchResults, SearchScope } from './engine/search';
+export type { Write } from './engine/writes';
+export * from './hooks/account';
+export * from './hooks/files';
+export * from './hooks/records';
+export * from './hooks/sync';

@@ -1,0 +1,42 @@
+import type { Sql } from './connection';
+
+const RECORD_COLUMNS = `
+  id TEXT PRIMARY KEY, type TEXT NOT NULL, feed TEXT, property_id TEXT, asset_id TEXT,
+  search TEXT NOT NULL, data TEXT NOT NULL`;
+
+/** A database's `user_version` counts the steps that it has taken. Add steps; never change one. */
+const MIGRATIONS: string[][] = [
+  [
+    // What screens show. A row that a queued edit made or changed has no feed.
+    `CREATE TABLE records (${RECORD_COLUMNS})`,
+    'CREATE INDEX records_by_property ON records (type, property_id)',
+    'CREATE INDEX records_by_asset ON records (asset_id, type)',
+    'CREATE INDEX records_edited ON records (feed) WHERE feed IS NULL',
+    // The server's version of each row that a queued edit changed or deleted.
+    `CREATE TABLE shadowed (${RECORD_COLUMNS})`,
+    `CREATE TABLE edits (
+      position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, record_id TEXT NOT NULL,
+      state TEXT NOT NULL, refusal TEXT, data TEXT NOT NULL)`,
+    'CREATE INDEX edits_by_record ON edits (record_id)',
+    `CREATE TABLE uploads (
+      document_id TEXT PRIMARY KEY, property_id TEXT NOT NULL, files TEXT NOT NULL,
+      state TEXT NOT NULL, refusal TEXT, kept_at INTEGER NOT NULL, retry_at INTEGER NOT NULL DEFAULT 0)`,
+    `CREATE TABLE downloads (
+      document_id TEXT NOT NULL, variant TEXT NOT NULL, file TEXT NOT NULL,
+      PRIMARY KEY (document_id, variant))`,
+    'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];
+
+export async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql<{ user_version: number }>('PRAGMA user_version');
+  const taken = row?.user_version ?? 0;
+  if (taken > MIGRATIONS.length) {
+    throw new Error(
+      "This device's data was saved by a newer version of the app. Update the app to open it.",
+    );
+  }
+  if (taken === MIGRATIONS.length) return;
+  for (const statement of MIGRATIONS.slice(taken).flat()) await sql(statement);
+  await sql(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

@@ -1,0 +1,34 @@
+// A real SQLite for Jest and Node: its WebAssembly build, in memory.
+let loading;
+
+export function loadSqlite() {
+  // Jest's own `require` cannot load an ES module that uses import.meta; Node's can.
+  const nodeRequire = process
+    .getBuiltinModule('node:module')
+    .createRequire(`${process.cwd()}/`);
+  return (loading ??= nodeRequire('@sqlite.org/sqlite-wasm').default());
+}
+
+/** By name. They outlive `close`, as files would. */
+export const databases = new Map();
+
+export async function runOn(name: string, statement: string, params = []) {
+  const sqlite = await loadSqlite();
+  if (!databases.has(name)) databases.set(name, new sqlite.oo1.DB(':memory:'));
+  return databases
+    .get(name)
+    .selectObjects(statement, params.length ? params : undefined);
+}
+
+export function destroy(name: string) {
+  databases.get(name)?.close();
+  databases.delete(name);
+}
+
+export function connectInMemory(name: string) {
+  return {
+    run: (statement, params) => runOn(name, statement, params),
+    close: async () => {},
+    destroy: async () => destroy(name),
+  };
+}
