@@ -10,6 +10,8 @@ export interface Patch extends Point {
   length: number;
   thickness: number;
   angle: number;
+  /** On a curved line, the text at a distance d from the centre lies `bend` × d² lower. */
+  bend: number;
 }
 
 export interface Box {
@@ -26,7 +28,10 @@ export function turn({ x, y }: Point, angle: number): Point {
 
 /** The point that lies `along` and `across` from a patch's centre. */
 export function pointOf(patch: Patch, along: number, across = 0): Point {
-  const { x, y } = turn({ x: along, y: across }, patch.angle);
+  const { x, y } = turn(
+    { x: along, y: across + patch.bend * along ** 2 },
+    patch.angle,
+  );
   return { x: patch.x + x, y: patch.y + y };
 }
 
@@ -50,9 +55,11 @@ export function boundsOf(points: Point[]): Box {
 
 /** The part of a patch between two shares of its length. */
 export function slicePatch(patch: Patch, from: number, to: number): Patch {
+  const along = ((from + to) / 2 - 0.5) * patch.length;
   return {
     ...patch,
-    ...pointOf(patch, ((from + to) / 2 - 0.5) * patch.length),
+    ...pointOf(patch, along),
+    angle: patch.angle + Math.atan(2 * patch.bend * along),
     length: (to - from) * patch.length,
   };
 }
@@ -67,20 +74,28 @@ export function cutPatch(
   const { data: source, width: sourceWidth, height: sourceHeight } = image;
   // Several samples for each pixel keep thin strokes when a large patch shrinks.
   const grid = Math.min(3, Math.max(1, Math.round(patch.thickness / height)));
-  const along = turn({ x: patch.length / width / grid, y: 0 }, patch.angle);
+
   const down = turn({ x: 0, y: patch.thickness / height / grid }, patch.angle);
-  const origin = pointOf(patch, -patch.length / 2, -patch.thickness / 2);
+  const tops = Array.from({ length: width * grid }, (_, column) =>
+    pointOf(
+      patch,
+      ((column + 0.5) / width / grid - 0.5) * patch.length,
+      -patch.thickness / 2,
+    ),
+  );
   const [maxX, maxY] = [sourceWidth - 1.001, sourceHeight - 1.001];
   const stride = sourceWidth * 3;
   const sums = new Float32Array(width * height * 3);
   const share = 1 / (grid * grid);
   for (let row = 0; row < height * grid; row++) {
-    const startX = origin.x + (row + 0.5) * down.x + along.x / 2 - 0.5;
-    const startY = origin.y + (row + 0.5) * down.y + along.y / 2 - 0.5;
+    const [downX, downY] = [
+      (row + 0.5) * down.x - 0.5,
+      (row + 0.5) * down.y - 0.5,
+    ];
     const outRow = ((row / grid) | 0) * width;
     for (let column = 0; column < width * grid; column++) {
-      const x = Math.max(0, Math.min(maxX, startX + column * along.x));
-      const y = Math.max(0, Math.min(maxY, startY + column * along.y));
+      const x = Math.max(0, Math.min(maxX, tops[column]!.x + downX));
+      const y = Math.max(0, Math.min(maxY, tops[column]!.y + downY));
       const right = x - (x | 0);
       const below = y - (y | 0);
       const from = (y | 0) * stride + (x | 0) * 3;

@@ -1,9 +1,25 @@
-import type {
-  NameplateReading,
-  ReadField,
+import {
+  type NameplateReading,
+  needsReview,
+  type ReadField,
 } from '@home-equipment/data/readings';
+import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { locate, patchOfChars, readText } from '../ocr';
+import { loadImage } from '../image/open-image';
+import type { Raster } from '../image/raster';
+import { readBarcodes } from '../ocr/barcodes';
+import { locate } from '../ocr/locate';
+import type { TextLine } from '../ocr/read-text';
+
+import { applyBarcodes } from './barcode-values';
+import { brandBySerial, readBrand } from './brand';
+import { layOut } from './candidates';
+import { readCapacity } from './capacity';
+import { readEquipmentType } from './equipment-type';
+import { contextOf, identify, type Identity } from './identify';
+import { readMadeDate } from './made-date';
+import { type Finding, NOT_FOUND } from './plate-line';
+import { glance, lookCloser } from './survey';
 
 export interface NameplateRequest {
   path: string;
@@ -11,33 +27,117 @@ export interface NameplateRequest {
   strips?: boolean;
 }
 
-const UNREAD = { value: null, confidence: 0 };
+/** The longer side of the copy that lines are read from. */
+const READ_SIDE = 2048;
+/** Below this, a model or serial is worth the time of looking for barcodes. */
+const BARCODES_BELOW = 0.8;
 
+const CODE_KINDS = ['model', 'serial'] as const;
+
+const weakest = ({ model, serial }: Identity) =>
+  Math.min(model.confidence, serial.confidence);
+
+/** The surer of two looks at one value, with the other as an alternative. */
+function reconcile(first: Finding, second: Finding): Finding {
+  const [best, other] =
+    first.confidence > second.confidence ? [first, second] : [second, first];
+  if (!other.value || plainKey(other.value) === plainKey(best.value ?? ''))
+    return best;
+  return {
+    ...best,
+    confidence: best.confidence * (1 - other.confidence * 0.7),
+    alternatives: [...new Set([other.value, ...(best.alternatives ?? [])])],
+  };
+}
+
+/** Spends more on a photo only while its model or serial is in doubt. */
+async function examine(
+  image: Raster,
+  today: string,
+): Promise<Identity & { lines: TextLine[] }> {
+  const first = await glance(image);
+  const read = await identify(image, first.lines, today);
+  if (weakest(read) >= BARCODES_BELOW) return { ...read, lines: first.lines };
+
+  const barcodes = await readBarcodes(image);
+  const checked = ({ model, serial }: Identity, lines: TextLine[]) => {
+    const context = contextOf(lines, model.value, today);
+    return {
+      model: applyBarcodes('model', model, barcodes, context),
+      serial: applyBarcodes('serial', serial, barcodes, context),
+      lines,
+    };
+  };
+  const result = checked(read, first.lines);
+  const doubts = CODE_KINDS.filter(kind => needsReview(result[kind]));
+  if (doubts.length === 0) return result;
+
+  const { labels } = layOut(first.lines);
+  const places = doubts.flatMap(kind => {
+    const isLabelled = labels.some(
+      label => label.kind === kind && label.strength >= 0.8,
+    );
+    return (isLabelled && read[kind].patch) || [];
+  });
+  const { lines } = await lookCloser(
+    image,
+    first,
+    places.length === doubts.length ? places : undefined,
+  );
+  const again = await identify(image, lines, today, first.lines);
+  for (const kind of doubts) read[kind] = reconcile(read[kind], again[kind]);
+  return checked(read, [...lines, ...first.lines]);
+}
+
+/** Reads a photo of a nameplate. With no plate in it, every value is null. */
 export async function readNameplate({
   path,
   strips = false,
 }: NameplateRequest): Promise<NameplateReading> {
-  const { image, lines } = await readText(path);
-  async function labelled(pattern: RegExp): Promise<ReadField> {
-    for (const line of lines) {
-      const [start, end] = pattern.exec(line.text)?.indices?.[1] ?? [];
-      if (start === undefined || end === undefined) continue;
-      const chars = line.chars.slice(start, end);
-      return {
-        value: line.text.slice(start, end),
-        confidence: Math.min(...chars.map(char => char.confidence)),
-        ...(await locate(image, patchOfChars(line, start, end), strips)),
-      };
-    }
-    return UNREAD;
+  const today = new Date().toISOString().slice(0, 10);
+  const image = await loadImage(path, READ_SIDE);
+  const { model, serial, lines } = await examine(image, today);
+  const printed = readBrand(lines, model.value);
+  const { systemType, module } = readEquipmentType(
+    lines,
+    printed.value,
+    model.value,
+  );
+  const brand =
+    (printed.confidence < 0.35 && brandBySerial(serial.value, module.value)) ||
+    printed;
+  const layout = layOut(lines);
+  // Any text has words and numbers that could pass for a brand or a code.
+  const isPlate =
+    layout.labels.some(
+      ({ kind, strength }) =>
+        (kind === 'model' || kind === 'serial') && strength >= 0.8,
+    ) ||
+    [brand, model, serial, systemType].some(finding => !needsReview(finding));
+
+  async function toField<Value>(
+    finding: Finding<Value>,
+  ): Promise<ReadField<Value>> {
+    if (!isPlate) return NOT_FOUND;
+    const { patch, confidence, alternatives, ...rest } = finding;
+    return {
+      ...rest,
+      confidence: Math.floor(Math.min(0.99, confidence) * 100) / 100,
+      ...(alternatives?.length ? { alternatives } : {}),
+      ...(patch && (await locate(image, patch, strips))),
+    };
   }
   return {
-    brand: UNREAD,
-    model: await labelled(/MOD(?:EL)?\W*(?:NO)?\W*([\w-]{4,})/di),
-    serial: await labelled(/SER(?:IAL)?\W*(?:NO)?\W*([\w-]{4,})/di),
-    mfgDate: UNREAD,
-    capacity: UNREAD,
-    systemType: UNREAD,
-    module: UNREAD,
+    brand: await toField(brand),
+    model: await toField(model),
+    serial: await toField(serial),
+    mfgDate: await toField(
+      readMadeDate(layout, serial, contextOf(lines, model.value, today)),
+    ),
+    capacity: await toField(
+      readCapacity(lines, brand.value, model, systemType.value),
+    ),
+    systemType: await toField(systemType),
+    module: await toField(module),
   };
 }

@@ -1,4 +1,4 @@
-import { boundsOf, type Patch, type Point, turn } from '../image/patch';
+import { type Patch, type Point, turn } from '../image/patch';
 import { openRaster, type Raster, toRaster } from '../image/raster';
 
 import { loadNetworks } from './networks';
@@ -6,77 +6,68 @@ import { loadNetworks } from './networks';
 const INK_ABOVE = 0.3;
 const MIN_MEAN_SCORE = 0.5;
 /** The detector marks a shrunken core of each line; this is how far it grows back. */
-const GROWTH = 1.6;
+const GROWTH = 1.65;
+const MIN_AREA = 12;
+/** Only a line this many times longer than it is thick can be seen to curve. */
+const BENDS_FROM = 10;
 /** Below this length-to-thickness ratio, a blob's own direction means little. */
 export const ELONGATED = 2;
 
-/** The pixels on the outline of each connected area of the detector's map. */
-function findBlobs(map: Float32Array, width: number): Point[][] {
+/** The pixels of each connected area of the detector's map. */
+function findBlobs(map: Float32Array, width: number): number[][] {
   const seen = new Uint8Array(map.length);
-  const blobs: Point[][] = [];
+  const blobs: number[][] = [];
   for (let start = 0; start < map.length; start++) {
     if (map[start]! <= INK_ABOVE || seen[start]) continue;
-    const outline: Point[] = [];
-    const pending = [start];
-    let [area, score] = [0, 0];
+    const blob = [start];
+    const grow = (next: number) => {
+      if (seen[next] !== 0 || map[next]! <= INK_ABOVE) return;
+      seen[next] = 1;
+      blob.push(next);
+    };
+    let score = 0;
     seen[start] = 1;
-    for (let at = pending.pop(); at !== undefined; at = pending.pop()) {
-      area += 1;
+    for (const at of blob) {
       score += map[at]!;
-      const x = at % width;
-      let inkedSides = 0;
-      for (let side = 0; side < 4; side++) {
-        if ((side === 0 && x === 0) || (side === 1 && x === width - 1))
-          continue;
-        const next = at + (side < 2 ? 1 : width) * (side % 2 ? 1 : -1);
-        if (next < 0 || next >= map.length || map[next]! <= INK_ABOVE) continue;
-        inkedSides += 1;
-        if (!seen[next]) pending.push(next);
-        seen[next] = 1;
-      }
-      if (inkedSides < 4)
-        outline.push({ x: x + 0.5, y: (at - x) / width + 0.5 });
+      if (at % width > 0) grow(at - 1);
+      if (at % width < width - 1) grow(at + 1);
+      grow(at - width);
+      grow(at + width);
     }
-    if (area >= 12 && score / area >= MIN_MEAN_SCORE) blobs.push(outline);
+    if (blob.length >= MIN_AREA && score / blob.length >= MIN_MEAN_SCORE)
+      blobs.push(blob);
   }
   return blobs;
 }
 
-function convexHull(points: Point[]): Point[] {
-  const sorted = points.toSorted((a, b) => a.x - b.x || a.y - b.y);
-  return [sorted, sorted.toReversed()].flatMap(side => {
-    const hull: Point[] = [];
-    for (const point of side) {
-      while (hull.length > 1) {
-        const [a, b] = [hull.at(-2)!, hull.at(-1)!];
-        if ((b.x - a.x) * (point.y - a.y) > (b.y - a.y) * (point.x - a.x))
-          break;
-        hull.pop();
-      }
-      hull.push(point);
-    }
-    return hull.slice(0, -1);
-  });
-}
-
-/** The smallest turned rectangle around some points, with its longer side as its length. */
-function enclose(points: Point[]): Patch {
-  const hull = convexHull(points);
-  const fits = hull.map((from, i) => {
-    const to = hull[(i + 1) % hull.length]!;
-    const angle = Math.atan2(to.y - from.y, to.x - from.x);
-    const box = boundsOf(hull.map(point => turn(point, -angle)));
-    const centre = {
-      x: (box.left + box.right) / 2,
-      y: (box.top + box.bottom) / 2,
-    };
-    const [length, thickness] = [box.right - box.left, box.bottom - box.top];
-    return { ...turn(centre, angle), length, thickness, angle };
-  });
-  const best = fits.reduce((a, b) =>
-    a.length * a.thickness <= b.length * b.thickness ? a : b,
-  );
-  return best.length >= best.thickness ? best : crosswise(best);
+/** The strip that best fits some pixels: along their main axis, bent as they are, and of the same area. */
+function fitStrip(points: Point[], pixelArea: number): Patch {
+  const mean = (of: (point: Point) => number, all = points) =>
+    all.reduce((sum, point) => sum + of(point), 0) / all.length;
+  const [x, y] = [mean(p => p.x), mean(p => p.y)];
+  const angle =
+    Math.atan2(
+      2 * mean(p => (p.x - x) * (p.y - y)),
+      mean(p => (p.x - x) ** 2 - (p.y - y) ** 2),
+    ) / 2;
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const local = points.map(p => ({
+    x: (p.x - x) * cos + (p.y - y) * sin,
+    y: (p.y - y) * cos - (p.x - x) * sin,
+  }));
+  const first = local.reduce((least, p) => Math.min(least, p.x), 0);
+  const last = local.reduce((most, p) => Math.max(most, p.x), 0);
+  const length = last - first + Math.sqrt(pixelArea);
+  const thickness = (points.length * pixelArea) / length;
+  const middle = (first + last) / 2;
+  const spread = mean(p => (p.x - middle) ** 2, local);
+  const bow = (p: Point) => (p.x - middle) ** 2 - spread;
+  const bend =
+    length > BENDS_FROM * thickness
+      ? mean(p => p.y * bow(p), local) / mean(p => bow(p) ** 2, local)
+      : 0;
+  const centre = turn({ x: middle, y: -bend * spread }, angle);
+  return { x: x + centre.x, y: y + centre.y, length, thickness, angle, bend };
 }
 
 /** The same rectangle, with its text running along the other side. */
@@ -102,11 +93,15 @@ export async function detectLines(
     await toRaster(openRaster(image).resize(width, height, { fit: 'fill' })),
   );
   const [scaleX, scaleY] = [image.width / width, image.height / height];
-  return findBlobs(values, width).map(outline => {
-    const core = enclose(
-      outline.map(p => ({ x: p.x * scaleX, y: p.y * scaleY })),
+  return findBlobs(values, width).map(blob => {
+    const core = fitStrip(
+      blob.map(at => ({
+        x: ((at % width) + 0.5) * scaleX,
+        y: (Math.floor(at / width) + 0.5) * scaleY,
+      })),
+      scaleX * scaleY,
     );
-    const [length, thickness] = [core.length + scaleX, core.thickness + scaleY];
+    const { length, thickness } = core;
     const margin = (GROWTH * length * thickness) / (length + thickness);
     return { ...core, length: length + margin, thickness: thickness + margin };
   });

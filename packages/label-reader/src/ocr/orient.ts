@@ -11,7 +11,7 @@ const DECISIVE_LEAD = 4;
 const ratio = (patch: Patch) => patch.length / patch.thickness;
 
 export function reversed(patch: Patch): Patch {
-  return { ...patch, angle: patch.angle + Math.PI };
+  return { ...patch, angle: patch.angle + Math.PI, bend: -patch.bend };
 }
 
 export function runsAlong(patch: Patch, angle: number): boolean {

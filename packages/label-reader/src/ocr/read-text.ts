@@ -4,7 +4,7 @@ import type { Raster } from '../image/raster';
 
 import { detectLines } from './detect';
 import { alignPatch, findReadingAngle, reversed, runsAlong } from './orient';
-import { recogniseLine, type Recognition } from './recognise';
+import { recogniseLine, type Recognition, type Treatment } from './recognise';
 
 export interface TextLine extends Recognition {
   /** Where the line is on the page's image. */
@@ -31,7 +31,7 @@ export interface ReadTextOptions {
   upright?: boolean;
 }
 
-const MIN_LINE_CONFIDENCE = 0.5;
+export const MIN_LINE_CONFIDENCE = 0.5;
 const MAX_ENLARGEMENT = 2;
 
 export function levelBox(patch: Patch, angle: number): Box {
@@ -52,12 +52,17 @@ export async function readLine(
   image: Raster,
   detected: Patch,
   angle: number,
+  treatment?: Treatment,
 ): Promise<TextLine> {
   const patch = alignPatch(detected, angle);
   const box = levelBox(patch, angle);
-  const line = { ...(await recogniseLine(image, patch)), patch, box };
+  const line = {
+    ...(await recogniseLine(image, patch, treatment)),
+    patch,
+    box,
+  };
   if (runsAlong(patch, angle) || line.confidence > 0.95) return line;
-  const other = await recogniseLine(image, reversed(patch));
+  const other = await recogniseLine(image, reversed(patch), treatment);
   return other.confidence > line.confidence
     ? { ...other, patch: reversed(patch), box }
     : line;

@@ -11,6 +11,8 @@ export interface ReadChar {
   /** The next most likely character, or '' if that is none at all. */
   rival: string;
   rivalConfidence: number;
+  /** How likely a space before it is. The network often leaves spaces out. */
+  spaceBefore?: number;
 }
 
 export interface Recognition {
@@ -32,6 +34,7 @@ function decode(
 ): ReadChar[] {
   const chars: ReadChar[] = [];
   let previous = 0;
+  let spaceBefore = 0;
   for (let step = 0; step < steps; step++) {
     const row = scores.subarray(step * alphabet.length);
     let [best, second] = row[0]! >= row[1]! ? [0, 1] : [1, 0];
@@ -46,12 +49,16 @@ function decode(
         at: (step + 0.5) / steps,
         rival: alphabet[second]!,
         rivalConfidence: row[second]!,
+        spaceBefore:
+          best === previous ? chars.at(-1)!.spaceBefore : spaceBefore,
       };
+      spaceBefore = 0;
       if (best !== previous) chars.push(read);
       else if (read.confidence > chars.at(-1)!.confidence) {
         chars[chars.length - 1] = read;
       }
     }
+    spaceBefore = Math.max(spaceBefore, row[alphabet.length - 1]!);
     previous = best;
   }
   while (chars[0]?.char === ' ') chars.shift();
@@ -59,18 +66,26 @@ function decode(
   return chars;
 }
 
+export interface Treatment {
+  /** Below 1, the line is read narrower than it is printed, which is quicker. */
+  stretch?: number;
+  /** Applied to the straightened line before it is read. */
+  retouch?: (line: Raster) => Raster | Promise<Raster>;
+}
+
 export async function recogniseLine(
   image: Raster,
   patch: Patch,
+  { stretch = 1, retouch = line => line }: Treatment = {},
 ): Promise<Recognition> {
   const { recogniser, alphabet } = await loadNetworks();
-  const natural = (LINE_HEIGHT * patch.length) / patch.thickness;
+  const natural = (stretch * LINE_HEIGHT * patch.length) / patch.thickness;
   const width = Math.min(
     MAX_LINE_WIDTH,
     Math.max(32, Math.ceil(natural / 8) * 8),
   );
   const { values, shape } = await recogniser(
-    cutPatch(image, patch, width, LINE_HEIGHT),
+    await retouch(cutPatch(image, patch, width, LINE_HEIGHT)),
   );
   const chars = decode(values, shape[1]!, alphabet);
   const total = chars.reduce((sum, char) => sum + char.confidence, 0);

@@ -7,6 +7,7 @@ export const PLUMBING_TYPES: EquipmentTypeFact[] = [
     module: 'plumbing',
     plateKeywords: [
       'storage water heater',
+      'storage tank water heater',
       'chauffe-eau',
       'calentador de agua',
     ],
@@ -22,7 +23,7 @@ export const PLUMBING_TYPES: EquipmentTypeFact[] = [
     id: 'gas-water-heater',
     name: 'Gas water heater',
     module: 'plumbing',
-    plateKeywords: ['gas fired water heater', 'automatic storage water heater'],
+    plateKeywords: ['gas fired water heater'],
     synonyms: ['propane water heater', 'gas hot water heater'],
     variantOf: 'water-heater',
     serialKind: 'water heater',

@@ -28,6 +28,7 @@ const cut = (width: number, height: number) =>
       length: 512,
       thickness: (512 * height) / width,
       angle: 0,
+      bend: 0,
     },
     width,
     height,

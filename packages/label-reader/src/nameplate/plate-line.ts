@@ -1,0 +1,100 @@
+import type { Patch } from '../image/patch';
+import { patchOfChars } from '../ocr/locate';
+import type { TextLine } from '../ocr/read-text';
+import type { ReadChar } from '../ocr/recognise';
+
+/** The characters of a line from `start` up to `end`. */
+export interface Span {
+  line: TextLine;
+  start: number;
+  end: number;
+}
+
+/** A value, with the place that it was read from if it is printed. */
+export interface Finding<Value = string> {
+  value: Value | null;
+  confidence: number;
+  alternatives?: Value[];
+  patch?: Patch;
+}
+
+export const NOT_FOUND = { value: null, confidence: 0 };
+
+export const textOf = ({ line, start, end }: Span): string =>
+  line.text.slice(start, end);
+
+export const patchOf = ({ line, start, end }: Span): Patch =>
+  patchOfChars(line, start, end);
+
+/** The distance between the centres of two of a line's characters, in line thicknesses. */
+export function gapBetween(
+  { chars, patch }: TextLine,
+  from: number,
+  to: number,
+): number {
+  return ((chars[to]!.at - chars[from]!.at) * patch.length) / patch.thickness;
+}
+
+function capital(char: string): string {
+  return char.normalize('NFD').charAt(0).toUpperCase();
+}
+
+/** The network both drops and invents spaces, so its opinion is weighed against the width of the gap. */
+function isSpace(chance: number, gapInPitches: number): boolean {
+  return gapInPitches >= 2.3 - 1.2 * chance ** 0.5;
+}
+
+/** A line in unaccented capitals, with its spaces checked. */
+export function tidyLine(line: TextLine): TextLine {
+  const inked = line.chars.filter(({ char }) => char !== ' ');
+  const gaps = inked.slice(1).map((read, i) => read.at - inked[i]!.at);
+  const pitch = gaps.reduce((sum, gap) => sum + gap, 0) / gaps.length;
+  const chars = inked.flatMap((read, i): ReadChar[] => {
+    const char = {
+      ...read,
+      char: capital(read.char),
+      rival: capital(read.rival),
+    };
+    const gap = gaps[i - 1];
+    const chance = read.spaceBefore ?? 0;
+    if (gap === undefined || !(chance > 0.97 || isSpace(chance, gap / pitch)))
+      return [char];
+    return [
+      {
+        char: ' ',
+        confidence: 1,
+        at: read.at - gap / 2,
+        rival: '',
+        rivalConfidence: 0,
+      },
+      char,
+    ];
+  });
+  return { ...line, chars, text: chars.map(({ char }) => char).join('') };
+}
+
+export function spansMatching(
+  line: TextLine,
+  pattern: RegExp,
+): (Span & { match: RegExpExecArray })[] {
+  return [...line.text.matchAll(pattern)].map(match => ({
+    line,
+    start: match.index,
+    end: match.index + match[0].length,
+    match,
+  }));
+}
+
+export function weakestChar({ line, start, end }: Span): number {
+  const chars = line.chars
+    .slice(start, end)
+    .filter(({ char }) => /\w/.test(char));
+  return Math.min(1, ...chars.map(({ confidence }) => confidence));
+}
+
+export function bestOf<Item>(
+  items: Item[],
+  score: (item: Item) => number,
+): Item | undefined {
+  return items.toSorted((a, b) => score(b) - score(a))[0];
+}

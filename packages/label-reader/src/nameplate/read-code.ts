@@ -1,0 +1,168 @@
+import {
+  decodeSerial,
+  findModelFamilies,
+  plainKey,
+  settleSerial,
+} from '@home-equipment/equipment-catalog';
+
+import { slicePatch } from '../image/patch';
+import type { Raster } from '../image/raster';
+import { soften, stretchContrast } from '../image/retouch';
+import { type ReadChar, recogniseLine, type Treatment } from '../ocr/recognise';
+
+import type { Candidate, CodeKind } from './candidates';
+import { findCodes } from './codes';
+import { findLabels } from './labels';
+import {
+  bestOf,
+  type Finding,
+  NOT_FOUND,
+  patchOf,
+  type Span,
+  textOf,
+  tidyLine,
+} from './plate-line';
+import { similarity } from './similarity';
+import { type Spelling, weighSpellings } from './spelling';
+
+export interface CodeContext {
+  brand: string | null;
+  type: string | null;
+  today: string;
+}
+
+/** Further looks at a value, taken in turn until it is settled. `trim` scales the line's thickness. */
+const SECOND_LOOKS: (Treatment & { trim: number })[] = [
+  { trim: 1, stretch: 1.15, retouch: stretchContrast },
+  { trim: 0.8, stretch: 1.1, retouch: stretchContrast },
+  { trim: 1, stretch: 1.4, retouch: soften },
+  { trim: 0.7, stretch: 0.9, retouch: soften },
+];
+const SETTLED = 0.92;
+/** The network is overconfident: this power puts the review line at a chance of about 0.8. */
+const CALIBRATION = 2.3;
+const MAX_ALTERNATIVES = 3;
+
+function plausibility(
+  kind: CodeKind,
+  text: string,
+  context: CodeContext,
+): number {
+  if (kind === 'model') {
+    const families = findModelFamilies(text);
+    if (families.some(({ brands }) => brands.includes(context.brand ?? '')))
+      return 12;
+    return families.length > 0 ? 2 : 1;
+  }
+  const query = { ...context, serial: text };
+  return (
+    (settleSerial(query).format === 'fits' ? 25 : 1) *
+    (decodeSerial(query).length > 0 ? 4 : 1)
+  );
+}
+
+const charsOf = ({ line, start, end }: Span) => line.chars.slice(start, end);
+
+/** Reads a code's part of its line again, with a little of what surrounds it. */
+async function lookAgain(
+  image: Raster,
+  code: Span,
+  { trim, ...treatment }: (typeof SECOND_LOOKS)[number],
+): Promise<ReadChar[] | undefined> {
+  const { line } = code;
+  const step = line.patch.thickness / line.patch.length;
+  const opening = findLabels(line).findLast(
+    label => label.end <= code.start && label.end > code.start - 4,
+  );
+  const start =
+    opening && code.start - opening.start < 16 ? opening.start : code.start;
+  // Past the line's own ends there may be a character that the detector clipped.
+  const from = start === 0 ? -0.15 * step : line.chars[start]!.at - 0.5 * step;
+  const to =
+    code.end === line.chars.length
+      ? 1 + 0.3 * step
+      : line.chars[code.end - 1]!.at + 0.55 * step;
+  const patch = {
+    ...slicePatch(line.patch, from, to),
+    thickness: line.patch.thickness * trim,
+  };
+  const again = tidyLine({
+    ...line,
+    ...(await recogniseLine(image, patch, treatment)),
+    patch,
+  });
+  const likeness = (other: Span) => similarity(textOf(other), textOf(code));
+  const match = bestOf(findCodes(again, findLabels(again)), likeness);
+  return match && likeness(match) >= 0.3 ? charsOf(match) : undefined;
+}
+
+async function spell(
+  kind: CodeKind,
+  image: Raster,
+  copies: Span[],
+  context: CodeContext,
+): Promise<Spelling[]> {
+  const readings = copies.map(charsOf);
+  const weigh = () =>
+    weighSpellings(readings, text => plausibility(kind, text, context));
+  for (const look of SECOND_LOOKS) {
+    const reading = await lookAgain(image, copies[0]!, look);
+    if (reading) readings.push(reading);
+    if (weigh()[0]!.chance >= SETTLED) break;
+  }
+  return weigh();
+}
+
+/** Settles the exact characters of the best candidate, and how far they can be trusted. */
+export async function readCode(
+  kind: CodeKind,
+  image: Raster,
+  candidates: Candidate[],
+  context: CodeContext,
+): Promise<Finding> {
+  const [best] = candidates;
+  if (!best) return NOT_FOUND;
+  // Plates often repeat a value, on a tear-off sticker or in a second language.
+  const isCopy = (other: Span) =>
+    plainKey(textOf(other)).length === plainKey(textOf(best)).length &&
+    similarity(textOf(other), textOf(best)) >= 0.85;
+  const [spelling, ...others] = await spell(
+    kind,
+    image,
+    candidates.filter(isCopy),
+    context,
+  );
+  const runnerUp = candidates.find(other => !isCopy(other));
+  const contest = runnerUp && runnerUp.score > best.score - 0.04 ? 0.58 : 1;
+  const isMisfit =
+    kind === 'serial' &&
+    settleSerial({ ...context, serial: spelling!.text }).format === 'misfit';
+  const alternatives = [
+    ...others.map(({ text, chance }) => ({
+      text,
+      chance: chance * best.score,
+    })),
+    ...(runnerUp
+      ? [
+          {
+            text: textOf(runnerUp),
+            chance: runnerUp.score * (1.02 - best.score * contest),
+          },
+        ]
+      : []),
+  ];
+  return {
+    value: spelling!.text,
+    confidence: Math.min(
+      contest,
+      best.score + 0.08,
+      spelling!.chance ** (CALIBRATION * (isMisfit ? 3 : 1)),
+    ),
+    alternatives: alternatives
+      .filter(({ chance }) => chance >= 0.03)
+      .sort((a, b) => b.chance - a.chance)
+      .slice(0, MAX_ALTERNATIVES)
+      .map(({ text }) => text),
+    patch: patchOf(best),
+  };
+}

@@ -1,0 +1,34 @@
+import { plainKey } from '@home-equipment/equipment-catalog';
+
+/** The fewest edits that turn `word` into `text` or, with `anywhere`, into any part of it. */
+export function editDistance(
+  word: string,
+  text: string,
+  anywhere = false,
+): number {
+  let row = Array.from({ length: text.length + 1 }, (_, i) =>
+    anywhere ? 0 : i,
+  );
+  for (let i = 0; i < word.length; i++) {
+    const next = [i + 1];
+    for (let j = 0; j < text.length; j++) {
+      next.push(
+        Math.min(
+          next[j]! + 1,
+          row[j + 1]! + 1,
+          row[j]! + Number(word[i] !== text[j]),
+        ),
+      );
+    }
+    row = next;
+  }
+  return anywhere ? Math.min(...row) : row.at(-1)!;
+}
+
+/** From 0 to 1, where 1 means the same letters and digits. */
+export function similarity(a: string, b: string): number {
+  const [first, second] = [plainKey(a), plainKey(b)];
+  return (
+    1 - editDistance(first, second) / Math.max(1, first.length, second.length)
+  );
+}

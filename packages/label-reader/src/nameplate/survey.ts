@@ -1,0 +1,145 @@
+import { boundsOf, cornersOf, type Patch } from '../image/patch';
+import { openRaster, type Raster, toRaster } from '../image/raster';
+import { stretchContrast } from '../image/retouch';
+import { detectLines } from '../ocr/detect';
+import { findReadingAngle } from '../ocr/orient';
+import { MIN_LINE_CONFIDENCE, readLine, type TextLine } from '../ocr/read-text';
+
+import { readBrand } from './brand';
+import { chooseCodes, layOut } from './candidates';
+import { textOf, tidyLine } from './plate-line';
+
+export interface Survey {
+  lines: TextLine[];
+  angle: number;
+}
+
+/** The pixels that the detector is given for a first look, and for a closer one. */
+const GLANCE_PIXELS = 600_000;
+const CLOSE_PIXELS = 1_000_000;
+/** Lines are found best at about this thickness, in pixels. */
+const BEST_THICKNESS = 30;
+const MAX_ENLARGEMENT = 2.5;
+const STRETCH = 0.9;
+/** Reading costs a line's length over its thickness. Once the plate is identified, no more than this is spent. */
+const ENOUGH = 110;
+const AT_MOST = 520;
+const CHECK_EVERY = 25;
+const SURE = 0.7;
+/** In line thicknesses: enough to take in a value's label. */
+const MARGIN = 6;
+
+const costOf = ({ length, thickness }: Patch) =>
+  Math.max(1.5, length / thickness);
+
+async function detectWithin(
+  image: Raster,
+  region: Patch[] | undefined,
+  pixels: number,
+): Promise<Patch[]> {
+  const sizes = region?.map(({ thickness }) => thickness).sort((a, b) => a - b);
+  const usual = sizes?.[sizes.length >> 1];
+  const margin = usual ? MARGIN * usual : Infinity;
+  const box = boundsOf(region?.flatMap(cornersOf) ?? [{ x: 0, y: 0 }]);
+  const [left, top] = [box.left, box.top].map(edge =>
+    Math.floor(Math.max(0, edge - margin)),
+  ) as [number, number];
+  const width = Math.floor(Math.min(image.width, box.right + margin)) - left;
+  const height = Math.floor(Math.min(image.height, box.bottom + margin)) - top;
+  const view = region
+    ? await toRaster(
+        openRaster(image).extract({ left, top, width, height }).normalise(),
+      )
+    : image;
+  const scale = Math.min(
+    MAX_ENLARGEMENT,
+    usual ? BEST_THICKNESS / usual : Infinity,
+    Math.sqrt(pixels / (width * height)),
+  );
+  return (await detectLines(view, scale)).map(patch => ({
+    ...patch,
+    x: patch.x + left,
+    y: patch.y + top,
+  }));
+}
+
+/** Large, short lines and those near the model and serial come first; small print comes last. */
+function promise(patch: Patch, anchors: Patch[]): number {
+  const distance = Math.min(
+    40,
+    ...anchors.map(
+      anchor =>
+        Math.hypot(anchor.x - patch.x, anchor.y - patch.y) / anchor.thickness,
+    ),
+  );
+  return (
+    patch.thickness / (Math.max(14, costOf(patch)) * (6 + distance) ** 0.7)
+  );
+}
+
+async function readPatches(
+  image: Raster,
+  patches: Patch[],
+  knownAngle?: number,
+): Promise<Survey> {
+  const angle = knownAngle ?? (await findReadingAngle(image, patches));
+  let unread = patches.filter(
+    ({ length, thickness }) => length > thickness * 1.05,
+  );
+  const lines: TextLine[] = [];
+  for (let spent = 0; unread.length > 0 && spent < AT_MOST;) {
+    const layout = layOut(lines);
+    const { model, serial } = chooseCodes(layout, null);
+    if (
+      spent >= ENOUGH &&
+      [model[0], serial[0]].every(code => code && code.score >= SURE)
+    ) {
+      if (
+        spent >= 2 * ENOUGH ||
+        readBrand(lines, textOf(model[0]!)).confidence >= SURE
+      )
+        break;
+    }
+    const anchors = layout.labels
+      .filter(({ kind, strength }) => kind !== 'other' && strength >= 0.8)
+      .map(({ line }) => line.patch);
+    unread = unread.toSorted(
+      (a, b) => promise(a, anchors) - promise(b, anchors),
+    );
+    for (
+      const until = spent + CHECK_EVERY;
+      spent < until && unread.length > 0;
+    ) {
+      const patch = unread.pop()!;
+      const line = await readLine(image, patch, angle, {
+        stretch: STRETCH,
+        retouch: stretchContrast,
+      });
+      if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(tidyLine(line));
+      spent += costOf(patch);
+    }
+  }
+  return { lines, angle };
+}
+
+/** A quick look at the whole photo. */
+export async function glance(image: Raster): Promise<Survey> {
+  return readPatches(
+    image,
+    await detectWithin(image, undefined, GLANCE_PIXELS),
+  );
+}
+
+/** A look in more detail at the given values, or else at the text found so far, or else at everything. */
+export async function lookCloser(
+  image: Raster,
+  first: Survey,
+  values?: Patch[],
+): Promise<Survey> {
+  const legible = first.lines
+    .filter(({ text, confidence }) => text.length >= 4 && confidence > 0.8)
+    .map(({ patch }) => patch);
+  const region = values ?? (legible.length >= 2 ? legible : undefined);
+  const patches = await detectWithin(image, region, CLOSE_PIXELS);
+  return readPatches(image, patches, region && first.angle);
+}
