@@ -14,8 +14,23 @@ export interface ManualFindings {
   intervals: ManualInterval[];
 }
 
-/** A number on this many pages, and on most of them, is a running head or foot. */
 const MIN_RUNNING_PAGES = 4;
+
+/** A head or foot has its number at the same height on page after page, or on every other one. */
+function isRunningHead(number: string, pages: PageText[]): boolean {
+  const heights = pages
+    .filter(({ text }) => text.includes(number))
+    .map(
+      ({ runs }) => runs.find(([text]) => text.includes(number))?.[2] ?? NaN,
+    );
+  const needed = Math.max(MIN_RUNNING_PAGES, pages.length * 0.4);
+  return (
+    heights.length >= needed &&
+    heights.some(
+      y => heights.filter(other => Math.abs(other - y) < 12).length >= needed,
+    )
+  );
+}
 
 function firstOfEach<Item>(
   items: Item[],
@@ -64,8 +79,7 @@ export async function findManualParts({
   const cover = pages.length > 2 ? pages[0] : undefined;
   const isOwnNumber = ({ partNumber }: Mention): boolean =>
     plainKey(partNumber) === plainKey(model ?? '') ||
-    pages.filter(({ text }) => text.includes(partNumber)).length >=
-      Math.max(MIN_RUNNING_PAGES, pages.length * 0.45);
+    isRunningHead(partNumber, pages);
   // A cover carries the manual's number and the models', in the shapes that part numbers have.
   const offCover = inProse.filter(
     ({ partNumber }) => !(cover?.page === 1 && cover.text.includes(partNumber)),

@@ -64,7 +64,7 @@ const PASSIVE = [
   new RegExp(`\\bhave ${ARTICLE}${THING} ${VERB}e?d\\b`, 'i'),
 ];
 const ACTIVE = new RegExp(
-  `\\b${VERB}(?: (?:and|or|and/or) [a-z]+)? ${ARTICLE}${THING}(?= (?:every|each|once|twice|at|for|with|in|on|by|and|or|to|if|as|after|before|[a-z-]+ly)\\b|\\s*[,(:]|$)`,
+  `(?<!\\b(?:the|a|an|its) )\\b${VERB}(?: (?:and|or|and/or) [a-z]+)? ${ARTICLE}${THING}(?= (?:every|each|once|twice|at|for|with|in|on|by|and|or|to|if|as|after|before|[a-z-]+ly)\\b|\\s*[,(:]|$)`,
   'i',
 );
 const VAGUE =

@@ -15,7 +15,15 @@ const NAME_BEFORE = new RegExp(
 );
 const NAME_AFTER = new RegExp(`^\\)?[ :-]+${NAME}`, 'i');
 const ANY_NAME = new RegExp(`\\b${NAME}`, 'gi');
-const LIST_JOINT = /^[\s,]*(?:or|and|&)?\s*(?:#|no\.)?\s*$/i;
+const MAKER = '(?:[A-Z][a-z][A-Za-z-]* ?){1,2}';
+const LIST_JOINT = new RegExp(
+  `^(?:[\\s,]*(?:or|OR|and|AND|&)?\\s*(?:#|[Nn][Oo]\\.)?\\s*|(?:,|,? or) ?${MAKER})$`,
+);
+/** As in "Spark plug number: Champion RC12YC". */
+const MAKER_AFTER_SIGN = new RegExp(
+  `(?<=(?:[Nn]umber|NUMBER|N[Oo]\\.|#|P/N):? ?)${MAKER}$`,
+);
+const CAPTION = /\bfig(?:ure)?\b\.? ?\d/i;
 const OTHER_NUMBER =
   /\b(?:manual|guide|instructions?|form|document|literature|publication|bulletin|sheet|drawing|patents?|serial|ANSI|UL|CSA|NFPA|ASTM|standard|code|error|fault|box)\b[^a-z]*(?:part|p\/?n)?[^a-z]*(?:nos?|numbers?)?[^a-z]*$/i;
 const REVISION = /^[\s,(-]*(?:rev|revision|issue|edition)\b/i;
@@ -43,6 +51,8 @@ function nameOf(code: string, before: string, after: string): string | null {
         : null)
     );
   }
+  if (CAPTION.test(before.slice(-50)) || CAPTION.test(after.slice(0, 8)))
+    return null;
   const [, preceding, sign] = NAME_BEFORE.exec(before) ?? [];
   if (preceding && (isDistinctCode(code) || (sign && code.length > 4)))
     return preceding;
@@ -72,7 +82,9 @@ export function findProseParts(sentences: string[], page: number): Mention[] {
       const { index, 0: code } = codes[first]!;
       const name = nameOf(
         code,
-        sentence.slice(Math.max(0, index - 110), index),
+        sentence
+          .slice(Math.max(0, index - 110), index)
+          .replace(MAKER_AFTER_SIGN, ''),
         sentence.slice(endOf(last), endOf(last) + 60),
       );
       const listed = codes.slice(first, last + 1).map(match => match[0]);

@@ -6,6 +6,7 @@ import type { Mention, PageText } from './page-text';
 import { isCode, isDistinctCode, namesPart, trimCode } from './part-words';
 
 type Row = TextRun[];
+type Listed = Mention & { model?: string };
 
 interface Column extends TextRun {
   /** The first row under the heading. */
@@ -22,7 +23,7 @@ const NUMBER_HEADING =
   /(?:part|kit|order(?:ing)?|catalog|cat\.?|stock|spare)s? ?(?:n[o0°]\b\.?|numbers?|#|code)|\bP\/N\b|^(?:part|PN|SKU)$/gi;
 const NAME_HEADING = /descri|part ?name|^(?:name|component|accessory)$/i;
 const PARTS_TITLE =
-  /^.{0,30}(?:parts? ?list|(?:replacement|repair|service|spare) ?parts|accessories|exploded view).{0,30}$/im;
+  /^.{0,30}(?:parts? ?(?:list|drawing|diagram|breakdown)|(?:replacement|repair|service|spare) ?parts|accessories|exploded view).{0,30}$/im;
 const REMARK = /no longer|discontinued|not shown|^(?:each|pkg|n\/a)\b/i;
 const MAX_ROWS_WITHOUT_NUMBER = 14;
 const MIN_UNHEADED_ROWS = 3;
@@ -173,7 +174,7 @@ function readColumn(
   column: Column,
   columns: Column[],
   page: number,
-): (Mention & { model?: string })[] {
+): Listed[] {
   const reach = {
     x: column.x - column.height / 2,
     width: column.width + column.height,
@@ -217,6 +218,19 @@ function readColumn(
     : [];
 }
 
+/** Labels on a drawing, such as "900-14 DRAIN PAN". A few that name parts vouch for the rest. */
+function callouts({ runs, page }: PageText): Listed[] {
+  const labels = runs.flatMap(([text]) => {
+    const [, partNumber = '', description = ''] =
+      /^(\S{5,}) ([A-Z][A-Za-z ,/&-]{2,32})$/.exec(text) ?? [];
+    return isCode(partNumber) ? [{ partNumber, description, page }] : [];
+  });
+  return labels.filter(({ description }) => namesPart(description)).length >=
+    Math.max(MIN_UNHEADED_ROWS, labels.length / 3)
+    ? labels
+    : [];
+}
+
 /** The parts in a page's tables. Where a table names `model`, the other models' numbers are left out. */
 export function findTableParts(
   page: PageText,
@@ -235,10 +249,13 @@ export function findTableParts(
   const headed = read(headedColumns(rows));
   const mentions =
     headed.length === 0 && isPartsPage
-      ? read(unheadedColumns(rows)).filter(
-          ({ partNumber, description }) =>
-            description && isDistinctCode(partNumber),
-        )
+      ? [
+          ...callouts(page),
+          ...read(unheadedColumns(rows)).filter(
+            ({ partNumber, description }) =>
+              description && isDistinctCode(partNumber),
+          ),
+        ]
       : headed;
   const fits = (heading?: string): boolean =>
     Boolean(model && heading && fitsModel(heading, model));

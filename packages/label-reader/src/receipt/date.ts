@@ -64,6 +64,11 @@ const FORMS: [
     ),
     (m, d, y) => [toDate(y, month(m), d)],
   ],
+  // A thin slash can be read as 1 or 7.
+  [
+    /(?<![\d/])([0-3]\d)(?:[17](?=\d\d\/)|\/(?=\d\d[17]20))([0-3]\d)[/17](20\d\d)/g,
+    (a, b, y) => [toDate(y, a, b), toDate(y, b, a)],
+  ],
 ];
 const OTHER_DATE =
   /expir|valid|until|thru|through|\bdue\b|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed/i;

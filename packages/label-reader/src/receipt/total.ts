@@ -41,7 +41,7 @@ const ROLES: [Role, RegExp][] = [
   [
     'subtotal',
     new RegExp(
-      `s[uo]b-?t|${TOTAL}.*(?:excl|before)|(?:items?|merchandise|parts|labou?r|materials?|line)${TOTAL}|taxable`,
+      `s[uo]b\\W?t|${TOTAL}.*(?:excl|before)|(?:items?|merchandise|parts|labou?r|materials?|line)${TOTAL}|taxable`,
     ),
   ],
   ['change', /change|cashback/],
@@ -60,7 +60,7 @@ const ROLES: [Role, RegExp][] = [
   ['deposit', /deposit|downpayment|payments|credits|prepaid/],
   ['cash', /cash(?!ier)|tender/],
   ['due', /due|balance|topay|payable/],
-  ['total', new RegExp(`${TOTAL}|^o?tal\\b`)],
+  ['total', new RegExp(`${TOTAL}|^(?:o?t)?al\\b`)],
   [
     'paid',
     /visa|master|amex|discover|debit|credit|card|payment|paid|amount|charge$|purchase/,
@@ -128,8 +128,31 @@ function amountsOf(rows: ReadRun[][]): Amount[] {
   });
 }
 
+interface Sum {
+  start: Amount;
+  end: Amount;
+}
+
+/** Where a subtotal or total, plus the few amounts after it, makes an amount printed just below them. */
+function sumsOf(amounts: Amount[]): Sum[] {
+  return amounts.flatMap((start, i) => {
+    if (!['subtotal', 'total', 'final'].includes(start.role)) return [];
+    let sum = start.cents;
+    return amounts.slice(i + 1, i + 7).flatMap((step, n) => {
+      // A payment or another total ends the sum.
+      if (['change', 'cash', 'paid', 'total', 'final'].includes(step.role))
+        sum = NaN;
+      sum += step.isNegative === start.isNegative ? step.cents : -step.cents;
+      const end = amounts
+        .slice(i + n + 2, i + n + 5)
+        .find(({ cents }) => cents === sum);
+      return end && sum > start.cents ? [{ start, end }] : [];
+    });
+  });
+}
+
 /** Weighs each amount by its labels, and by whether the receipt's own sums arrive at it. */
-function scoreOf(cents: number, amounts: Amount[]): number {
+function scoreOf(cents: number, amounts: Amount[], sums: Sum[]): number {
   const of = (...roles: Role[]): number[] =>
     amounts
       .filter(({ role }) => roles.includes(role))
@@ -141,20 +164,15 @@ function scoreOf(cents: number, amounts: Amount[]): number {
     .map(role => WEIGHTS[role] ?? 0)
     .sort((a, b) => b - a);
   let score = top + rest.reduce((sum, weight) => sum + Math.min(2, weight), 0);
-  // A total with only tax, fees or a tip between it and this amount was a step on the way.
-  const addsUp = amounts.some((start, i) => {
-    if (!['subtotal', 'total'].includes(start.role) || start.cents >= cents)
-      return false;
-    let sum = start.cents;
-    return amounts
-      .slice(i + 1, i + 7)
-      .some(
-        (step, n) =>
-          (sum += step.cents) === cents &&
-          amounts.slice(i + n + 2, i + n + 5).some(end => end.cents === cents),
-      );
-  });
-  if (addsUp) score += 3.5;
+  if (sums.some(({ end }) => end.cents === cents)) score += 3.5;
+  // A total that a fee or a tip raises to a later total was a step on the way.
+  if (
+    sums.some(
+      ({ start, end }) =>
+        start.cents === cents && ['total', 'final'].includes(end.role),
+    )
+  )
+    score -= 5;
   if (
     of('cash', 'paid').some(given =>
       of('change').some(change => change > 0 && given - change === cents),
@@ -182,12 +200,13 @@ function scoreOf(cents: number, amounts: Amount[]): number {
 
 export function findTotal(rows: ReadRun[][]): Found<number> {
   const amounts = amountsOf(rows);
+  const sums = sumsOf(amounts);
   const candidates = amounts.filter(
     ({ cents, role }) =>
       cents > 0 && !['aside', 'change', 'tip'].includes(role),
   );
   const ranked = [...new Set(candidates.map(({ cents }) => cents))]
-    .map(cents => ({ cents, score: scoreOf(cents, amounts) }))
+    .map(cents => ({ cents, score: scoreOf(cents, amounts, sums) }))
     .sort((a, b) => b.score - a.score || b.cents - a.cents);
   const [best, second] = ranked;
   if (!best) return NOT_FOUND;

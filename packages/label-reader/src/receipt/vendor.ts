@@ -1,4 +1,9 @@
-import { type Found, NOT_FOUND, type ReadRun } from '../pdf/scanned-text';
+import {
+  type Found,
+  legibility,
+  NOT_FOUND,
+  type ReadRun,
+} from '../pdf/scanned-text';
 import { rowText } from '../pdf/text-run';
 
 /** Chains whose name is a logo that reads badly, known also by their address on the web. */
@@ -18,13 +23,31 @@ const CHAINS: [string, RegExp][] = [
 const GREETING =
   /^\W*(?:welcome\s*to|thank\s*you\s*for\s*(?:shopping|choosing|visiting|dining)\s*(?:at|with)?|sold\s*by:?|from:)\s*/i;
 const NOT_A_NAME =
-  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b|\b[A-Z]{2},? ?\d{5}/i;
+  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|\byour?\b|copy\W*$|details\W*$|rewards|\?|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b|\b[A-Z]{2},? ?\d{5}/i;
 const COMPANY = /(?:\b(?:inc|llc|ltd|corp|co)|sdn\W*bhd|s\/b)\b/i;
 const TRADE =
   /hardware|supply|plumbing|heating|cooling|hvac|electric|appliance|roofing|lumber|services|mechanical|trading|enterprise|market|restaurant/i;
 const CUSTOMER =
   /^(?:bill(?:ed)?|ship|sold) ?to\b|^(?:customer|service address)/i;
+const LEGAL_FORM = /[\s,.]*(?:\b(?:inc|llc|ltd)\b|s[dio]n\W*bh\w?).*$/i;
+const TRADE_WORDS = TRADE.source.split('|').filter(word => word.length > 6);
 const HEAD_ROWS = 9;
+
+/** Mends a long trade word that has one letter misread. */
+function mend(name: string): string {
+  return name.replace(/[a-z\d]{7,}/gi, word => {
+    const letters = [...word.toLowerCase()];
+    const known = TRADE_WORDS.find(
+      trade =>
+        trade.length === letters.length &&
+        letters.filter((letter, i) => letter !== trade[i]).length === 1,
+    );
+    if (!known) return word;
+    return word === word.toUpperCase()
+      ? known.toUpperCase()
+      : known.charAt(0).toUpperCase() + known.slice(1);
+  });
+}
 
 export function findVendor(rows: ReadRun[][]): Found {
   const heights = rows
@@ -52,10 +75,10 @@ export function findVendor(rows: ReadRun[][]): Found {
         Math.abs(run.x - customer.x) > 3 * run.height,
     )
     .map(({ run, index }) => {
-      const value = run.text
+      const value = mend(run.text)
         .replace(GREETING, '')
         .replace(
-          /\s*(?:store\s*)?#\s*\d.*$|\s*\(\d{5,}.*$|^[^\w(]+|[^\w).]+$/gi,
+          /\s*(?:store\s*)?(?:#|- )\s*\d.*$|\s*\(\d{5,}.*$|^[^\w(]+|[^\w).]+$/gi,
           '',
         );
       const score =
@@ -64,6 +87,8 @@ export function findVendor(rows: ReadRun[][]): Found {
         (COMPANY.test(value) ? 2.5 : 0) +
         (TRADE.test(value) ? 1.5 : 0) +
         (GREETING.test(run.text) ? 2 : 0) -
+        // A name's second line starts with its trade or legal form.
+        (value.search(TRADE) === 0 || value.search(COMPANY) === 0 ? 4 : 0) -
         (/\d{3}/.test(value) ? 2.5 : 0) -
         (/^[a-z]/.test(value) ? 1 : 0) -
         (value.length < 5 ? 1.5 : 0) -
@@ -77,7 +102,16 @@ export function findVendor(rows: ReadRun[][]): Found {
         !NOT_A_NAME.test(value),
     )
     .sort((a, b) => b.score - a.score);
-  const [best, ...others] = names;
+  // A logo gives a fragment of the name, which plain print below it often gives whole.
+  const fragment = names[0]?.value.toLowerCase() ?? '';
+  const best =
+    names.find(
+      ({ value }) =>
+        value.length > fragment.length &&
+        value.toLowerCase().includes(fragment) &&
+        !/\d/.test(value),
+    ) ?? names[0];
+  const others = names.filter(name => name !== best);
   // A contractor's invoice can mention the shop where parts were bought.
   const isFirm =
     best !== undefined && (COMPANY.test(best.value) || TRADE.test(best.value));
@@ -90,8 +124,11 @@ export function findVendor(rows: ReadRun[][]): Found {
   if (!best) return NOT_FOUND;
   const isSure = best.score > 1.5 && best.score - (others[0]?.score ?? 0) > 0.5;
   return {
-    value: best.value,
-    confidence: isSure ? 0.8 : 0.5,
+    value: best.value.replace(LEGAL_FORM, '') || best.value,
+    confidence: Math.min(
+      isSure ? 0.9 : 0.5,
+      legibility(best.run, best.run.text),
+    ),
     alternatives: others.slice(0, 2).map(({ value }) => value),
     run: best.run,
   };

@@ -1,0 +1,156 @@
+import '../../test/ocr-in-jest';
+
+import { makeManual } from '../../test/make-manual';
+import { scratchFolder } from '../../test/scratch';
+import { prepareUpload } from '../upload/prepare-upload';
+import { renderPreview } from '../upload/render-preview';
+
+import { findManualParts } from './find-manual-parts';
+import { readPages } from './read-pages';
+
+const scratch = scratchFolder();
+afterAll(scratch.remove);
+
+async function find(content, model) {
+  const pages = await readPages({
+    path: scratch.save(await makeManual(content)),
+  });
+  return findManualParts({ pages: JSON.parse(JSON.stringify(pages)), model });
+}
+const numbers = ({ parts }) => parts.map(part => part.partNumber);
+
+test('a manual gives its parts, filter size and intervals, each with its page', async () => {
+  expect(await find()).toEqual({
+    parts: [
+      {
+        partNumber: 'HS-40712',
+        description: 'Hot surface igniter',
+        kind: 'wear',
+        page: 3,
+      },
+      {
+        partNumber: 'FS-11802',
+        description: 'Flame sensor',
+        kind: 'wear',
+        page: 3,
+      },
+      {
+        partNumber: 'BM-55031',
+        description: 'Blower motor',
+        kind: 'critical',
+        page: 3,
+      },
+      {
+        partNumber: 'AF-16251',
+        description: 'Air filter',
+        kind: 'filter',
+        page: 3,
+      },
+    ],
+    filterSizes: [{ size: '16x25x1', page: 2 }],
+    intervals: [
+      {
+        title: 'Replace air filter',
+        intervalDays: 90,
+        page: 2,
+        quote: 'Replace the air filter every 90 days',
+      },
+      {
+        title: 'Inspect burners',
+        intervalDays: 365,
+        page: 2,
+        quote: expect.stringContaining('once a year'),
+      },
+    ],
+  });
+});
+
+test("per-model columns give only the asset's own numbers", async () => {
+  const content = [
+    [
+      'Replacement Parts',
+      [
+        ['Description', 'GF80-060', 'GF80-100'],
+        ['Blower motor', 'BM-55031', 'BM-55077'],
+        ['Gas valve', 'GV-20110', 'GV-20110'],
+      ],
+    ],
+  ];
+  expect(numbers(await find(content, 'GF80-100B'))).toEqual([
+    'BM-55077',
+    'GV-20110',
+  ]);
+  expect((await find(content)).parts.map(part => part.description)).toEqual([
+    'Blower motor (for GF80-060)',
+    'Gas valve (for GF80-060, GF80-100)',
+    'Blower motor (for GF80-100)',
+  ]);
+});
+
+test('a column of models picks the rows', async () => {
+  const content = [
+    [
+      [
+        ['Model', 'Part No.', 'Description'],
+        ['WH40', '100109594', 'Anode rod'],
+        ['WH50', '100109624', 'Anode rod'],
+      ],
+    ],
+  ];
+  expect(numbers(await find(content, 'WH50'))).toEqual(['100109624']);
+});
+
+test.each([
+  ['Use a drain hose kit (Part #55001234) for tall pipes.', ['55001234']],
+  [
+    'Connect hose No. K481101, K481102 or K481107 to the tank.',
+    ['K481101', 'K481102', 'K481107'],
+  ],
+  ['Replace the pad with P/N WP35.', ['WP35']],
+  ['Fit a 0K55120 oil filter.', ['0K55120']],
+  ['See the pump manual, part no. 5520-114.', []],
+  ['Blower P/N 440-01-4021 Rev. C', []],
+  [
+    'The valve meets ANSI Z21.22 and needs a 120VAC switch. For a filter call 800-555-0142.',
+    [],
+  ],
+])('prose: %s', async (sentence, expected) => {
+  expect(numbers(await find([[sentence]]))).toEqual(expected);
+});
+
+test('pages are read in chunks, and a scan by OCR', async () => {
+  const path = scratch.save(await makeManual());
+  expect(await readPages({ path, from: 2, to: 9 })).toMatchObject([
+    {
+      page: 2,
+      scanned: false,
+      text: expect.stringContaining('pressure switch'),
+    },
+    { page: 3 },
+  ]);
+  const [cover, table, scan] = [
+    scratch.newPath(),
+    scratch.newPath(),
+    scratch.newPath(),
+  ];
+  await renderPreview({ path, page: 1, maxEdge: 600, outPath: cover });
+  await renderPreview({ path, page: 3, maxEdge: 2000, outPath: table });
+  await prepareUpload({ paths: [cover, table], outPath: scan });
+  const pages = await readPages({ path: scan, from: 2, to: 2 });
+  expect(pages).toMatchObject([{ page: 2, scanned: true }]);
+  expect(numbers(await findManualParts({ pages }))).toEqual([
+    'HS-40712',
+    'FS-11802',
+    'BM-55031',
+    'AF-16251',
+  ]);
+});
+
+test('a PDF with a password is refused with that reason', async () => {
+  const path = scratch.save(
+    await makeManual([['Secret']], { userPassword: 'x' }),
+  );
+  await expect(readPages({ path })).rejects.toMatchObject({
+    code: 'encrypted',
+  });
+});

@@ -1,0 +1,163 @@
+import '../../test/ocr-in-jest';
+
+import sharp from 'sharp';
+
+import { receiptReading } from '@home-equipment/data/readings';
+
+import { drawReceipt } from '../../test/draw-receipt';
+import { makeManual } from '../../test/make-manual';
+import { scratchFolder } from '../../test/scratch';
+
+import { findDate } from './date';
+import { readReceipt } from './read-receipt';
+import { findTotal } from './total';
+import { findVendor } from './vendor';
+
+const scratch = scratchFolder();
+afterAll(scratch.remove);
+const today = '2026-10-01';
+
+/** Rows part at "|", and a row's cells at two spaces. */
+const rowsOf = text =>
+  text
+    .split('|')
+    .map((row, y) =>
+      row
+        .split('  ')
+        .map((cell, x) => ({
+          text: cell,
+          x: x * 300,
+          y: y * 20,
+          width: cell.length * 8,
+          height: 16,
+        })),
+    );
+
+test.each([
+  [
+    'cash tendered',
+    'SUBTOTAL  18.50|TAX  1.30|TOTAL  19.80|CASH  50.00|CHANGE DUE  30.20',
+    1980,
+  ],
+  [
+    'suggested tips',
+    'Subtotal  40.00|Tax  3.20|Total  43.20|18% Tip 7.20 Total 50.40|20% Tip 8.00 Total 51.20',
+    4320,
+  ],
+  ['a tip that was paid', 'Amount  43.20|Tip  8.00|Total  51.20', 5120],
+  [
+    'savings',
+    'SUBTOTAL  92.00|TAX  6.44|TOTAL  $98.44|VISA  98.44|TOTAL SAVINGS  120.00|2026 PRO XTRA SPEND  $4,210.55',
+    9844,
+  ],
+  [
+    'a deposit',
+    'Subtotal  $4,500.00|Tax  $315.00|Total  $4,815.00|Deposit  -$2,000.00|Balance Due  $2,815.00',
+    481500,
+  ],
+  [
+    'a paid invoice',
+    'Total  $389.00|Payment  $389.00|Balance due  $0.00',
+    38900,
+  ],
+  [
+    'an order',
+    'Item(s) Subtotal:  $45.98|Shipping:  $5.99|Total before tax:  $51.97|Estimated tax:  $3.64|Grand Total:  $55.61',
+    5561,
+  ],
+  ['a refund', 'SUBTOTAL  -20.00|SALES TAX  -1.40|TOTAL  -$21.40', -2140],
+  ['a trailing minus', 'SUBTOTAL  20.00-|TAX  1.40-|TOTAL  21.40-', -2140],
+  ['a heading above', 'Labor  150.00|Amount Due|$1,250.00', 125000],
+])('the total is found beside %s', (_case, text, cents) => {
+  const total = findTotal(rowsOf(text));
+  expect(total.value).toBe(cents);
+  expect(total.confidence).toBeGreaterThan(0.6);
+});
+
+test('an amount that nothing calls the total is marked for review', () => {
+  expect(findTotal(rowsOf('Filter  12.00|Belt  9.00')).confidence).toBeLessThan(
+    0.6,
+  );
+});
+
+test.each([
+  ['Dayton, OH 45402|03/04/26 10:42', '2026-03-04'],
+  ['VAT No 123|03/04/2026 10:42', '2026-04-03'],
+  ['03/04/26|Return by 06/25/26', '2026-03-04'],
+  ['03/12/2026', '2026-03-12'],
+  ['03/14/2610:42', '2026-03-14'],
+  ['Due Date: Apr 30, 2026|Invoice Date: March 31, 2026', '2026-03-31'],
+  ['14 Mar 2026', '2026-03-14'],
+  ['2026-03-04', '2026-03-04'],
+])('the date of "%s" is %s', (text, date) => {
+  expect(findDate(rowsOf(text), today).value).toBe(date);
+});
+
+test('a date that reads both ways is marked, with its other reading', () => {
+  expect(findDate(rowsOf('03/04/2026'), today)).toMatchObject({
+    value: '2026-03-04',
+    confidence: 0.5,
+    alternatives: ['2026-04-03'],
+  });
+  expect(
+    findDate(rowsOf('Dayton, OH 45402|03/04/2026'), today).confidence,
+  ).toBeGreaterThan(0.6);
+  expect(findDate(rowsOf('02/30/2026'), today).value).toBeNull();
+});
+
+test('a chain is known by its web address, but not on a contractor’s invoice', () => {
+  expect(
+    findVendor(rowsOf('THE HOM|12 Elm St|Visit homedepot.com')).value,
+  ).toBe('The Home Depot');
+  expect(
+    findVendor(
+      rowsOf(
+        `INVOICE|Reyes Plumbing LLC|${'1.00|'.repeat(9)}Valve from Home Depot`,
+      ),
+    ).value,
+  ).toBe('Reyes Plumbing');
+});
+
+test('a photo lying on its side is read, with strips', async () => {
+  const photo = await drawReceipt({
+    vendor: 'MILLER HARDWARE',
+    date: '03/04/2026',
+    total: 4387,
+  });
+  const reading = await readReceipt({
+    path: scratch.save(await sharp(photo).rotate(90).toBuffer()),
+    strips: true,
+    today,
+  });
+  expect(receiptReading.parse(reading)).toMatchObject({
+    vendor: { value: expect.stringMatching(/^MILLER ?HARDWARE$/) },
+    date: { value: '2026-03-04' },
+    total: { value: 4387, strip: expect.stringMatching(/^data:image\/jpeg/) },
+  });
+  expect(reading.text).toMatch(/FURNACE ?FILTER/);
+});
+
+test('a PDF invoice is read from its text, over several pages', async () => {
+  const pdf = await makeManual([
+    [
+      'Northside Heating & Cooling',
+      [
+        ['Bill To', 'Invoice Date', 'Due Date'],
+        ['Unit 2', '01/05/2026', '02/04/2026'],
+      ],
+      'Dayton, OH 45402',
+    ],
+    [
+      [
+        ['Subtotal', '$1,200.00'],
+        ['Tax', '$84.00'],
+        ['Total', '$1,284.00'],
+      ],
+    ],
+  ]);
+  expect(await readReceipt({ path: scratch.save(pdf), today })).toMatchObject({
+    vendor: { value: 'Northside Heating & Cooling' },
+    date: { value: '2026-01-05' },
+    total: { value: 128400 },
+  });
+});
