@@ -108,6 +108,11 @@ test.each([
   ],
   ['Replace the pad with P/N WP35.', ['WP35']],
   ['Fit a 0K55120 oil filter.', ['0K55120']],
+  ['Door Reversal Kit\nPart Number W55078816', ['W55078816']],
+  ['The replacement filter is model WFR1XD1.', ['WFR1XD1']],
+  ['Spark plug: Acme BRX6ES', ['BRX6ES']],
+  ['Wick number: Acme 41125, Best Heat BH-245.', ['41125', 'BH-245']],
+  ['For pump model SP5510X15, set switch SW1001 to on.', []],
   ['See the pump manual, part no. 5520-114.', []],
   ['Blower P/N 440-01-4021 Rev. C', []],
   [

@@ -28,7 +28,7 @@ const COUNTS = [
 ];
 const COUNT = `(?:\\d{1,3}|other|${COUNTS.join('|')})`;
 const EVERY = new RegExp(
-  `\\b(?:every|each|once (?:a|per|every))\\s+(?:(${COUNT})(?: \\(\\d+\\))?(?:\\s*(?:-|to|or)\\s*${COUNT})?\\s*)?(day|week|month|year)s?\\b`,
+  `\\b(?:every(?: \\d+ hours or)?|each|once (?:a|per|every))\\s+(?:(${COUNT})(?: \\(\\d+\\))?(?:\\s*(?:-|to|or)\\s*${COUNT})?\\s*)?(day|week|month|year)s?\\b`,
   'i',
 );
 const NAMED_PERIODS: [RegExp, number][] = [
@@ -58,7 +58,7 @@ const THING = '((?:[a-z][a-z&-]* ){0,2}?[a-z][a-z-]+)';
 const ARTICLE = '(?:(?:the|your|all|an?|this) )?';
 const PASSIVE = [
   new RegExp(
-    `${THING} (?:should|must|shall|needs? to|is to) be (?:[a-z]+ly )?${VERB}e?d\\b`,
+    `${THING}(?<! (?:should|must|shall|to)) (?:(?:should|must|shall|needs? to|is to) )?be (?:[a-z]+ly )?${VERB}e?d\\b`,
     'i',
   ),
   new RegExp(`\\bhave ${ARTICLE}${THING} ${VERB}e?d\\b`, 'i'),
@@ -68,7 +68,7 @@ const ACTIVE = new RegExp(
   'i',
 );
 const VAGUE =
-  /^(?:it|them|they|every|each|once|at|and|or|that|is|for|by|of|with|technician|agency|[a-z]+ly)\b/i;
+  /\b(?:should|must|can|may|will|to)$|^(?:it|them|they|every|each|once|at|and|or|that|is|for|by|of|with|technician|agency|[a-z]+ly)\b/i;
 /** A reminder more often than this is a habit, not a task. */
 const MIN_DAYS = 7;
 const MAX_QUOTE = 280;

@@ -44,6 +44,7 @@ export function kindOf(description: string): PartKind {
 }
 
 const NOT_A_PART = [
+  /^[\d.]+(?:V|VAC|A|W|HZ)(?:[-/][\d.]+(?:V|VAC|A|W|HZ))+$/i,
   /^\d+(?:[.\-/]\d+)*-?(?:V|VAC|VDC|W|KW|A|AMPS?|MA|AH|HZ|HP|RPM|PSIG?|KPA|BTUH?|CFM|GP[MH]|GAL|MM|CM|M|IN|INCH|FT|LBS?|KG|OZ|ML|L|UF|MFD|AWG|F|C|K|TH|ND|ST|PIN|WAY|WIRE|VOLTS?|WATTS?|YEARS?|DAYS?|HOURS?|PACK)$/i,
   /^(?:1[-.])?\d{3}[-.]\d{3}[-.]\d{4}$|^1-8\d\d-/,
   /^(?:19|20)\d\d(?:-(?:19|20)\d\d)?$|^\d\d?[/-]\d\d?[/-](?:\d\d|(?:19|20)\d\d)$/,

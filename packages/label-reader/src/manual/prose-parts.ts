@@ -1,5 +1,11 @@
 import type { Mention } from './page-text';
-import { isCode, isDistinctCode, PART_NOUN } from './part-words';
+import {
+  isCode,
+  isDistinctCode,
+  kindOf,
+  namesPart,
+  PART_NOUN,
+} from './part-words';
 
 const CODE =
   /(?<![A-Za-z\d./-])(?=[A-Z./-]*\d)[A-Z\d][A-Z\d./-]{2,}[A-Z\d](?![A-Za-z\d])/g;
@@ -10,7 +16,7 @@ const NUMBER_CUE = new RegExp(
 );
 const NAME = `((?:[a-z][a-z-]+ ){0,3}${PART_NOUN})\\b`;
 const NAME_BEFORE = new RegExp(
-  `\\b${NAME}[\\s,:(-]*(?:model ?)?(${NUMBER_SIGN})?[\\s:#(]*$`,
+  `\\b${NAME}(?: is)?[\\s,:(-]*(?:model ?)?(${NUMBER_SIGN})?[\\s:#(]*$`,
   'i',
 );
 const NAME_AFTER = new RegExp(`^\\)?[ :-]+${NAME}`, 'i');
@@ -23,6 +29,11 @@ const LIST_JOINT = new RegExp(
 const MAKER_AFTER_SIGN = new RegExp(
   `(?<=(?:[Nn]umber|NUMBER|N[Oo]\\.|#|P/N):? ?)${MAKER}$`,
 );
+/** As in "Spark plug: NGK BPR6ES". */
+const MAKER_AFTER_COLON = /(?<=: )[A-Z][A-Za-z]{2,11} $/;
+const WHOLE_UNIT = /\b(?:this|your) \S+ $|\bmodel\b[^a-z]*$/i;
+const TERMINAL = /^(?:SW|TB|CN|JP)\d+$/;
+const MAX_HEADING = 50;
 const CAPTION = /\bfig(?:ure)?\b\.? ?\d/i;
 const OTHER_NUMBER =
   /\b(?:manual|guide|instructions?|form|document|literature|publication|bulletin|sheet|drawing|patents?|serial|ANSI|UL|CSA|NFPA|ASTM|standard|code|error|fault|box)\b[^a-z]*(?:part|p\/?n)?[^a-z]*(?:nos?|numbers?)?[^a-z]*$/i;
@@ -53,7 +64,23 @@ function nameOf(code: string, before: string, after: string): string | null {
   }
   if (CAPTION.test(before.slice(-50)) || CAPTION.test(after.slice(0, 8)))
     return null;
-  const [, preceding, sign] = NAME_BEFORE.exec(before) ?? [];
+  const [, preceding = '', sign] =
+    NAME_BEFORE.exec(before) ??
+    NAME_BEFORE.exec(before.replace(MAKER_AFTER_COLON, '')) ??
+    [];
+  // "Pump model SP2610" is the unit that the manual is about.
+  if (
+    TERMINAL.test(code) ||
+    (kindOf(preceding) === 'critical' && WHOLE_UNIT.test(before))
+  )
+    return null;
+  const isConsumable = ['filter', 'wear'].includes(kindOf(preceding));
+  if (
+    isConsumable &&
+    /^[A-Z].{4}/.test(code) &&
+    /:|\bis\b|model/i.test(before.slice(-16))
+  )
+    return preceding;
   if (preceding && (isDistinctCode(code) || (sign && code.length > 4)))
     return preceding;
   return following &&
@@ -66,7 +93,14 @@ function nameOf(code: string, before: string, after: string): string | null {
 /** Numbers that running text gives to a part, as in "drain hose kit (Part #12001660)", and lists of them. */
 export function findProseParts(sentences: string[], page: number): Mention[] {
   const mentions: Mention[] = [];
-  for (const sentence of sentences) {
+  for (const [place, own] of sentences.entries()) {
+    // In a list of accessories, the name stands on the line above "Part Number".
+    const heading = sentences[place - 1] ?? '';
+    const isHeaded =
+      /^(?:order )?(?:part|p\/n)\b/i.test(own) &&
+      heading.length < MAX_HEADING &&
+      namesPart(heading);
+    const sentence = isHeaded ? `${heading} ${own}` : own;
     const codes = [...sentence.matchAll(CODE)].filter(match =>
       isCode(match[0]),
     );

@@ -1,126 +1,29 @@
 import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { groupRows, overlap, rowText, type TextRun } from '../pdf/text-run';
+import { overlap, rowText, type TextRun } from '../pdf/text-run';
 
 import type { Mention, PageText } from './page-text';
 import { isCode, isDistinctCode, namesPart, trimCode } from './part-words';
+import {
+  type Column,
+  headedColumns,
+  MIN_UNHEADED_ROWS,
+  piecesOf,
+  type Row,
+  rowsOf,
+  unheadedColumns,
+} from './table-columns';
 
-type Row = TextRun[];
 type Listed = Mention & { model?: string };
-
-interface Column extends TextRun {
-  /** The first row under the heading. */
-  firstRow: number;
-  /** The heading, where it names the models that the column is for. */
-  model?: string;
-  /** The side on which descriptions stand, where a heading shows it. */
-  side?: 'left' | 'right';
-  /** The heading of a column that gives each row's models. */
-  modelColumn?: TextRun;
-}
 
 const NUMBER_HEADING =
   /(?:part|kit|order(?:ing)?|catalog|cat\.?|stock|spare)s? ?(?:n[o0°]\b\.?|numbers?|#|code)|\bP\/N\b|^(?:part|PN|SKU)$/gi;
-const NAME_HEADING = /descri|part ?name|^(?:name|component|accessory)$/i;
 const PARTS_TITLE =
   /^.{0,30}(?:parts? ?(?:list|drawing|diagram|breakdown)|(?:replacement|repair|service|spare) ?parts|accessories|exploded view).{0,30}$/im;
+const ACCESSORIES_TITLE = /^.{0,30}accessories.{0,10}$/im;
+const MODEL_HEADING = /^model(?: (?:no\.?|number|#))?$/gi;
 const REMARK = /no longer|discontinued|not shown|^(?:each|pkg|n\/a)\b/i;
 const MAX_ROWS_WITHOUT_NUMBER = 14;
-const MIN_UNHEADED_ROWS = 3;
-
-function slice(run: TextRun, start: number, text: string): TextRun {
-  const charWidth = run.width / run.text.length;
-  return {
-    ...run,
-    text,
-    x: run.x + start * charWidth,
-    width: text.length * charWidth,
-  };
-}
-
-function piecesOf(run: TextRun, pattern: RegExp): TextRun[] {
-  return [...run.text.matchAll(pattern)].map(match =>
-    slice(run, match.index, match[0]),
-  );
-}
-
-/** Dot leaders part cells as gaps do. */
-function rowsOf({ runs }: PageText): Row[] {
-  return groupRows(
-    runs.flatMap(([text, x, y, width, height]) =>
-      piecesOf(
-        { text, x, y, width, height },
-        /[^\s.](?:(?!\.{2}|(?: \.){2}).)*/g,
-      ),
-    ),
-  );
-}
-
-function headedColumns(rows: Row[]): Column[] {
-  return rows.flatMap((row, index): Column[] => {
-    const near = rows.slice(Math.max(0, index - 1), index + 2).flat();
-    const names = near.filter(
-      cell => cell.text.length < 40 && NAME_HEADING.test(cell.text),
-    );
-    const modelColumn = row.find(cell =>
-      /^(?:for |fits |used on )?models?\b.{0,8}$/i.test(cell.text),
-    );
-    const toColumn = (heading: TextRun): Column => {
-      // In two tables side by side, each has its columns in the order of the first.
-      const name = names.toSorted((a, b) => a.x - b.x)[0];
-      const first =
-        row.find(cell => cell.text.search(NUMBER_HEADING) >= 0) ?? heading;
-      return {
-        ...heading,
-        firstRow: index + 1,
-        modelColumn,
-        side: name && (name.x < first.x ? 'left' : 'right'),
-      };
-    };
-    const models = row.filter(
-      cell => /\d/.test(cell.text) && cell.text.length < 24,
-    );
-    const isModelRow =
-      models.length > 1 &&
-      names.length > 0 &&
-      row.every(cell => models.includes(cell) || !namesPart(cell.text)) &&
-      (row.some(cell => names.includes(cell)) || row.length === models.length);
-    if (
-      isModelRow &&
-      /part|kit|accessor/i.test(
-        rowText(rows.slice(Math.max(0, index - 4), index + 1).flat()),
-      )
-    ) {
-      return models.map(cell => ({ ...toColumn(cell), model: cell.text }));
-    }
-    return row
-      .filter(
-        cell =>
-          (cell.text.length < 28 || NAME_HEADING.test(cell.text)) &&
-          !/\d{3}/.test(cell.text),
-      )
-      .flatMap(cell => piecesOf(cell, NUMBER_HEADING))
-      .map(toColumn);
-  });
-}
-
-/** Numbers that line up under no heading, as on a list's second page. */
-function unheadedColumns(rows: Row[]): Column[] {
-  const numbers = rows.flatMap((row, firstRow) =>
-    row
-      .flatMap(cell => piecesOf(cell, /^\S+|\S+$/g))
-      .filter(word => isDistinctCode(trimCode(word.text)))
-      .map(word => ({ ...word, firstRow })),
-  );
-  return numbers.filter((number, i) => {
-    const inLine = (other: TextRun): boolean =>
-      overlap(number, other) > number.width / 2;
-    return (
-      numbers.findIndex(inLine) === i &&
-      numbers.filter(inLine).length >= MIN_UNHEADED_ROWS
-    );
-  });
-}
 
 function describe(
   row: Row,
@@ -246,7 +149,14 @@ export function findTableParts(
   const rows = rowsOf(page);
   const read = (columns: Column[]) =>
     columns.flatMap(column => readColumn(rows, column, columns, page.page));
-  const headed = read(headedColumns(rows));
+  const numbered = read(headedColumns(rows, NUMBER_HEADING));
+  // Accessories are often sold by model number.
+  const headed =
+    numbered.length === 0 && ACCESSORIES_TITLE.test(page.text)
+      ? read(headedColumns(rows, MODEL_HEADING)).filter(({ description }) =>
+          namesPart(description),
+        )
+      : numbered;
   const mentions =
     headed.length === 0 && isPartsPage
       ? [

@@ -19,19 +19,15 @@ const today = '2026-10-01';
 
 /** Rows part at "|", and a row's cells at two spaces. */
 const rowsOf = text =>
-  text
-    .split('|')
-    .map((row, y) =>
-      row
-        .split('  ')
-        .map((cell, x) => ({
-          text: cell,
-          x: x * 300,
-          y: y * 20,
-          width: cell.length * 8,
-          height: 16,
-        })),
-    );
+  text.split('|').map((row, y) =>
+    row.split('  ').map((cell, x) => ({
+      text: cell,
+      x: x * 300,
+      y: y * 20,
+      width: cell.length * 8,
+      height: 16,
+    })),
+  );
 
 test.each([
   [
@@ -43,6 +39,11 @@ test.each([
     'suggested tips',
     'Subtotal  40.00|Tax  3.20|Total  43.20|18% Tip 7.20 Total 50.40|20% Tip 8.00 Total 51.20',
     4320,
+  ],
+  [
+    'a service charge',
+    'Subtotal  20.00|Tax  1.50|Order Total  21.50|Service fee  4.00|Total  25.50',
+    2550,
   ],
   ['a tip that was paid', 'Amount  43.20|Tip  8.00|Total  51.20', 5120],
   [
