@@ -31,7 +31,7 @@ const ABOUT_ANOTHER =
 
 const spellings = BRANDS.flatMap(brand =>
   [brand.name, ...brand.aliases].map(name => ({ brand, key: plainKey(name) })),
-).filter(({ brand, key }) => key.length >= 5 && !brand.ordinaryWord);
+).filter(({ brand }) => !brand.ordinaryWord);
 
 const sightingsByLine = new WeakMap<TextLine, Sighting[]>();
 
@@ -39,6 +39,9 @@ const sightingsByLine = new WeakMap<TextLine, Sighting[]>();
 function nearMisses(line: TextLine): Sighting[] {
   const text = plainKey(line.text.replace(/0/g, 'O'));
   return spellings.flatMap(({ brand, key }) => {
+    // An emblem before a short name is often read as a letter.
+    if (key.length < 5)
+      return text.slice(1) === key ? [{ brand, line, weight: 0.4 }] : [];
     const standsAlone = Math.abs(text.length - key.length) <= 2;
     if (!standsAlone && (key.length < 8 || text.length < key.length)) return [];
     const errors = editDistance(key, text, key.length > 5);
@@ -56,18 +59,18 @@ function sightingsOn(line: TextLine): Sighting[] {
       const standsAlone = length <= own + 2;
       const isSlight = ordinaryWord || own <= 4;
       const opens = plainKey(line.text).startsWith(plainKey(matched));
-      const weight =
-        via !== 'name'
-          ? 0.75
-          : standsAlone
-            ? isSlight
-              ? 0.72
-              : 0.95
-            : isSlight
-              ? opens
-                ? 0.4
-                : 0.2
-              : 0.8;
+      const named = standsAlone
+        ? ordinaryWord
+          ? 0.5
+          : isSlight
+            ? 0.75
+            : 0.95
+        : isSlight
+          ? opens
+            ? 0.4
+            : 0.2
+          : 0.8;
+      const weight = via === 'name' ? named : 0.75;
       return {
         brand,
         line,
@@ -78,11 +81,28 @@ function sightingsOn(line: TextLine): Sighting[] {
   return exact.length > 0 ? exact : nearMisses(line);
 }
 
+function usualThickness(lines: TextLine[]): number {
+  return (
+    lines.map(({ patch }) => patch.thickness).sort((a, b) => a - b)[
+      lines.length >> 1
+    ] ?? Infinity
+  );
+}
+
 function sightingsIn(lines: TextLine[]): Sighting[] {
+  const usual = usualThickness(lines);
   return lines.flatMap(line => {
     if (!sightingsByLine.has(line))
       sightingsByLine.set(line, sightingsOn(line));
-    return sightingsByLine.get(line)!;
+    // Large lettering makes a logo of what could be an ordinary word.
+    const isLarge = line.patch.thickness > 1.3 * usual;
+    return sightingsByLine
+      .get(line)!
+      .map(seen =>
+        isLarge && seen.weight >= 0.5
+          ? { ...seen, weight: Math.max(0.8, seen.weight) }
+          : seen,
+      );
   });
 }
 
@@ -113,11 +133,10 @@ const titleCase = (text: string) =>
 
 /** A logo is the largest lettering on a plate that is not one of the plate's usual words. */
 function logoLine(lines: TextLine[]): TextLine | undefined {
-  const sizes = lines.map(({ patch }) => patch.thickness).sort((a, b) => a - b);
-  const usual = sizes[sizes.length >> 1] ?? Infinity;
+  const usual = usualThickness(lines);
   const names = lines.filter(
     ({ text, confidence, patch }) =>
-      /^[A-Z][A-Z&' .-]{3,20}$/.test(text.replace(/[®™]/g, '')) &&
+      /^[A-Z][A-Z&' -]{2,19}[A-Z]$/.test(text.replace(/[®™]/g, '')) &&
       confidence > 0.85 &&
       patch.thickness > 1.2 * usual &&
       !PLATE_WORD.test(text) &&

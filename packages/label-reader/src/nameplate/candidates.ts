@@ -66,8 +66,8 @@ function prominence(kind: CodeKind, code: Span): number {
   )
     return 0;
   const mostlyDigits = digits / key.length > 0.6;
-  if (kind === 'serial') return mostlyDigits ? 0.24 : 0.1;
-  return digits === key.length ? 0.05 : mostlyDigits ? 0.2 : 0.25;
+  if (kind === 'serial') return mostlyDigits ? 0.26 : 0.1;
+  return digits === key.length ? 0.05 : mostlyDigits ? 0.24 : 0.28;
 }
 
 /** The codes that may be the model or the serial, the likeliest first. */
@@ -76,12 +76,21 @@ export function rankCodes(
   { lines, labels, codes }: PlateLayout,
   brand: string | null,
 ): Candidate[] {
+  const fits = labels.map(label =>
+    codes.map(code => placement(label, code, lines)),
+  );
+  const bestFits = fits.map(row =>
+    Math.max(
+      ...row.map((fit, i) => fit * resemblance('model', textOf(codes[i]!))),
+    ),
+  );
   return codes
-    .map(code => {
-      const claims = labels.map(label => ({
-        label,
-        fit: placement(label, code, lines),
-      }));
+    .map((code, index) => {
+      // A label has one value, so its claim on any code but the best placed is slight.
+      const claims = labels.map((label, i) => {
+        const fit = fits[i]![index]!;
+        return { label, fit: fit < bestFits[i]! - 0.12 ? fit * 0.4 : fit };
+      });
       const claimOf = (own: boolean) =>
         Math.max(
           0,
@@ -108,7 +117,7 @@ export function rankCodes(
       const score =
         either(
           0.97 * labelled,
-          unlabelled * (foreign > own ? 1 - foreign : 1),
+          unlabelled * (foreign > Math.max(own, 0.4) ? 1 - foreign : 1),
         ) * resemblance(kind, text);
       return {
         ...code,

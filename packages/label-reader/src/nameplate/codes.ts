@@ -50,12 +50,17 @@ export function findCodes(line: TextLine, labels: Span[]): Span[] {
   const words = spansMatching(
     { ...line, text: unlabelled },
     /[A-Z\d](?:(?:[A-Z\d/+*-]|[.:,](?=[A-Z\d]))*[A-Z\d])?/g,
-  )
-    .map(({ start, end }) => ({ line, start, end }))
-    .filter(word => !isNoise(word));
+  ).map(({ start, end }) => ({ line, start, end }));
   const codes: Span[] = [];
   for (const word of words) {
     const code = codes.at(-1);
+    // After a short stem, "3170W" is the rest of a code and not a wattage.
+    const completesStem =
+      code &&
+      lengthOf(textOf(code)) < 6 &&
+      /^\d+[AVW]$/.test(textOf(word)) &&
+      word.end === line.text.length;
+    if (isNoise(word) && !completesStem) continue;
     if (code && continues(code, word)) code.end = word.end;
     else codes.push(word);
   }

@@ -116,7 +116,7 @@ const OWN_THING =
   /(?:^|\d\S*|[^A-Z\d ]|^.|UNIT|ENGINE|PRODUCT|APPLIANCE|HEATER|PUMP|SPA|FURNACE|OUTDOOR|INDOOR)\W*$/;
 
 function standing(before: string): number {
-  if (OTHER_THING.test(before)) return 0.3;
+  if (OTHER_THING.test(before)) return 0.17;
   if (OWN_THING.test(before)) return 1;
   return before.length > 24 ? 0.55 : 0.8;
 }

@@ -33,10 +33,10 @@ export interface CodeContext {
 
 /** Further looks at a value, taken in turn until it is settled. `trim` scales the line's thickness. */
 const SECOND_LOOKS: (Treatment & { trim: number })[] = [
-  { trim: 1, stretch: 1.15, retouch: stretchContrast },
-  { trim: 0.8, stretch: 1.1, retouch: stretchContrast },
-  { trim: 1, stretch: 1.4, retouch: soften },
-  { trim: 0.7, stretch: 0.9, retouch: soften },
+  { trim: 1.1, stretch: 1.1, retouch: stretchContrast },
+  { trim: 0.88, stretch: 0.95, retouch: stretchContrast },
+  { trim: 1.05, stretch: 1.25, retouch: soften },
+  { trim: 1.3, stretch: 1.1 },
 ];
 const SETTLED = 0.92;
 /** The network is overconfident: this power puts the review line at a chance of about 0.8. */
@@ -77,10 +77,10 @@ async function lookAgain(
   const start =
     opening && code.start - opening.start < 16 ? opening.start : code.start;
   // Past the line's own ends there may be a character that the detector clipped.
-  const from = start === 0 ? -0.15 * step : line.chars[start]!.at - 0.5 * step;
+  const from = start === 0 ? -0.25 * step : line.chars[start]!.at - 0.5 * step;
   const to =
     code.end === line.chars.length
-      ? 1 + 0.3 * step
+      ? 1 + 0.35 * step
       : line.chars[code.end - 1]!.at + 0.55 * step;
   const patch = {
     ...slicePatch(line.patch, from, to),

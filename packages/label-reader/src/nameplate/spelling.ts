@@ -16,8 +16,8 @@ const LOOKALIKES: Record<string, [string, number][]> = {
   ],
   0: [
     ['O', 0.02],
-    ['D', 0.004],
-    ['Q', 0.002],
+    ['D', 0.02],
+    ['Q', 0.004],
   ],
   I: [['1', 0.2]],
   1: [['I', 0.005]],
@@ -60,8 +60,14 @@ function optionsFor(read: ReadChar, before: string, after: string): Spelling[] {
     rival,
     (chances.get(rival) ?? 0) + read.rivalConfidence * (rival ? 1 : 0.5),
   );
+  const isAmongItsKind = /^(?:\d+|[A-Z]+)$/.test(
+    before.slice(-1) + read.char + after.charAt(0),
+  );
   for (const [other, least] of LOOKALIKES[read.char] ?? []) {
-    chances.set(other, Math.max(least, chances.get(other) ?? 0));
+    chances.set(
+      other,
+      Math.max(least * (isAmongItsKind ? 0.1 : 1), chances.get(other) ?? 0),
+    );
   }
   const options = [...chances].map(([text, chance]) => ({
     text,

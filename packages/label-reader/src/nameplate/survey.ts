@@ -7,6 +7,7 @@ import { MIN_LINE_CONFIDENCE, readLine, type TextLine } from '../ocr/read-text';
 
 import { readBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
+import { readEquipmentType } from './equipment-type';
 import { textOf, tidyLine } from './plate-line';
 
 export interface Survey {
@@ -20,7 +21,7 @@ const CLOSE_PIXELS = 1_000_000;
 /** Lines are found best at about this thickness, in pixels. */
 const BEST_THICKNESS = 30;
 const MAX_ENLARGEMENT = 2.5;
-const STRETCH = 0.9;
+const STRETCH = 0.8;
 /** Reading costs a line's length over its thickness. Once the plate is identified, no more than this is spent. */
 const ENOUGH = 110;
 const AT_MOST = 520;
@@ -77,6 +78,14 @@ function promise(patch: Patch, anchors: Patch[]): number {
   );
 }
 
+function isNamed(lines: TextLine[], model: string): boolean {
+  const brand = readBrand(lines, model);
+  return (
+    brand.confidence >= SURE &&
+    readEquipmentType(lines, brand.value, model).systemType.confidence >= SURE
+  );
+}
+
 async function readPatches(
   image: Raster,
   patches: Patch[],
@@ -94,11 +103,7 @@ async function readPatches(
       spent >= ENOUGH &&
       [model[0], serial[0]].every(code => code && code.score >= SURE)
     ) {
-      if (
-        spent >= 2 * ENOUGH ||
-        readBrand(lines, textOf(model[0]!)).confidence >= SURE
-      )
-        break;
+      if (spent >= 2 * ENOUGH || isNamed(lines, textOf(model[0]!))) break;
     }
     const anchors = layout.labels
       .filter(({ kind, strength }) => kind !== 'other' && strength >= 0.8)

@@ -3,10 +3,10 @@ import { openRaster, type Raster, toRaster } from '../image/raster';
 
 import { loadNetworks } from './networks';
 
-const INK_ABOVE = 0.3;
-const MIN_MEAN_SCORE = 0.5;
+const INK_ABOVE = 0.22;
+const MIN_MEAN_SCORE = 0.38;
 /** The detector marks a shrunken core of each line; this is how far it grows back. */
-const GROWTH = 1.65;
+const GROWTH = 1.75;
 const MIN_AREA = 12;
 /** Only a line this many times longer than it is thick can be seen to curve. */
 const BENDS_FROM = 10;

@@ -44,19 +44,41 @@ export function setOcrThreads(count: number): void {
   threads = count;
 }
 
-/** Blue, green and red planes, scaled to -1..1, as both networks were trained. */
-function toPlanes({ data, width, height }: Raster): Float32Array {
+/** How a network wants its blue, green and red samples: each is taken from its mean and divided by its spread. */
+interface Levels {
+  mean: number[];
+  spread: number[];
+}
+
+const DETECTOR_LEVELS: Levels = {
+  mean: [123.7, 116.3, 103.5],
+  spread: [58.4, 57.1, 57.4],
+};
+const RECOGNISER_LEVELS: Levels = {
+  mean: [127.5, 127.5, 127.5],
+  spread: [127.5, 127.5, 127.5],
+};
+
+function toPlanes(
+  { data, width, height }: Raster,
+  levels: Levels,
+): Float32Array {
   const size = width * height;
   const planes = new Float32Array(size * 3);
-  for (let pixel = 0; pixel < size; pixel++) {
-    planes[pixel] = data[pixel * 3 + 2]! / 127.5 - 1;
-    planes[size + pixel] = data[pixel * 3 + 1]! / 127.5 - 1;
-    planes[2 * size + pixel] = data[pixel * 3]! / 127.5 - 1;
+  for (let plane = 0; plane < 3; plane++) {
+    const [mean, gain] = [levels.mean[plane]!, 1 / levels.spread[plane]!];
+    for (let pixel = 0; pixel < size; pixel++) {
+      planes[plane * size + pixel] =
+        (data[pixel * 3 + 2 - plane]! - mean) * gain;
+    }
   }
   return planes;
 }
 
-export async function openNetwork(model: Uint8Array): Promise<Network> {
+export async function openNetwork(
+  model: Uint8Array,
+  levels = RECOGNISER_LEVELS,
+): Promise<Network> {
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = createRequire(import.meta.url)(
     'onnxruntime-node',
@@ -70,7 +92,7 @@ export async function openNetwork(model: Uint8Array): Promise<Network> {
   return async image => {
     const shape = [1, 3, image.height, image.width];
     const outputs = await session.run({
-      x: new Tensor('float32', toPlanes(image), shape),
+      x: new Tensor('float32', toPlanes(image, levels), shape),
     });
     const output = outputs[session.outputNames[0]!]!;
     return { values: output.data as Float32Array, shape: output.dims };
@@ -84,6 +106,7 @@ async function load(): Promise<Networks> {
   return {
     detector: await openNetwork(
       streamlineDetector(await readFile(paths.detectionPath)),
+      DETECTOR_LEVELS,
     ),
     recogniser: await openNetwork(
       streamlineRecogniser(await readFile(paths.recognitionPath), kept),

@@ -2,11 +2,11 @@ import { type Patch, slicePatch } from '../image/patch';
 import type { Raster } from '../image/raster';
 
 import { crosswise, ELONGATED } from './detect';
-import { recogniseLine } from './recognise';
+import { recogniseLine, type Recognition } from './recognise';
 
 const MAX_PROBES = 6;
 const PROBE_LENGTH = 5;
-const DECISIVE_LEAD = 4;
+const DECISIVE_LEAD = 6;
 
 const ratio = (patch: Patch) => patch.length / patch.thickness;
 
@@ -41,8 +41,7 @@ export function commonSlope(patches: Patch[]): number {
   return mean(long.filter(patch => runsAlong(patch, rough)));
 }
 
-async function legibility(image: Raster, patch: Patch): Promise<number> {
-  const { chars } = await recogniseLine(image, patch);
+function legibility({ chars }: Recognition): number {
   return chars
     .filter(({ char }) => /\w/.test(char))
     .reduce((sum, { confidence }) => sum + confidence ** 4, 0);
@@ -71,9 +70,18 @@ export async function findReadingAngle(
       0,
       Math.min(1, PROBE_LENGTH / ratio(patch)),
     );
-    lead += await legibility(image, probe);
-    lead -= await legibility(image, reversed(probe));
-    if (Math.abs(lead) >= DECISIVE_LEAD + 2) break;
+    const forwards = await recogniseLine(image, probe);
+    // Words are never read this cleanly upside down, though digits can be.
+    if (
+      forwards.confidence > 0.97 &&
+      /[A-Z]{5}/i.test(forwards.text) &&
+      lead >= 0
+    )
+      break;
+    lead +=
+      legibility(forwards) -
+      legibility(await recogniseLine(image, reversed(probe)));
+    if (Math.abs(lead) >= DECISIVE_LEAD) break;
   }
   return lead >= 0 ? slope : slope + Math.PI;
 }

@@ -38,7 +38,7 @@ export const APPLIANCES_FAMILIES: ModelFamilyFact[] = [
   [/^W[TF]W\d{2,4}[A-Z]/, 'washer', ['Whirlpool'], 'energyStar'],
   [/^WED\d{2,4}[A-Z]/, 'electric-dryer', ['Whirlpool']],
   [/^WGD\d{2,4}[A-Z]/, 'gas-dryer', ['Whirlpool']],
-  [/^W[FE]E[A-Z]?\d{3}/, 'electric-range', ['Whirlpool']],
+  [/^W[FE][EC][A-Z]?\d{3}/, 'electric-range', ['Whirlpool']],
   [/^W[FE]G[A-Z]?\d{3}/, 'gas-range', ['Whirlpool']],
   [/^WM[HCL][A-Z]?\d{4}/, 'microwave', ['Whirlpool']],
   [/^WO[SDC][A-Z]?\d{2}[A-Z]/, 'wall-oven', ['Whirlpool']],
