@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export type Face =
   | 'Sans'
@@ -17,7 +18,7 @@ function fontOf(face: Face): Font {
     const file = createRequire(import.meta.url).resolve(
       `dejavu-fonts-ttf/ttf/DejaVu${face}.ttf`,
     );
-    fonts.set(face, openSync(file) as Font);
+    fonts.set(face, create(readFileSync(file)) as Font);
   }
   return fonts.get(face)!;
 }

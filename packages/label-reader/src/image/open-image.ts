@@ -71,11 +71,13 @@ function openPixels({ data, width, height, channels }: RawPixels): Sharp {
  */
 export async function openImage(
   source: string | Uint8Array,
+  { ignoreIcc = false } = {},
 ): Promise<{ image: Sharp; format: ImageFormat }> {
   const bytes = await bytesOf(source);
   // Phones often write JPEGs that draw a harmless warning; a cut-off file still fails.
   const image = sharp(bytes, {
     autoOrient: true,
+    ignoreIcc,
     failOn: 'error',
     limitInputPixels: false,
   });
@@ -105,14 +107,14 @@ export function asDamagedImage(cause: unknown): never {
   throw damaged(cause);
 }
 
-/** Decodes an upright copy whose longer side is at most `maxSide`. */
+/** Decodes an upright copy whose longer side is at most `maxSide`. Reading needs no colour profile, and applying one triples the time. */
 export async function loadImage(
   source: ImageSource,
   maxSide: number,
 ): Promise<Raster> {
   const image =
     typeof source === 'string' || ArrayBuffer.isView(source)
-      ? (await openImage(source)).image
+      ? (await openImage(source, { ignoreIcc: true })).image
       : openPixels(source);
   return toRaster(
     image.resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true }),

@@ -53,6 +53,14 @@ export function boundsOf(points: Point[]): Box {
   };
 }
 
+export function usualThickness(patches: Patch[]): number {
+  return (
+    patches.map(({ thickness }) => thickness).sort((a, b) => a - b)[
+      patches.length >> 1
+    ] ?? Infinity
+  );
+}
+
 /** The part of a patch between two shares of its length. */
 export function slicePatch(patch: Patch, from: number, to: number): Patch {
   const along = ((from + to) / 2 - 0.5) * patch.length;

@@ -10,9 +10,10 @@ import {
   settleSerial,
 } from '@home-equipment/equipment-catalog';
 
+import { usualThickness } from '../image/patch';
 import type { TextLine } from '../ocr/read-text';
 
-import { bestOf, type Finding, NOT_FOUND } from './plate-line';
+import { bestOf, type Finding, NOT_FOUND, perLine } from './plate-line';
 import { editDistance } from './similarity';
 
 interface Sighting {
@@ -33,8 +34,6 @@ const spellings = BRANDS.flatMap(brand =>
   [brand.name, ...brand.aliases].map(name => ({ brand, key: plainKey(name) })),
 ).filter(({ brand }) => !brand.ordinaryWord);
 
-const sightingsByLine = new WeakMap<TextLine, Sighting[]>();
-
 /** Logos are drawn, not typeset, so a name is often read with a letter or two wrong. */
 function nearMisses(line: TextLine): Sighting[] {
   const text = plainKey(line.text.replace(/0/g, 'O'));
@@ -43,6 +42,13 @@ function nearMisses(line: TextLine): Sighting[] {
     if (key.length < 5)
       return text.slice(1) === key ? [{ brand, line, weight: 0.4 }] : [];
     const standsAlone = Math.abs(text.length - key.length) <= 2;
+    // A logo at the plate's edge can lose its end.
+    if (
+      text.length >= 10 &&
+      key.length > text.length &&
+      editDistance(text, key, true) <= 1
+    )
+      return [{ brand, line, weight: 0.5 }];
     if (!standsAlone && (key.length < 8 || text.length < key.length)) return [];
     const errors = editDistance(key, text, key.length > 5);
     const allowed = Math.floor(key.length / (standsAlone ? 4.5 : 6));
@@ -51,7 +57,7 @@ function nearMisses(line: TextLine): Sighting[] {
   });
 }
 
-function sightingsOn(line: TextLine): Sighting[] {
+const sightingsOn = perLine((line): Sighting[] => {
   const length = plainKey(line.text).length;
   const exact = findBrandsInText(line.text).map(
     ({ brand, matched, via, ordinaryWord }) => {
@@ -67,8 +73,8 @@ function sightingsOn(line: TextLine): Sighting[] {
             : 0.95
         : isSlight
           ? opens
-            ? 0.4
-            : 0.2
+            ? 0.37
+            : 0.15
           : 0.8;
       const weight = via === 'name' ? named : 0.75;
       return {
@@ -79,30 +85,18 @@ function sightingsOn(line: TextLine): Sighting[] {
     },
   );
   return exact.length > 0 ? exact : nearMisses(line);
-}
-
-function usualThickness(lines: TextLine[]): number {
-  return (
-    lines.map(({ patch }) => patch.thickness).sort((a, b) => a - b)[
-      lines.length >> 1
-    ] ?? Infinity
-  );
-}
+});
 
 function sightingsIn(lines: TextLine[]): Sighting[] {
-  const usual = usualThickness(lines);
+  const usual = usualThickness(lines.map(({ patch }) => patch));
   return lines.flatMap(line => {
-    if (!sightingsByLine.has(line))
-      sightingsByLine.set(line, sightingsOn(line));
     // Large lettering makes a logo of what could be an ordinary word.
     const isLarge = line.patch.thickness > 1.3 * usual;
-    return sightingsByLine
-      .get(line)!
-      .map(seen =>
-        isLarge && seen.weight >= 0.5
-          ? { ...seen, weight: Math.max(0.8, seen.weight) }
-          : seen,
-      );
+    return sightingsOn(line).map(seen =>
+      isLarge && seen.weight >= 0.5
+        ? { ...seen, weight: Math.max(0.8, seen.weight) }
+        : seen,
+    );
   });
 }
 
@@ -133,7 +127,7 @@ const titleCase = (text: string) =>
 
 /** A logo is the largest lettering on a plate that is not one of the plate's usual words. */
 function logoLine(lines: TextLine[]): TextLine | undefined {
-  const usual = usualThickness(lines);
+  const usual = usualThickness(lines.map(({ patch }) => patch));
   const names = lines.filter(
     ({ text, confidence, patch }) =>
       /^[A-Z][A-Z&' -]{2,19}[A-Z]$/.test(text.replace(/[®™]/g, '')) &&

@@ -9,7 +9,7 @@ import type { TextLine } from '../ocr/read-text';
 import { findCodes, resemblance } from './codes';
 import { findLabels, type Label } from './labels';
 import { placement } from './placement';
-import { type Span, textOf } from './plate-line';
+import { perLine, type Span, textOf } from './plate-line';
 
 export type CodeKind = 'model' | 'serial';
 
@@ -24,12 +24,16 @@ export interface PlateLayout {
   codes: Span[];
 }
 
+const partsOf = perLine(line => {
+  const labels = findLabels(line);
+  return { labels, codes: findCodes(line, labels) };
+});
+
 export function layOut(lines: TextLine[]): PlateLayout {
-  const labelsByLine = lines.map(findLabels);
   return {
     lines,
-    labels: labelsByLine.flat(),
-    codes: lines.flatMap((line, i) => findCodes(line, labelsByLine[i]!)),
+    labels: lines.flatMap(line => partsOf(line).labels),
+    codes: lines.flatMap(line => partsOf(line).codes),
   };
 }
 

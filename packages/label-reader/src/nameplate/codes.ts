@@ -8,7 +8,7 @@ const RATING = new RegExp(`^(?:AC)?(?:[\\d.,/-]{1,11}${UNIT}[~.,/]*)+$`);
 const STARTS_WITH_UNIT = new RegExp(`^ ?(?=[A-Z]{2})${UNIT}(?![A-Z\\d])`);
 /** Phone numbers, addresses, standards, refrigerants and dates. */
 const NEVER_A_CODE =
-  /\d\d?HZ|PHASE|^(?:1-?)?8\d\d[-.]\w{2,3}[-.]\w{4,5}$|^\d{3}[-.]\d{3}[-.]\d{4}$|WWW|\.COM|^Z21\.|^C22\.|^UL\d|^R-?(?:22|32|134A|290|4\d\d[A-C]|600A)$|^\d{1,2}\/(?:\d{1,2}\/)?(?:19|20)\d\d$/;
+  /\d\d?HZ|PHASE|^(?:1-?)?8\d\d[-.]\w{2,3}[-.]\w{4,5}$|^\d{3}[-.]\d{3}[-.]\d{4}$|WWW|\.COM|Z21\.|^\d{2,3}[.,]\d00$|^C22\.|^UL\d|^R-?(?:22|32|134A|290|4\d\d[A-C]|600A)$|^\d{1,2}\/(?:\d{1,2}\/)?(?:19|20)\d\d$/;
 const PLAIN_WORD =
   /^(?:AND|FOR|THE|USE|NOT|WITH|ONLY|MADE|TYPE|UNIT|VOLTS?|AMPS?|HZ|PH|AC|GAS|NAT|MAX|MIN|IN|OF|OR|TO|US|USA|UL|CSA|ETL|NO|DE|CAP|MFG|HP|RPM|SEE|REF)$/;
 /** In line thicknesses: a wider gap parts two columns. */

@@ -11,7 +11,7 @@ import {
 
 import type { TextLine } from '../ocr/read-text';
 
-import { bestOf, type Finding, NOT_FOUND } from './plate-line';
+import { bestOf, type Finding, NOT_FOUND, perLine } from './plate-line';
 
 interface Clue {
   type: EquipmentType;
@@ -20,7 +20,7 @@ interface Clue {
 }
 
 /** A heading names the equipment; a sentence may name anything. */
-function cluesOn(line: TextLine): Clue[] {
+const cluesOn = perLine((line): Clue[] => {
   return findTypesInPlateText(line.text).map(({ type, keyword }) => {
     const { length } = plainKey(keyword);
     const share = length / plainKey(line.text).length;
@@ -36,7 +36,7 @@ function cluesOn(line: TextLine): Clue[] {
       ),
     };
   });
-}
+});
 
 const isKin = (a: EquipmentType, b: EquipmentType) =>
   typeLineage(a).includes(b.id) || typeLineage(b).includes(a.id);

@@ -85,6 +85,17 @@ export function spansMatching(
   }));
 }
 
+/** Remembers a result for each line, since a plate is laid out again as more of it is read. */
+export function perLine<Result>(
+  work: (line: TextLine) => Result,
+): (line: TextLine) => Result {
+  const results = new WeakMap<TextLine, Result>();
+  return line => {
+    if (!results.has(line)) results.set(line, work(line));
+    return results.get(line)!;
+  };
+}
+
 export function weakestChar({ line, start, end }: Span): number {
   const chars = line.chars
     .slice(start, end)

@@ -71,17 +71,24 @@ async function lookAgain(
 ): Promise<ReadChar[] | undefined> {
   const { line } = code;
   const step = line.patch.thickness / line.patch.length;
+  const between = (index: number) =>
+    (line.chars[index - 1]!.at + line.chars[index]!.at) / 2;
+  // Past the line's own ends there may be a character that the detector clipped.
+  // The label before a code is read too: a cut through print would leave half a character.
   const opening = findLabels(line).findLast(
     label => label.end <= code.start && label.end > code.start - 4,
   );
-  const start =
-    opening && code.start - opening.start < 16 ? opening.start : code.start;
-  // Past the line's own ends there may be a character that the detector clipped.
-  const from = start === 0 ? -0.25 * step : line.chars[start]!.at - 0.5 * step;
+  const start = opening
+    ? Math.max(opening.start, line.text.lastIndexOf(' ', opening.end - 1) + 1)
+    : code.start;
+  const from =
+    start === 0
+      ? -0.25 * step
+      : Math.min(between(start), line.chars[start]!.at - 0.4 * step);
   const to =
     code.end === line.chars.length
       ? 1 + 0.35 * step
-      : line.chars[code.end - 1]!.at + 0.55 * step;
+      : Math.max(between(code.end), line.chars[code.end - 1]!.at + 0.5 * step);
   const patch = {
     ...slicePatch(line.patch, from, to),
     thickness: line.patch.thickness * trim,

@@ -79,11 +79,12 @@ async function examine(
     );
     return (isLabelled && read[kind].patch) || [];
   });
-  const { lines } = await lookCloser(
+  const lines = await lookCloser(
     image,
     first,
     places.length === doubts.length ? places : undefined,
   );
+  if (lines.length === 0) return result;
   const again = await identify(image, lines, today, first.lines);
   for (const kind of doubts) read[kind] = reconcile(read[kind], again[kind]);
   return checked(read, [...lines, ...first.lines]);

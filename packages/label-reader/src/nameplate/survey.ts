@@ -1,9 +1,16 @@
-import { boundsOf, cornersOf, type Patch } from '../image/patch';
+import {
+  boundsOf,
+  cornersOf,
+  type Patch,
+  turn,
+  usualThickness,
+} from '../image/patch';
 import { openRaster, type Raster, toRaster } from '../image/raster';
 import { stretchContrast } from '../image/retouch';
 import { detectLines } from '../ocr/detect';
 import { findReadingAngle } from '../ocr/orient';
 import { MIN_LINE_CONFIDENCE, readLine, type TextLine } from '../ocr/read-text';
+import type { Treatment } from '../ocr/recognise';
 
 import { readBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
@@ -21,9 +28,16 @@ const CLOSE_PIXELS = 1_000_000;
 /** Lines are found best at about this thickness, in pixels. */
 const BEST_THICKNESS = 30;
 const MAX_ENLARGEMENT = 2.5;
-const STRETCH = 0.8;
+const SKIMMING: Treatment = {
+  height: 32,
+  stretch: 1,
+  retouch: stretchContrast,
+};
+const STUDYING: Treatment = { stretch: 0.9, retouch: stretchContrast };
+/** Lines at least this thick on the detector's copy, in pixels, would be found no better on a larger one. */
+const WELL_SEEN = 19;
 /** Reading costs a line's length over its thickness. Once the plate is identified, no more than this is spent. */
-const ENOUGH = 110;
+const ENOUGH = 90;
 const AT_MOST = 520;
 const CHECK_EVERY = 25;
 const SURE = 0.7;
@@ -38,8 +52,7 @@ async function detectWithin(
   region: Patch[] | undefined,
   pixels: number,
 ): Promise<Patch[]> {
-  const sizes = region?.map(({ thickness }) => thickness).sort((a, b) => a - b);
-  const usual = sizes?.[sizes.length >> 1];
+  const usual = region && usualThickness(region);
   const margin = usual ? MARGIN * usual : Infinity;
   const box = boundsOf(region?.flatMap(cornersOf) ?? [{ x: 0, y: 0 }]);
   const [left, top] = [box.left, box.top].map(edge =>
@@ -89,6 +102,7 @@ function isNamed(lines: TextLine[], model: string): boolean {
 async function readPatches(
   image: Raster,
   patches: Patch[],
+  treatment: Treatment,
   knownAngle?: number,
 ): Promise<Survey> {
   const angle = knownAngle ?? (await findReadingAngle(image, patches));
@@ -116,10 +130,7 @@ async function readPatches(
       spent < until && unread.length > 0;
     ) {
       const patch = unread.pop()!;
-      const line = await readLine(image, patch, angle, {
-        stretch: STRETCH,
-        retouch: stretchContrast,
-      });
+      const line = await readLine(image, patch, angle, treatment);
       if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(tidyLine(line));
       spent += costOf(patch);
     }
@@ -132,19 +143,49 @@ export async function glance(image: Raster): Promise<Survey> {
   return readPatches(
     image,
     await detectWithin(image, undefined, GLANCE_PIXELS),
+    SKIMMING,
   );
 }
 
-/** A look in more detail at the given values, or else at the text found so far, or else at everything. */
+/**
+ * A look in more detail at the given values, or else at the text found so far, or else at everything.
+ * It finds no lines where the first look saw them well enough.
+ */
 export async function lookCloser(
   image: Raster,
   first: Survey,
   values?: Patch[],
-): Promise<Survey> {
+): Promise<TextLine[]> {
   const legible = first.lines
     .filter(({ text, confidence }) => text.length >= 4 && confidence > 0.8)
     .map(({ patch }) => patch);
   const region = values ?? (legible.length >= 2 ? legible : undefined);
+  const glanceScale = Math.min(
+    MAX_ENLARGEMENT,
+    Math.sqrt(GLANCE_PIXELS / (image.width * image.height)),
+  );
+  if (
+    region &&
+    usualThickness(region) * glanceScale >= WELL_SEEN &&
+    (values || region.length > 8)
+  )
+    return [];
   const patches = await detectWithin(image, region, CLOSE_PIXELS);
-  return readPatches(image, patches, region && first.angle);
+  const isNear = (patch: Patch) =>
+    values?.some(
+      value =>
+        Math.abs(
+          turn({ x: patch.x - value.x, y: patch.y - value.y }, -value.angle).y,
+        ) <
+        2.5 * value.thickness,
+    ) ?? true;
+  const treatment = values || patches.length < 20 ? STUDYING : SKIMMING;
+  return (
+    await readPatches(
+      image,
+      patches.filter(isNear),
+      treatment,
+      region && first.angle,
+    )
+  ).lines;
 }

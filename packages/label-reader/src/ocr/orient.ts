@@ -1,11 +1,13 @@
 import { type Patch, slicePatch } from '../image/patch';
 import type { Raster } from '../image/raster';
+import { stretchContrast } from '../image/retouch';
 
 import { crosswise, ELONGATED } from './detect';
 import { recogniseLine, type Recognition } from './recognise';
 
 const MAX_PROBES = 6;
 const PROBE_LENGTH = 5;
+const QUICKLY = { height: 32, retouch: stretchContrast };
 const DECISIVE_LEAD = 6;
 
 const ratio = (patch: Patch) => patch.length / patch.thickness;
@@ -70,7 +72,7 @@ export async function findReadingAngle(
       0,
       Math.min(1, PROBE_LENGTH / ratio(patch)),
     );
-    const forwards = await recogniseLine(image, probe);
+    const forwards = await recogniseLine(image, probe, QUICKLY);
     // Words are never read this cleanly upside down, though digits can be.
     if (
       forwards.confidence > 0.97 &&
@@ -80,7 +82,7 @@ export async function findReadingAngle(
       break;
     lead +=
       legibility(forwards) -
-      legibility(await recogniseLine(image, reversed(probe)));
+      legibility(await recogniseLine(image, reversed(probe), QUICKLY));
     if (Math.abs(lead) >= DECISIVE_LEAD) break;
   }
   return lead >= 0 ? slope : slope + Math.PI;

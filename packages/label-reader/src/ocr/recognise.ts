@@ -69,6 +69,8 @@ function decode(
 export interface Treatment {
   /** Below 1, the line is read narrower than it is printed, which is quicker. */
   stretch?: number;
+  /** In pixels, a multiple of 16. At 32 a line costs under half of what it does at the usual 48. */
+  height?: number;
   /** Applied to the straightened line before it is read. */
   retouch?: (line: Raster) => Raster | Promise<Raster>;
 }
@@ -76,16 +78,16 @@ export interface Treatment {
 export async function recogniseLine(
   image: Raster,
   patch: Patch,
-  { stretch = 1, retouch = line => line }: Treatment = {},
+  { height = LINE_HEIGHT, stretch = 1, retouch = line => line }: Treatment = {},
 ): Promise<Recognition> {
   const { recogniser, alphabet } = await loadNetworks();
-  const natural = (stretch * LINE_HEIGHT * patch.length) / patch.thickness;
+  const natural = (stretch * height * patch.length) / patch.thickness;
   const width = Math.min(
     MAX_LINE_WIDTH,
     Math.max(32, Math.ceil(natural / 8) * 8),
   );
   const { values, shape } = await recogniser(
-    await retouch(cutPatch(image, patch, width, LINE_HEIGHT)),
+    await retouch(cutPatch(image, patch, width, height)),
   );
   const chars = decode(values, shape[1]!, alphabet);
   const total = chars.reduce((sum, char) => sum + char.confidence, 0);

@@ -22,6 +22,7 @@ export const OUTDOORS_FAMILIES: ModelFamilyFact[] = [
   [/^RXS[CW]\d{3}A/, 'transfer-switch', ['Generac']],
   [/^\d{2}R(?:ESA|CA)L?$/, 'standby-generator', ['Kohler']],
   [/^(?:QO|HOM)\d{3,4}[ML]\d{2,3}/, 'electrical-panel', ['Square D']],
+  [/^(?:QO|HOM)C\d{2}U/, 'electrical-panel', ['Square D']],
   [/^(?:BR|CH)P?\d{2,4}[BLN]\d{3}/, 'electrical-panel', ['Eaton']],
   [/^(?:PN|SN|[GPS])\d{4}[BLM]{1,2}1\d{3}/, 'electrical-panel', ['Siemens']],
   [/^SE\d{1,5}[HAK](?:US|RW|$)/, 'solar-inverter', ['SolarEdge']],

@@ -12,6 +12,11 @@ const FLOAT_TENSOR = 1;
 export const attribute = {
   float: (name: string, f: number): OnnxAttribute => ({ name, type: 1, f }),
   int: (name: string, i: number): OnnxAttribute => ({ name, type: 2, i }),
+  ints: (name: string, ...ints: number[]): OnnxAttribute => ({
+    name,
+    type: 7,
+    ints,
+  }),
 };
 
 /** An ONNX network, opened for editing. */
@@ -27,6 +32,13 @@ export class Graph {
       if (node.op !== 'Constant') this.nodes.push(node);
       else this.constants.set(node.outputs[0]!, node.attributes[0]!.t!);
     }
+  }
+
+  /** Lets one of the input's dimensions have any size. */
+  freeInputDimension(index: number): void {
+    this.model.graph.inputs[0]!.type.tensor.shape.dims[index] = {
+      name: this.freshName(),
+    };
   }
 
   freshName(): string {

@@ -1,13 +1,17 @@
 import protobuf from 'protobufjs';
 
-// The fields of onnx.proto that our two networks use. The graph's inputs and outputs pass through as bytes.
+// The fields of onnx.proto that our two networks use.
 const modelType = protobuf
   .parse(
     `syntax = "proto2";
     message Model { optional int64 irVersion = 1; optional Graph graph = 7; repeated bytes opsets = 8; }
     message Graph { repeated Node nodes = 1; optional string name = 2; repeated Tensor initializers = 5;
-      repeated bytes inputs = 11; repeated Value outputs = 12; }
-    message Value { optional string name = 1; }
+      repeated Value inputs = 11; repeated Value outputs = 12; }
+    message Value { optional string name = 1; optional Type type = 2; }
+    message Type { optional TensorType tensor = 1; }
+    message TensorType { optional int32 element = 1; optional Shape shape = 2; }
+    message Shape { repeated Dimension dims = 1; }
+    message Dimension { optional int64 size = 1; optional string name = 2; }
     message Node { repeated string inputs = 1; repeated string outputs = 2; optional string op = 4;
       repeated Attribute attributes = 5; }
     message Attribute { optional string name = 1; optional float f = 2; optional int64 i = 3; optional bytes s = 4;
@@ -45,7 +49,9 @@ export interface OnnxModel {
   graph: {
     nodes: OnnxNode[];
     initializers: OnnxTensor[];
-    outputs: { name: string }[];
+    inputs: {
+      type: { tensor: { shape: { dims: { size?: number; name?: string }[] } } };
+    }[];
   };
 }
 

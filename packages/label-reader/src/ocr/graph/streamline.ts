@@ -201,12 +201,31 @@ export function streamlineDetector(model: Uint8Array): Uint8Array {
   return graph.toBytes();
 }
 
+/** The recogniser averages its last three rows, which ties it to one line height. This averages however many there are. */
+function acceptAnyHeight(graph: Graph): void {
+  const [chain] = graph.findChains('AveragePool');
+  const rows = graph.node(
+    'ReduceMean',
+    [...chain![0]!.inputs],
+    attribute.ints('axes', 2),
+  );
+  const pairs = graph.node(
+    'AveragePool',
+    [...rows.outputs],
+    attribute.ints('kernel_shape', 1, 2),
+    attribute.ints('strides', 1, 2),
+  );
+  graph.replace(chain!, [rows, pairs]);
+  graph.freeInputDimension(2);
+}
+
 /** Also drops every class but the `kept` ones, so that no stroke is taken for a Chinese character. */
 export function streamlineRecogniser(
   model: Uint8Array,
   kept: number[],
 ): Uint8Array {
   const graph = streamlineBackbone(model);
+  acceptAnyHeight(graph);
   for (const node of graph
     .findChains('MatMul', 'Add', 'Softmax')
     .at(-1)!
