@@ -81,7 +81,10 @@ export function cutPatch(
 ): Raster {
   const { data: source, width: sourceWidth, height: sourceHeight } = image;
   // Several samples for each pixel keep thin strokes when a large patch shrinks.
-  const grid = Math.min(3, Math.max(1, Math.round(patch.thickness / height)));
+  const grid = Math.min(
+    3,
+    Math.max(1, Math.floor(patch.thickness / height + 0.25)),
+  );
 
   const down = turn({ x: 0, y: patch.thickness / height / grid }, patch.angle);
   const tops = Array.from({ length: width * grid }, (_, column) =>

@@ -7,8 +7,8 @@ import {
 import type { Barcode } from '../ocr/barcodes';
 
 import type { CodeKind } from './candidates';
-import { bestOf, type Finding } from './plate-line';
-import type { CodeContext } from './read-code';
+import { bestOf } from './plate-line';
+import type { CodeContext, CodeFinding } from './read-code';
 import { similarity } from './similarity';
 
 const KEYS: Record<CodeKind, RegExp> = {
@@ -17,7 +17,7 @@ const KEYS: Record<CodeKind, RegExp> = {
   serial:
     /(?:^|[?&;,\s])(?:S|SN|S\/N|SER|SERIAL\w*)[=:] ?([A-Z\d][A-Z\d-]{3,25})(?![A-Z\d=:])/,
 };
-const CONFIRMED = 0.99;
+
 /** A value that only a barcode gives, with nothing to say which field it is. */
 const UNCONFIRMED = 0.55;
 
@@ -46,19 +46,25 @@ function isFamiliar(
 /** Confirms, corrects or supplies a model or serial from the plate's barcodes. */
 export function applyBarcodes(
   kind: CodeKind,
-  read: Finding,
+  read: CodeFinding,
   barcodes: Barcode[],
   context: CodeContext,
-): Finding {
+): CodeFinding {
   const values = barcodes.flatMap(valuesIn);
-  const instead = (value: string, confidence: number): Finding => ({
+  const instead = (value: string, confidence: number): CodeFinding => ({
     value,
     confidence,
-    alternatives: read.value && confidence < CONFIRMED ? [read.value] : [],
+    placed: confidence,
+    alternatives: read.value ? [read.value] : [],
   });
   if (read.value) {
     const key = plainKey(read.value);
-    const confirmed = { ...read, confidence: CONFIRMED, alternatives: [] };
+    // A barcode proves the characters, but a part number has one too.
+    const confirmed = {
+      ...read,
+      confidence: Math.min(0.99, read.placed + 0.15),
+      alternatives: [],
+    };
     if (values.some(value => plainKey(value) === key)) return confirmed;
     // Some barcodes hold only part of what is printed, or add a prefix to it.
     const nearest = bestOf(values, value => similarity(value, key));
@@ -79,7 +85,7 @@ export function applyBarcodes(
       return {
         ...read,
         value: embedded,
-        confidence: Math.max(read.confidence, 0.7),
+        confidence: Math.min(read.placed, Math.max(read.confidence, 0.7)),
         alternatives: [],
       };
     if (read.confidence > UNCONFIRMED) return read;

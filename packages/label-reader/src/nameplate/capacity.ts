@@ -98,10 +98,10 @@ function printedIn(
   lines: TextLine[],
   { unit, printed, heading, range }: Measure,
 ): Finding | undefined {
-  const figures = (suffix: string) =>
-    lines.flatMap(line =>
-      spansMatching(line, new RegExp(FIGURE + suffix, 'g')),
-    );
+  const figures = (suffix: string) => {
+    const pattern = new RegExp(FIGURE + suffix, 'g');
+    return lines.flatMap(line => spansMatching(line, pattern));
+  };
   const headings = heading
     ? lines.flatMap(line => spansMatching(line, heading))
     : [];

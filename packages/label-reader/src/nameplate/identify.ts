@@ -4,12 +4,12 @@ import type { TextLine } from '../ocr/read-text';
 import { readBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
 import { readEquipmentType } from './equipment-type';
-import { type Finding, textOf } from './plate-line';
-import { type CodeContext, readCode } from './read-code';
+import { textOf } from './plate-line';
+import { type CodeContext, type CodeFinding, readCode } from './read-code';
 
 export interface Identity {
-  model: Finding;
-  serial: Finding;
+  model: CodeFinding;
+  serial: CodeFinding;
 }
 
 /** What a plate's lines say about its maker and kind, given its model. */

@@ -110,15 +110,18 @@ const LABELS = (
 
 /** What stands before the label of a component or accessory. */
 const OTHER_THING =
-  /(?:BURNE?R|MOTOR|COMPRESSOR|COMP|KIT|VALVE|CONTROL|BLOWER|FAN|FILTER|WITH|BASE|MODULE|WI-?FI|ADAPTER|BATTERY|FOR|USE)\W*$/;
+  /(?:BU[RA]?NE?R?|MOTOR|COMPRESSOR|COMP|KIT|VALVE|CONTROL|BLOWER|FAN|FILTER|WITH|BASE|MODULE|WI-?FI|ADAPTER|BATTERY|FOR|USE)\W*$/;
 /** What may stand before the equipment's own label. */
 const OWN_THING =
   /(?:^|\d\S*|[^A-Z\d ]|^.|UNIT|ENGINE|PRODUCT|APPLIANCE|HEATER|PUMP|SPA|FURNACE|OUTDOOR|INDOOR)\W*$/;
 
 function standing(before: string): number {
   if (OTHER_THING.test(before)) return 0.17;
-  if (OWN_THING.test(before)) return 1;
-  return before.length > 24 ? 0.55 : 0.8;
+  const prose = /[A-Z ,.]*$/.exec(
+    before.replace(/(?<=[A-Z])[01](?=[A-Z])/g, 'O'),
+  )![0];
+  if (prose.length > 28) return 0.4;
+  return OWN_THING.test(before) ? 1 : 0.75;
 }
 
 /** The labels on a tidied line, from left to right. */

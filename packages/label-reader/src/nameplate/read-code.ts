@@ -25,6 +25,11 @@ import {
 import { similarity } from './similarity';
 import { type Spelling, weighSpellings } from './spelling';
 
+export interface CodeFinding extends Finding {
+  /** How surely it is the right piece of print, whatever its exact characters. */
+  placed: number;
+}
+
 export interface CodeContext {
   brand: string | null;
   type: string | null;
@@ -38,7 +43,10 @@ const SECOND_LOOKS: (Treatment & { trim: number })[] = [
   { trim: 1.05, stretch: 1.25, retouch: soften },
   { trim: 1.3, stretch: 1.1 },
 ];
-const SETTLED = 0.92;
+const FIRST_READING_WEIGHT = 0.4;
+const SETTLED = 0.98;
+/** Each reading that agrees makes one more less likely to change anything. */
+const SETTLED_BY_AGREEING = 0.055;
 /** The network is overconfident: this power puts the review line at a chance of about 0.8. */
 const CALIBRATION = 2.3;
 const MAX_ALTERNATIVES = 3;
@@ -83,11 +91,11 @@ async function lookAgain(
     : code.start;
   const from =
     start === 0
-      ? -0.25 * step
+      ? -0.4 * step
       : Math.min(between(start), line.chars[start]!.at - 0.4 * step);
   const to =
     code.end === line.chars.length
-      ? 1 + 0.35 * step
+      ? 1 + 0.4 * step
       : Math.max(between(code.end), line.chars[code.end - 1]!.at + 0.5 * step);
   const patch = {
     ...slicePatch(line.patch, from, to),
@@ -109,15 +117,25 @@ async function spell(
   copies: Span[],
   context: CodeContext,
 ): Promise<Spelling[]> {
-  const readings = copies.map(charsOf);
+  const readings = copies.map(copy => ({
+    chars: charsOf(copy),
+    weight: FIRST_READING_WEIGHT,
+  }));
   const weigh = () =>
     weighSpellings(readings, text => plausibility(kind, text, context));
+  let spellings: Spelling[] = [];
   for (const look of SECOND_LOOKS) {
     const reading = await lookAgain(image, copies[0]!, look);
-    if (reading) readings.push(reading);
-    if (weigh()[0]!.chance >= SETTLED) break;
+    if (reading) readings.push({ chars: reading, weight: 1 });
+    spellings = weigh();
+    const { text, chance } = spellings[0]!;
+    const agreeing = readings.filter(
+      ({ chars }) =>
+        plainKey(chars.map(({ char }) => char).join('')) === plainKey(text),
+    );
+    if (chance >= SETTLED - SETTLED_BY_AGREEING * agreeing.length) break;
   }
-  return weigh();
+  return spellings;
 }
 
 /** Settles the exact characters of the best candidate, and how far they can be trusted. */
@@ -126,9 +144,9 @@ export async function readCode(
   image: Raster,
   candidates: Candidate[],
   context: CodeContext,
-): Promise<Finding> {
+): Promise<CodeFinding> {
   const [best] = candidates;
-  if (!best) return NOT_FOUND;
+  if (!best) return { ...NOT_FOUND, placed: 0 };
   // Plates often repeat a value, on a tear-off sticker or in a second language.
   const isCopy = (other: Span) =>
     plainKey(textOf(other)).length === plainKey(textOf(best)).length &&
@@ -158,11 +176,12 @@ export async function readCode(
         ]
       : []),
   ];
+  const placed = Math.min(contest, best.score + 0.08);
   return {
     value: spelling!.text,
+    placed,
     confidence: Math.min(
-      contest,
-      best.score + 0.08,
+      placed,
       spelling!.chance ** (CALIBRATION * (isMisfit ? 3 : 1)),
     ),
     alternatives: alternatives

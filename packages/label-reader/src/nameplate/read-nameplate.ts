@@ -19,7 +19,8 @@ import { readEquipmentType } from './equipment-type';
 import { contextOf, identify, type Identity } from './identify';
 import { readMadeDate } from './made-date';
 import { type Finding, NOT_FOUND } from './plate-line';
-import { glance, lookCloser } from './survey';
+import type { CodeFinding } from './read-code';
+import { glance, lookCloser, viewAround } from './survey';
 
 export interface NameplateRequest {
   path: string;
@@ -29,16 +30,10 @@ export interface NameplateRequest {
 
 /** The longer side of the copy that lines are read from. */
 const READ_SIDE = 2048;
-/** Below this, a model or serial is worth the time of looking for barcodes. */
-const BARCODES_BELOW = 0.8;
-
 const CODE_KINDS = ['model', 'serial'] as const;
 
-const weakest = ({ model, serial }: Identity) =>
-  Math.min(model.confidence, serial.confidence);
-
 /** The surer of two looks at one value, with the other as an alternative. */
-function reconcile(first: Finding, second: Finding): Finding {
+function reconcile(first: CodeFinding, second: CodeFinding): CodeFinding {
   const [best, other] =
     first.confidence > second.confidence ? [first, second] : [second, first];
   if (!other.value || plainKey(other.value) === plainKey(best.value ?? ''))
@@ -57,9 +52,14 @@ async function examine(
 ): Promise<Identity & { lines: TextLine[] }> {
   const first = await glance(image);
   const read = await identify(image, first.lines, today);
-  if (weakest(read) >= BARCODES_BELOW) return { ...read, lines: first.lines };
+  if (!CODE_KINDS.some(kind => needsReview(read[kind])))
+    return { ...read, lines: first.lines };
 
-  const barcodes = await readBarcodes(image);
+  const { view } = await viewAround(
+    image,
+    first.lines.map(({ patch }) => patch),
+  );
+  const barcodes = await readBarcodes(view);
   const checked = ({ model, serial }: Identity, lines: TextLine[]) => {
     const context = contextOf(lines, model.value, today);
     return {
@@ -72,13 +72,9 @@ async function examine(
   const doubts = CODE_KINDS.filter(kind => needsReview(result[kind]));
   if (doubts.length === 0) return result;
 
-  const { labels } = layOut(first.lines);
-  const places = doubts.flatMap(kind => {
-    const isLabelled = labels.some(
-      label => label.kind === kind && label.strength >= 0.8,
-    );
-    return (isLabelled && read[kind].patch) || [];
-  });
+  const places = doubts.flatMap(
+    kind => (read[kind].placed >= 0.5 && read[kind].patch) || [],
+  );
   const lines = await lookCloser(
     image,
     first,
@@ -108,6 +104,11 @@ export async function readNameplate({
     (printed.confidence < 0.35 && brandBySerial(serial.value, module.value)) ||
     printed;
   const layout = layOut(lines);
+  const date = readMadeDate(
+    layout,
+    serial,
+    contextOf(lines, model.value, today),
+  );
   // Any text has words and numbers that could pass for a brand or a code.
   const isPlate =
     layout.labels.some(
@@ -120,9 +121,9 @@ export async function readNameplate({
     finding: Finding<Value>,
   ): Promise<ReadField<Value>> {
     if (!isPlate) return NOT_FOUND;
-    const { patch, confidence, alternatives, ...rest } = finding;
+    const { value, patch, confidence, alternatives } = finding;
     return {
-      ...rest,
+      value,
       confidence: Math.floor(Math.min(0.99, confidence) * 100) / 100,
       ...(alternatives?.length ? { alternatives } : {}),
       ...(patch && (await locate(image, patch, strips))),
@@ -132,9 +133,10 @@ export async function readNameplate({
     brand: await toField(brand),
     model: await toField(model),
     serial: await toField(serial),
-    mfgDate: await toField(
-      readMadeDate(layout, serial, contextOf(lines, model.value, today)),
-    ),
+    mfgDate: {
+      ...(await toField(date)),
+      ...(isPlate && date.source && { source: date.source }),
+    },
     capacity: await toField(
       readCapacity(lines, brand.value, model, systemType.value),
     ),

@@ -2,6 +2,12 @@ import { plainKey } from '@home-equipment/equipment-catalog';
 
 import type { ReadChar } from '../ocr/recognise';
 
+export interface Reading {
+  chars: ReadChar[];
+  /** How much the way that it was read deserves to count. */
+  weight: number;
+}
+
 export interface Spelling {
   text: string;
   chance: number;
@@ -11,7 +17,7 @@ export interface Spelling {
 const LOOKALIKES: Record<string, [string, number][]> = {
   O: [
     ['0', 0.3],
-    ['D', 0.01],
+    ['D', 0.03],
     ['Q', 0.005],
   ],
   0: [
@@ -35,6 +41,8 @@ const LOOKALIKES: Record<string, [string, number][]> = {
   ':': [['-', 2]],
 };
 const BEAM = 24;
+/** The network keeps a little doubt about every character, which would add up over a long code. */
+const SHARPNESS = 1.3;
 
 /** Makers avoid O and I among digits, and seldom put a zero among a code's opening letters. */
 function habit(char: string, before: string, after: string): number {
@@ -48,17 +56,18 @@ function habit(char: string, before: string, after: string): number {
     return 1;
   const lettersBeside =
     Number(/[A-Z]$/.test(before)) + Number(/^[A-Z]/.test(after));
-  return (char === 'O' ? [0.005, 0.03, 0.3] : [0.02, 0.4, 1])[lettersBeside]!;
+  return (char === 'O' ? [0.005, 0.03, 0.3] : [0.02, 0.15, 1])[lettersBeside]!;
 }
 
 function optionsFor(read: ReadChar, before: string, after: string): Spelling[] {
   if (!/[A-Z\d:]/.test(read.char)) return [{ text: read.char, chance: 1 }];
-  const chances = new Map([[read.char, read.confidence]]);
+  const chances = new Map([[read.char, read.confidence ** SHARPNESS]]);
   const rival = /[A-Z\d]/.test(read.rival) ? read.rival : '';
   // A rival blank mostly means that the character fell between two of the network's steps.
   chances.set(
     rival,
-    (chances.get(rival) ?? 0) + read.rivalConfidence * (rival ? 1 : 0.5),
+    (chances.get(rival) ?? 0) +
+      read.rivalConfidence ** SHARPNESS * (rival ? 1 : 0.5),
   );
   const isAmongItsKind = /^(?:\d+|[A-Z]+)$/.test(
     before.slice(-1) + read.char + after.charAt(0),
@@ -74,7 +83,8 @@ function optionsFor(read: ReadChar, before: string, after: string): Spelling[] {
     chance: chance * habit(text, before, after),
   }));
   const total = options.reduce((sum, { chance }) => sum + chance, 0);
-  const accounted = Math.min(1, read.confidence + read.rivalConfidence);
+  const accounted =
+    1 - Math.max(0, 1 - read.confidence - read.rivalConfidence) ** SHARPNESS;
   return options.map(({ text, chance }) => ({
     text,
     chance: (chance / total) * accounted,
@@ -106,19 +116,23 @@ function spellingsOf(chars: ReadChar[]): Spelling[] {
  * nothing is known. The likeliest comes first.
  */
 export function weighSpellings(
-  readings: ReadChar[][],
+  readings: Reading[],
   plausibility: (text: string) => number,
 ): Spelling[] {
   const pooled = new Map<string, Spelling>();
-  const beams = readings.map(spellingsOf);
+  const beams = readings.map(({ chars }) => spellingsOf(chars));
   // A clear reading counts for more than a smudged one.
-  const weights = beams.map(beam => 0.1 + beam[0]!.chance);
+  const weights = beams.map(
+    (beam, i) => (0.1 + beam[0]!.chance) * readings[i]!.weight,
+  );
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
   beams.forEach((beam, i) => {
     for (const { text, chance } of beam) {
       const spelling = pooled.get(plainKey(text)) ?? { text, chance: 0 };
-      if (text.length < spelling.text.length) spelling.text = text;
-      spelling.chance += (chance * weights[i]!) / totalWeight;
+      const share = (chance * weights[i]!) / totalWeight;
+      // Spaces and punctuation are those of the weightiest reading.
+      if (share > spelling.chance) spelling.text = text;
+      spelling.chance += share;
       pooled.set(plainKey(text), spelling);
     }
   });

@@ -24,7 +24,7 @@ export interface Survey {
 
 /** The pixels that the detector is given for a first look, and for a closer one. */
 const GLANCE_PIXELS = 600_000;
-const CLOSE_PIXELS = 1_000_000;
+const CLOSE_PIXELS = 900_000;
 /** Lines are found best at about this thickness, in pixels. */
 const BEST_THICKNESS = 30;
 const MAX_ENLARGEMENT = 2.5;
@@ -47,24 +47,32 @@ const MARGIN = 6;
 const costOf = ({ length, thickness }: Patch) =>
   Math.max(1.5, length / thickness);
 
+/** The part of the photo around some lines, , and where that part starts. With no lines, the whole. */
+export async function viewAround(
+  image: Raster,
+  region: Patch[],
+): Promise<{ view: Raster; left: number; top: number }> {
+  if (region.length === 0) return { view: image, left: 0, top: 0 };
+  const margin = MARGIN * usualThickness(region);
+  const box = boundsOf(region.flatMap(cornersOf));
+  const left = Math.floor(Math.max(0, box.left - margin));
+  const top = Math.floor(Math.max(0, box.top - margin));
+  const width = Math.floor(Math.min(image.width, box.right + margin)) - left;
+  const height = Math.floor(Math.min(image.height, box.bottom + margin)) - top;
+  const view = await toRaster(
+    openRaster(image).extract({ left, top, width, height }),
+  );
+  return { view, left, top };
+}
+
 async function detectWithin(
   image: Raster,
   region: Patch[] | undefined,
   pixels: number,
 ): Promise<Patch[]> {
+  const { view, left, top } = await viewAround(image, region ?? []);
+  const { width, height } = view;
   const usual = region && usualThickness(region);
-  const margin = usual ? MARGIN * usual : Infinity;
-  const box = boundsOf(region?.flatMap(cornersOf) ?? [{ x: 0, y: 0 }]);
-  const [left, top] = [box.left, box.top].map(edge =>
-    Math.floor(Math.max(0, edge - margin)),
-  ) as [number, number];
-  const width = Math.floor(Math.min(image.width, box.right + margin)) - left;
-  const height = Math.floor(Math.min(image.height, box.bottom + margin)) - top;
-  const view = region
-    ? await toRaster(
-        openRaster(image).extract({ left, top, width, height }).normalise(),
-      )
-    : image;
   const scale = Math.min(
     MAX_ENLARGEMENT,
     usual ? BEST_THICKNESS / usual : Infinity,

@@ -39,7 +39,7 @@ export async function readBarcodes(image: Raster): Promise<Barcode[]> {
       height: image.height,
       colorSpace: 'srgb',
     },
-    { tryInvert: false, maxNumberOfSymbols: 8 },
+    { tryInvert: false, tryDownscale: false, maxNumberOfSymbols: 8 },
   );
   return results.map(({ text, format, position }) => ({
     text,

@@ -66,6 +66,9 @@ export function openLane(options: LaneOptions): Lane {
       try {
         return await pool.exec(task, [input]).timeout(options.timeoutMs);
       } catch (error) {
+        // After a process dies, the library leaves its queue standing until another task arrives.
+        if (!closed && pool.stats().pendingTasks > 0)
+          pool.exec('methods').catch(() => undefined);
         throw asReaderError(error as Error);
       } finally {
         unfinished -= 1;

@@ -34,15 +34,13 @@ export interface ReaderPool {
 }
 
 /** Every other task runs in the background. Named here because the tasks' own module loads native code. */
-const INTERACTIVE: ReadonlySet<string> = new Set<
-  InteractiveTaskName | (string & {})
->([
-  'readNameplate',
-  'readReceipt',
-  'readPartLabel',
-  'prepareUpload',
-  'renderPreview',
-]);
+const INTERACTIVE: Record<InteractiveTaskName, true> = {
+  readNameplate: true,
+  readReceipt: true,
+  readPartLabel: true,
+  prepareUpload: true,
+  renderPreview: true,
+};
 
 const MINUTE = 60_000;
 
@@ -86,7 +84,7 @@ export function createReaderPool({
   });
   return {
     run: <Name extends TaskName>(task: Name, input: TaskInput<Name>) =>
-      (INTERACTIVE.has(task) ? interactive : background).run(
+      (task in INTERACTIVE ? interactive : background).run(
         task,
         input,
       ) as Promise<TaskOutput<Name>>,

@@ -1,0 +1,70 @@
+import { typedLines } from '../../test/typed-lines';
+
+import { chooseCodes, layOut } from './candidates';
+import { textOf } from './plate-line';
+
+function choose(rows: string[]) {
+  const { model, serial } = chooseCodes(layOut(typedLines(...rows)), null);
+  return [model[0], serial[0]].map(code => code && textOf(code));
+}
+
+const [M, S] = ['KX48B210', '7731C55820'];
+
+test.each([
+  ['after the label', [`MODEL NO. ${M}`, `SERIAL NO. ${S}`]],
+  ['on one line', [`M/N ${M} S/N ${S}`]],
+  ['run together', [`MODELNO.${M}SERIALNO.${S}`]],
+  ['in a column to the right', [`MODEL        ${M}`, `SERIAL       ${S}`]],
+  ['stacked', ['MOD', M, 'SER', S]],
+  [
+    'in a table',
+    [
+      'PART NUMBER    SERIAL NUMBER   MODEL NUMBER',
+      `100344871      ${S}      ${M}`,
+    ],
+  ],
+  [
+    'in two languages',
+    [`MODEL NO./N° DE MODÈLE: ${M}`, `SERIAL NO./N° DE SÉRIE: ${S}`],
+  ],
+  ['in Spanish', [`Modelo: ${M}`, `No. de serie: ${S}`]],
+  ['in German', [`Typ    ${M}`, `Serien-Nr. ${S}`]],
+  ['under misread labels', [`Hode1 No:${M}`, `Seria1 No:${S}`]],
+  ['under rare labels', [`CAT. NO. ${M}`, `S/No. : ${S}`]],
+  ['before ratings', [`MODEL ${M} 120V 60HZ`, `SERIAL ${S} 15 AMPS`]],
+  [
+    'among decoys',
+    [
+      'TYPE: 587-04A',
+      'BURNER MODEL AFG5521',
+      'Product Code: F2J6.ABW11',
+      `MODEL ${M}`,
+      'ANSI Z21.47-2016',
+      'CALL 1-800-555-0199',
+      `SER ${S}`,
+    ],
+  ],
+  [
+    'beside a product number',
+    [`SERIAL    ${S}`, `PRODUCT   ${M}0030`, `MODEL     ${M}`],
+  ],
+])('finds the model and serial %s', (_, rows) => {
+  expect(choose(rows)).toEqual([M, S]);
+});
+
+test.each([
+  'ABC 40 X',
+  'KX48B210 /02',
+  'KX48B210 100',
+  'NE63A6511SS',
+  'DEH50PW',
+  '110.26132410',
+])('keeps the whole of the model %s', model => {
+  expect(choose([`MODEL ${model}`])[0]).toBe(model);
+});
+
+test('finds nothing in ratings and prose', () => {
+  expect(
+    choose(['FOR ALL MODELS CALL 1-800-555-0199', '208/230V 60HZ', 'R-410A']),
+  ).toEqual([undefined, undefined]);
+});

@@ -1,0 +1,57 @@
+import { fileURLToPath } from 'node:url';
+
+import { ReaderError } from './reader-error';
+import { createReaderPool, type ReaderPool } from './reader-pool';
+
+const workerFile = fileURLToPath(
+  new URL('../../test/unruly-worker.mjs', import.meta.url),
+);
+
+let pool: ReaderPool;
+const open = (options = {}) =>
+  (pool = createReaderPool({ workerFile, workers: 1, ...options }));
+const scan = (path = 'fine') => pool.run('readNameplate', { path });
+afterEach(() => pool.close());
+
+test('a refusal keeps its class, code and message', async () => {
+  open();
+  const error = await scan('refuse').catch(error => error);
+  expect(error).toBeInstanceOf(ReaderError);
+  expect(error).toMatchObject({ code: 'unsupported', message: 'Not a photo.' });
+});
+
+test('a crash fails only its own task', async () => {
+  open();
+  const [crashed, next] = await Promise.allSettled([scan('crash'), scan()]);
+  expect(crashed).toMatchObject({ reason: { code: 'failed' } });
+  expect(next).toMatchObject({ value: 'interactive' });
+});
+
+test('a hung process is replaced', async () => {
+  open({ timeoutMs: 5000 });
+  await expect(scan('hang')).rejects.toMatchObject({ code: 'timeout' });
+  await expect(scan()).resolves.toBe('interactive');
+});
+
+test('twenty scans at once finish, and one past the limit is told when to retry', async () => {
+  open({ queueLimit: 19 });
+  const scans = Array.from({ length: 20 }, () => scan());
+  await expect(scan()).rejects.toMatchObject({
+    code: 'busy',
+    retryAfterSeconds: 20,
+  });
+  expect(await Promise.all(scans)).toHaveLength(20);
+});
+
+test('background work has a process of its own', async () => {
+  open();
+  await expect(pool.run('readPages', { path: 'fine' })).resolves.toBe(
+    'background',
+  );
+  const stuck = pool
+    .run('readPages', { path: 'hang' })
+    .catch(error => error.code);
+  await expect(scan()).resolves.toBe('interactive');
+  await pool.close();
+  expect(await stuck).toBe('failed');
+});
