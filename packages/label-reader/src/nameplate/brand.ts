@@ -115,7 +115,7 @@ function familySightings(model: string, printed: Sighting[]): Sighting[] {
       return [
         {
           brand,
-          weight: (isSole && matchedLength >= 6 ? 0.62 : 0.4) / (rank + 1),
+          weight: (isSole && matchedLength >= 6 ? 0.56 : 0.4) / (rank + 1),
         },
       ];
     }),
@@ -202,13 +202,13 @@ export function readBrand(lines: TextLine[], model: string | null): Finding {
       // Repeats add little: a maker's name recurs in addresses and legal lines.
       const doubt =
         (1 - (seen[0]?.weight ?? 0)) *
-        (1 - (seen[1]?.weight ?? 0) / 3) *
+        (1 - Math.max(0, (seen[1]?.weight ?? 0) - 0.4)) *
         (1 - (inferred?.weight ?? 0));
       return { brand, line: seen[0]?.line, score: 1 - doubt };
     })
     .sort((a, b) => b.score - a.score);
   const [best, second] = ranked;
-  if (!best || best.score < 0.36) return unknownMaker(lines);
+  if (!best || best.score < 0.38) return unknownMaker(lines);
   const isContested =
     second && second.score > best.score - 0.04 && second.score > 0.5;
   return {

@@ -102,7 +102,14 @@ export function rankCodes(
             .filter(({ label }) => (label.kind === kind) === own)
             .map(({ label, fit }) => fit * label.strength),
         );
-      const closest = Math.max(0, ...claims.map(({ fit }) => fit));
+      const closest = Math.max(
+        0,
+        ...claims
+          .filter(
+            ({ label }) => label.kind !== 'serial' || label.strength > 0.5,
+          )
+          .map(({ fit }) => fit),
+      );
       const ownFit = Math.max(
         0,
         ...claims

@@ -38,7 +38,10 @@ export function placement(label: Span, span: Span, lines: TextLine[]): number {
   const { parallel, drop, after, overlap, misalignment } = offset(label, span);
   if (!parallel) return 0;
   const rest = line.text.slice(label.end);
-  const opensLine = isBlank(span.line.text.slice(0, span.start));
+  // The detector can cut a label in two, and leave its "No." with the value.
+  const opensLine = isBlank(
+    span.line.text.slice(0, span.start).replace(/^N(?:O|UMBER)/, ''),
+  );
   if (after > -1.2 && Math.abs(drop) < 0.9) {
     const isBlocked = lines.some(other => {
       if (other === line || other === span.line || !/\d/.test(other.text))

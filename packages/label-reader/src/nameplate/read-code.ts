@@ -49,6 +49,8 @@ const SETTLED = 0.98;
 const SETTLED_BY_AGREEING = 0.055;
 /** The network is overconfident: this power puts the review line at a chance of about 0.8. */
 const CALIBRATION = 2.3;
+/** The most that a value can have when another reading, or another place on the plate, has as good a claim. */
+export const DISPUTED = 0.55;
 const MAX_ALTERNATIVES = 3;
 
 function plausibility(
@@ -68,6 +70,10 @@ function plausibility(
     (decodeSerial(query).length > 0 ? 4 : 1)
   );
 }
+
+/** Readings that differ only in O for 0 or I for 1 saw the same thing. */
+const shapeOf = (text: string) =>
+  plainKey(text).replaceAll('O', '0').replaceAll('I', '1');
 
 const charsOf = ({ line, start, end }: Span) => line.chars.slice(start, end);
 
@@ -93,8 +99,10 @@ async function lookAgain(
     start === 0
       ? -0.4 * step
       : Math.min(between(start), line.chars[start]!.at - 0.4 * step);
+  // The first reading may have broken the code off, so a short rest of the line is read too.
+  const isNearEnd = 1 - line.chars[code.end - 1]!.at < 6 * step;
   const to =
-    code.end === line.chars.length
+    isNearEnd || code.end === line.chars.length
       ? 1 + 0.4 * step
       : Math.max(between(code.end), line.chars[code.end - 1]!.at + 0.5 * step);
   const patch = {
@@ -116,7 +124,7 @@ async function spell(
   image: Raster,
   copies: Span[],
   context: CodeContext,
-): Promise<Spelling[]> {
+): Promise<{ spellings: Spelling[]; agreeing: number }> {
   const readings = copies.map(copy => ({
     chars: charsOf(copy),
     weight: FIRST_READING_WEIGHT,
@@ -124,18 +132,19 @@ async function spell(
   const weigh = () =>
     weighSpellings(readings, text => plausibility(kind, text, context));
   let spellings: Spelling[] = [];
+  let agreeing = 0;
   for (const look of SECOND_LOOKS) {
     const reading = await lookAgain(image, copies[0]!, look);
     if (reading) readings.push({ chars: reading, weight: 1 });
     spellings = weigh();
     const { text, chance } = spellings[0]!;
-    const agreeing = readings.filter(
+    agreeing = readings.filter(
       ({ chars }) =>
-        plainKey(chars.map(({ char }) => char).join('')) === plainKey(text),
-    );
-    if (chance >= SETTLED - SETTLED_BY_AGREEING * agreeing.length) break;
+        shapeOf(chars.map(({ char }) => char).join('')) === shapeOf(text),
+    ).length;
+    if (chance >= SETTLED - SETTLED_BY_AGREEING * agreeing) break;
   }
-  return spellings;
+  return { spellings, agreeing };
 }
 
 /** Settles the exact characters of the best candidate, and how far they can be trusted. */
@@ -151,14 +160,15 @@ export async function readCode(
   const isCopy = (other: Span) =>
     plainKey(textOf(other)).length === plainKey(textOf(best)).length &&
     similarity(textOf(other), textOf(best)) >= 0.85;
-  const [spelling, ...others] = await spell(
+  const { spellings, agreeing } = await spell(
     kind,
     image,
     candidates.filter(isCopy),
     context,
   );
+  const [spelling, ...others] = spellings;
   const runnerUp = candidates.find(other => !isCopy(other));
-  const contest = runnerUp && runnerUp.score > best.score - 0.04 ? 0.58 : 1;
+  const contest = runnerUp && runnerUp.score > best.score - 0.04 ? DISPUTED : 1;
   const isMisfit =
     kind === 'serial' &&
     settleSerial({ ...context, serial: spelling!.text }).format === 'misfit';
@@ -182,6 +192,7 @@ export async function readCode(
     placed,
     confidence: Math.min(
       placed,
+      agreeing < 2 ? DISPUTED : 1,
       spelling!.chance ** (CALIBRATION * (isMisfit ? 3 : 1)),
     ),
     alternatives: alternatives

@@ -1,6 +1,6 @@
 import '../../test/ocr-in-jest';
 
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -74,6 +74,13 @@ test.each([
 ])('reads %s', async (_, make) => {
   const { model, serial } = await read(await make().toBuffer());
   expect([model.value, serial.value]).toEqual(['58STA090-14', '2319A12345']);
+});
+
+test('reads a HEIC photo that lies on its side', async () => {
+  const { serial } = await read(
+    await readFile(new URL('../../test/sideways-plate.heic', import.meta.url)),
+  );
+  expect(serial.value).toBe('2319A12345');
 });
 
 test.each([0, 1, 2, 3, 4, 5])('reads synthetic HVAC plate %i', async seed => {

@@ -19,7 +19,8 @@ import { readEquipmentType } from './equipment-type';
 import { contextOf, identify, type Identity } from './identify';
 import { readMadeDate } from './made-date';
 import { type Finding, NOT_FOUND } from './plate-line';
-import type { CodeFinding } from './read-code';
+import { type CodeFinding, DISPUTED } from './read-code';
+import { similarity } from './similarity';
 import { glance, lookCloser, viewAround } from './survey';
 
 export interface NameplateRequest {
@@ -32,15 +33,32 @@ export interface NameplateRequest {
 const READ_SIDE = 2048;
 const CODE_KINDS = ['model', 'serial'] as const;
 
+function prefersFirst(first: CodeFinding, second: CodeFinding): boolean {
+  const [a, b] = [plainKey(first.value ?? ''), plainKey(second.value ?? '')];
+  if (similarity(a, b) < 0.4) return first.placed >= second.placed;
+  // A look is likelier to clip a character than to invent one.
+  if (
+    a !== b &&
+    (a.includes(b) || b.includes(a)) &&
+    Math.min(first.confidence, second.confidence) > 0.3
+  )
+    return a.length > b.length;
+  return first.confidence > second.confidence;
+}
+
 /** The surer of two looks at one value, with the other as an alternative. */
 function reconcile(first: CodeFinding, second: CodeFinding): CodeFinding {
-  const [best, other] =
-    first.confidence > second.confidence ? [first, second] : [second, first];
+  const [best, other] = prefersFirst(first, second)
+    ? [first, second]
+    : [second, first];
   if (!other.value || plainKey(other.value) === plainKey(best.value ?? ''))
     return best;
   return {
     ...best,
-    confidence: best.confidence * (1 - other.confidence * 0.7),
+    confidence: Math.min(
+      best.confidence,
+      other.placed >= 0.7 && other.confidence > 0.05 ? DISPUTED : 1,
+    ),
     alternatives: [...new Set([other.value, ...(best.alternatives ?? [])])],
   };
 }
@@ -82,7 +100,10 @@ async function examine(
   );
   if (lines.length === 0) return result;
   const again = await identify(image, lines, today, first.lines);
-  for (const kind of doubts) read[kind] = reconcile(read[kind], again[kind]);
+  for (const kind of CODE_KINDS) {
+    if (doubts.includes(kind) || again[kind].placed >= read[kind].placed - 0.05)
+      read[kind] = reconcile(read[kind], again[kind]);
+  }
   return checked(read, [...lines, ...first.lines]);
 }
 

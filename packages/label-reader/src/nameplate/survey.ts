@@ -47,7 +47,7 @@ const MARGIN = 6;
 const costOf = ({ length, thickness }: Patch) =>
   Math.max(1.5, length / thickness);
 
-/** The part of the photo around some lines, , and where that part starts. With no lines, the whole. */
+/** The part of the photo around some lines, and where that part starts. With no lines, the whole. */
 export async function viewAround(
   image: Raster,
   region: Patch[],
@@ -139,7 +139,11 @@ async function readPatches(
     ) {
       const patch = unread.pop()!;
       const line = await readLine(image, patch, angle, treatment);
-      if (line.confidence >= MIN_LINE_CONFIDENCE) lines.push(tidyLine(line));
+      // A long line that gives only a letter or two was not really read.
+      const isLegible =
+        line.confidence >= MIN_LINE_CONFIDENCE &&
+        line.text.length >= costOf(patch) / 2;
+      if (isLegible) lines.push(tidyLine(line));
       spent += costOf(patch);
     }
   }
