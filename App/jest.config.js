@@ -19,6 +19,7 @@ const UNCOMPILED = [
   'react-redux',
   'standard-navigation',
   'uuid',
+  '@exodus',
 ];
 
 module.exports = {

@@ -10,6 +10,6 @@ const DEVELOPMENT_HOST = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
 export const config: BuildConfig = {
   defaultServerUrl:
     serverUrl.replace(/\/+$/, '') ||
-    (__DEV__ ? `http://${DEVELOPMENT_HOST}:3000` : ''),
+    (__DEV__ ? `http://${DEVELOPMENT_HOST}:4280` : ''),
   sentryDsn,
 };

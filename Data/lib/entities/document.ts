@@ -45,3 +45,25 @@ export const document = declareEntity({
 });
 
 export type Document = z.infer<typeof document.record>;
+
+const EXTENSIONS: Record<string, string> = {
+  'application/pdf': '.pdf',
+  'image/jpeg': '.jpg',
+  'image/png': '.png',
+  'image/webp': '.webp',
+  'image/heic': '.heic',
+};
+
+/** A name that is safe on any disk and in any archive. */
+export function fileNameOf({
+  title,
+  kind,
+  mime,
+}: Pick<Document, 'title' | 'kind' | 'mime'>): string {
+  const extension = EXTENSIONS[mime ?? ''] ?? '';
+  const stem = title
+    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, '')
+    .replace(/[^\p{L}\p{N} _-]+/gu, ' ')
+    .trim();
+  return `${[...(stem || kind)].slice(0, 60).join('')}${extension}`;
+}

@@ -1,0 +1,3 @@
+export default function SignInFlow(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Asset } from '@home-equipment/data/entities/asset';
+
+export default function BlueprintTab(_props: { asset: Asset }): null {
+  return null;
+}

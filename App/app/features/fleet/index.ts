@@ -1,0 +1,5 @@
+import type { FeatureScreen } from '@app/utils/screens';
+
+export { default as FleetTools } from './components/FleetTools';
+
+export const screens: FeatureScreen[] = [];

@@ -1,0 +1,3 @@
+export default function ReminderScheduler(): null {
+  return null;
+}

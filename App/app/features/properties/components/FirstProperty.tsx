@@ -1,0 +1,3 @@
+export default function FirstProperty(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FeatureScreen } from '@app/utils/screens';
+
+export { default as FirstProperty } from './components/FirstProperty';
+
+export const screens: FeatureScreen[] = [];

@@ -1,0 +1,6 @@
+export default function RecallBanners(_props: {
+  propertyId: string;
+  assetId?: string;
+}): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FeatureScreen } from '@app/utils/screens';
+
+export { default as RecallBanners } from './components/RecallBanners';
+
+export const screens: FeatureScreen[] = [];

@@ -1,0 +1,3 @@
+import type { FeatureScreen } from '@app/utils/screens';
+
+export const screens: FeatureScreen[] = [];

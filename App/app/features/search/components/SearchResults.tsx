@@ -1,0 +1,7 @@
+export default function SearchResults(_props: {
+  query: string;
+  propertyId: string;
+  assetId?: string;
+}): null {
+  return null;
+}

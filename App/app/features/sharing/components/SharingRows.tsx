@@ -1,0 +1,3 @@
+export default function SharingRows(): null {
+  return null;
+}

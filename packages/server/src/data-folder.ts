@@ -1,0 +1,44 @@
+import { closeSync, mkdirSync, openSync, rmSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { tryLock } from 'fs-native-extensions';
+
+export class FolderInUseError extends Error {}
+
+export interface DataFolder {
+  path: string;
+  /** Lends an empty folder on the same disk, and removes it afterwards. */
+  withScratch<Result>(
+    work: (folder: string) => Promise<Result>,
+  ): Promise<Result>;
+  release(): void;
+}
+
+/** Two processes on one embedded database lose rows. The system frees this lock however its holder dies. */
+export function claimDataFolder(folder: string): DataFolder {
+  const root = path.resolve(folder);
+  mkdirSync(root, { recursive: true, mode: 0o700 });
+  const lock = openSync(path.join(root, 'lock'), 'a+');
+  if (!tryLock(lock)) {
+    closeSync(lock);
+    throw new FolderInUseError(
+      `Another server is using the data folder ${root}.`,
+    );
+  }
+  const scratch = path.join(root, 'scratch');
+  rmSync(scratch, { recursive: true, force: true });
+  mkdirSync(scratch, { mode: 0o700 });
+  return {
+    path: root,
+    async withScratch(work) {
+      const lent = await mkdtemp(scratch + path.sep);
+      try {
+        return await work(lent);
+      } finally {
+        await rm(lent, { recursive: true, force: true });
+      }
+    },
+    release: () => closeSync(lock),
+  };
+}

@@ -1,0 +1,53 @@
+import { eq } from 'drizzle-orm';
+
+import type { Session } from '@home-equipment/data/api/auth';
+
+import { loadAccess } from '../../records/access';
+import { loadAccount } from '../../records/account';
+import { hashOf, newSecret } from '../../secrets';
+import type { Services } from '../../services';
+
+import { sessions } from './tables';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+/** A session ends this long after its last use. */
+const IDLE_LIFE_MS = 90 * DAY_MS;
+
+export async function openSession(
+  { db, now, installation }: Services,
+  userId: string,
+): Promise<Session> {
+  const token = newSecret();
+  const expiresAt = new Date(now().getTime() + IDLE_LIFE_MS);
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashOf(token), userId, expiresAt });
+  const { account } = await loadAccount(
+    db,
+    await loadAccess(db, userId),
+    now(),
+  );
+  return {
+    token,
+    expiresAt: expiresAt.toISOString(),
+    installationId: installation.id,
+    account,
+  };
+}
+
+export async function userOfSession(
+  { db, now }: Services,
+  token: string,
+): Promise<string | undefined> {
+  const isThisOne = eq(sessions.tokenHash, hashOf(token));
+  const [session] = await db.select().from(sessions).where(isThisOne);
+  if (!session || session.expiresAt <= now()) return undefined;
+  const renewed = now().getTime() + IDLE_LIFE_MS;
+  if (renewed - session.expiresAt.getTime() > DAY_MS) {
+    await db
+      .update(sessions)
+      .set({ expiresAt: new Date(renewed) })
+      .where(isThisOne);
+  }
+  return session.userId;
+}

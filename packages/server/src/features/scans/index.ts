@@ -1,0 +1,89 @@
+import { and, eq, not } from 'drizzle-orm';
+
+import { scanNameplate } from '@home-equipment/data/api/scans';
+import { Refusal } from '@home-equipment/data/refusal';
+import {
+  HOME_RADIUS_METRES,
+  isAtHomeBase,
+} from '@home-equipment/data/rules/home-base';
+import { hasAiSlot } from '@home-equipment/data/rules/plans';
+
+import type { Api } from '../../http/api';
+import { loadOwner } from '../../records/account';
+import {
+  changesTo,
+  type RecordChange,
+  type RecordWriter,
+} from '../../records/writer';
+import type { Services } from '../../services';
+
+import { runScan } from './run-scan';
+import { scans } from './tables';
+
+/** An asset that names an unused scan of its property takes an AI slot. With none free, it stays manual. */
+async function claimAiSlot(
+  { id, ownerId, before, after }: RecordChange<'asset'>,
+  writer: RecordWriter,
+): Promise<void> {
+  if (!after?.scanId || after.scanId === before?.scanId) return;
+  const [scan] = await writer.tx
+    .update(scans)
+    .set({ used: true })
+    .where(
+      and(
+        eq(scans.id, after.scanId),
+        eq(scans.propertyId, after.propertyId),
+        eq(scans.kind, 'nameplate'),
+        not(scans.used),
+      ),
+    )
+    .returning();
+  if (!scan || !hasAiSlot(await loadOwner(writer.tx, ownerId, writer.now)))
+    return;
+  writer.update('asset', id, { aiAsset: true });
+  await writer.save();
+}
+
+export function addScans(api: Api, services: Services): void {
+  services.writeHooks.push(async (changes, writer) => {
+    for (const change of changesTo('asset', changes))
+      await claimAiSlot(change, writer);
+  });
+
+  api.route(
+    scanNameplate,
+    async ({ userId, body: { documentId, position, awayFromHome } }) => {
+      const { scanId, reading } = await runScan(services, {
+        kind: 'nameplate',
+        userId,
+        documentId,
+        async read(path, { property }) {
+          if (!awayFromHome && !isAtHomeBase(property, position)) {
+            throw new Refusal(
+              409,
+              'away_from_home',
+              `You are not within ${HOME_RADIUS_METRES} m of this property's home base. Confirm that you are scanning away from home.`,
+            );
+          }
+          const fields = await services.reader.run('readNameplate', {
+            path,
+            strips: true,
+          });
+          if (
+            !fields.brand.value &&
+            !fields.model.value &&
+            !fields.serial.value
+          ) {
+            throw new Refusal(
+              422,
+              'no_plate',
+              'No nameplate could be read in this photo.',
+            );
+          }
+          return fields;
+        },
+      });
+      return { scanId, fields: reading };
+    },
+  );
+}

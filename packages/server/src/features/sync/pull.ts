@@ -1,0 +1,83 @@
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+
+import type { Change, Cursor } from '@home-equipment/data/api/sync';
+
+import type { Database } from '../../database/open';
+import { isAnyId } from '../../database/sql';
+import { records } from '../../database/tables';
+import { type Access, isReadable } from '../../records/access';
+import { hashOf } from '../../secrets';
+
+const PAGE_SIZE = 5000;
+
+/** A set of one owner's records. Its name changes with what it holds, so new access pulls a whole history. */
+interface Feed {
+  name: string;
+  ownerId: string;
+  holds: SQL;
+}
+
+function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
+  const partnerFeeds = [...new Set(sharedPartners.values())].map(ownerId => {
+    const ids = [...sharedPartners.keys()]
+      .filter(id => sharedPartners.get(id) === ownerId)
+      .sort();
+    return {
+      name: `partners:${hashOf(ids.join())}`,
+      ownerId,
+      holds: isAnyId(records.id, ids),
+    };
+  });
+  return [
+    // First, because a renamed one must be refilled in the page that drops the old.
+    ...partnerFeeds,
+    { name: 'account', ownerId: userId, holds: eq(records.ownerId, userId) },
+    ...[...memberships.values()].map(({ propertyId, ownerId, role }) => ({
+      name: `property:${propertyId}:${role}`,
+      ownerId,
+      holds: eq(records.propertyId, propertyId),
+    })),
+  ];
+}
+
+/** Nothing past `lastChanges` is read. Each owner's changes commit in order, so nothing below it can arrive late. */
+export async function pullChanges(
+  db: Database,
+  access: Access,
+  positions: Cursor['feeds'],
+  lastChanges: Map<string, number>,
+): Promise<{ changes: Change[]; feeds: Cursor['feeds']; hasMore: boolean }> {
+  const { id, type, ownerId, propertyId, record, change } = records;
+  const changes: Change[] = [];
+  const feeds: Cursor['feeds'] = {};
+  let room = PAGE_SIZE;
+
+  for (const feed of feedsOf(access)) {
+    const from = positions[feed.name] ?? 0;
+    const end = lastChanges.get(feed.ownerId) ?? 0;
+    feeds[feed.name] = from;
+    if (from >= end || !room) continue;
+
+    const rows = await db
+      .select({ id, type, ownerId, propertyId, record, change })
+      .from(records)
+      .where(and(feed.holds, gt(change, from), lte(change, end)))
+      .orderBy(change)
+      .limit(room);
+    feeds[feed.name] = rows[room - 1]?.change ?? end;
+    room -= rows.length;
+    for (const row of rows) {
+      const readable = isReadable(access, row);
+      // A document that becomes someone's receipt must leave employees' devices.
+      if (readable || !row.record || (row.type === 'document' && from > 0)) {
+        changes.push({
+          feed: feed.name,
+          type: row.type,
+          id: row.id,
+          record: readable ? row.record : null,
+        });
+      }
+    }
+  }
+  return { changes, feeds, hasMore: !room };
+}

@@ -1,0 +1,28 @@
+import type { Readable } from 'node:stream';
+
+import type { FastifyReply } from 'fastify';
+
+export interface Download {
+  /** May hold a user's text. */
+  name: string;
+  mime: string;
+  body: Readable | Buffer | string;
+  size?: number;
+}
+
+/** Every file leaves this way, as an attachment in a sandbox, so none can run as a page of our origin. */
+export function sendDownload(
+  reply: FastifyReply,
+  { name, mime, body, size }: Download,
+): FastifyReply {
+  const safeName = name.replace(/[^\p{L}\p{N} ._-]+/gu, '_');
+  if (size !== undefined) reply.header('content-length', size);
+  return reply
+    .type(mime)
+    .header(
+      'content-disposition',
+      `attachment; filename*=UTF-8''${encodeURIComponent(safeName)}`,
+    )
+    .header('content-security-policy', "default-src 'none'; sandbox")
+    .send(body);
+}

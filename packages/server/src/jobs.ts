@@ -1,0 +1,92 @@
+import { sql } from 'drizzle-orm';
+import { type ConstructorOptions, fromDrizzle, PgBoss } from 'pg-boss';
+
+import type { Database } from './database/open';
+
+export interface JobOptions {
+  /** A cron expression, in UTC. */
+  schedule?: string;
+  /** How long a run may take before it counts as lost with its server, and is tried again. */
+  timeoutSeconds?: number;
+}
+
+export interface Job<Input> {
+  /** Pass a transaction, and the job is queued if and only if that commits. */
+  enqueue(input: Input, db?: Database): Promise<void>;
+  /** Starts on queued work now, instead of at the next poll. */
+  wake(): void;
+}
+
+/** Durable background work, shared by all servers on one database. */
+export interface Jobs {
+  define<Input extends object>(
+    name: string,
+    options: JobOptions,
+    run: (input: Input) => Promise<void>,
+  ): Promise<Job<Input>>;
+  stop(): Promise<void>;
+}
+
+export async function startJobs(
+  options: ConstructorOptions,
+  doesWork: boolean,
+): Promise<Jobs> {
+  const boss = new PgBoss({
+    ...options,
+    supervise: doesWork,
+    schedule: doesWork,
+  });
+  boss.on('error', error =>
+    console.error('The job queue failed:', error.message),
+  );
+  await boss.start();
+  return {
+    async define<Input extends object>(
+      name: string,
+      { schedule, timeoutSeconds = 900 }: JobOptions,
+      run: (input: Input) => Promise<void>,
+    ) {
+      await boss.createQueue(name, {
+        retryLimit: 5,
+        retryDelay: 10,
+        retryBackoff: true,
+        expireInSeconds: timeoutSeconds,
+      });
+      if (schedule) await boss.schedule(name, schedule, {});
+      const wake = (): void => {
+        if (workerId) boss.notifyWorker(workerId);
+      };
+      const workerId: string | false =
+        doesWork &&
+        (await boss.work<Input>(
+          name,
+          { pollingIntervalSeconds: 10 },
+          async jobs => {
+            try {
+              for (const job of jobs) await run(job.data);
+            } catch (error) {
+              console.error(
+                `The job ${name} failed:`,
+                (error as Error).message,
+              );
+              throw error;
+            } finally {
+              wake();
+            }
+          },
+        ));
+      return {
+        wake,
+        async enqueue(input, db) {
+          await boss.send(
+            name,
+            input,
+            db ? { db: fromDrizzle(db as never, sql) } : {},
+          );
+          if (!db) wake();
+        },
+      };
+    },
+    stop: () => boss.stop({ timeout: 5000 }),
+  };
+}

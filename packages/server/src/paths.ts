@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+/** A file that ships with the server. The folder has the same place beside the source and beside the bundle. */
+export function assetPath(name: string): string {
+  return fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
+}
+
+export const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));

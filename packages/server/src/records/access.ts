@@ -1,0 +1,166 @@
+// The one access check. What a user has no role in does not exist, as far as they can tell.
+import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+
+import type { Membership, User } from '@home-equipment/data/entities/account';
+import type { Property } from '@home-equipment/data/entities/property';
+import type { RecordOf, RecordType } from '@home-equipment/data/records';
+import { notFound } from '@home-equipment/data/refusal';
+import { type Actor, canRead } from '@home-equipment/data/rules/permissions';
+
+import type { Database } from '../database/open';
+import { isAnyId } from '../database/sql';
+import { memberships, records } from '../database/tables';
+
+import {
+  field,
+  findRows,
+  listRows,
+  type LiveRow,
+  type RecordFilter,
+  type RecordRow,
+} from './queries';
+import { getUser } from './users';
+
+export interface Access {
+  userId: string;
+  /** By property. */
+  memberships: Map<string, Membership>;
+  /** The owner of each of other people's partners that the user sees: those in a shared property, and those that they added. */
+  sharedPartners: Map<string, string>;
+}
+
+export type Place = Pick<RecordRow, 'id' | 'ownerId' | 'propertyId'>;
+
+export async function loadAccess(
+  db: Database,
+  userId: string,
+): Promise<Access> {
+  const shares = await db
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const access: Access = {
+    userId,
+    memberships: new Map(shares.map(share => [share.propertyId, share])),
+    sharedPartners: new Map(),
+  };
+  if (!shares.length) return access;
+
+  const partners = await db
+    .select({ id: records.partnerId, ownerId: records.ownerId })
+    .from(records)
+    .where(
+      and(
+        isAnyId(records.propertyId, access.memberships.keys()),
+        isNotNull(records.partnerId),
+      ),
+    )
+    .union(
+      db
+        .select({ id: records.id, ownerId: records.ownerId })
+        .from(records)
+        .where(
+          and(
+            isAnyId(
+              records.ownerId,
+              new Set(shares.map(share => share.ownerId)),
+            ),
+            eq(records.type, 'partner'),
+            eq(field('byUserId'), userId),
+          ),
+        ),
+    );
+  for (const { id, ownerId } of partners)
+    access.sharedPartners.set(id as string, ownerId);
+  return access;
+}
+
+/** The user's role in another account as a whole: the better one, if they have both. */
+export function actorInAccount(access: Access, ownerId: string): Actor | null {
+  const { userId } = access;
+  if (ownerId === userId) return { userId, role: 'owner' };
+  const roles = [...access.memberships.values()]
+    .filter(share => share.ownerId === ownerId)
+    .map(share => share.role);
+  if (!roles.length) return null;
+  return { userId, role: roles.includes('member') ? 'member' : 'employee' };
+}
+
+export function actorFor(
+  access: Access,
+  { id, ownerId, propertyId }: Place,
+): Actor | null {
+  if (ownerId === access.userId || access.sharedPartners.has(id))
+    return actorInAccount(access, ownerId);
+  const role = propertyId && access.memberships.get(propertyId)?.role;
+  return role ? { userId: access.userId, role } : null;
+}
+
+export function isReadable(
+  access: Access,
+  row: Place & Pick<RecordRow, 'type' | 'record'>,
+): boolean {
+  const { type, record } = row;
+  const actor = actorFor(access, row);
+  return Boolean(actor && record && canRead(actor, { type, record }));
+}
+
+/** Narrows a query on `records` to where the user has a role. Its rows must still pass `isReadable`. */
+export function withinReach({
+  userId,
+  memberships: shares,
+  sharedPartners,
+}: Access): SQL | undefined {
+  const own = eq(records.ownerId, userId);
+  if (!shares.size) return own;
+  return or(
+    own,
+    isAnyId(records.propertyId, shares.keys()),
+    isAnyId(records.id, sharedPartners.keys()),
+  );
+}
+
+export async function getReadable<Type extends RecordType>(
+  db: Database,
+  access: Access,
+  type: Type,
+  id: string,
+): Promise<LiveRow<Type>> {
+  const [row] = await findRows(db, [id]);
+  if (row?.type !== type || !isReadable(access, row)) throw notFound();
+  return row as LiveRow<Type>;
+}
+
+export async function listReadable<Type extends RecordType>(
+  db: Database,
+  access: Access,
+  type: Type,
+  filter: Omit<RecordFilter, 'limit'>,
+): Promise<RecordOf<Type>[]> {
+  const rows = await listRows(db, type, {
+    ...filter,
+    where: and(withinReach(access), filter.where),
+  });
+  return rows.filter(row => isReadable(access, row)).map(row => row.record);
+}
+
+export interface PropertyAccess {
+  property: Property;
+  actor: Actor;
+  /** Whose plan the property runs on. */
+  owner: User;
+}
+
+export async function getPropertyAccess(
+  db: Database,
+  access: Access,
+  propertyId: string,
+  now: Date,
+): Promise<PropertyAccess> {
+  const row = await getReadable(db, access, 'property', propertyId);
+  return {
+    property: row.record,
+    actor: actorFor(access, row) as Actor,
+    owner: await getUser(db, row.ownerId, now),
+  };
+}

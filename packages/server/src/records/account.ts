@@ -1,0 +1,97 @@
+import { sql } from 'drizzle-orm';
+
+import type {
+  Account,
+  Owner,
+  User,
+} from '@home-equipment/data/entities/account';
+import { notFound } from '@home-equipment/data/refusal';
+import { scanPeriodStart } from '@home-equipment/data/rules/plans';
+
+import type { Database } from '../database/open';
+import { isAnyId } from '../database/sql';
+import { users } from '../database/tables';
+
+import type { Access } from './access';
+import { displayName, toUser } from './users';
+
+/** The `period` of the owner's current usage counter. */
+export function usagePeriod(owner: User, now: Date): string {
+  return scanPeriodStart(owner, now) ?? 'trial';
+}
+
+interface OwnerState {
+  user: User;
+  owner: Owner;
+  lastChange: number;
+}
+
+async function loadOwners(
+  db: Database,
+  ids: string[],
+  now: Date,
+): Promise<OwnerState[]> {
+  const rows = await db
+    .select({
+      row: users,
+      aiAssets: sql<number>`(select count(*)::int from records where owner_id = users.id and record->>'aiAsset' = 'true')`,
+      scans: sql<Record<
+        string,
+        number
+      > | null>`(select jsonb_object_agg(period, scans) from usage_counters where user_id = users.id)`,
+    })
+    .from(users)
+    .where(isAnyId(users.id, ids));
+  return rows.map(({ row, aiAssets, scans }) => {
+    const user = toUser(row, now);
+    const { id, plan, trialStartedAt } = user;
+    const usage = {
+      periodStart: scanPeriodStart(user, now),
+      scans: scans?.[usagePeriod(user, now)] ?? 0,
+      aiAssets,
+    };
+    return {
+      user,
+      owner: { id, name: displayName(user), plan, trialStartedAt, usage },
+      lastChange: row.lastChange,
+    };
+  });
+}
+
+/** An account's plan with its usage. */
+export async function loadOwner(
+  db: Database,
+  id: string,
+  now: Date,
+): Promise<Owner> {
+  const [state] = await loadOwners(db, [id], now);
+  if (!state) throw notFound();
+  return state.owner;
+}
+
+/** The summary that a device keeps, and how far each owner's changes had come when it was read. */
+export async function loadAccount(
+  db: Database,
+  access: Access,
+  now: Date,
+): Promise<{ account: Account; lastChanges: Map<string, number> }> {
+  const memberships = [...access.memberships.values()];
+  const states = await loadOwners(
+    db,
+    [access.userId, ...new Set(memberships.map(share => share.ownerId))],
+    now,
+  );
+  const user = states.find(state => state.user.id === access.userId)?.user;
+  if (!user) throw notFound();
+  return {
+    account: {
+      user,
+      owners: states.map(state => state.owner),
+      memberships,
+      serverTime: now.toISOString(),
+    },
+    lastChanges: new Map(
+      states.map(state => [state.user.id, state.lastChange]),
+    ),
+  };
+}

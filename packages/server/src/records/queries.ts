@@ -1,0 +1,82 @@
+// Reading records with no access check. A route reads through access.ts.
+import { and, eq, gt, isNotNull, type SQL, sql } from 'drizzle-orm';
+
+import type {
+  AnyRecord,
+  RecordOf,
+  RecordType,
+} from '@home-equipment/data/records';
+
+import type { Database } from '../database/open';
+import { isAnyId } from '../database/sql';
+import { records } from '../database/tables';
+
+/** A record with its place. `record` is null once it is deleted. */
+export type RecordRow = Pick<
+  typeof records.$inferSelect,
+  'id' | 'type' | 'ownerId' | 'propertyId' | 'record' | 'stamps'
+>;
+export type LiveRow<Type extends RecordType> = RecordRow & {
+  record: RecordOf<Type> & AnyRecord;
+};
+
+export interface RecordFilter {
+  ownerId?: string;
+  propertyId?: string;
+  assetId?: string;
+  where?: SQL;
+  /** Rows come in the order of their ids. */
+  after?: string;
+  limit?: number;
+}
+
+const { id, type, ownerId, propertyId, record, stamps } = records;
+const ROW = { id, type, ownerId, propertyId, record, stamps };
+
+/** A record's field as text, for a filter's `where`. */
+export function field(name: string): SQL<string> {
+  return sql`${records.record}->>${sql.raw(`'${name}'`)}`;
+}
+
+export async function findRows(
+  db: Database,
+  ids: string[],
+): Promise<RecordRow[]> {
+  if (!ids.length) return [];
+  return db.select(ROW).from(records).where(isAnyId(records.id, ids));
+}
+
+export async function listRows<Type extends RecordType>(
+  db: Database,
+  ofType: Type,
+  filter: RecordFilter,
+): Promise<LiveRow<Type>[]> {
+  const columns = (['ownerId', 'propertyId', 'assetId'] as const).map(name => {
+    const value = filter[name];
+    return value ? eq(records[name], value) : undefined;
+  });
+  const query = db
+    .select(ROW)
+    .from(records)
+    .where(
+      and(
+        eq(records.type, ofType),
+        isNotNull(records.record),
+        ...columns,
+        filter.after ? gt(records.id, filter.after) : undefined,
+        filter.where,
+      ),
+    )
+    .orderBy(records.id);
+  return (await (filter.limit
+    ? query.limit(filter.limit)
+    : query)) as LiveRow<Type>[];
+}
+
+export async function listRecords<Type extends RecordType>(
+  db: Database,
+  ofType: Type,
+  filter: RecordFilter,
+): Promise<RecordOf<Type>[]> {
+  return (await listRows(db, ofType, filter)).map(row => row.record);
+}

@@ -1,0 +1,53 @@
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+
+import { memberships, users } from '../database/tables';
+import type { Services } from '../services';
+
+import { type Access, loadAccess } from './access';
+import { RecordWriter } from './writer';
+
+/** One owner's writes run one at a time. That keeps quotas true, and changes in the order that devices pull them. */
+async function writeLocking<Result>(
+  services: Services,
+  owners: SQL,
+  work: (writer: RecordWriter) => Promise<Result>,
+): Promise<Result> {
+  const [result, afterCommit] = await services.db.transaction(async tx => {
+    const locked = await tx
+      .select()
+      .from(users)
+      .where(owners)
+      .orderBy(users.id)
+      .for('no key update');
+    const writer = new RecordWriter(tx, locked, services.now());
+    const value = await work(writer);
+    await writer.finish(services.writeHooks);
+    return [value, writer.afterCommit] as const;
+  });
+  for (const task of afterCommit) {
+    // The write stands whatever happens here, so it must not be reported as failed.
+    await Promise.resolve().then(task).catch(console.error);
+  }
+  return result;
+}
+
+/** A write on the server's own authority, to one owner's records. */
+export function writeForOwner<Result>(
+  services: Services,
+  ownerId: string,
+  work: (writer: RecordWriter) => Promise<Result>,
+): Promise<Result> {
+  return writeLocking(services, eq(users.id, ownerId), work);
+}
+
+/** A write on behalf of a user, to any account that they have a role in. */
+export function writeAsUser<Result>(
+  services: Services,
+  userId: string,
+  work: (writer: RecordWriter, access: Access) => Promise<Result>,
+): Promise<Result> {
+  const owners = sql`(select ${userId}::uuid union select ${memberships.ownerId} from ${memberships} where ${memberships.userId} = ${userId})`;
+  return writeLocking(services, inArray(users.id, owners), async writer =>
+    work(writer, await loadAccess(writer.tx, userId)),
+  );
+}

@@ -1,0 +1,209 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
+
+import type { User } from '@home-equipment/data/entities/account';
+import type { Property } from '@home-equipment/data/entities/property';
+import {
+  type AnyRecord,
+  propertyIdOf,
+  type RecordOf,
+  type RecordType,
+} from '@home-equipment/data/records';
+import { notFound } from '@home-equipment/data/refusal';
+import { planDeletion } from '@home-equipment/data/rules/deletion';
+
+import type { Database } from '../database/open';
+import { asJson, isAnyId } from '../database/sql';
+import { records, users } from '../database/tables';
+
+import { field, findRows, listRows, type RecordRow } from './queries';
+import { toUser, type UserRow } from './users';
+
+/** `before` is null for a new record, `after` for a deleted one. */
+export interface RecordChange<Type extends RecordType = RecordType> {
+  id: string;
+  type: Type;
+  ownerId: string;
+  before: RecordOf<Type> | null;
+  after: RecordOf<Type> | null;
+}
+
+export type WriteHook = (
+  changes: RecordChange[],
+  writer: RecordWriter,
+) => Promise<void>;
+
+export function changesTo<Type extends RecordType>(
+  type: Type,
+  changes: RecordChange[],
+): RecordChange<Type>[] {
+  return changes.filter(
+    change => change.type === type,
+  ) as unknown as RecordChange<Type>[];
+}
+
+function holdsAnyId(name: string, ids: string[]): SQL {
+  if (name === 'propertyId' || name === 'assetId' || name === 'partnerId')
+    return isAnyId(records[name], ids);
+  const wanted = sql`array(select jsonb_array_elements_text(${asJson(ids)}))`;
+  return sql`(${field(name)} is not null and ${records.record}->${name}::text ?| ${wanted})`;
+}
+
+/**
+ * The only code that changes records. It works in memory and saves in bulk, inside a transaction
+ * that holds its owners' locks. It checks no permission: clients' edits come through apply-edit.ts.
+ */
+export class RecordWriter {
+  readonly tx: Database;
+  readonly now: Date;
+  /** Runs once the transaction has committed. */
+  readonly afterCommit: (() => Promise<void> | void)[] = [];
+  private readonly owners: Map<string, UserRow>;
+  private readonly rows = new Map<string, RecordRow | undefined>();
+  private readonly unsaved = new Set<string>();
+  private readonly changes = new Map<string, RecordChange>();
+
+  constructor(tx: Database, lockedOwners: UserRow[], now: Date) {
+    this.tx = tx;
+    this.now = now;
+    this.owners = new Map(lockedOwners.map(owner => [owner.id, owner]));
+  }
+
+  owner(id: string): User {
+    return toUser(this.lockedOwner(id), this.now);
+  }
+
+  /** Makes these ids known to `row`, `get` and `update`, in one query. */
+  async load(ids: Iterable<string>): Promise<void> {
+    const unknown = [...new Set(ids)].filter(id => !this.rows.has(id));
+    for (const id of unknown) this.rows.set(id, undefined);
+    for (const row of await findRows(this.tx, unknown))
+      this.rows.set(row.id, row);
+  }
+
+  row(id: string): RecordRow | undefined {
+    return this.rows.get(id);
+  }
+
+  get<Type extends RecordType>(
+    type: Type,
+    id: string | null,
+  ): RecordOf<Type> | undefined {
+    const row = id ? this.rows.get(id) : undefined;
+    return row?.type === type && row.record
+      ? (row.record as RecordOf<Type>)
+      : undefined;
+  }
+
+  /** Stores a row. Storing an unchanged one sends it to every device again. */
+  put(row: RecordRow): void {
+    const { id, type, ownerId, record: after } = row;
+    this.lockedOwner(ownerId);
+    const earlier = this.changes.get(id);
+    const before = earlier
+      ? earlier.before
+      : (this.rows.get(id)?.record ?? null);
+    this.changes.set(id, { id, type, ownerId, before, after } as RecordChange);
+    this.rows.set(id, row);
+    this.unsaved.add(id);
+  }
+
+  create<Type extends RecordType>(
+    type: Type,
+    ownerId: string,
+    fields: RecordOf<Type>,
+  ): void {
+    const record = fields as AnyRecord;
+    this.put({
+      id: record.id,
+      type,
+      ownerId,
+      propertyId: propertyIdOf({ type, record }),
+      record,
+      stamps: {},
+    });
+  }
+
+  /** Sets fields on the server's own authority. */
+  update<Type extends RecordType>(
+    type: Type,
+    id: string,
+    fields: Partial<RecordOf<Type>>,
+  ): void {
+    const row = this.rows.get(id);
+    if (row?.type !== type || !row.record) throw notFound();
+    this.put({ ...row, record: { ...row.record, ...fields } });
+  }
+
+  /** Deletes a record with all that belongs to it. */
+  async remove(id: string): Promise<void> {
+    await this.load([id]);
+    const target = this.rows.get(id);
+    if (!target?.record) return;
+    const { type, record, ownerId, propertyId } = target;
+    await this.load(propertyId ? [propertyId] : []);
+    await this.save();
+    const property: Property | undefined = this.get('property', propertyId);
+    const { deleted, changed } = await planDeletion(
+      { type, record },
+      property,
+      async (ofType, name, ids) => {
+        if (!ids.length) return [];
+        const rows = await listRows(this.tx, ofType, {
+          ownerId,
+          propertyId: propertyId ?? undefined,
+          where: holdsAnyId(name, ids),
+        });
+        for (const row of rows) this.rows.set(row.id, row);
+        return rows.map(row => row.record);
+      },
+    );
+    const rowOf = (one: AnyRecord): RecordRow =>
+      this.rows.get(one.id) as RecordRow;
+    for (const one of deleted)
+      this.put({ ...rowOf(one.record), record: null, stamps: {} });
+    for (const one of changed)
+      this.put({ ...rowOf(one.record), record: one.record });
+  }
+
+  /** Writes what is in memory to the transaction, so that a query sees it. */
+  async save(): Promise<void> {
+    if (!this.unsaved.size) return;
+    const owners = new Set<UserRow>();
+    const values = [...this.unsaved].map(id => {
+      const row = this.rows.get(id) as RecordRow;
+      const owner = this.lockedOwner(row.ownerId);
+      owners.add(owner);
+      owner.lastChange += 1;
+      return { ...row, change: owner.lastChange };
+    });
+    this.unsaved.clear();
+    await this.tx.execute(sql`
+      insert into records (id, type, owner_id, property_id, asset_id, partner_id, change, record, stamps)
+      select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, change, record, stamps
+      from jsonb_to_recordset(${asJson(values)})
+        as given(id uuid, type text, "ownerId" uuid, "propertyId" uuid, change bigint, record jsonb, stamps jsonb)
+      on conflict (id) do update
+      set asset_id = excluded.asset_id, partner_id = excluded.partner_id, change = excluded.change,
+        record = excluded.record, stamps = excluded.stamps
+      where records.owner_id = excluded.owner_id`);
+    for (const { id, lastChange } of owners) {
+      await this.tx.update(users).set({ lastChange }).where(eq(users.id, id));
+    }
+  }
+
+  /** Saves, and lets the hooks see every change, their own included. */
+  async finish(hooks: WriteHook[]): Promise<void> {
+    while (this.changes.size) {
+      await this.save();
+      const changes = [...this.changes.values()];
+      this.changes.clear();
+      for (const hook of hooks) await hook(changes, this);
+    }
+  }
+
+  private lockedOwner(id: string): UserRow {
+    const owner = this.owners.get(id);
+    if (!owner) throw notFound();
+    return owner;
+  }
+}

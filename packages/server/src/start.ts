@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+
+import type { Endpoint } from '@home-equipment/data/api/endpoint';
+import { createReaderPool } from '@home-equipment/label-reader';
+
+import { claimDataFolder } from './data-folder';
+import { type Database, openDatabase } from './database/open';
+import { installation } from './database/tables';
+import { FEATURES } from './features';
+import { userOfSession } from './features/auth/sessions';
+import { admitOperator } from './features/operator/key';
+import { diskFileStore } from './file-store/disk';
+import { createApi } from './http/api';
+import { createHttpApp } from './http/app';
+import { startJobs } from './jobs';
+import { createMailer } from './mail';
+import { BUILT_WEB_APP } from './paths';
+import { newSecret } from './secrets';
+import type { Services } from './services';
+import { type Environment, readSettings, serverSettings } from './settings';
+
+export interface ServerOptions {
+  env: Environment;
+  now?: () => Date;
+  /** Where mail goes when no SMTP server is set. */
+  print?: (text: string) => void;
+  webFolder?: string;
+  /** Off for a server that lives only as long as one command. */
+  runsJobs?: boolean;
+}
+
+export interface RunningServer {
+  /** Where it listens, as seen from this machine. */
+  url: string;
+  services: Services;
+  endpoints: Endpoint[];
+  stop(): Promise<void>;
+}
+
+async function loadInstallation(
+  db: Database,
+): Promise<Services['installation']> {
+  const [row] = await db
+    .insert(installation)
+    .values({ id: randomUUID(), epoch: randomUUID(), signingKey: newSecret() })
+    .onConflictDoUpdate({ target: installation.isOnly, set: { isOnly: true } })
+    .returning();
+  return row as Services['installation'];
+}
+
+function localUrl({ address, family, port }: AddressInfo): string {
+  if (['0.0.0.0', '::'].includes(address)) return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const {
+    env,
+    now = () => new Date(),
+    print = console.log,
+    webFolder = BUILT_WEB_APP,
+    runsJobs = true,
+  } = options;
+  const settings = readSettings(serverSettings, env);
+  const mailer = createMailer(settings, print);
+  const closers: (() => unknown)[] = [];
+  async function stop(): Promise<void> {
+    for (const close of closers.splice(0).reverse()) await close();
+  }
+
+  try {
+    const folder = claimDataFolder(settings.DATA_DIR);
+    closers.push(folder.release);
+    const files = settings.S3_BUCKET
+      ? (await import('./file-store/s3')).s3FileStore(settings, folder)
+      : diskFileStore(path.join(folder.path, 'files'));
+    const { db, jobOptions, close } = await openDatabase(
+      folder.path,
+      settings.DATABASE_URL,
+    );
+    closers.push(close);
+    const jobs = await startJobs(jobOptions, runsJobs);
+    closers.push(jobs.stop);
+    const reader = createReaderPool({
+      workers: settings.READER_WORKERS,
+      threads: settings.READER_THREADS,
+      queueLimit: settings.READER_QUEUE_LIMIT,
+    });
+    closers.push(reader.close);
+    const app = await createHttpApp(settings, webFolder);
+    closers.push(() => app.close());
+
+    const url = (): string => localUrl(app.server.address() as AddressInfo);
+    const services: Services = {
+      env,
+      db,
+      folder,
+      files,
+      jobs,
+      mailer,
+      reader,
+      now,
+      installation: await loadInstallation(db),
+      writeHooks: [],
+      publicUrl: () => settings.PUBLIC_URL ?? url(),
+    };
+    const api = createApi(app, token => userOfSession(services, token));
+    for (const addFeature of FEATURES) await addFeature(api, services);
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+    await admitOperator(folder.path, url());
+    return { url: url(), services, endpoints: api.endpoints, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
