@@ -107,6 +107,20 @@ CREATE TABLE "scans" (
 	"used" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "file_pages" (
+	"file_key" text NOT NULL,
+	"page" integer NOT NULL,
+	"text" text NOT NULL,
+	"scanned" boolean NOT NULL,
+	"runs" jsonb NOT NULL,
+	"words" "tsvector" GENERATED ALWAYS AS (to_tsvector('english', regexp_replace("text", '[[:punct:]]+', ' ', 'g'))) STORED,
+	CONSTRAINT "file_pages_file_key_page_pk" PRIMARY KEY("file_key","page")
+);
+--> statement-breakpoint
+CREATE TABLE "indexed_files" (
+	"file_key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -114,6 +128,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_pages" ADD CONSTRAINT "file_pages_file_key_stored_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."stored_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_files" ADD CONSTRAINT "indexed_files_file_key_stored_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."stored_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_property_id_index" ON "memberships" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "records_owner_id_change_index" ON "records" USING btree ("owner_id","change");--> statement-breakpoint
 CREATE INDEX "records_property_id_change_index" ON "records" USING btree ("property_id","change");--> statement-breakpoint
@@ -126,4 +142,5 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_requests_email_index" ON "sign_in_requests" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "stored_files_key_index" ON "stored_files" USING btree ("key") WHERE released;--> statement-breakpoint
 CREATE INDEX "uploads_file_key_index" ON "uploads" USING btree ("file_key");--> statement-breakpoint
-CREATE INDEX "scans_document_id_index" ON "scans" USING btree ("document_id");
+CREATE INDEX "scans_document_id_index" ON "scans" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "file_pages_words_index" ON "file_pages" USING gin ("words");
