@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDate, id, orNull, requiredText } from '../fields';
+import { calendarDate, id, orNull, requiredText, text } from '../fields';
 
 import { declareEntity, ON_ASSET } from './declare';
 
@@ -13,9 +13,13 @@ export const lifecycleTask = declareEntity({
     title: requiredText('Say what needs doing'),
     intervalDays: z.number('Enter a number of days').int().min(1).max(36_500),
     lastDoneAt: orNull(calendarDate),
+    /** Stands in until `lastDoneAt` is known, so that an old unit's new task is not years overdue. */
+    trackedFrom: orNull(calendarDate),
     /** `oem` where a manufacturer's interval backs it, `typical` for trade advice. */
     source: z.enum(['oem', 'typical', 'user']).default('user'),
     partId: orNull(id),
+    /** The place in the blueprint's template of the part that it replaces. */
+    partSlot: orNull(text()),
   },
   serverFields: {},
   references: { ...ON_ASSET, partId: { to: 'part', onDelete: 'clear' } },
