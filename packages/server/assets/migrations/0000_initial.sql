@@ -97,6 +97,20 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "recall_feed" (
+	"is_only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"copied_through" date,
+	"published_from" date NOT NULL,
+	"revision" text NOT NULL,
+	"succeeded_at" timestamp with time zone,
+	"failure" text
+);
+--> statement-breakpoint
+CREATE TABLE "recall_notices" (
+	"number" text PRIMARY KEY NOT NULL,
+	"notice" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "scans" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
