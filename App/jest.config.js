@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@bam.tech',
+  '@exodus',
   '@dr.pogodin',
   '@expo',
   '@gorhom',

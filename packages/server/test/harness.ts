@@ -85,6 +85,7 @@ export async function startTestServer(extraEnv = {}) {
     PORT: '0',
     DATA_DIR: dataFolder,
     READER_WORKERS: '1',
+    RECALL_FEED_URL: 'off',
     ...extraEnv,
   };
   const database =
@@ -182,14 +183,12 @@ export async function startTestServer(extraEnv = {}) {
           .set({ grantedPlan })
           .where(eq(users.id, id)),
       share: (property, other, role) =>
-        running.services.db
-          .insert(memberships)
-          .values({
-            userId: other.id,
-            propertyId: property.id,
-            ownerId: id,
-            role,
-          }),
+        running.services.db.insert(memberships).values({
+          userId: other.id,
+          propertyId: property.id,
+          ownerId: id,
+          role,
+        }),
     };
     await user.setPlan(plan);
     return user;

@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+
+import EmptyState from '@app/components/EmptyState';
+
+/** Stands in for the navigator while there is nothing to navigate. */
+export default function StatusScreen(
+  props: ComponentProps<typeof EmptyState>,
+): ReactElement {
+  return (
+    <View style={styles.screen}>
+      <EmptyState {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center' },
+});
