@@ -36,3 +36,4 @@ export const part = declareEntity({
 });
 
 export type Part = z.infer<typeof part.record>;
+export type PartFields = z.infer<typeof part.input>;
