@@ -135,6 +135,16 @@ CREATE TABLE "indexed_files" (
 	"file_key" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"property_ids" jsonb NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_ownerId_email_unique" UNIQUE("owner_id","email")
+);
+--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +154,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "scans" ADD CONSTRAINT "scans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_pages" ADD CONSTRAINT "file_pages_file_key_stored_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."stored_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indexed_files" ADD CONSTRAINT "indexed_files_file_key_stored_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."stored_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_property_id_index" ON "memberships" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "records_owner_id_change_index" ON "records" USING btree ("owner_id","change");--> statement-breakpoint
 CREATE INDEX "records_property_id_change_index" ON "records" USING btree ("property_id","change");--> statement-breakpoint
@@ -157,4 +168,5 @@ CREATE INDEX "sign_in_requests_email_index" ON "sign_in_requests" USING btree ("
 CREATE INDEX "stored_files_key_index" ON "stored_files" USING btree ("key") WHERE released;--> statement-breakpoint
 CREATE INDEX "uploads_file_key_index" ON "uploads" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "scans_document_id_index" ON "scans" USING btree ("document_id");--> statement-breakpoint
-CREATE INDEX "file_pages_words_index" ON "file_pages" USING gin ("words");
+CREATE INDEX "file_pages_words_index" ON "file_pages" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");
