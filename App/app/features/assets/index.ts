@@ -1,3 +1,15 @@
+import './routes';
+
 import type { FeatureScreen } from '@app/utils/screens';
 
-export const screens: FeatureScreen[] = [];
+import AssetScreen from './screens/AssetScreen';
+import EditAssetScreen from './screens/EditAssetScreen';
+import ModuleScreen from './screens/ModuleScreen';
+import NameplatePhotoScreen from './screens/NameplatePhotoScreen';
+
+export const screens: FeatureScreen[] = [
+  { name: 'Asset', component: AssetScreen },
+  { name: 'Module', component: ModuleScreen },
+  { name: 'EditAsset', component: EditAssetScreen, isModal: true },
+  { name: 'NameplatePhoto', component: NameplatePhotoScreen },
+];

@@ -1,0 +1,208 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { formatDate } from '@home-equipment/data/dates';
+import { UNKNOWN } from '@home-equipment/data/entities/asset';
+import { HOME_MODULES, MODULE_NAMES } from '@home-equipment/data/modules';
+import {
+  type NameplateReading,
+  needsReview,
+} from '@home-equipment/data/readings';
+import { AGE_SOURCE_NAMES } from '@home-equipment/data/rules/age';
+import {
+  BRANDS,
+  EQUIPMENT_TYPES,
+  findEquipmentType,
+} from '@home-equipment/equipment-catalog';
+
+import Chips from '@app/components/Chips';
+import ChoiceField from '@app/components/ChoiceField';
+import DateField from '@app/components/DateField';
+import Group from '@app/components/Group';
+import TextField from '@app/components/TextField';
+import { useToday } from '@app/data';
+
+import { type AssetFormState, serialDates } from '../hooks/useAssetForm';
+
+import PlateStrip from './PlateStrip';
+
+export const PLATE_LABELS = {
+  brand: 'Brand',
+  model: 'Model',
+  serial: 'Serial',
+  mfgDate: 'Manufacture date',
+  systemType: 'Type',
+  capacity: 'Capacity',
+} as const;
+
+export type PlateField = keyof typeof PLATE_LABELS;
+
+const MODULE_OPTIONS = HOME_MODULES.map(value => ({
+  value,
+  label: MODULE_NAMES[value],
+}));
+const BRAND_NAMES = BRANDS.map(brand => brand.name);
+const TYPE_NAMES = EQUIPMENT_TYPES.map(type => type.name);
+
+function completions(names: string[], typed = ''): string[] {
+  const start = typed.trim().toLowerCase();
+  if (start.length < 2 || names.includes(typed)) return [];
+  return names.filter(name => ` ${name.toLowerCase()}`.includes(` ${start}`));
+}
+
+interface Props {
+  form: AssetFormState;
+  /** Puts each value beside its strip of the photo, and marks the doubtful ones. */
+  reading?: NameplateReading;
+}
+
+export default function AssetFields({ form, reading }: Props): ReactElement {
+  const { control, setValue, getFieldState, formState } = form;
+  const values = useWatch({ control });
+  const today = useToday();
+  const candidates = serialDates(values, today);
+  const isAmbiguous =
+    candidates.length > 1 &&
+    (!values.mfgDate || values.mfgDateSource === 'serial');
+
+  function plateField(name: PlateField, offers: string[] = []) {
+    const read = reading?.[name];
+    const label = PLATE_LABELS[name];
+    const isDoubtful =
+      read?.value && read.value === values[name] && needsReview(read);
+    const readings =
+      read?.value && name !== 'mfgDate'
+        ? [read.value, ...(read.alternatives ?? [])]
+        : [];
+    return {
+      control,
+      name,
+      label,
+      warning: isDoubtful ? 'Check this against the plate' : undefined,
+      suggestions: [...readings, ...offers],
+      accessory: read?.strip ? (
+        <PlateStrip uri={read.strip} label={label} />
+      ) : undefined,
+    };
+  }
+
+  function followType(text: string): void {
+    const module = findEquipmentType(text)?.module;
+    if (module && !form.getValues('module'))
+      setValue('module', module, { shouldValidate: true });
+  }
+
+  const date = plateField('mfgDate');
+  const isModuleDoubtful =
+    reading?.module.value &&
+    values.module === reading.module.value &&
+    needsReview(reading.module) &&
+    !getFieldState('module', formState).isDirty;
+  const sourceHint =
+    values.mfgDate && values.mfgDateSource
+      ? `From ${AGE_SOURCE_NAMES[values.mfgDateSource]}`
+      : undefined;
+  return (
+    <>
+      <Group header="Nameplate">
+        <TextField
+          {...plateField(
+            'brand',
+            values.brand ? completions(BRAND_NAMES, values.brand) : [UNKNOWN],
+          )}
+          placeholder="Required"
+          autoCapitalize="words"
+        />
+        <TextField
+          {...plateField('model', values.model ? [] : [UNKNOWN])}
+          placeholder="Required"
+          kind="code"
+        />
+        <TextField
+          {...plateField('serial')}
+          placeholder="Often gives the age"
+          kind="code"
+        />
+        <TextField
+          {...date}
+          nullable
+          placeholder="2019, 2019-06 or 2019-06-21"
+          hint={
+            isAmbiguous && !values.mfgDate
+              ? 'This serial’s date code repeats. Pick the date that fits.'
+              : sourceHint
+          }
+          onEdit={() => setValue('mfgDateSource', null, { shouldDirty: true })}
+          accessory={
+            isAmbiguous ? (
+              <Chips
+                label="Possible manufacture dates"
+                options={candidates.map(value => ({
+                  value,
+                  label: formatDate(value),
+                }))}
+                value={values.mfgDate ?? null}
+                onChange={value => {
+                  setValue('mfgDate', value, {
+                    shouldDirty: true,
+                    shouldValidate: true,
+                  });
+                  setValue('mfgDateSource', 'serial', { shouldDirty: true });
+                }}
+              />
+            ) : (
+              date.accessory
+            )
+          }
+        />
+      </Group>
+      <Group header="Equipment">
+        <TextField
+          {...plateField(
+            'systemType',
+            completions(TYPE_NAMES, values.systemType),
+          )}
+          placeholder="Gas furnace"
+          onEdit={followType}
+        />
+        <ChoiceField
+          control={control}
+          name="module"
+          label="Module"
+          options={MODULE_OPTIONS}
+          warning={isModuleDoubtful ? 'Check the module' : undefined}
+        />
+        <TextField
+          {...plateField('capacity')}
+          placeholder="Tons, BTU/h or gallons"
+        />
+      </Group>
+      <Group header="Optional">
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Upstairs furnace"
+        />
+        <TextField
+          control={control}
+          name="place"
+          label="Place"
+          placeholder="Unit 2, attic"
+        />
+        <DateField
+          control={control}
+          name="installDate"
+          label="Install date"
+          max={today}
+        />
+        <DateField
+          control={control}
+          name="warrantyEndDate"
+          label="Warranty ends"
+        />
+        <TextField control={control} name="notes" label="Notes" multiline />
+      </Group>
+    </>
+  );
+}

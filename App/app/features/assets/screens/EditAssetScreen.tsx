@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import EmptyState from '@app/components/EmptyState';
+import FormModal from '@app/components/FormModal';
+import { useCurrentProperty, useRecords } from '@app/data';
+import type { ScreenProps } from '@app/utils/screens';
+
+import AssetForm from '../components/AssetForm';
+
+export default function EditAssetScreen({
+  route,
+}: ScreenProps<'EditAsset'>): ReactElement {
+  const { assetId, module } = route.params ?? {};
+  const property = useCurrentProperty();
+  const { data, isLoading } = useRecords(
+    'asset',
+    { where: { id: assetId } },
+    { enabled: !!assetId },
+  );
+  const asset = assetId ? data?.[0] : undefined;
+  const propertyId = assetId ? asset?.propertyId : property?.id;
+  const title = assetId ? 'Edit asset' : 'New asset';
+  if (!propertyId) {
+    return (
+      <FormModal title={title} loading={isLoading}>
+        <EmptyState
+          icon="archive-off-outline"
+          title={assetId ? 'This asset is gone' : 'Add a property first'}
+        />
+      </FormModal>
+    );
+  }
+  return (
+    <AssetForm
+      title={title}
+      propertyId={propertyId}
+      asset={asset}
+      proposed={module && { module }}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { assetTitle } from '@home-equipment/data/entities/asset';
+import { MODULE_NAMES } from '@home-equipment/data/modules';
+
+import EmptyState from '@app/components/EmptyState';
+import ListPage from '@app/components/ListPage';
+import {
+  useCurrentProperty,
+  useDevice,
+  usePropertyAccess,
+  useRecords,
+} from '@app/data';
+import useActionMenu from '@app/hooks/useActionMenu';
+import { MODULE_LOOKS } from '@app/theme';
+import type { ScreenProps } from '@app/utils/screens';
+
+import AssetRow from '../components/AssetRow';
+
+export default function ModuleScreen({
+  route,
+}: ScreenProps<'Module'>): ReactElement {
+  const { module } = route.params;
+  const navigation = useNavigation();
+  const device = useDevice();
+  const choose = useActionMenu();
+  const propertyId = useCurrentProperty()?.id;
+  const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
+  const { data: assets = [], isLoading } = useRecords(
+    'asset',
+    { where: { propertyId, module } },
+    { enabled: !!propertyId },
+  );
+  const scan = {
+    label: 'Scan a nameplate',
+    onPress: () => navigation.navigate('Scanner', { module }),
+  };
+  const enter = {
+    label: 'Enter manually',
+    onPress: () => navigation.navigate('EditAsset', { module }),
+  };
+
+  async function add(): Promise<void> {
+    const way = await choose({
+      title: `Add to ${MODULE_NAMES[module]}`,
+      options: [scan, enter].map(value => ({ label: value.label, value })),
+    });
+    way?.onPress();
+  }
+
+  return (
+    <ListPage
+      title={MODULE_NAMES[module]}
+      actions={
+        canAdd ? [{ label: 'Add asset', icon: 'plus', onPress: add }] : []
+      }
+      onRefresh={() => device.syncNow()}
+      loading={isLoading}
+      sections={[
+        {
+          key: module,
+          items: [...assets].sort((a, b) =>
+            assetTitle(a).localeCompare(assetTitle(b)),
+          ),
+        },
+      ]}
+      keyOf={asset => asset.id}
+      renderRow={asset => <AssetRow asset={asset} />}
+      empty={
+        <EmptyState
+          {...MODULE_LOOKS[module]}
+          title={`Nothing in ${MODULE_NAMES[module]} yet`}
+          message={
+            canAdd
+              ? 'Photograph a nameplate, or type in what you know.'
+              : undefined
+          }
+          action={canAdd ? scan : undefined}
+          secondaryAction={canAdd ? enter : undefined}
+        />
+      }
+    />
+  );
+}

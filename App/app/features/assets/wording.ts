@@ -1,0 +1,64 @@
+import {
+  type CalendarDate,
+  daysBetween,
+  formatDate,
+} from '@home-equipment/data/dates';
+import type { RecordType } from '@home-equipment/data/records';
+import type { DeletionPlan } from '@home-equipment/data/rules/deletion';
+import { countOf } from '@home-equipment/data/words';
+
+import type { BadgeProps } from '@app/components/Badge';
+
+const WARRANTY_ENDING_DAYS = 60;
+
+const DELETED_WITH_ASSET: [RecordType, string, string?][] = [
+  ['document', 'document'],
+  ['receipt', 'receipt'],
+  ['part', 'part'],
+  ['lifecycleTask', 'task'],
+  ['serviceEntry', 'service entry', 'service entries'],
+  ['serviceRequest', 'request'],
+];
+
+export function warrantyBadge(
+  end: CalendarDate,
+  today: CalendarDate,
+): BadgeProps {
+  const days = daysBetween(today, end);
+  if (days < 0)
+    return {
+      label: `Warranty ended ${formatDate(end)}`,
+      tone: 'neutral',
+      icon: 'shield-off-outline',
+    };
+  if (days > WARRANTY_ENDING_DAYS)
+    return {
+      label: `Under warranty until ${formatDate(end)}`,
+      tone: 'success',
+      icon: 'shield-check',
+    };
+  return {
+    label: `Warranty ends ${days ? `in ${countOf(days, 'day')}` : 'today'}`,
+    tone: 'warning',
+    icon: 'shield-alert',
+  };
+}
+
+export function deletionMessage({ deleted, changed }: DeletionPlan): string {
+  const counts = DELETED_WITH_ASSET.flatMap(([type, singular, plural]) => {
+    const count = deleted.filter(one => one.type === type).length;
+    return count ? [countOf(count, singular, plural)] : [];
+  });
+  const listed = [counts.slice(0, -1).join(', '), ...counts.slice(-1)]
+    .filter(Boolean)
+    .join(' and ');
+  const kept = changed.filter(one => one.type === 'receipt').length;
+  return [
+    listed && `This also deletes ${listed}.`,
+    kept &&
+      `${countOf(kept, 'receipt')} will stay in this rental's tax ledger.`,
+    'This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
