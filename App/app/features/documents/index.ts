@@ -1,5 +1,23 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export { default as DocumentsTab } from './components/DocumentsTab';
+import AddDocumentsScreen from './screens/AddDocumentsScreen';
+import DocumentScreen from './screens/DocumentScreen';
+import EditDocumentScreen from './screens/EditDocumentScreen';
 
-export const screens: FeatureScreen[] = [];
+export { default as DocumentsTab } from './components/DocumentsTab';
+export { KINDS as DOCUMENT_LOOKS, titleOf as documentTitle } from './wording';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      AddDocuments: { assetId: string };
+      EditDocument: { documentId: string };
+    }
+  }
+}
+
+export const screens: FeatureScreen[] = [
+  { name: 'Document', component: DocumentScreen },
+  { name: 'AddDocuments', component: AddDocumentsScreen, isModal: true },
+  { name: 'EditDocument', component: EditDocumentScreen, isModal: true },
+];

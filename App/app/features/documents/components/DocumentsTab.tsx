@@ -1,5 +1,87 @@
-import type { Asset } from '@home-equipment/data/entities/asset';
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-export default function DocumentsTab(_props: { asset: Asset }): null {
-  return null;
+import type { Asset } from '@home-equipment/data/entities/asset';
+import { DOCUMENT_KINDS } from '@home-equipment/data/entities/document';
+
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { usePropertyAccess, useRecords } from '@app/data';
+
+import useDocumentMenu from '../hooks/useDocumentMenu';
+
+import DocumentRow from './DocumentRow';
+import KeepOffline from './KeepOffline';
+
+const ROWS_AT_A_TIME = 20;
+
+export default function DocumentsTab({
+  asset,
+}: {
+  asset: Asset;
+}): ReactElement {
+  const { id: assetId, propertyId } = asset;
+  const navigation = useNavigation();
+  const menu = useDocumentMenu(propertyId);
+  const canAdd = usePropertyAccess(propertyId)?.can('create', 'document');
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const all = useRecords('document', { where: { assetId }, orderBy: '-id' });
+  const receipts = useRecords('receipt', { where: { assetId } });
+
+  // A receipt's image is listed with its receipt.
+  const ofReceipts = new Set(receipts.data?.map(one => one.documentId));
+  const documents = DOCUMENT_KINDS.flatMap(kind =>
+    (all.data ?? []).filter(
+      one => one.kind === kind && !ofReceipts.has(one.id),
+    ),
+  );
+
+  return (
+    <>
+      <Group
+        title="Documents"
+        action={
+          all.data?.length
+            ? {
+                label: 'Search this asset',
+                icon: 'magnify',
+                onPress: () => navigation.navigate('Search', { assetId }),
+              }
+            : undefined
+        }
+        loading={all.isPending}
+        empty="No documents yet."
+        footer={
+          canAdd && !documents.length
+            ? 'Add the manual, the warranty or photos. The text inside them becomes searchable.'
+            : undefined
+        }
+      >
+        {canAdd && (
+          <Row
+            button
+            title="Add documents"
+            icon="plus"
+            onPress={() => navigation.navigate('AddDocuments', { assetId })}
+          />
+        )}
+        {documents.slice(0, shown).map(document => (
+          <DocumentRow
+            key={document.id}
+            document={document}
+            onMenu={() => menu.open(document)}
+          />
+        ))}
+        {documents.length > shown && (
+          <Row
+            button
+            title="Show more"
+            detail={String(documents.length - shown)}
+            onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+          />
+        )}
+      </Group>
+      <KeepOffline assetId={assetId} />
+    </>
+  );
 }

@@ -1,7 +1,143 @@
-export default function SearchResults(_props: {
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { formatDate } from '@home-equipment/data/dates';
+import { assetTitle } from '@home-equipment/data/entities/asset';
+import { formatCents } from '@home-equipment/data/money';
+
+import Banner from '@app/components/Banner';
+import EmptyState from '@app/components/EmptyState';
+import Group from '@app/components/Group';
+import { useRecords, useSearch } from '@app/data';
+import { DOCUMENT_LOOKS, documentTitle } from '@app/features/documents';
+import { MODULE_LOOKS } from '@app/theme';
+
+import usePageMatches from '../hooks/usePageMatches';
+
+import ResultGroup from './ResultGroup';
+import Snippet from './Snippet';
+
+interface Props {
   query: string;
   propertyId: string;
   assetId?: string;
-}): null {
-  return null;
+}
+
+function joined(...facts: (string | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export default function SearchResults({
+  query,
+  propertyId,
+  assetId,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const { data: found } = useSearch(query, { propertyId, assetId });
+  const pages = usePageMatches(query, propertyId, assetId);
+  const { data: assets } = useRecords(
+    'asset',
+    { where: { propertyId } },
+    { enabled: !assetId },
+  );
+  if (!found) return <Group loading />;
+
+  const nameOf = (id: string | null): string | undefined => {
+    const asset = assetId ? undefined : assets?.find(one => one.id === id);
+    return asset && assetTitle(asset);
+  };
+  const hasAny = [...Object.values(found), pages.matches].some(
+    results => results.length,
+  );
+
+  return (
+    <>
+      <ResultGroup
+        header="Assets"
+        results={found.asset.map(asset => ({
+          id: asset.id,
+          title: assetTitle(asset),
+          subtitle: joined(asset.model, asset.serial, asset.place),
+          ...MODULE_LOOKS[asset.module],
+          onPress: () => navigation.navigate('Asset', { assetId: asset.id }),
+        }))}
+      />
+      <ResultGroup
+        header="Parts"
+        results={found.part.map(part => ({
+          id: part.id,
+          title: part.description,
+          subtitle: joined(part.partNumber, part.size, nameOf(part.assetId)),
+          icon: 'cog',
+          iconColor: 'purple',
+          onPress: () =>
+            navigation.navigate('Asset', {
+              assetId: part.assetId,
+              tab: 'blueprint',
+            }),
+        }))}
+      />
+      <ResultGroup
+        header="Service log"
+        results={found.serviceEntry.map(entry => ({
+          id: entry.id,
+          title: entry.description,
+          subtitle: joined(formatDate(entry.date), nameOf(entry.assetId)),
+          icon: 'wrench',
+          iconColor: 'teal',
+          onPress: () =>
+            navigation.navigate('EditServiceEntry', {
+              assetId: entry.assetId,
+              entryId: entry.id,
+            }),
+        }))}
+      />
+      <ResultGroup
+        header="Receipts"
+        results={found.receipt.map(receipt => ({
+          ...DOCUMENT_LOOKS.receipt,
+          id: receipt.id,
+          title: receipt.vendor,
+          subtitle: joined(formatDate(receipt.date), nameOf(receipt.assetId)),
+          detail: formatCents(receipt.totalCents),
+          onPress: () =>
+            navigation.navigate('EditReceipt', {
+              propertyId,
+              receiptId: receipt.id,
+            }),
+        }))}
+      />
+      <ResultGroup
+        header="Documents"
+        results={found.document.map(({ id, ...document }) => ({
+          ...DOCUMENT_LOOKS[document.kind],
+          id,
+          title: documentTitle(document),
+          subtitle: nameOf(document.assetId),
+          onPress: () => navigation.navigate('Document', { documentId: id }),
+        }))}
+      />
+      <ResultGroup
+        header="Inside documents"
+        results={pages.matches.map(({ documentId, page, ...match }) => ({
+          id: `${documentId}/${page}`,
+          title: documentTitle({ title: match.title, kind: 'other' }),
+          subtitle: joined(`Page ${page}`, nameOf(match.assetId)),
+          children: <Snippet text={match.snippet} query={query} />,
+          onPress: () => navigation.navigate('Document', { documentId, page }),
+        }))}
+      />
+      {pages.isSearching && !pages.matches.length && (
+        <Group header="Inside documents" loading />
+      )}
+      {pages.failure && <Banner message={pages.failure} />}
+      {!hasAny && !pages.isSearching && (
+        <EmptyState
+          icon="magnify"
+          title="Nothing found"
+          message="Try fewer words, or part of a model or serial number."
+        />
+      )}
+    </>
+  );
 }

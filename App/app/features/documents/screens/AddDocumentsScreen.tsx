@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+
+import { countOf } from '@home-equipment/data/words';
+
+import ActionButton from '@app/components/ActionButton';
+import ChoiceField from '@app/components/ChoiceField';
+import FormModal from '@app/components/FormModal';
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import SwitchField from '@app/components/SwitchField';
+import TextField from '@app/components/TextField';
+import { useDevice, useRecord, type Write } from '@app/data';
+import useLeave from '@app/hooks/useLeave';
+import useToast from '@app/hooks/useToast';
+import { pickPhotos, takePhoto } from '@app/modules/camera';
+import { pickDocuments } from '@app/modules/filePicker';
+import type { PickedFile } from '@app/modules/pickedFile.types';
+import type { ScreenProps } from '@app/utils/screens';
+
+import { canCombine, type Draft, draftOf, isPhoto } from '../drafts';
+import { formatSize, KIND_OPTIONS } from '../wording';
+
+const SOURCES = [
+  { title: 'Take a photo', icon: 'camera-outline', pick: takePhoto },
+  { title: 'Choose photos', icon: 'image-multiple-outline', pick: pickPhotos },
+  { title: 'Choose files', icon: 'folder-outline', pick: pickDocuments },
+] as const;
+
+export default function AddDocumentsScreen({
+  route,
+}: ScreenProps<'AddDocuments'>): ReactElement {
+  const device = useDevice();
+  const leave = useLeave();
+  const toast = useToast();
+  const { data: asset } = useRecord('asset', route.params.assetId);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { drafts: [] as Draft[], asOne: false },
+  });
+  const { fields, append, remove } = useFieldArray({ control, name: 'drafts' });
+  const isOne = useWatch({ control, name: 'asOne' }) && canCombine(fields);
+
+  function add(picking: Promise<PickedFile[]>): void {
+    picking.then(
+      files => append(files.map(draftOf), { shouldFocus: false }),
+      (error: Error) => toast(error.message, { tone: 'danger' }),
+    );
+  }
+
+  const save = handleSubmit(async ({ drafts }) => {
+    if (!asset) throw new Error('This asset has been deleted.');
+    const { id: assetId, propertyId } = asset;
+    const writes: Write[] = [];
+    for (const { file, title, kind } of isOne ? drafts.slice(0, 1) : drafts) {
+      const files = isOne ? drafts.map(draft => draft.file) : [file];
+      writes.push({
+        action: 'create',
+        type: 'document',
+        id: await device.uploads.keep(propertyId, files),
+        fields: { propertyId, assetId, title, kind },
+      });
+    }
+    await device.write(writes);
+    toast(`${countOf(writes.length, 'document')} added`, { tone: 'success' });
+    leave();
+  });
+
+  const fileRows = fields.map(({ id, file }, index) => (
+    <Row
+      key={id}
+      title={isOne ? `Page ${index + 1}` : file.name}
+      subtitle={formatSize(file.size)}
+      lines={1}
+      thumbnail={isPhoto(file) ? file.uri : null}
+      icon="file-document"
+      trailing={
+        <ActionButton
+          label={`Remove ${file.name}`}
+          icon="close"
+          tone="neutral"
+          onPress={() => remove(index)}
+        />
+      }
+    />
+  ));
+
+  return (
+    <FormModal
+      title="Add documents"
+      dirty={fields.length > 0}
+      saveDisabled={!fields.length}
+      onSave={save}
+    >
+      <Group footer="PDF, JPEG, PNG, WebP or HEIC. With no signal, files wait on this device and are sent later.">
+        {SOURCES.map(({ title, icon, pick }) => (
+          <Row
+            key={title}
+            button
+            title={title}
+            icon={icon}
+            onPress={() => add(pick({ multiple: true }))}
+          />
+        ))}
+      </Group>
+      {canCombine(fields) && (
+        <Group>
+          <SwitchField
+            control={control}
+            name="asOne"
+            label="Pages of one document"
+          />
+        </Group>
+      )}
+      {(isOne ? fields.slice(0, 1) : fields).map(({ id }, index) => (
+        <Group key={id}>
+          {isOne ? fileRows : fileRows[index]}
+          <TextField
+            control={control}
+            name={`drafts.${index}.title`}
+            label="Title"
+          />
+          <ChoiceField
+            control={control}
+            name={`drafts.${index}.kind`}
+            label="Kind"
+            options={KIND_OPTIONS}
+          />
+        </Group>
+      ))}
+    </FormModal>
+  );
+}
