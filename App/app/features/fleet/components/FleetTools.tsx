@@ -1,5 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
 import type { Property } from '@home-equipment/data/entities/property';
 
-export default function FleetTools(_props: { property: Property }): null {
-  return null;
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { usePropertyAccess } from '@app/data';
+
+import type { InProperty } from '../routes';
+
+export default function FleetTools({
+  property,
+}: {
+  property: Property;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const access = usePropertyAccess(property.id);
+  if (!access?.has('batchAdd')) return null;
+  const params: InProperty = { propertyId: property.id };
+  const seesReports = access.role !== 'employee';
+  return (
+    <Group title="Fleet">
+      <Row
+        title="Batch add"
+        icon="table-plus"
+        iconColor="blue"
+        onPress={() => navigation.navigate('BatchAdd', params)}
+      />
+      {seesReports && (
+        <Row
+          title="Tax ledger"
+          icon="calculator-variant"
+          iconColor="green"
+          onPress={() => navigation.navigate('TaxLedger', params)}
+        />
+      )}
+    </Group>
+  );
 }

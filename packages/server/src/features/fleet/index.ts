@@ -1,1 +1,95 @@
-export function addFleet(): void {}
+import {
+  downloadAssets,
+  downloadLedger,
+  importAssets,
+} from '@home-equipment/data/api/fleet';
+import { exportAssets } from '@home-equipment/data/csv/export-assets';
+import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
+import { featureRefusal } from '@home-equipment/data/rules/plans';
+
+import type { Api } from '../../http/api';
+import { sendDownload } from '../../http/downloads';
+import { getPropertyAccess } from '../../records/access';
+import { applyEdit, type Change, loadForEdits } from '../../records/apply-edit';
+import { writeAsUser } from '../../records/write';
+import type { Services } from '../../services';
+
+import { groupBy, openScope } from './scope';
+
+const CSV = 'text/csv; charset=utf-8';
+// Room for 500 rows with the longest notes.
+const IMPORT_BYTES = 24 * 1024 * 1024;
+
+export function addFleet(api: Api, services: Services): void {
+  api.route(
+    importAssets,
+    ({ userId, body: { assets } }) =>
+      writeAsUser(services, userId, async (writer, access) => {
+        const propertyIds = new Set(
+          assets.map(({ fields }) => fields.propertyId),
+        );
+        for (const id of propertyIds) {
+          const { owner } = await getPropertyAccess(
+            writer.tx,
+            access,
+            id,
+            writer.now,
+          );
+          const refusal = featureRefusal(owner, 'batchAdd', writer.now);
+          if (refusal) throw refusal;
+        }
+        const edits = assets.map(({ id, fields }): Change => ({
+          type: 'asset',
+          action: 'create',
+          recordId: id,
+          fields,
+          updatedAt: writer.now.toISOString(),
+        }));
+        await loadForEdits(writer, edits);
+        // A refusal rolls back the rows before it too.
+        for (const edit of edits) await applyEdit(writer, access, edit);
+        return { count: edits.length };
+      }),
+    { bodyLimit: IMPORT_BYTES },
+  );
+
+  api.route(downloadAssets, async ({ userId, query, reply }) => {
+    const { properties, name, list } = await openScope(services, userId, query);
+    const assetsOf = groupBy(await list('asset'), one => one.propertyId);
+    return sendDownload(reply, {
+      name: `Assets - ${name}.csv`,
+      mime: CSV,
+      body: exportAssets(
+        properties.flatMap(({ id }) => assetsOf(id)),
+        properties,
+      ),
+    });
+  });
+
+  api.route(downloadLedger, async ({ userId, query, reply }) => {
+    const { properties, name, list } = await openScope(
+      services,
+      userId,
+      query,
+      'taxLedger',
+    );
+    const receiptsOf = groupBy(await list('receipt'), one => one.propertyId);
+    const entriesOf = groupBy(
+      await list('serviceEntry'),
+      one => one.propertyId,
+    );
+    const ledgers = properties.map(property => ({
+      property,
+      ledger: ledgerOf(
+        query.year,
+        receiptsOf(property.id),
+        entriesOf(property.id),
+      ),
+    }));
+    return sendDownload(reply, {
+      name: `Tax ledger ${query.year} - ${name}.csv`,
+      mime: CSV,
+      body: ledgerCsv(ledgers, await list('asset')),
+    });
+  });
+}

@@ -1,0 +1,104 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import {
+  type AssetCells,
+  type AssetColumn,
+  COLUMN_TITLES,
+} from '@home-equipment/data/csv/columns';
+import type { RowError } from '@home-equipment/data/csv/import-assets';
+
+import AppText from '@app/components/AppText';
+import Input from '@app/components/Input';
+import useTheme from '@app/hooks/useTheme';
+
+const COLUMNS: AssetColumn[] = [
+  'brand',
+  'model',
+  'systemType',
+  'serial',
+  'module',
+  'place',
+  'installDate',
+];
+
+interface Props {
+  rows: AssetCells[];
+  errors: RowError[];
+  onChange: (index: number, cells: AssetCells) => void;
+}
+
+export default function AssetGrid({
+  rows,
+  errors,
+  onChange,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const isWrong = (row: number, column: AssetColumn): boolean =>
+    errors.some(
+      error =>
+        error.row === row && error.problems.some(one => one.column === column),
+    );
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+      <View>
+        <View style={styles.row}>
+          <View style={styles.number} />
+          {COLUMNS.map(column => (
+            <AppText
+              key={column}
+              variant="subhead"
+              tone="neutral"
+              style={[styles.cell, styles.heading]}
+            >
+              {COLUMN_TITLES[column]}
+            </AppText>
+          ))}
+        </View>
+        {rows.map((cells, index) => (
+          <View key={index} style={styles.row}>
+            <AppText
+              variant="subhead"
+              tone="neutral"
+              centered
+              style={styles.number}
+            >
+              {index + 1}
+            </AppText>
+            {COLUMNS.map(column => {
+              const isCode = column === 'model' || column === 'serial';
+              const wrong = isWrong(index + 1, column);
+              return (
+                <Input
+                  key={column}
+                  label={`${COLUMN_TITLES[column]}, row ${index + 1}`}
+                  aria-invalid={wrong}
+                  autoCorrect={false}
+                  autoCapitalize={isCode ? 'characters' : 'words'}
+                  mono={isCode}
+                  value={cells[column] ?? ''}
+                  onChangeText={text =>
+                    onChange(index, { ...cells, [column]: text })
+                  }
+                  style={[
+                    styles.cell,
+                    styles.input,
+                    { borderColor: wrong ? colors.danger : colors.ground },
+                  ]}
+                />
+              );
+            })}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  number: { width: 36 },
+  cell: { width: 132, paddingLeft: 8, paddingRight: 8 },
+  heading: { paddingVertical: 10 },
+  input: { borderWidth: 1 },
+});

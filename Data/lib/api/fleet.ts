@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { asset } from '../entities/asset';
+import { id } from '../fields';
+import { LIMITS } from '../limits';
+
+import type { Endpoint } from './endpoint';
+
+/** With `all`, every property of the same owner that the user may report on. */
+const reportScope = z.object({
+  propertyId: id,
+  scope: z.enum(['one', 'all']).default('one'),
+});
+export type ReportScope = z.infer<typeof reportScope>;
+
+export const importAssets = {
+  method: 'POST',
+  path: '/api/fleet/import',
+  summary:
+    'Add assets together or not at all. Sending the same ids again adds nothing',
+  body: z.object({
+    assets: z
+      .array(z.object({ id, fields: asset.input }))
+      .min(1)
+      .max(
+        LIMITS.csvRows,
+        `At most ${LIMITS.csvRows} assets can be added at once`,
+      ),
+  }),
+  response: z.object({ count: z.number() }),
+} satisfies Endpoint;
+
+export const downloadAssets = {
+  method: 'GET',
+  path: '/api/fleet/assets',
+  summary: 'Download assets as a CSV file that imports again',
+  query: reportScope,
+} satisfies Endpoint;
+
+export const downloadLedger = {
+  method: 'GET',
+  path: '/api/fleet/ledger',
+  summary: "Download a year's tax ledger as CSV",
+  query: reportScope.extend({ year: z.string().regex(/^\d{4}$/) }),
+} satisfies Endpoint;

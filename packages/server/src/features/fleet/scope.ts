@@ -1,0 +1,80 @@
+import type { ReportScope } from '@home-equipment/data/api/fleet';
+import type { User } from '@home-equipment/data/entities/account';
+import type { Property } from '@home-equipment/data/entities/property';
+import type { RecordOf, RecordType } from '@home-equipment/data/records';
+import { Refusal } from '@home-equipment/data/refusal';
+import { featureRefusal } from '@home-equipment/data/rules/plans';
+
+import {
+  getPropertyAccess,
+  listReadable,
+  loadAccess,
+} from '../../records/access';
+import type { Services } from '../../services';
+
+export interface Scope {
+  owner: User;
+  /** By name. */
+  properties: Property[];
+  /** For a title or a file name. */
+  name: string;
+  /** May hold records of the owner's other properties. */
+  list<Type extends RecordType>(type: Type): Promise<RecordOf<Type>[]>;
+}
+
+/** The properties that a file covers. A paid report needs the owner's plan, and is closed to employees. */
+export async function openScope(
+  { db, now }: Services,
+  userId: string,
+  { propertyId, scope }: ReportScope,
+  report?: 'taxLedger' | 'dossier',
+): Promise<Scope> {
+  const access = await loadAccess(db, userId);
+  const { property, owner } = await getPropertyAccess(
+    db,
+    access,
+    propertyId,
+    now(),
+  );
+  const isOpen = ({ id }: Property): boolean =>
+    !report || access.memberships.get(id)?.role !== 'employee';
+  if (!isOpen(property))
+    throw new Refusal(
+      403,
+      'role',
+      'Your role here (employee) does not allow that.',
+    );
+  const refusal = report && featureRefusal(owner, report, now());
+  if (refusal) throw refusal;
+
+  const isAll = scope === 'all';
+  const list: Scope['list'] = type =>
+    listReadable(
+      db,
+      access,
+      type,
+      isAll ? { ownerId: owner.id } : { propertyId },
+    );
+  const properties = (await list('property'))
+    .filter(isOpen)
+    .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+  return {
+    owner,
+    properties,
+    list,
+    name: isAll ? 'All properties' : property.name,
+  };
+}
+
+export function groupBy<Item>(
+  items: Item[],
+  keyOf: (item: Item) => string,
+): (key: string) => Item[] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return key => groups.get(key) ?? [];
+}
