@@ -1,3 +1,7 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export const screens: FeatureScreen[] = [];
+import PlansScreen from './screens/PlansScreen';
+
+export const screens: FeatureScreen[] = [
+  { name: 'Plans', component: PlansScreen },
+];

@@ -1,0 +1,45 @@
+import type { Plan, User } from '@home-equipment/data/entities/account';
+import {
+  FEATURES,
+  PLAN_LIMITS,
+  TRIAL_DAYS,
+  trialDaysLeft,
+} from '@home-equipment/data/rules/plans';
+import { countOf } from '@home-equipment/data/words';
+
+function featuresThatNeed(needs: 'trial' | Plan): string[] {
+  return Object.values(FEATURES)
+    .filter(feature => feature.needs === needs)
+    .map(feature => feature.name);
+}
+
+function allowance(plan: Plan): string {
+  const { aiAssets, scans } = PLAN_LIMITS[plan];
+  return `${aiAssets} AI assets and ${scans} scans`;
+}
+
+export const PLAN_CONTENTS: Record<Plan, string[]> = {
+  free: [
+    'One property, with unlimited typed assets',
+    'Documents, receipts, service logs and parts',
+    `A ${TRIAL_DAYS}-day AI trial with ${allowance('free')}`,
+  ],
+  pro: [
+    `${allowance('pro')} a month`,
+    ...featuresThatNeed('trial'),
+    ...featuresThatNeed('pro'),
+  ],
+  fleet: [
+    'Everything in PRO',
+    `${allowance('fleet')} a month`,
+    ...featuresThatNeed('fleet').map(name =>
+      name === FEATURES.manyProperties.name ? 'Unlimited properties' : name,
+    ),
+  ],
+};
+
+export function trialStatus(user: User, now: Date): string {
+  const days = trialDaysLeft(user, now);
+  if (days === null) return 'Starts when you lock a home base';
+  return days ? `${countOf(days, 'day')} left` : 'Ended';
+}

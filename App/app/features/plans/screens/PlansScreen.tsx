@@ -1,0 +1,141 @@
+import { type ReactElement, useContext, useMemo } from 'react';
+
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { PAID_PLANS, type PaidPlan } from '@home-equipment/data/api/billing';
+import { PLANS } from '@home-equipment/data/entities/account';
+import { featureRefusal, PLAN_NAMES } from '@home-equipment/data/rules/plans';
+
+import Banner from '@app/components/Banner';
+import Group from '@app/components/Group';
+import Page from '@app/components/Page';
+import Row from '@app/components/Row';
+import { useAccount, useDevice, useNow } from '@app/data';
+import useToast from '@app/hooks/useToast';
+import type { ScreenProps } from '@app/utils/screens';
+
+import { BillingContext } from '../billing';
+import { PLAN_CONTENTS, trialStatus } from '../planWords';
+import { createStoreBilling } from '../storeBilling';
+
+const ANY_NETWORK = { networkMode: 'always', retry: false } as const;
+
+export default function PlansScreen({
+  route,
+}: ScreenProps<'Plans'>): ReactElement {
+  const device = useDevice();
+  const { user } = useAccount();
+  const now = useNow();
+  const toast = useToast();
+  const provided = useContext(BillingContext);
+  const billing = useMemo(
+    () => provided ?? createStoreBilling(device),
+    [provided, device],
+  );
+  const current = useQuery({
+    ...ANY_NETWORK,
+    queryKey: ['plan', user.id, user.plan],
+    queryFn: billing.getPlan,
+  });
+  const prices = useQuery({
+    ...ANY_NETWORK,
+    queryKey: ['planPrices', user.id],
+    queryFn: billing.getPrices,
+  });
+  const change = useMutation({
+    ...ANY_NETWORK,
+    async mutationFn(wanted: PaidPlan | 'restore') {
+      if (wanted === 'restore') {
+        const restored = await billing.restore();
+        return toast(
+          restored === 'free'
+            ? 'No subscription was found.'
+            : `You are on ${PLAN_NAMES[restored]}.`,
+        );
+      }
+      const result = await billing.purchase(wanted);
+      if (result === 'purchased') toast(`You bought ${PLAN_NAMES[wanted]}.`);
+      if (result === 'pending')
+        toast(
+          'The store has yet to finish this. Restore purchases once it has.',
+        );
+    },
+    onSettled: () => current.refetch(),
+  });
+
+  const plan = current.data ?? user.plan;
+  const feature = route.params?.feature;
+  const needed = feature && featureRefusal({ ...user, plan }, feature, now);
+  const action = (
+    wanted: PaidPlan | 'restore',
+    title: string,
+    detail?: string,
+  ): ReactElement => (
+    <Row
+      button
+      title={title}
+      detail={detail}
+      busy={change.isPending && change.variables === wanted}
+      disabled={change.isPending}
+      onPress={() => change.mutate(wanted)}
+    />
+  );
+
+  return (
+    <Page
+      title="Plans"
+      notice={
+        change.error && (
+          <Banner
+            tone="danger"
+            message={change.error.message}
+            onDismiss={change.reset}
+          />
+        )
+      }
+    >
+      {needed && <Banner icon="lock" message={needed.message} />}
+      <Group>
+        <Row title="Your plan" detail={PLAN_NAMES[plan]} />
+        {plan === 'free' && (
+          <Row title="AI trial" detail={trialStatus(user, now)} />
+        )}
+      </Group>
+      {prices.data === null && (
+        <Banner
+          title="No store here"
+          message="The server's operator sets your plan. Ask them to change it."
+        />
+      )}
+      {prices.error && (
+        <Banner
+          tone="warning"
+          title="Prices could not be loaded"
+          message={prices.error.message}
+          actions={[{ label: 'Retry', onPress: () => prices.refetch() }]}
+        />
+      )}
+      {PLANS.map(one => {
+        const paid = PAID_PLANS.find(candidate => candidate === one);
+        const price = paid && one !== plan && prices.data?.[paid];
+        const verb =
+          PLANS.indexOf(one) > PLANS.indexOf(plan) ? 'Upgrade' : 'Switch';
+        return (
+          <Group key={one} title={PLAN_NAMES[one]}>
+            {PLAN_CONTENTS[one].map(line => (
+              <Row key={line} title={line} />
+            ))}
+            {price
+              ? action(paid, `${verb} to ${PLAN_NAMES[one]}`, price)
+              : null}
+          </Group>
+        );
+      })}
+      {prices.data && (
+        <Group footer="A subscription renews until you cancel it in the store. On a smaller plan all your data stays, and extra properties become read-only.">
+          {action('restore', 'Restore purchases')}
+        </Group>
+      )}
+    </Page>
+  );
+}

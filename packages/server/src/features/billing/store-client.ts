@@ -1,0 +1,25 @@
+import { Refusal } from '@home-equipment/data/refusal';
+
+export const STORE_TIMEOUT_MS = 20_000;
+
+export interface Subscription {
+  productId: string;
+  /** The account that the app named when it was bought. */
+  accountId: string | undefined;
+  /** Null unless it is paid for, or in the store's grace period. */
+  paidUntil: Date | null;
+}
+
+export interface StoreClient {
+  /** What the store knows a purchase's subscription by, across renewals. */
+  referenceOf(token: string): Promise<string>;
+  lookUp(reference: string): Promise<Subscription>;
+}
+
+export function unknownPurchase(): Refusal {
+  return new Refusal(
+    422,
+    'unknown_purchase',
+    'The store does not confirm this purchase.',
+  );
+}
