@@ -7,6 +7,10 @@ import EditAssetScreen from './screens/EditAssetScreen';
 import ModuleScreen from './screens/ModuleScreen';
 import NameplatePhotoScreen from './screens/NameplatePhotoScreen';
 
+export { default as AssetCard } from './components/AssetCard';
+export { default as AssetForm } from './components/AssetForm';
+export { default as useNameplateUri } from './hooks/useNameplateUri';
+
 export const screens: FeatureScreen[] = [
   { name: 'Asset', component: AssetScreen },
   { name: 'Module', component: ModuleScreen },

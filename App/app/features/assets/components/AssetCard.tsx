@@ -24,6 +24,7 @@ import useDeleteAsset from '../hooks/useDeleteAsset';
 
 import AssetFacts from './AssetFacts';
 import NameplatePhoto from './NameplatePhoto';
+import ReadPhotoOffer from './ReadPhotoOffer';
 
 const TABS: Option<AssetTab>[] = [
   { value: 'blueprint', label: 'Blueprint' },
@@ -89,6 +90,7 @@ export default function AssetCard({
       {asset.nameplatePhotoId && (
         <NameplatePhoto documentId={asset.nameplatePhotoId} />
       )}
+      {canEdit && <ReadPhotoOffer asset={asset} />}
       <AssetFacts asset={asset} />
       <PartnerPanel asset={asset} />
       <SegmentedTabs

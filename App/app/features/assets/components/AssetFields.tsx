@@ -26,7 +26,7 @@ import { type AssetFormState, serialDates } from '../hooks/useAssetForm';
 
 import PlateStrip from './PlateStrip';
 
-export const PLATE_LABELS = {
+const PLATE_LABELS = {
   brand: 'Brand',
   model: 'Model',
   serial: 'Serial',
@@ -35,7 +35,7 @@ export const PLATE_LABELS = {
   capacity: 'Capacity',
 } as const;
 
-export type PlateField = keyof typeof PLATE_LABELS;
+type PlateField = keyof typeof PLATE_LABELS;
 
 const MODULE_OPTIONS = HOME_MODULES.map(value => ({
   value,
@@ -70,10 +70,9 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
     const label = PLATE_LABELS[name];
     const isDoubtful =
       read?.value && read.value === values[name] && needsReview(read);
-    const readings =
-      read?.value && name !== 'mfgDate'
-        ? [read.value, ...(read.alternatives ?? [])]
-        : [];
+    const readings = read?.value
+      ? [read.value, ...(read.alternatives ?? [])]
+      : [];
     return {
       control,
       name,
@@ -126,13 +125,24 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
         <TextField
           {...date}
           nullable
+          // A date decoded from a serial that has since been corrected is no longer on offer.
+          suggestions={
+            reading?.mfgDate.source === 'printed' ? date.suggestions : []
+          }
           placeholder="2019, 2019-06 or 2019-06-21"
           hint={
             isAmbiguous && !values.mfgDate
               ? 'This serial’s date code repeats. Pick the date that fits.'
               : sourceHint
           }
-          onEdit={() => setValue('mfgDateSource', null, { shouldDirty: true })}
+          onEdit={text =>
+            setValue(
+              'mfgDateSource',
+              (text === reading?.mfgDate.value && reading.mfgDate.source) ||
+                null,
+              { shouldDirty: true },
+            )
+          }
           accessory={
             isAmbiguous ? (
               <Chips

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Asset } from '@home-equipment/data/entities/asset';
+import { scanRefusal } from '@home-equipment/data/rules/plans';
+
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import {
+  useNow,
+  useProperties,
+  usePropertyAccess,
+  useSyncStatus,
+} from '@app/data';
+
+/** For a nameplate that was photographed but never read, once it can be. */
+export default function ReadPhotoOffer({
+  asset,
+}: {
+  asset: Asset;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const property = useProperties().find(one => one.id === asset.propertyId);
+  const access = usePropertyAccess(asset.propertyId);
+  const now = useNow();
+  const { isOffline } = useSyncStatus();
+  if (
+    !asset.nameplatePhotoId ||
+    asset.scanId ||
+    isOffline ||
+    !property ||
+    !access
+  )
+    return null;
+  if (scanRefusal(access.owner, property, 'nameplate', now)) return null;
+  return (
+    <Group footer="Uses one scan. Nothing that you typed is replaced.">
+      <Row
+        title="Read this photo"
+        icon="line-scan"
+        button
+        onPress={() => navigation.navigate('ReadPhoto', { assetId: asset.id })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import Banner from '@app/components/Banner';
+import type { Action } from '@app/components/types';
+import { usePropertyAccess } from '@app/data';
+
+import type { Obstacle } from '../types';
+
+const TITLES: Record<Obstacle['kind'], string> = {
+  offline: 'No connection',
+  plan: 'Upgrade to read more photos',
+  unlocked: 'Home base not locked',
+  noPlate: 'No nameplate found',
+  badFile: 'This file cannot be read',
+  stopped: 'The photo was not read',
+};
+
+const MESSAGES: Partial<Record<Obstacle['kind'], string>> = {
+  offline: 'A photo can be read later, from its asset’s card.',
+  noPlate:
+    'Move closer, so that the label fills the picture. No scan was used.',
+};
+
+interface Props {
+  obstacle: Obstacle;
+  propertyId: string;
+  /** A sentence on what happens now. */
+  next?: string;
+  actions?: Action[];
+}
+
+export default function ObstacleBanner({
+  obstacle: { kind, message },
+  propertyId,
+  next,
+  actions = [],
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const access = usePropertyAccess(propertyId);
+  const canUpgrade = access?.role === 'owner' && access.owner.plan !== 'fleet';
+  const remedies: Action[] = [];
+  if (kind === 'plan' && canUpgrade)
+    remedies.push({
+      label: 'Upgrade',
+      onPress: () => navigation.navigate('Plans', { feature: 'scanning' }),
+    });
+  if (kind === 'unlocked' && access?.can('update', 'property'))
+    remedies.push({
+      label: 'Lock home base',
+      onPress: () => navigation.navigate('Property', { propertyId }),
+    });
+  return (
+    <Banner
+      tone={kind === 'plan' || kind === 'offline' ? 'info' : 'warning'}
+      title={
+        kind === 'plan' && !canUpgrade
+          ? 'The plan’s limit is reached'
+          : TITLES[kind]
+      }
+      message={[MESSAGES[kind] ?? message, next].filter(Boolean).join(' ')}
+      actions={[...remedies, ...actions]}
+    />
+  );
+}

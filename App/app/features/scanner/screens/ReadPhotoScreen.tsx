@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import Banner from '@app/components/Banner';
+import FormModal from '@app/components/FormModal';
+import { useDevice, useProperties, useRecord } from '@app/data';
+import { AssetForm, useNameplateUri } from '@app/features/assets';
+import type { ScreenProps } from '@app/utils/screens';
+
+import ObstacleBanner from '../components/ObstacleBanner';
+import ReadingProgress from '../components/ReadingProgress';
+import Viewfinder from '../components/Viewfinder';
+import useReadPlate from '../hooks/useReadPlate';
+import { proposalFrom } from '../proposal';
+import type { Outcome } from '../types';
+
+/** Reads the photo of an asset that was typed in, and proposes what is missing. */
+export default function ReadPhotoScreen({
+  route,
+}: ScreenProps<'ReadPhoto'>): ReactElement {
+  const device = useDevice();
+  const { data: asset } = useRecord('asset', route.params.assetId);
+  const property = useProperties().find(one => one.id === asset?.propertyId);
+  const photoId = asset?.nameplatePhotoId;
+  const uri = useNameplateUri(photoId, 'display');
+  const { step, read } = useReadPlate();
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const hasStarted = useRef(false);
+
+  async function start(): Promise<void> {
+    if (!property || !photoId) return;
+    hasStarted.current = true;
+    setOutcome(null);
+    setOutcome(
+      await read(property, photoId, async () => {
+        const photo = await device.get('document', photoId);
+        if (!photo?.fileKey) await device.uploads.sendNow(photoId);
+      }),
+    );
+  }
+  useEffect(() => {
+    if (!hasStarted.current) start();
+  });
+
+  if (asset && outcome?.scan) {
+    return (
+      <AssetForm
+        title="Review"
+        propertyId={asset.propertyId}
+        asset={asset}
+        scan={outcome.scan}
+        proposed={proposalFrom(outcome.scan.fields, asset)}
+        banner={
+          <Banner message="Empty fields are filled in from the photo. Where it differs from what you typed, tap its reading to take it." />
+        }
+      />
+    );
+  }
+  return (
+    <FormModal title="Read this photo">
+      <Viewfinder uri={uri} isReading={!!step} />
+      {step && <ReadingProgress step={step} photoId={photoId} />}
+      {property && outcome?.obstacle && (
+        <ObstacleBanner
+          obstacle={outcome.obstacle}
+          propertyId={property.id}
+          actions={
+            ['stopped', 'offline'].includes(outcome.obstacle.kind)
+              ? [{ label: 'Try again', onPress: start }]
+              : []
+          }
+        />
+      )}
+    </FormModal>
+  );
+}

@@ -1,0 +1,197 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import type { Property } from '@home-equipment/data/entities/property';
+import { PLAN_LIMITS, scanRefusal } from '@home-equipment/data/rules/plans';
+
+import AppText from '@app/components/AppText';
+import Block from '@app/components/Block';
+import Button from '@app/components/Button';
+import ButtonBar from '@app/components/ButtonBar';
+import EmptyState from '@app/components/EmptyState';
+import Group from '@app/components/Group';
+import Page from '@app/components/Page';
+import UsageMeter from '@app/components/UsageMeter';
+import {
+  OfflineError,
+  useCurrentProperty,
+  useDevice,
+  useNow,
+  usePropertyAccess,
+  useSyncStatus,
+} from '@app/data';
+import { pickPhotos, takePhoto } from '@app/modules/camera';
+import type { PickedFile } from '@app/modules/pickedFile.types';
+import { METRICS } from '@app/theme';
+import type { ScreenProps } from '@app/utils/screens';
+
+import ObstacleBanner from '../components/ObstacleBanner';
+import ReadingProgress from '../components/ReadingProgress';
+import Viewfinder from '../components/Viewfinder';
+import useReadPlate from '../hooks/useReadPlate';
+import { obstacleOf, opensManualForm } from '../obstacles';
+import type { Obstacle, Outcome } from '../types';
+
+const TITLE = 'Scan';
+
+interface KeptPhoto {
+  id: string;
+  uri: string;
+  property: Property;
+}
+
+export default function ScannerScreen({
+  route,
+}: ScreenProps<'Scanner'>): ReactElement {
+  const module = route.params?.module;
+  const navigation = useNavigation();
+  const device = useDevice();
+  const property = useCurrentProperty();
+  const access = usePropertyAccess(property?.id);
+  const now = useNow();
+  const { isOffline } = useSyncStatus();
+  const { step, read, cancel } = useReadPlate();
+  const [photo, setPhoto] = useState<KeptPhoto>();
+  const [failure, setFailure] = useState<Obstacle>();
+
+  const forbidden = access?.whyNot('create', 'asset');
+  if (!property || !access || forbidden) {
+    return (
+      <Page title={TITLE}>
+        <EmptyState
+          icon="lock-outline"
+          title="Equipment cannot be added here"
+          message={forbidden?.message}
+        />
+      </Page>
+    );
+  }
+  const { plan, usage } = access.owner;
+  const refusal = scanRefusal(access.owner, property, 'nameplate', now);
+  const standing = refusal ?? (isOffline ? new OfflineError() : null);
+
+  function openForm(
+    { id, property: { id: propertyId } }: KeptPhoto,
+    outcome?: Outcome,
+  ): void {
+    setPhoto(undefined);
+    setFailure(undefined);
+    navigation.navigate('ReviewScan', {
+      propertyId,
+      photoId: id,
+      module,
+      ...outcome,
+    });
+  }
+
+  async function readPhoto(kept: KeptPhoto): Promise<void> {
+    setFailure(undefined);
+    const outcome = standing
+      ? { obstacle: obstacleOf(standing) }
+      : await read(kept.property, kept.id, () =>
+          device.uploads.sendNow(kept.id),
+        );
+    if (!outcome) return;
+    if (!outcome.obstacle || opensManualForm(outcome.obstacle))
+      return openForm(kept, outcome);
+    if (outcome.obstacle.kind === 'badFile') setPhoto(undefined);
+    setFailure(outcome.obstacle);
+  }
+
+  const capture = async (pick: () => Promise<PickedFile[]>): Promise<void> => {
+    try {
+      const [file] = await pick();
+      if (!file) return;
+      const kept = {
+        id: await device.uploads.keep(property.id, [file]),
+        uri: file.uri,
+        property,
+      };
+      setPhoto(kept);
+      await readPhoto(kept);
+    } catch (error) {
+      setPhoto(undefined);
+      setFailure(obstacleOf(error));
+    }
+  };
+
+  if (step) {
+    const stop = (): void => {
+      cancel();
+      setFailure({ kind: 'stopped', message: 'You stopped the reading.' });
+    };
+    return (
+      <Page title={TITLE}>
+        <Viewfinder uri={photo?.uri} isReading />
+        <ReadingProgress step={step} photoId={photo?.id} />
+        <Block>
+          <Button variant="secondary" label="Stop" onPress={stop} />
+        </Block>
+      </Page>
+    );
+  }
+
+  const retry =
+    photo && failure?.kind === 'stopped'
+      ? [{ label: 'Try again', onPress: () => readPhoto(photo) }]
+      : [];
+  const enterManually = (): void =>
+    photo ? openForm(photo) : navigation.navigate('EditAsset', { module });
+  return (
+    <Page title={TITLE}>
+      <Viewfinder uri={photo?.uri} />
+      {failure && (
+        <ObstacleBanner
+          obstacle={failure}
+          propertyId={property.id}
+          actions={retry}
+        />
+      )}
+      <Block>
+        <View style={styles.controls}>
+          {!failure && (
+            <AppText tone="neutral" variant="subhead" centered>
+              Find the label with the model and serial numbers, and fill the
+              picture with it.
+            </AppText>
+          )}
+          <Button
+            label={photo ? 'Retake photo' : 'Take photo'}
+            icon="camera"
+            onPress={() => capture(takePhoto)}
+          />
+          <ButtonBar
+            actions={[
+              { label: 'Choose photo', onPress: () => capture(pickPhotos) },
+              { label: 'Enter manually', onPress: enterManually },
+            ]}
+          />
+        </View>
+      </Block>
+      {standing && !failure && (
+        <ObstacleBanner
+          obstacle={obstacleOf(standing)}
+          propertyId={property.id}
+          next="You can still take a photo and type in the details."
+        />
+      )}
+      <Group header={`Adding to ${property.name}`}>
+        <UsageMeter
+          label="AI assets"
+          used={usage.aiAssets}
+          limit={PLAN_LIMITS[plan].aiAssets}
+        />
+        <UsageMeter
+          label="Scans"
+          used={usage.scans}
+          limit={PLAN_LIMITS[plan].scans}
+        />
+      </Group>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: METRICS.gap },
+});
