@@ -6,6 +6,25 @@ import { declareEntity, ON_ASSET } from './declare';
 
 export const REQUEST_TYPES = ['service', 'quote', 'replacement'] as const;
 
+export type RequestType = (typeof REQUEST_TYPES)[number];
+
+export const REQUEST_NAMES: Record<RequestType, string> = {
+  service: 'Service request',
+  quote: 'Quote request',
+  replacement: 'Replacement request',
+};
+
+export const MAX_PREFERRED_DATES = 3;
+
+/** What the user fills in. */
+export const requestDetails = z.object({
+  type: z.enum(REQUEST_TYPES),
+  message: text(5000),
+  preferredDates: z.array(calendarDate).max(MAX_PREFERRED_DATES).default([]),
+});
+
+export type RequestDetails = z.infer<typeof requestDetails>;
+
 export const serviceRequest = declareEntity({
   plural: 'requests',
   madeByServer: true,
@@ -14,9 +33,8 @@ export const serviceRequest = declareEntity({
     propertyId: id,
     assetId: id,
     partnerId: orNull(id),
-    type: z.enum(REQUEST_TYPES),
-    message: text(5000),
-    preferredDates: z.array(calendarDate).max(3).default([]),
+    ...requestDetails.shape,
+    /** `draft` while its e-mail is on the way. */
     status: z.enum(['draft', 'sent', 'acknowledged', 'closed', 'failed']),
     failure: orNull(z.string()),
   },
@@ -25,3 +43,7 @@ export const serviceRequest = declareEntity({
 });
 
 export type ServiceRequest = z.infer<typeof serviceRequest.record>;
+
+export function wasSent({ status }: Pick<ServiceRequest, 'status'>): boolean {
+  return status !== 'draft' && status !== 'failed';
+}

@@ -1,7 +1,13 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
+import EditTaskScreen from './screens/EditTaskScreen';
+import RemindersScreen from './screens/RemindersScreen';
+
 export { default as LifecycleTab } from './components/LifecycleTab';
 export { default as ReminderScheduler } from './components/ReminderScheduler';
 export { type NewAsset, useAddAssets } from './hooks/useAddAssets';
 
-export const screens: FeatureScreen[] = [];
+export const screens: FeatureScreen[] = [
+  { name: 'Reminders', component: RemindersScreen },
+  { name: 'EditTask', component: EditTaskScreen, isModal: true },
+];

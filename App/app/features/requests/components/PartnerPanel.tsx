@@ -1,5 +1,102 @@
-import type { Asset } from '@home-equipment/data/entities/asset';
+import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
-export default function PartnerPanel(_props: { asset: Asset }): null {
-  return null;
+import type { Asset } from '@home-equipment/data/entities/asset';
+import type { RequestType } from '@home-equipment/data/entities/service-request';
+
+import Block from '@app/components/Block';
+import Button from '@app/components/Button';
+import ButtonBar from '@app/components/ButtonBar';
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { usePropertyAccess, useRecord } from '@app/data';
+import useToast from '@app/hooks/useToast';
+
+import { useRequests } from '../hooks/useRequests';
+
+import RequestRow from './RequestRow';
+import RequestSheet from './RequestSheet';
+
+export default function PartnerPanel({
+  asset,
+}: {
+  asset: Asset;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const access = usePropertyAccess(asset.propertyId);
+  const { data: partner } = useRecord('partner', asset.partnerId);
+  const { requests } = useRequests(asset.id);
+  const [type, setType] = useState<RequestType | null>(null);
+  const [showsClosed, setShowsClosed] = useState(false);
+  if (!partner && !requests.length) return null;
+
+  const shown = requests.filter(one => showsClosed || one.status !== 'closed');
+  const canRequest = access?.can('create', 'serviceRequest');
+  const call = (phone: string): Promise<void> =>
+    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+      toast(`This device cannot call ${phone}.`, { tone: 'danger' }),
+    );
+  return (
+    <>
+      <Group>
+        {partner && (
+          <Row
+            icon="account-wrench"
+            title={`Serviced by ${partner.name}`}
+            subtitle={
+              [partner.trade, partner.phone].filter(Boolean).join(' · ') ||
+              undefined
+            }
+            trailing={
+              partner.phone ? (
+                <Button
+                  small
+                  variant="secondary"
+                  label="Call"
+                  onPress={() => call(partner.phone)}
+                />
+              ) : undefined
+            }
+          />
+        )}
+        {partner && !partner.email && canRequest && (
+          <Row
+            button
+            title="Add an e-mail address to send requests"
+            onPress={() => navigation.navigate('Partners')}
+          />
+        )}
+        {shown.map(request => (
+          <RequestRow key={request.id} asset={asset} request={request} />
+        ))}
+        {shown.length < requests.length && (
+          <Row
+            button
+            title="Show closed requests"
+            onPress={() => setShowsClosed(true)}
+          />
+        )}
+      </Group>
+      {!!partner?.email && canRequest && (
+        <Block>
+          <ButtonBar
+            actions={[
+              { label: 'Request service', onPress: () => setType('service') },
+              { label: 'Request quote', onPress: () => setType('quote') },
+            ]}
+          />
+        </Block>
+      )}
+      {partner && type && (
+        <RequestSheet
+          assetId={asset.id}
+          type={type}
+          partner={partner}
+          onClose={() => setType(null)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,116 @@
+import type { ParsedRequestOf } from '@home-equipment/data/api/endpoint';
+import type { sendRequest } from '@home-equipment/data/api/requests';
+import type { Property } from '@home-equipment/data/entities/property';
+import {
+  type ServiceRequest,
+  wasSent,
+} from '@home-equipment/data/entities/service-request';
+import { notFound, Refusal } from '@home-equipment/data/refusal';
+import { writeRefusal } from '@home-equipment/data/rules/permissions';
+
+import { limitRate } from '../../database/rate-limit';
+import {
+  type Access,
+  getPropertyAccess,
+  getReadable,
+} from '../../records/access';
+import type { RecordWriter } from '../../records/writer';
+
+import type { Letter } from './letter';
+
+const SENDING_LIMIT = { what: 'partner requests', most: 20, perMinutes: 60 };
+// Longer than the mailer's timeouts: a draft this old was lost with its server.
+const LOST_AFTER_MS = 3 * 60_000;
+
+/** Refuses unless the user may make a request in this property or, given one, change it. */
+export async function authorise(
+  writer: RecordWriter,
+  access: Access,
+  propertyId: string,
+  existing?: ServiceRequest,
+): Promise<Property> {
+  const place = await getPropertyAccess(
+    writer.tx,
+    access,
+    propertyId,
+    writer.now,
+  );
+  const refusal = writeRefusal(
+    {
+      ...place,
+      type: 'serviceRequest',
+      action: existing ? 'update' : 'create',
+      authorId: existing?.byUserId,
+    },
+    writer.now,
+  );
+  if (refusal) throw refusal;
+  return place.property;
+}
+
+/** Stores a request as a draft, which gives one caller the right to mail it. One that was sent gets no letter. */
+export async function claim(
+  writer: RecordWriter,
+  access: Access,
+  { params: { id }, body }: ParsedRequestOf<typeof sendRequest>,
+): Promise<{ request: ServiceRequest; letter?: Letter }> {
+  const { tx, now } = writer;
+  const { record: asset, ownerId } = await getReadable(
+    tx,
+    access,
+    'asset',
+    body.assetId,
+  );
+  await writer.load([id, asset.partnerId ?? id]);
+  const earlier = writer.get('serviceRequest', id);
+  if (writer.row(id) && earlier?.assetId !== asset.id) throw notFound();
+  const property = await authorise(writer, access, asset.propertyId, earlier);
+  if (earlier && wasSent(earlier)) return { request: earlier };
+  if (
+    earlier?.status === 'draft' &&
+    now.getTime() - Date.parse(earlier.updatedAt) < LOST_AFTER_MS
+  )
+    throw new Refusal(
+      409,
+      'being_sent',
+      'This request is still being sent. Look again in a minute.',
+    );
+
+  const partner = writer.get('partner', asset.partnerId);
+  if (!partner)
+    throw new Refusal(
+      409,
+      'no_partner',
+      'Link a service partner to this asset first.',
+    );
+  if (!partner.email)
+    throw new Refusal(
+      409,
+      'no_address',
+      `${partner.name} has no e-mail address. Add one under Partners.`,
+    );
+  await limitRate({ db: tx, now: () => now }, SENDING_LIMIT, access.userId);
+
+  const request: ServiceRequest = {
+    ...body,
+    id,
+    propertyId: asset.propertyId,
+    partnerId: partner.id,
+    status: 'draft',
+    failure: null,
+    createdAt: earlier?.createdAt ?? now.toISOString(),
+    updatedAt: now.toISOString(),
+    byUserId: earlier?.byUserId ?? access.userId,
+  };
+  writer.create('serviceRequest', ownerId, request);
+  return {
+    request,
+    letter: {
+      request,
+      asset,
+      property,
+      partner,
+      sender: writer.owner(access.userId),
+    },
+  };
+}
