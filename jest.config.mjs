@@ -9,5 +9,9 @@ export default {
       { configFile: false, presets: ['@babel/preset-typescript'] },
     ],
   },
+  moduleNameMapper: {
+    '^content-disposition$':
+      '<rootDir>/packages/server/test/content-disposition.cjs',
+  },
   testTimeout: 120_000,
 };
