@@ -26,29 +26,13 @@ export default function DocumentsTab({
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'document');
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const all = useRecords('document', { where: { assetId }, orderBy: '-id' });
-  const receipts = useRecords('receipt', { where: { assetId } });
-
-  // A receipt's image is listed with its receipt.
-  const ofReceipts = new Set(receipts.data?.map(one => one.documentId));
   const documents = DOCUMENT_KINDS.flatMap(kind =>
-    (all.data ?? []).filter(
-      one => one.kind === kind && !ofReceipts.has(one.id),
-    ),
+    (all.data ?? []).filter(one => one.kind === kind),
   );
 
   return (
     <>
       <Group
-        title="Documents"
-        action={
-          all.data?.length
-            ? {
-                label: 'Search this asset',
-                icon: 'magnify',
-                onPress: () => navigation.navigate('Search', { assetId }),
-              }
-            : undefined
-        }
         loading={all.isPending}
         empty="No documents yet."
         footer={
