@@ -1,5 +1,13 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export { default as AssetReceipts } from './components/AssetReceipts';
+import EditReceiptScreen from './screens/EditReceiptScreen';
+import ReceiptsScreen from './screens/ReceiptsScreen';
 
-export const screens: FeatureScreen[] = [];
+export { default as AssetReceipts } from './components/AssetReceipts';
+export { default as AttachmentThumbnail } from './components/AttachmentThumbnail';
+export { default as ReceiptRow } from './components/ReceiptRow';
+
+export const screens: FeatureScreen[] = [
+  { name: 'Receipts', component: ReceiptsScreen },
+  { name: 'EditReceipt', component: EditReceiptScreen, isModal: true },
+];

@@ -1,5 +1,112 @@
-import type { Asset } from '@home-equipment/data/entities/asset';
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-export default function ServiceLogTab(_props: { asset: Asset }): null {
-  return null;
+import { formatDate } from '@home-equipment/data/dates';
+import type { Asset } from '@home-equipment/data/entities/asset';
+import type { Part } from '@home-equipment/data/entities/part';
+import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
+import { formatCents } from '@home-equipment/data/money';
+import { spendingOf } from '@home-equipment/data/rules/costs';
+
+import Chips from '@app/components/Chips';
+import CustomRow from '@app/components/CustomRow';
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { usePropertyAccess, useRecords } from '@app/data';
+
+import Timeline from './Timeline';
+
+const LONGEST_CHIP = 28;
+
+/** The jobs that recur on this asset, then those that suit any. */
+function commonJobs(entries: ServiceEntry[], parts: Part[]): string[] {
+  const counts = new Map<string, number>();
+  for (const { description } of entries)
+    counts.set(description, (counts.get(description) ?? 0) + 1);
+  const recurring = [...counts]
+    .filter(([job, count]) => count > 1 && job.length <= LONGEST_CHIP)
+    .sort((a, b) => b[1] - a[1])
+    .map(([job]) => job);
+  const hasFilter = parts.some(one => one.kind === 'filter' && !one.dismissed);
+  const usual = ['Inspected', 'Cleaned', 'Repaired'];
+  if (hasFilter) usual.unshift('Replaced filter');
+  return [...new Set([...recurring, ...usual])].slice(0, 4);
+}
+
+export default function ServiceLogTab({
+  asset: { id: assetId, propertyId },
+}: {
+  asset: Asset;
+}): ReactElement {
+  const navigation = useNavigation();
+  const [showsYears, setShowsYears] = useState(false);
+  const canLog = usePropertyAccess(propertyId)?.can('create', 'serviceEntry');
+  const where = { assetId };
+  const { data: entries } = useRecords('serviceEntry', {
+    where,
+    orderBy: '-date',
+  });
+  const { data: receipts } = useRecords('receipt', { where });
+  const { data: parts = [] } = useRecords('part', { where });
+  if (!entries || !receipts) return <Group loading />;
+
+  const [latest] = entries;
+  const { totalCents, byYear } = spendingOf(entries, receipts);
+  return (
+    <>
+      <Group
+        empty="No service has been logged."
+        footer={
+          latest || !canLog
+            ? undefined
+            : 'Log repairs and upkeep, so that the next technician sees what was done.'
+        }
+      >
+        {canLog && (
+          <Row
+            button
+            icon="plus"
+            title="Log service"
+            onPress={() => navigation.navigate('EditServiceEntry', { assetId })}
+          />
+        )}
+        {canLog && (
+          <CustomRow>
+            <Chips
+              label="Common entries"
+              options={commonJobs(entries, parts).map(job => ({
+                value: job,
+                label: job,
+              }))}
+              onChange={description =>
+                navigation.navigate('NewServiceEntry', { assetId, description })
+              }
+            />
+          </CustomRow>
+        )}
+        {latest && (
+          <Row title="Last service" detail={formatDate(latest.date)} />
+        )}
+        {byYear.length > 0 && (
+          <Row
+            title="Total cost"
+            subtitle={showsYears ? 'Hide years' : 'Show by year'}
+            detail={formatCents(totalCents)}
+            chevron={false}
+            onPress={() => setShowsYears(!showsYears)}
+          />
+        )}
+        {showsYears &&
+          byYear.map(({ year, cents }) => (
+            <Row key={year} title={year} detail={formatCents(cents)} />
+          ))}
+      </Group>
+      <Timeline
+        assetId={assetId}
+        entries={entries}
+        receipts={receipts}
+        parts={parts}
+      />
+    </>
+  );
 }

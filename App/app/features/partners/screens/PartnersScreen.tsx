@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { countOf } from '@home-equipment/data/words';
+
+import EmptyState from '@app/components/EmptyState';
+import ListPage from '@app/components/ListPage';
+import Row from '@app/components/Row';
+import {
+  useCountsBy,
+  useCurrentProperty,
+  usePropertyAccess,
+  useRecords,
+} from '@app/data';
+
+export default function PartnersScreen(): ReactElement {
+  const navigation = useNavigation();
+  const access = usePropertyAccess(useCurrentProperty()?.id);
+  const { data: partners } = useRecords('partner', { orderBy: 'name' });
+  const { data: assetCounts = {} } = useCountsBy('asset', 'partnerId');
+  const add = {
+    label: 'Add partner',
+    icon: 'plus',
+    onPress: () => navigation.navigate('EditPartner', {}),
+  } as const;
+
+  return (
+    <ListPage
+      title="Partners"
+      loading={!partners}
+      actions={access?.can('create', 'partner') ? [add] : []}
+      sections={[{ key: 'all', items: partners ?? [] }]}
+      keyOf={partner => partner.id}
+      renderRow={({ id, name, trade, phone }) => (
+        <Row
+          title={name}
+          subtitle={[trade, phone].filter(Boolean).join(' · ')}
+          detail={countOf(assetCounts[id] ?? 0, 'asset')}
+          icon="account-wrench"
+          iconColor="orange"
+          onPress={() => navigation.navigate('EditPartner', { partnerId: id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="account-wrench"
+          title="No partners yet"
+          message="Tap + to add a contractor. You can then request service or a quote from an asset's card."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,217 @@
+import { type ReactElement, useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { formatDate } from '@home-equipment/data/dates';
+import { assetTitle } from '@home-equipment/data/entities/asset';
+import {
+  type Receipt,
+  receipt,
+  TAX_CATEGORIES,
+  TAX_CATEGORY_NAMES,
+} from '@home-equipment/data/entities/receipt';
+import { newId } from '@home-equipment/data/ids';
+import { formatCents } from '@home-equipment/data/money';
+import { isSamePurchase } from '@home-equipment/data/rules/receipts';
+
+import Banner from '@app/components/Banner';
+import ChoiceField from '@app/components/ChoiceField';
+import FormModal from '@app/components/FormModal';
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import SwitchField from '@app/components/SwitchField';
+import TextField from '@app/components/TextField';
+import { useDevice, usePropertyAccess, useRecords, useToday } from '@app/data';
+import useConfirm from '@app/hooks/useConfirm';
+import useLeave from '@app/hooks/useLeave';
+import usePending from '@app/hooks/usePending';
+
+import useReceiptReader from '../hooks/useReceiptReader';
+import {
+  type ReceiptValues,
+  writesToDelete,
+  writesToSave,
+} from '../receiptWrites';
+
+import ReadFields from './ReadFields';
+import ReceiptFile from './ReceiptFile';
+
+const CATEGORIES = TAX_CATEGORIES.map(value => ({
+  value,
+  label: TAX_CATEGORY_NAMES[value],
+}));
+
+interface Props {
+  propertyId: string;
+  assetId?: string;
+  saved: Receipt | null;
+}
+
+export default function ReceiptEditor({
+  propertyId,
+  assetId: givenAssetId,
+  saved,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const device = useDevice();
+  const confirm = useConfirm();
+  const leave = useLeave();
+  const today = useToday();
+  const access = usePropertyAccess(propertyId);
+  const [id] = useState(() => saved?.id ?? newId());
+  const { data: assets = [] } = useRecords('asset', { where: { propertyId } });
+  const form = useForm({
+    resolver: zodResolver(receipt.input),
+    defaultValues: saved ?? {
+      propertyId,
+      assetId: givenAssetId ?? null,
+      documentId: null,
+      vendor: '',
+      date: today,
+      taxCategory: 'other',
+      isImprovement: false,
+      notes: '',
+    },
+  });
+  const { control } = form;
+  const { documentId = null, assetId, serviceEntryId } = useWatch({ control });
+  const reader = useReceiptReader(form);
+  const readsFiles = !saved && !!access?.has('receiptReading');
+  const refusal = saved
+    ? access?.whyNot('update', 'receipt', saved)
+    : access?.whyNot('create', 'receipt');
+  const disabled = !!refusal;
+
+  async function isWanted(values: ReceiptValues): Promise<boolean> {
+    if (saved && isSamePurchase(saved, values)) return true;
+    const sameDay = await device.list('receipt', {
+      where: { propertyId, date: values.date },
+    });
+    const twin = sameDay.find(
+      one => one.id !== id && isSamePurchase(one, values),
+    );
+    return (
+      !twin ||
+      confirm({
+        title: 'Possible duplicate',
+        message: `A receipt from ${twin.vendor} for ${formatCents(twin.totalCents)} on ${formatDate(twin.date)} is already saved.`,
+        confirmLabel: 'Save anyway',
+      })
+    );
+  }
+
+  const saveThen = (next?: () => void) =>
+    form.handleSubmit(async values => {
+      if (!(await isWanted(values))) return;
+      await device.write(writesToSave(id, values, saved));
+      leave(next);
+    });
+  const startEntry = usePending(
+    saveThen(() =>
+      navigation.dispatch(
+        StackActions.replace('NewServiceEntry', { assetId, receiptId: id }),
+      ),
+    ),
+  );
+  const remove = usePending(async () => {
+    const isSure = await confirm({
+      title: 'Delete this receipt?',
+      message: saved?.documentId ? 'Its file is deleted too.' : undefined,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isSure || !saved) return;
+    await device.write(writesToDelete(saved));
+    leave();
+  });
+
+  return (
+    <FormModal
+      title={saved ? 'Receipt' : 'New receipt'}
+      dirty={form.formState.isDirty}
+      onSave={disabled ? undefined : saveThen()}
+      error={startEntry.error ?? remove.error}
+    >
+      {refusal && <Banner message={refusal.message} />}
+      {reader.error && documentId && (
+        <Banner
+          tone="warning"
+          title="The receipt was not read"
+          message={`${reader.error.message} You can type its details instead.`}
+          actions={[
+            { label: 'Try again', onPress: () => reader.read(documentId) },
+          ]}
+        />
+      )}
+      <ReceiptFile
+        propertyId={propertyId}
+        documentId={documentId}
+        isSaved={documentId === saved?.documentId}
+        isReading={reader.isReading}
+        disabled={disabled}
+        footer={
+          readsFiles
+            ? 'Vendor, date and total are filled in for you. This uses one scan.'
+            : undefined
+        }
+        onChange={kept => {
+          form.setValue('documentId', kept, { shouldDirty: true });
+          if (kept && readsFiles) reader.read(kept);
+        }}
+      />
+      <ReadFields form={form} reading={reader.fields} disabled={disabled} />
+      <Group footer="An improvement, such as a new furnace, is listed apart from repairs.">
+        <ChoiceField
+          control={control}
+          name="assetId"
+          label="For"
+          noneLabel={saved?.formerAssetName ?? 'The property'}
+          options={assets
+            .map(one => ({
+              value: one.id,
+              label: [assetTitle(one), one.place].filter(Boolean).join(', '),
+            }))
+            .sort((a, b) => a.label.localeCompare(b.label))}
+          disabled={disabled}
+        />
+        <ChoiceField
+          control={control}
+          name="taxCategory"
+          label="Tax category"
+          options={CATEGORIES}
+          disabled={disabled}
+        />
+        <SwitchField
+          control={control}
+          name="isImprovement"
+          label="Improvement"
+          disabled={disabled}
+        />
+      </Group>
+      <Group>
+        <TextField
+          control={control}
+          name="notes"
+          label="Notes"
+          multiline
+          disabled={disabled}
+        />
+      </Group>
+      <Group>
+        {!!assetId && !serviceEntryId && !disabled && (
+          <Row
+            button
+            title="Save and log service"
+            busy={startEntry.pending}
+            onPress={startEntry.run}
+          />
+        )}
+        {saved && access?.can('delete', 'receipt', saved) && (
+          <Row button destructive title="Delete receipt" onPress={remove.run} />
+        )}
+      </Group>
+    </FormModal>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { formatDate } from '@home-equipment/data/dates';
+import type { Receipt } from '@home-equipment/data/entities/receipt';
+import { formatCents } from '@home-equipment/data/money';
+
+import Row, { type RowProps } from '@app/components/Row';
+
+import AttachmentThumbnail from './AttachmentThumbnail';
+
+interface Props extends Partial<RowProps> {
+  receipt: Receipt;
+  assetName?: string | null;
+}
+
+export default function ReceiptRow({
+  receipt,
+  assetName,
+  ...row
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const facts = [
+    formatDate(receipt.date),
+    assetName,
+    receipt.totalCents < 0 && 'Refund',
+    receipt.isImprovement && 'Improvement',
+  ];
+  return (
+    <Row
+      title={receipt.vendor}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      detail={formatCents(receipt.totalCents)}
+      leading={<AttachmentThumbnail documentId={receipt.documentId} />}
+      onPress={() =>
+        navigation.navigate('EditReceipt', {
+          propertyId: receipt.propertyId,
+          receiptId: receipt.id,
+        })
+      }
+      {...row}
+    />
+  );
+}

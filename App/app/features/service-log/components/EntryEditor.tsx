@@ -1,0 +1,170 @@
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { formatCents } from '@home-equipment/data/money';
+import { totalOf } from '@home-equipment/data/rules/costs';
+
+import Banner from '@app/components/Banner';
+import ChoiceField from '@app/components/ChoiceField';
+import DateField from '@app/components/DateField';
+import FormModal from '@app/components/FormModal';
+import Group from '@app/components/Group';
+import MoneyField from '@app/components/MoneyField';
+import Row from '@app/components/Row';
+import TextField from '@app/components/TextField';
+import { useDevice, usePropertyAccess, useRecords, useToday } from '@app/data';
+import useConfirm from '@app/hooks/useConfirm';
+import useLeave from '@app/hooks/useLeave';
+import usePending from '@app/hooks/usePending';
+import toggled from '@app/utils/toggled';
+
+import { type EntryDraft, entryForm, writesToSave } from '../entryDraft';
+
+import EntryPhotos from './EntryPhotos';
+import EntryReceipts from './EntryReceipts';
+
+export default function EntryEditor({
+  draft,
+}: {
+  draft: EntryDraft;
+}): ReactElement {
+  const { saved } = draft;
+  const { propertyId, assetId } = draft.values;
+  const device = useDevice();
+  const confirm = useConfirm();
+  const leave = useLeave();
+  const today = useToday();
+  const access = usePropertyAccess(propertyId);
+  const where = { assetId };
+  const { data: allParts = [] } = useRecords('part', { where });
+  const { data: receipts = draft.receipts } = useRecords('receipt', {
+    where,
+    orderBy: '-date',
+  });
+  const { data: partners = [] } = useRecords('partner', {
+    where: { ownerId: access?.owner.id },
+    orderBy: 'name',
+  });
+  const form = useForm({
+    resolver: zodResolver(entryForm),
+    defaultValues: draft.values,
+  });
+  const { control } = form;
+  const {
+    partIds = [],
+    photoIds = [],
+    receiptIds = [],
+  } = useWatch({ control });
+  const toggle = (name: 'partIds' | 'photoIds' | 'receiptIds', id: string) =>
+    form.setValue(name, toggled(form.getValues(name) ?? [], id), {
+      shouldDirty: true,
+    });
+
+  const refusal = saved
+    ? access?.whyNot('update', 'serviceEntry', saved)
+    : access?.whyNot('create', 'serviceEntry');
+  const disabled = !!refusal;
+  const attached = receipts.filter(one => receiptIds.includes(one.id));
+  const parts = allParts.filter(
+    part => partIds.includes(part.id) || !(part.dismissed || disabled),
+  );
+
+  const save = form.handleSubmit(async values => {
+    await device.write(writesToSave(draft, values, receipts));
+    leave();
+  });
+  const remove = usePending(async () => {
+    const isSure = await confirm({
+      title: 'Delete this entry?',
+      message: 'Its photos and receipts stay with the asset.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isSure) return;
+    await device.delete('serviceEntry', draft.id);
+    leave();
+  });
+
+  return (
+    <FormModal
+      title={saved ? 'Service entry' : 'Log service'}
+      dirty={form.formState.isDirty}
+      onSave={disabled ? undefined : save}
+      error={remove.error}
+    >
+      {refusal && <Banner message={refusal.message} />}
+      <Group footer={saved?.byName ? `Logged by ${saved.byName}` : undefined}>
+        <TextField
+          control={control}
+          name="description"
+          label="Work done"
+          placeholder="What was checked, fixed or replaced"
+          multiline
+          disabled={disabled}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          required
+          max={today}
+          disabled={disabled}
+        />
+        <MoneyField
+          control={control}
+          name="costCents"
+          label="Cost"
+          placeholder={formatCents(totalOf(attached))}
+          hint={
+            attached.length
+              ? "Leave empty to use the receipts' total."
+              : undefined
+          }
+          disabled={disabled}
+        />
+        <ChoiceField
+          control={control}
+          name="partnerId"
+          label="Done by"
+          noneLabel="Ourselves"
+          options={partners.map(one => ({ value: one.id, label: one.name }))}
+          disabled={disabled}
+        />
+      </Group>
+      <EntryReceipts
+        draft={draft}
+        receipts={receipts}
+        receiptIds={receiptIds}
+        disabled={disabled}
+        onToggle={id => toggle('receiptIds', id)}
+      />
+      <EntryPhotos
+        draft={draft}
+        photoIds={photoIds}
+        disabled={disabled}
+        onToggle={id => toggle('photoIds', id)}
+      />
+      <Group header="Parts used">
+        {parts.map(part => (
+          <Row
+            key={part.id}
+            title={part.description}
+            subtitle={part.partNumber || part.size}
+            mono="subtitle"
+            multiple
+            checked={partIds.includes(part.id)}
+            disabled={disabled}
+            onPress={() => toggle('partIds', part.id)}
+          />
+        ))}
+      </Group>
+      {saved && access?.can('delete', 'serviceEntry', saved) && (
+        <Group>
+          <Row button destructive title="Delete entry" onPress={remove.run} />
+        </Group>
+      )}
+    </FormModal>
+  );
+}
