@@ -43,3 +43,11 @@ export const downloadLedger = {
   summary: "Download a year's tax ledger as CSV",
   query: reportScope.extend({ year: z.string().regex(/^\d{4}$/) }),
 } satisfies Endpoint;
+
+export const downloadDossier = {
+  method: 'GET',
+  path: '/api/fleet/dossier',
+  summary:
+    'Download the insurance dossier: assets, ages, recall status and overdue tasks',
+  query: reportScope.extend({ format: z.enum(['pdf', 'csv']) }),
+} satisfies Endpoint;

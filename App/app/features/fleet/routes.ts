@@ -9,6 +9,7 @@ declare global {
       ImportCsv: InProperty;
       BatchGrid: InProperty;
       TaxLedger: InProperty;
+      Dossier: InProperty;
     }
   }
 }

@@ -35,6 +35,14 @@ export default function FleetTools({
           onPress={() => navigation.navigate('TaxLedger', params)}
         />
       )}
+      {seesReports && (
+        <Row
+          title="Insurance dossier"
+          icon="shield-home"
+          iconColor="indigo"
+          onPress={() => navigation.navigate('Dossier', params)}
+        />
+      )}
     </Group>
   );
 }

@@ -1,5 +1,6 @@
 import {
   downloadAssets,
+  downloadDossier,
   downloadLedger,
   importAssets,
 } from '@home-equipment/data/api/fleet';
@@ -14,6 +15,8 @@ import { applyEdit, type Change, loadForEdits } from '../../records/apply-edit';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
 
+import { loadDossier } from './dossier';
+import { dossierCsv, dossierPdf } from './dossier-files';
 import { groupBy, openScope } from './scope';
 
 const CSV = 'text/csv; charset=utf-8';
@@ -90,6 +93,17 @@ export function addFleet(api: Api, services: Services): void {
       name: `Tax ledger ${query.year} - ${name}.csv`,
       mime: CSV,
       body: ledgerCsv(ledgers, await list('asset')),
+    });
+  });
+
+  api.route(downloadDossier, async ({ userId, query, reply }) => {
+    const scope = await openScope(services, userId, query, 'dossier');
+    const dossier = await loadDossier(services, scope);
+    return sendDownload(reply, {
+      name: `Insurance dossier - ${scope.name}.${query.format}`,
+      ...(query.format === 'pdf'
+        ? { mime: 'application/pdf', body: dossierPdf(dossier) }
+        : { mime: CSV, body: dossierCsv(dossier) }),
     });
   });
 }

@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import {
+  downloadDossier,
+  type ReportScope,
+} from '@home-equipment/data/api/fleet';
+
+import Group from '@app/components/Group';
+import Page from '@app/components/Page';
+import Row from '@app/components/Row';
+import type { ScreenProps } from '@app/utils/screens';
+
+import TaskRow from '../components/TaskRow';
+import useExport from '../hooks/useExport';
+
+export default function DossierScreen({
+  route,
+}: ScreenProps<'Dossier'>): ReactElement {
+  const { propertyId } = route.params;
+  const { property, hasSiblings, share } = useExport(propertyId);
+  const [scope, setScope] = useState<ReportScope['scope']>('one');
+  const exportAs = (format: 'pdf' | 'csv') => () =>
+    share(
+      downloadDossier,
+      { query: { propertyId, scope, format } },
+      'Insurance dossier',
+      format,
+    );
+  return (
+    <Page title="Insurance dossier">
+      <Group header="Covers">
+        {property && (
+          <Row
+            title={property.name}
+            subtitle={property.address}
+            checked={scope === 'one'}
+            onPress={() => setScope('one')}
+          />
+        )}
+        {hasSiblings && (
+          <Row
+            title="All properties"
+            checked={scope === 'all'}
+            onPress={() => setScope('all')}
+          />
+        )}
+      </Group>
+      <Group footer="Every asset with its age and recall status, the date of the last recall check, and overdue tasks. Recall warnings that you dismissed are included. Costs, receipts and notes are not.">
+        <TaskRow
+          title="Export PDF"
+          icon="file-pdf-box"
+          task={exportAs('pdf')}
+        />
+        <TaskRow
+          title="Export CSV"
+          icon="file-delimited-outline"
+          task={exportAs('csv')}
+        />
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,87 @@
+import { type CalendarDate, todayIn } from '@home-equipment/data/dates';
+import {
+  type Asset,
+  assetTitle,
+  UNKNOWN,
+} from '@home-equipment/data/entities/asset';
+import type { Property } from '@home-equipment/data/entities/property';
+import type { Recall } from '@home-equipment/data/entities/recall';
+import { type Age, ageOf } from '@home-equipment/data/rules/age';
+import { dueAt } from '@home-equipment/data/rules/due';
+
+import type { Services } from '../../services';
+import { lastRecallCheck } from '../recalls/status';
+
+import { groupBy, type Scope } from './scope';
+
+export interface DossierEntry {
+  asset: Asset;
+  title: string;
+  age: Age | null;
+  recalls: Recall[];
+  recallStatus:
+    'May be affected' | 'No match found' | 'Not checked' | 'Cannot be checked';
+  overdue: { title: string; due: CalendarDate }[];
+}
+
+export interface Dossier {
+  name: string;
+  date: CalendarDate;
+  /** Null where no recall check has ever succeeded. */
+  checkedOn: CalendarDate | null;
+  sections: { property: Property; entries: DossierEntry[] }[];
+}
+
+function recallStatusOf(
+  { brand, model }: Asset,
+  recalls: Recall[],
+  isChecked: boolean,
+): DossierEntry['recallStatus'] {
+  if (recalls.length) return 'May be affected';
+  if ([brand, model].some(text => text.toLowerCase() === UNKNOWN.toLowerCase()))
+    return 'Cannot be checked';
+  return isChecked ? 'No match found' : 'Not checked';
+}
+
+export async function loadDossier(
+  { db, now }: Services,
+  { owner, properties, name, list }: Scope,
+): Promise<Dossier> {
+  const date = todayIn(owner.timeZone, now());
+  const checkedAt = await lastRecallCheck(db);
+  const assetsOf = groupBy(await list('asset'), one => one.propertyId);
+  const tasksOf = groupBy(await list('lifecycleTask'), one => one.assetId);
+  // Dismissing a warning hides its banner. The insurer is still told.
+  const recallsOf = groupBy(await list('recall'), one => one.assetId);
+
+  const entryOf = (asset: Asset): DossierEntry => ({
+    asset,
+    title: assetTitle(asset),
+    age: ageOf(asset, date),
+    recalls: recallsOf(asset.id),
+    recallStatus: recallStatusOf(
+      asset,
+      recallsOf(asset.id),
+      Boolean(checkedAt),
+    ),
+    overdue: tasksOf(asset.id)
+      .map(task => ({ title: task.title, due: dueAt(task, asset) }))
+      .filter(({ due }) => due < date)
+      .sort((a, b) => a.due.localeCompare(b.due)),
+  });
+  const { compare } = new Intl.Collator('en', { numeric: true });
+  return {
+    name,
+    date,
+    checkedOn: checkedAt && todayIn(owner.timeZone, checkedAt),
+    sections: properties.map(property => ({
+      property,
+      entries: assetsOf(property.id)
+        .map(entryOf)
+        .sort(
+          (a, b) =>
+            compare(a.asset.place, b.asset.place) || compare(a.title, b.title),
+        ),
+    })),
+  };
+}
