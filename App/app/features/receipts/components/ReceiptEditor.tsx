@@ -83,6 +83,9 @@ export default function ReceiptEditor({
     ? access?.whyNot('update', 'receipt', saved)
     : access?.whyNot('create', 'receipt');
   const disabled = !!refusal;
+  const isInEntry = navigation
+    .getState()
+    ?.routes.some(({ name }) => name.endsWith('ServiceEntry'));
 
   async function isWanted(values: ReceiptValues): Promise<boolean> {
     if (saved && isSamePurchase(saved, values)) return true;
@@ -200,7 +203,7 @@ export default function ReceiptEditor({
         />
       </Group>
       <Group>
-        {!!assetId && !serviceEntryId && !disabled && (
+        {!!assetId && !serviceEntryId && !isInEntry && !disabled && (
           <Row
             button
             title="Save and log service"

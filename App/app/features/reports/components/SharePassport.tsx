@@ -1,5 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { passportPdf } from '@home-equipment/data/api/reports';
 import type { Property } from '@home-equipment/data/entities/property';
 
-export default function SharePassport(_props: { property: Property }): null {
-  return null;
+import Group from '@app/components/Group';
+
+import ShareRow from './ShareRow';
+
+export default function SharePassport({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
+  return (
+    <Group footer="One PDF with every asset's record, costs and receipts, for a buyer or an insurer.">
+      <ShareRow
+        title="Share home passport"
+        endpoint={passportPdf}
+        id={property.id}
+        name={`${property.name} home passport.pdf`}
+        mime="application/pdf"
+      />
+    </Group>
+  );
 }

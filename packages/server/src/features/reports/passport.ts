@@ -1,0 +1,63 @@
+import { formatDate } from '@home-equipment/data/dates';
+import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
+import { HOME_MODULES, MODULE_NAMES } from '@home-equipment/data/modules';
+import { ageOf, formatAge } from '@home-equipment/data/rules/age';
+
+import type { Services } from '../../services';
+
+import {
+  addAssetRecord,
+  addCosts,
+  addReceiptPages,
+  subtitleOf,
+} from './asset-record';
+import { heldBy, type Holdings } from './load';
+import type { Report } from './pdf';
+
+export async function addPassport(
+  report: Report,
+  services: Services,
+  assets: Asset[],
+  all: Holdings,
+): Promise<void> {
+  const inOrder = [...assets].sort(
+    (a, b) =>
+      HOME_MODULES.indexOf(a.module) - HOME_MODULES.indexOf(b.module) ||
+      assetTitle(a).localeCompare(assetTitle(b)),
+  );
+  report.title('Home passport', subtitleOf(all));
+  report.heading('Equipment');
+  if (!assets.length) report.note('No equipment has been added.');
+  else {
+    await report.table(
+      [
+        { title: 'Module', width: 3 },
+        { title: 'Asset', width: 5 },
+        { title: 'Model', width: 5 },
+        { title: 'Age', width: 4 },
+        { title: 'Last service', width: 3.5 },
+      ],
+      inOrder.map(asset => {
+        const latest = all.entries.find(one => one.assetId === asset.id);
+        return [
+          MODULE_NAMES[asset.module],
+          `${assetTitle(asset)}\n${asset.place}`.trim(),
+          asset.model,
+          formatAge(ageOf(asset, all.today)),
+          latest ? formatDate(latest.date) : '',
+        ];
+      }),
+    );
+  }
+  await addCosts(report, all);
+
+  for (const asset of inOrder) {
+    report.newPage();
+    await addAssetRecord(report, services, asset, heldBy(all, asset.id));
+  }
+  const unassigned = heldBy(all, null);
+  if (!unassigned.receipts.length) return;
+  report.newPage();
+  report.title('The property', subtitleOf(all));
+  await addReceiptPages(report, services, unassigned);
+}

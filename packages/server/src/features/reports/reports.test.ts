@@ -1,0 +1,102 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+
+import {
+  assetRecordPdf,
+  passportPdf,
+  serviceLogCsv,
+} from '@home-equipment/data/api/reports';
+import { scanReceipt } from '@home-equipment/data/api/scans';
+
+import { drawReceipt } from '../../../../label-reader/test/draw-receipt';
+import { startTestServer } from '../../../test/harness';
+
+let server, owner, home, furnace, photo;
+
+async function textOf(bytes) {
+  const library = await PDFiumLibrary.init();
+  const pdf = await library.loadDocument(bytes);
+  const text = [...pdf.pages()].map(page => page.getText()).join('\n');
+  pdf.destroy();
+  library.destroy();
+  return text;
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await server.newUser({ plan: 'fleet' });
+  home = await owner.newProperty();
+  furnace = await owner.newAsset(home, {
+    name: 'Котёл',
+    systemType: 'Furnace',
+  });
+  photo = await drawReceipt({
+    vendor: 'MILLER HARDWARE',
+    date: '03/14/2025',
+    total: 4250,
+  });
+  const place = { propertyId: home.id, assetId: furnace.id };
+  const entry = await owner.create('serviceEntry', {
+    ...place,
+    date: '2025-03-14',
+    description: '=Replaced igniter',
+  });
+  const file = await owner.newDocument(home, photo, {
+    ...place,
+    kind: 'receipt',
+  });
+  await owner.create('receipt', {
+    ...place,
+    documentId: file.id,
+    serviceEntryId: entry.id,
+    vendor: 'Miller Hardware',
+    date: '2025-03-14',
+    totalCents: 4250,
+  });
+}, 120_000);
+afterAll(() => server.stop());
+
+test('the record and the passport hold the history and the receipt', async () => {
+  for (const [endpoint, { id }] of [
+    [assetRecordPdf, furnace],
+    [passportPdf, home],
+  ]) {
+    const { bytes } = await owner.send(endpoint, { params: { id } });
+    const text = await textOf(bytes);
+    expect(text).toContain('Котёл');
+    expect(text).toContain('Replaced igniter');
+    expect(text).toMatch(/Total\s+\$42\.50/);
+    expect(bytes.includes('/DCTDecode')).toBe(true);
+  }
+}, 120_000);
+
+test("the log's text stays text in a spreadsheet", async () => {
+  const { bytes } = await owner.send(serviceLogCsv, {
+    params: { id: furnace.id },
+  });
+  expect(bytes.toString()).toContain("2025-03-14,'=Replaced igniter,42.50,");
+});
+
+test("an employee's copy has no one else's receipts, and a stranger gets none", async () => {
+  const other = await server.newUser();
+  const params = { id: home.id };
+  expect((await other.send(passportPdf, { params })).status).toBe(404);
+  await owner.share(home, other, 'employee');
+  const { bytes } = await other.send(passportPdf, { params });
+  const text = await textOf(bytes);
+  expect(text).toContain('Replaced igniter');
+  expect(text).not.toMatch(/Miller|42\.50/);
+  expect(bytes.includes('/DCTDecode')).toBe(false);
+}, 120_000);
+
+test('a receipt is read on Fleet only, with a suggested asset and category', async () => {
+  const body = { documentId: await owner.upload(home, photo) };
+  expect(await owner.call(scanReceipt, { body })).toMatchObject({
+    fields: { date: { value: '2025-03-14' }, total: { value: 4250 } },
+    suggested: { assetId: furnace.id, taxCategory: 'supplies' },
+  });
+
+  const pro = await server.newUser({ plan: 'pro' });
+  const documentId = await pro.upload(await pro.newProperty(), photo);
+  const refused = await pro.send(scanReceipt, { body: { documentId } });
+  expect(refused.status).toBe(402);
+}, 120_000);
