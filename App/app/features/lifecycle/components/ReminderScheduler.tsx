@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import {
   addDays,
@@ -12,7 +13,10 @@ import {
 } from '@home-equipment/data/rules/reminders';
 
 import { useRecords, useToday } from '@app/data';
-import { replaceScheduled } from '@app/modules/notifications';
+import {
+  onNotificationPress,
+  replaceScheduled,
+} from '@app/modules/notifications';
 import type { ScheduledNotification } from '@app/modules/notifications.types';
 import { useAppSelector } from '@app/redux/hooks';
 
@@ -31,7 +35,6 @@ function taskNotifications(
     title,
     body,
     at: morningOf(day),
-    data: { route: 'Reminders' },
   }));
 }
 
@@ -47,7 +50,7 @@ function recallNotifications({
     title: 'Your equipment may be affected by a recall',
     body: title,
     at: morningOf(addDays(dayOf(new Date(createdAt)), days)),
-    data: { route: 'Asset', assetId },
+    data: { assetId },
   }));
 }
 
@@ -57,6 +60,7 @@ function schedule(notifications: ScheduledNotification[]): void {
 
 /** Keeps the phone's waiting notifications in step with the records, and tops them up each day. */
 export default function ReminderScheduler(): null {
+  const navigation = useNavigation();
   const wanted = useAppSelector(state => state.preferences.notifications);
   const { permission } = useNotificationPermission();
   const today = useToday();
@@ -72,6 +76,22 @@ export default function ReminderScheduler(): null {
         : []),
     ]);
   }, [permission, tasks, recalls, wanted, today]);
+
+  useEffect(
+    () =>
+      onNotificationPress(({ assetId }) => {
+        if (assetId) navigation.navigate('Asset', { assetId });
+        else
+          navigation.dispatch(
+            CommonActions.navigate(
+              'Tabs',
+              { screen: 'Reminders' },
+              { pop: true },
+            ),
+          );
+      }),
+    [navigation],
+  );
 
   // After a sign-out, the account's equipment must not show on the lock screen.
   useEffect(() => () => schedule([]), []);
