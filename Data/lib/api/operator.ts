@@ -22,3 +22,11 @@ export const grantPlan = {
   body: z.object({ email: emailAddress, plan: z.enum(PLANS) }),
   response: z.object({ user, isNewAccount: z.boolean() }),
 } satisfies Endpoint;
+
+export const backUp = {
+  method: 'POST',
+  path: '/api/operator/backup',
+  summary:
+    "Stream a backup as a tar archive. Takes the operator's secret in place of a session",
+  isPublic: true,
+} satisfies Endpoint;

@@ -5,6 +5,7 @@ import type { Endpoint } from '@home-equipment/data/api/endpoint';
 import { claimDataFolder, FolderInUseError } from '../data-folder';
 import { readOperatorKey } from '../features/operator/key';
 import { readSettings, serverSettings } from '../settings';
+import type { RunningServer } from '../start';
 
 export type OperatorCall = (
   endpoint: Endpoint,
@@ -21,6 +22,20 @@ function isServing(dataFolder: string): boolean {
   }
 }
 
+/** A server on loopback that lives only as long as one command. */
+export async function startCommandServer(
+  dataFolder?: string,
+): Promise<RunningServer> {
+  const { startServer } = await import('../start');
+  const env = {
+    ...process.env,
+    ...(dataFolder && { DATA_DIR: dataFolder }),
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
+  return startServer({ env, runsJobs: false });
+}
+
 /** Reaches the server that runs on a data folder, or starts one on loopback for as long as the work takes. */
 export async function asOperator<Result>(
   dataOption: string | undefined,
@@ -33,15 +48,9 @@ export async function asOperator<Result>(
       `There is no data folder at ${dataFolder}. Name the server's with --data.`,
     );
   }
-  const env = {
-    ...process.env,
-    DATA_DIR: dataFolder,
-    HOST: '127.0.0.1',
-    PORT: '0',
-  };
   const own = isServing(dataFolder)
     ? undefined
-    : await (await import('../start')).startServer({ env, runsJobs: false });
+    : await startCommandServer(dataFolder);
   try {
     const { url, secret } = await readOperatorKey(dataFolder);
     return await work(async ({ method, path }, body = {}) => {
