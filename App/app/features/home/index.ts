@@ -1,3 +1,7 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export const screens: FeatureScreen[] = [];
+import HomeScreen from './screens/HomeScreen';
+
+export const screens: FeatureScreen[] = [
+  { name: 'Home', component: HomeScreen },
+];

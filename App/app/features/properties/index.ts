@@ -1,5 +1,24 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export { default as FirstProperty } from './components/FirstProperty';
+import EditPropertyScreen from './screens/EditPropertyScreen';
+import PropertiesScreen from './screens/PropertiesScreen';
+import PropertyScreen from './screens/PropertyScreen';
+import SwitchPropertyScreen from './screens/SwitchPropertyScreen';
 
-export const screens: FeatureScreen[] = [];
+export { default as FirstProperty } from './components/FirstProperty';
+export { default as PropertyBanners } from './components/PropertyBanners';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      SwitchProperty: undefined;
+    }
+  }
+}
+
+export const screens: FeatureScreen[] = [
+  { name: 'Property', component: PropertyScreen },
+  { name: 'Properties', component: PropertiesScreen },
+  { name: 'SwitchProperty', component: SwitchPropertyScreen },
+  { name: 'EditProperty', component: EditPropertyScreen, isModal: true },
+];

@@ -1,3 +1,20 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export const screens: FeatureScreen[] = [];
+import ProfileScreen from './screens/ProfileScreen';
+import SettingsScreen from './screens/SettingsScreen';
+import SyncScreen from './screens/SyncScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Profile: undefined;
+      Sync: undefined;
+    }
+  }
+}
+
+export const screens: FeatureScreen[] = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Sync', component: SyncScreen },
+  { name: 'Profile', component: ProfileScreen, isModal: true },
+];

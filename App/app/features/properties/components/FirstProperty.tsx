@@ -1,3 +1,42 @@
-export default function FirstProperty(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import Banner from '@app/components/Banner';
+import Block from '@app/components/Block';
+import Button from '@app/components/Button';
+import Group from '@app/components/Group';
+import Page from '@app/components/Page';
+import Row from '@app/components/Row';
+import { useAccount, useDevice, useSession } from '@app/data';
+import { PendingInvitations } from '@app/features/sharing';
+import usePending from '@app/hooks/usePending';
+
+import usePropertyForm from '../hooks/usePropertyForm';
+
+import PropertyFields from './PropertyFields';
+
+export default function FirstProperty(): ReactElement {
+  const device = useDevice();
+  const { signOut } = useSession();
+  const { user } = useAccount();
+  const form = usePropertyForm();
+  const save = usePending(
+    form.handleSubmit(values => device.create('property', values)),
+  );
+  return (
+    <Page title="Your property" largeTitle>
+      <PendingInvitations />
+      <PropertyFields form={form} />
+      {!!save.error && <Banner tone="danger" message={save.error} />}
+      <Block>
+        <Button
+          label="Create property"
+          busy={save.pending}
+          onPress={save.run}
+        />
+      </Block>
+      <Group footer={`Signed in as ${user.email}`}>
+        <Row button title="Sign out" onPress={() => signOut()} />
+      </Group>
+    </Page>
+  );
 }

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import Page from '@app/components/Page';
+import type { Action } from '@app/components/types';
+import { useCurrentProperty, useDevice, useProperties } from '@app/data';
+import { SearchResults } from '@app/features/search';
+import useToast from '@app/hooks/useToast';
+
+import Overview from '../components/Overview';
+
+export default function HomeScreen(): ReactElement | null {
+  const navigation = useNavigation();
+  const device = useDevice();
+  const toast = useToast();
+  const property = useCurrentProperty();
+  const hasSeveral = useProperties().length > 1;
+  const [query, setQuery] = useState('');
+  if (!property) return null;
+
+  const switcher: Action = {
+    label: 'Switch property',
+    icon: 'home-switch',
+    onPress: () => navigation.navigate('SwitchProperty'),
+  };
+  return (
+    <Page
+      title={property.name}
+      largeTitle
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: 'Search equipment, parts, manuals',
+      }}
+      actions={hasSeveral ? [switcher] : []}
+      onRefresh={() =>
+        device
+          .syncNow()
+          .catch((error: Error) => toast(error.message, { tone: 'danger' }))
+      }
+    >
+      {query.trim() ? (
+        <SearchResults query={query} propertyId={property.id} />
+      ) : (
+        <Overview key={property.id} property={property} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Property } from '@home-equipment/data/entities/property';
+
+import Banner from '@app/components/Banner';
+import { usePropertyAccess } from '@app/data';
+
+import useLock from '../hooks/useLock';
+
+/** Says what holds a property back: a plan that made it read-only, or a missing lock. */
+export default function PropertyBanners({
+  property,
+}: {
+  property: Property;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const access = usePropertyAccess(property.id);
+  const lock = useLock(property);
+  if (access?.readOnly) {
+    const seePlans = {
+      label: 'See plans',
+      onPress: () =>
+        navigation.navigate('Plans', { feature: 'manyProperties' }),
+    };
+    return (
+      <Banner
+        tone="warning"
+        icon="lock"
+        message={access.readOnly.message}
+        actions={access.role === 'owner' ? [seePlans] : []}
+      />
+    );
+  }
+  if (property.lat !== null) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="map-marker-off"
+      title="Home base not locked"
+      message={
+        lock.problem ??
+        'AI features wait for the lock. You can add equipment by hand meanwhile.'
+      }
+      actions={access?.can('update', 'property') ? [lock.action] : []}
+    />
+  );
+}

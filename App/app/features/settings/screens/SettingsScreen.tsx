@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { PLAN_NAMES } from '@home-equipment/data/rules/plans';
+
+import Group from '@app/components/Group';
+import IconSquare from '@app/components/IconSquare';
+import Page from '@app/components/Page';
+import Row from '@app/components/Row';
+import { useAccount, useProperties, useSyncStatus } from '@app/data';
+import { SharingRows } from '@app/features/sharing';
+
+import NotificationRows from '../components/NotificationRows';
+import SignOutRow from '../components/SignOutRow';
+import { syncSummary } from '../syncSummary';
+
+export default function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { user } = useAccount();
+  const properties = useProperties();
+  const sync = useSyncStatus();
+  return (
+    <Page title="Settings" largeTitle>
+      <Group>
+        <Row
+          title={user.name || 'Add your name'}
+          subtitle={user.email}
+          leading={<IconSquare icon="account" iconColor="grey" size={48} />}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </Group>
+      <Group>
+        <Row
+          title="Plan"
+          detail={PLAN_NAMES[user.plan]}
+          icon="star"
+          iconColor="purple"
+          onPress={() => navigation.navigate('Plans')}
+        />
+        <Row
+          title="Properties"
+          detail={String(properties.length)}
+          icon="home-city"
+          iconColor="blue"
+          onPress={() => navigation.navigate('Properties')}
+        />
+        <Row
+          title="Service partners"
+          icon="account-hard-hat"
+          iconColor="teal"
+          onPress={() => navigation.navigate('Partners')}
+        />
+        <Row
+          title="Sync"
+          {...syncSummary(sync)}
+          icon="sync"
+          iconColor="green"
+          onPress={() => navigation.navigate('Sync')}
+        />
+      </Group>
+      <SharingRows />
+      <NotificationRows />
+      <SignOutRow />
+    </Page>
+  );
+}
