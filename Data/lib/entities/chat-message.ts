@@ -13,6 +13,29 @@ export const chatMessage = declareEntity({
     propertyId: id,
     role: z.enum(['user', 'assistant']),
     text: z.string(),
+    citedAssetIds: z.array(id).default([]),
+    citedPages: z
+      .array(z.object({ documentId: id, title: z.string(), page: z.number() }))
+      .default([]),
+    suggestedParts: z
+      .array(
+        z.object({
+          description: z.string(),
+          maker: z.string(),
+          partNumber: z.string(),
+          size: z.string(),
+        }),
+      )
+      .default([]),
+    suggestedRequests: z
+      .array(
+        z.object({
+          assetId: id,
+          type: z.enum(['service', 'quote', 'replacement']),
+          partnerName: z.string(),
+        }),
+      )
+      .default([]),
   },
   references: IN_PROPERTY,
   fixed: [],

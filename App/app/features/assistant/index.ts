@@ -1,3 +1,7 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
-export const screens: FeatureScreen[] = [];
+import AssistantScreen from './screens/AssistantScreen';
+
+export const screens: FeatureScreen[] = [
+  { name: 'Assistant', component: AssistantScreen },
+];

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+import { askAssistant } from '@home-equipment/data/api/assistant';
+
+import { QUESTIONS } from '../../../test/assistant-questions';
+import { startTestServer } from '../../../test/harness';
+
+import { openModel } from './model';
+
+let server, owner, home, furnace;
+const ask = async (text, user = owner) =>
+  (await user.call(askAssistant, { body: { propertyId: home.id, text } }))
+    .answer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await server.newUser({ plan: 'fleet' });
+  home = await owner.newProperty();
+  const partner = await owner.create('partner', { name: 'Northside Heating' });
+  const unit = (brand, systemType, fields) =>
+    owner.newAsset(home, { brand, systemType, ...fields });
+  const add = (type, asset, fields) =>
+    owner.create(type, { propertyId: home.id, assetId: asset.id, ...fields });
+  furnace = await unit('Carrier', 'Furnace', {
+    mfgDate: '2012-03',
+    capacity: '80,000 BTU',
+    warrantyEndDate: '2022-03-01',
+    partnerId: partner.id,
+  });
+  const cooler = await unit('Trane', 'Air conditioner', {
+    installDate: '2015-06-01',
+    capacity: '3 tons',
+  });
+  const heater = await unit('Rheem', 'Water heater', {
+    mfgDate: '2019-05',
+    capacity: '50 gal',
+    warrantyEndDate: '2099-01-01',
+    place: 'Garage',
+  });
+  const fridge = await unit('Whirlpool', 'Refrigerator', {
+    mfgDate: '2021-02',
+    serial: 'K1234567',
+  });
+  await unit('LG', 'Washer', { installDate: '2022-08-01' });
+  await add('part', furnace, {
+    kind: 'filter',
+    description: 'Air filter',
+    partNumber: 'FILXXCAR0016',
+    size: '16x25x4',
+  });
+  await add('part', furnace, {
+    kind: 'wear',
+    description: 'Igniter',
+    partNumber: 'LH33ZG001',
+  });
+  await add('part', heater, {
+    kind: 'wear',
+    description: 'Anode rod',
+    partNumber: 'SP11526C',
+  });
+  await add('part', fridge, {
+    kind: 'filter',
+    description: 'Water filter',
+    partNumber: 'EDR1RXD1',
+  });
+  await add('lifecycleTask', furnace, {
+    title: 'Replace the air filter',
+    intervalDays: 90,
+    lastDoneAt: '2012-04-01',
+  });
+  await add('lifecycleTask', heater, {
+    title: 'Flush the tank',
+    intervalDays: 365,
+    lastDoneAt: '2013-01-01',
+  });
+  await add('serviceEntry', furnace, {
+    date: '2024-01-10',
+    description: 'Replaced igniter',
+    costCents: 25_000,
+  });
+  const tuneUp = await add('serviceEntry', furnace, {
+    date: '2025-10-01',
+    description: 'Annual tune-up',
+    costCents: 18_000,
+  });
+  await add('receipt', furnace, {
+    vendor: 'Northside',
+    date: '2025-10-01',
+    totalCents: 18_000,
+    serviceEntryId: tuneUp.id,
+  });
+  await add('serviceEntry', cooler, {
+    date: '2024-07-01',
+    description: 'Recharged refrigerant',
+    costCents: 30_000,
+  });
+
+  const cabin = await owner.newProperty({ name: 'Cabin' });
+  const boiler = await owner.newAsset(cabin, {
+    brand: 'Elsewhere',
+    systemType: 'Boiler',
+    mfgDate: '1980',
+  });
+  await owner.create('serviceEntry', {
+    propertyId: cabin.id,
+    assetId: boiler.id,
+    date: '2024-02-02',
+    description: 'Elsewhere',
+    costCents: 999,
+  });
+}, 120_000);
+afterAll(() => server.stop());
+
+test.each(QUESTIONS)(
+  'answers "%s"',
+  async (text, expected) => {
+    const answer = await ask(text);
+    expect(answer.text).toMatch(expected);
+    expect(answer.text).not.toContain('Elsewhere');
+  },
+  30_000,
+);
+
+test('cites the asset, and suggests parts and requests', async () => {
+  expect(await ask('Which filter does the furnace take?')).toMatchObject({
+    citedAssetIds: [furnace.id],
+    suggestedParts: [{ partNumber: 'FILXXCAR0016' }],
+  });
+  expect((await ask('Get a quote to replace it')).suggestedRequests).toEqual([
+    {
+      assetId: furnace.id,
+      type: 'replacement',
+      partnerName: 'Northside Heating',
+    },
+  ]);
+});
+
+test('knows nothing of another property', async () => {
+  expect(await ask('How old is the boiler?')).toMatchObject({
+    text: expect.stringContaining('no boiler on record'),
+    citedAssetIds: [],
+  });
+  const stranger = await server.newUser({ plan: 'pro' });
+  expect(
+    (
+      await stranger.send(askAssistant, {
+        body: { propertyId: home.id, text: 'What is due?' },
+      })
+    ).status,
+  ).toBe(404);
+});
+
+test('keeps a chat private, and stores a retry once', async () => {
+  const member = await server.newUser();
+  await owner.share(home, member, 'member');
+  const body = {
+    propertyId: home.id,
+    text: 'What is due?',
+    requestId: randomUUID(),
+  };
+  expect(await member.call(askAssistant, { body })).toEqual(
+    await member.call(askAssistant, { body }),
+  );
+  expect(await member.list('chatMessage')).toHaveLength(2);
+});
+
+test('refuses once the trial has ended', async () => {
+  const user = await server.newUser();
+  const body = {
+    propertyId: (await user.newProperty()).id,
+    text: 'What is due?',
+  };
+  expect((await user.send(askAssistant, { body })).status).toBe(200);
+  server.setDaysAhead(31);
+  const refused = await user.send(askAssistant, { body });
+  server.setDaysAhead(0);
+  expect(refused).toMatchObject({
+    status: 402,
+    body: { reason: 'trial_ended' },
+  });
+});
+
+test("takes a model's wording only if its numbers are among the facts", async () => {
+  let content, received;
+  const fake = createServer(async (request, response) => {
+    received = await json(request);
+    response.writeHead(content ? 200 : 500, {
+      'content-type': 'application/json',
+    });
+    response.end(JSON.stringify({ choices: [{ message: { content } }] }));
+  }).listen(0, '127.0.0.1');
+  await once(fake, 'listening');
+  const reword = await openModel({
+    ASSISTANT_MODEL_URL: `http://127.0.0.1:${fake.address().port}/v1`,
+    ASSISTANT_MODEL: 'local',
+  });
+  const question = {
+    text: 'which igniter?',
+    assets: [furnace],
+    home: { today: '2026-01-01', list: async () => [] },
+  };
+  const plain = 'Igniter, LH33ZG001.';
+  const wordings = [];
+  for (content of ['Buy LH33ZG001.', 'Buy LH33ZG009.', 'Buy LH33ZG.', ''])
+    wordings.push(await reword(question, plain));
+  fake.close();
+  expect(wordings).toEqual(['Buy LH33ZG001.', plain, plain, plain]);
+  expect(received.messages[0].content).toContain('80,000 BTU');
+}, 60_000);

@@ -1,0 +1,62 @@
+import { type Asset, UNKNOWN } from '@home-equipment/data/entities/asset';
+import {
+  type EquipmentType,
+  findEquipmentType,
+  findEquipmentTypes,
+  typeLineage,
+} from '@home-equipment/equipment-catalog';
+
+import { bestOf, keywordsOf } from './words';
+
+export function typeOf(asset: Asset): EquipmentType | undefined {
+  return findEquipmentType(asset.systemType) ?? findEquipmentType(asset.name);
+}
+
+/** The assets that a text names by type, name, brand, model or serial. A place tells like units apart. */
+export function namedAssets(text: string, assets: Asset[]): Asset[] {
+  const words = new Set(keywordsOf(text));
+  const digits: string[] = text.match(/\b\d\b/g) ?? [];
+  const says = (phrase: string): boolean => {
+    const wanted = phrase === UNKNOWN ? [] : keywordsOf(phrase);
+    const numbers: string[] = phrase.match(/\b\d\b/g) ?? [];
+    return (
+      wanted.length > 0 &&
+      wanted.every(word => words.has(word)) &&
+      numbers.every(one => digits.includes(one))
+    );
+  };
+  const types = findEquipmentTypes(text);
+  return bestOf(assets, asset => {
+    const lineage = typeLineage(typeOf(asset));
+    const isType =
+      types.some(({ id }) => lineage.includes(id)) || says(asset.systemType);
+    const clues = [
+      isType,
+      ...[asset.name, asset.brand, asset.model, asset.serial].map(says),
+    ].filter(Boolean).length;
+    return clues && clues + Number(says(asset.place));
+  });
+}
+
+/** The text without the words that only name these assets. */
+export function withoutNames(text: string, assets: Asset[]): string {
+  const names = assets.flatMap(asset => {
+    const type = typeOf(asset);
+    const spoken = (type?.synonyms ?? []).filter(name =>
+      text.includes(name.toLowerCase()),
+    );
+    return [
+      asset.name,
+      asset.brand,
+      asset.model,
+      asset.serial,
+      asset.place,
+      asset.systemType,
+      ...spoken,
+    ];
+  });
+  const taken = new Set(keywordsOf(names.join(' ')));
+  return keywordsOf(text)
+    .filter(word => !taken.has(word))
+    .join(' ');
+}

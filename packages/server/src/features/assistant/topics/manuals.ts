@@ -1,0 +1,22 @@
+import type { Finding, Question } from '../reply';
+
+/** The best pages of the documents in question that hold these words. */
+export async function quotePages(
+  { assets, namesAssets, home }: Question,
+  words: string,
+): Promise<Finding[]> {
+  const assetIds = namesAssets
+    ? assets.slice(0, 3).map(({ id }) => id)
+    : [undefined];
+  const matches = await Promise.all(
+    assetIds.map(assetId => home.search(words, assetId)),
+  );
+  return matches
+    .flat()
+    .slice(0, 3)
+    .map(({ documentId, assetId, title, page, snippet }) => ({
+      text: `${title || 'A document'}, page ${page}: "${snippet}"`,
+      asset: assets.find(({ id }) => id === assetId),
+      page: { documentId, title: title || 'Document', page },
+    }));
+}

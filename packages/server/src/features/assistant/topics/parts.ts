@@ -1,0 +1,71 @@
+import type { Asset } from '@home-equipment/data/entities/asset';
+import {
+  type BlueprintPart,
+  FIT_LABELS,
+  isIdentified,
+} from '@home-equipment/data/rules/blueprint';
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+
+import { about, type Finding, type Question, type Topic } from '../reply';
+import { withoutNames } from '../subject';
+import { closest } from '../words';
+
+export interface UnitPart {
+  asset: Asset;
+  part: BlueprintPart;
+}
+
+export async function partsOf({ assets, home }: Question): Promise<UnitPart[]> {
+  const stored = await home.list('part');
+  return assets.flatMap(asset =>
+    blueprintOf(
+      asset,
+      stored.filter(({ assetId }) => assetId === asset.id),
+    ).map(part => ({ asset, part })),
+  );
+}
+
+export function describePart({ asset, part }: UnitPart): Finding {
+  const { description, maker, partNumber, size, fit, template } = part;
+  if (!isIdentified(part)) {
+    const where = template?.whereToFind
+      ? ` Where to look: ${template.whereToFind}`
+      : '';
+    return about(asset, `${description}, part number not known.${where}`);
+  }
+  const known = [partNumber && `${maker} ${partNumber}`.trim(), size]
+    .filter(Boolean)
+    .join(', ');
+  return about(
+    asset,
+    `${description}, ${known}.${fit ? ` ${FIT_LABELS[fit]}.` : ''}`,
+    {
+      part: { description, maker, partNumber, size },
+    },
+  );
+}
+
+/** The parts that a question names. */
+export async function namedParts(question: Question): Promise<UnitPart[]> {
+  const { text, assets, namesAssets } = question;
+  const asked = withoutNames(text, namesAssets ? assets : []);
+  return closest(
+    asked,
+    await partsOf(question),
+    ({ part }) => `${part.description} ${part.slot ?? ''} ${part.partNumber}`,
+  );
+}
+
+export const parts: Topic = async question => {
+  const named = await namedParts(question);
+  const found = named.length ? named : await partsOf(question);
+  if (!found.length)
+    return [
+      {
+        text: "I don't know any parts for that. Add them on the asset's Blueprint tab.",
+      },
+    ];
+  return found
+    .sort((a, b) => Number(isIdentified(b.part)) - Number(isIdentified(a.part)))
+    .map(describePart);
+};
