@@ -125,10 +125,10 @@ export function dossierPdf(dossier: Dossier): Readable {
         report,
         [property.name, property.address].filter(Boolean).join(', '),
         {
-          Asset: 3,
+          Asset: 2.7,
           'Brand and model': 2.6,
           'Serial number': 2.2,
-          Age: 2.3,
+          Age: 2.6,
           'Recall status': 2.2,
         },
         entries.map(({ asset, title, age, recallStatus }) => [

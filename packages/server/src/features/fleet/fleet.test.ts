@@ -11,7 +11,7 @@ import {
 
 import { startTestServer } from '../../../test/harness';
 import { writeForOwner } from '../../records/write';
-import { recallFeed } from '../recalls/tables';
+import { recallFeed, recallNotices } from '../recalls/tables';
 
 let server;
 let owner;
@@ -172,13 +172,11 @@ describe('dossier', () => {
     ]);
 
     await server.services.db.delete(recallFeed);
-    await server.services.db
-      .insert(recallFeed)
-      .values({
-        publishedFrom: '2026-05-04',
-        revision: '1',
-        succeededAt: new Date('2026-05-04T12:00:00Z'),
-      });
+    await server.services.db.insert(recallFeed).values({
+      publishedFrom: '2026-05-04',
+      revision: '1',
+      succeededAt: new Date('2026-05-04T12:00:00Z'),
+    });
     expect(await csvOf(downloadDossier, { format: 'csv' })).toMatchObject([
       { 'Recall status': 'No match found', 'Last recall check': '2026-05-04' },
       { 'Recall status': 'Cannot be checked' },
@@ -228,5 +226,32 @@ describe('dossier', () => {
       query: { propertyId: home.id, format: 'pdf' },
     });
     expect(bytes.toString('latin1')).toMatch(/^%PDF-.*%%EOF\s*$/s);
+  });
+
+  test('matches an asset that the last check passed over', async () => {
+    await owner.newAsset(home, { brand: 'Brightwell', model: 'BW4500' });
+    const { db } = server.services;
+    const notice = {
+      number: '25002',
+      title: 'Brightwell Recalls Water Heaters Due to Fire Hazard',
+      date: '2025-02-06',
+      hazard: 'The thermostat can overheat.',
+      remedy: 'Repair',
+      url: null,
+      names: ['brightwell'],
+      models: ['BW4500'],
+    };
+    await db.insert(recallNotices).values({ number: notice.number, notice });
+    await db.delete(recallFeed);
+    await db
+      .insert(recallFeed)
+      .values({
+        publishedFrom: '2026-05-04',
+        revision: '2',
+        succeededAt: new Date(),
+      });
+    expect(await csvOf(downloadDossier, { format: 'csv' })).toMatchObject([
+      { 'Recall status': 'May be affected' },
+    ]);
   });
 });

@@ -14,6 +14,8 @@ import { getPropertyAccess } from '../../records/access';
 import { applyEdit, type Change, loadForEdits } from '../../records/apply-edit';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
+import { cacheMatcher } from '../recalls/feed-copy';
+import { warnAll } from '../recalls/warnings';
 
 import { loadDossier } from './dossier';
 import { dossierCsv, dossierPdf } from './dossier-files';
@@ -96,8 +98,13 @@ export function addFleet(api: Api, services: Services): void {
     });
   });
 
+  const matcherOf = cacheMatcher();
   api.route(downloadDossier, async ({ userId, query, reply }) => {
     const scope = await openScope(services, userId, query, 'dossier');
+    // Assets from before an upgrade may not have been matched yet, and must not read as clear.
+    const match = await matcherOf(services.db);
+    for (const { id } of scope.properties)
+      await warnAll(services, match, { propertyId: id });
     const dossier = await loadDossier(services, scope);
     return sendDownload(reply, {
       name: `Insurance dossier - ${scope.name}.${query.format}`,
