@@ -1,5 +1,101 @@
-import type { Asset } from '@home-equipment/data/entities/asset';
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-export default function BlueprintTab(_props: { asset: Asset }): null {
-  return null;
+import type { Asset } from '@home-equipment/data/entities/asset';
+import { PART_KINDS } from '@home-equipment/data/entities/part';
+import {
+  isIdentified,
+  KIND_TITLES,
+} from '@home-equipment/data/rules/blueprint';
+import { partDueAt } from '@home-equipment/data/rules/buying';
+
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { usePropertyAccess, useRecords } from '@app/data';
+
+import useBlueprint, { useLoadedFits } from '../hooks/useBlueprint';
+
+import ManualRow from './ManualRow';
+import PartRow from './PartRow';
+import TwinParts from './TwinParts';
+
+export default function BlueprintTab({
+  asset,
+}: {
+  asset: Asset;
+}): ReactElement {
+  const navigation = useNavigation();
+  const [showsDismissed, setShowsDismissed] = useState(false);
+  const canEdit = usePropertyAccess(asset.propertyId)?.can('create', 'part');
+  const { data: blueprint, error } = useBlueprint(asset.id);
+  const { data: manuals = [] } = useRecords('document', {
+    where: { assetId: asset.id, kind: 'manual' },
+  });
+  useLoadedFits(asset);
+  if (!blueprint) return <Group loading={!error} empty={error?.message} />;
+
+  const parts = blueprint.parts.filter(part => !part.dismissed);
+  const dismissed = blueprint.parts.filter(part => part.dismissed);
+  const advice = parts.length
+    ? 'Attach the manual under Documents, and its part numbers are offered here.'
+    : 'No parts yet. Set the equipment type to see its usual parts, or add one.';
+  return (
+    <>
+      {canEdit && manuals.length > 0 && (
+        <Group header="From the manual">
+          {manuals.map(manual => (
+            <ManualRow key={manual.id} blueprint={blueprint} manual={manual} />
+          ))}
+        </Group>
+      )}
+      {canEdit && <TwinParts {...blueprint} />}
+      {PART_KINDS.map(kind => {
+        const ofKind = parts.filter(part => part.kind === kind);
+        const known = ofKind.filter(isIdentified).length;
+        if (!ofKind.length) return null;
+        return (
+          <Group
+            key={kind}
+            header={`${KIND_TITLES[kind]} · ${known} of ${ofKind.length} identified`}
+          >
+            {ofKind.map(part => (
+              <PartRow
+                key={part.id}
+                part={part}
+                due={partDueAt(part, asset, blueprint.tasks)}
+              />
+            ))}
+          </Group>
+        );
+      })}
+      <Group footer={manuals.length ? undefined : advice}>
+        {canEdit && (
+          <Row
+            button
+            icon="plus"
+            title="Add a part"
+            onPress={() =>
+              navigation.navigate('EditPart', { assetId: asset.id })
+            }
+          />
+        )}
+        <Row
+          button
+          icon="cart-outline"
+          title="Shopping list"
+          onPress={() => navigation.navigate('ShoppingList')}
+        />
+        {dismissed.length > 0 && (
+          <Row
+            button
+            icon={showsDismissed ? 'eye-off-outline' : 'eye-outline'}
+            title={`${showsDismissed ? 'Hide' : 'Show'} ${dismissed.length} dismissed`}
+            onPress={() => setShowsDismissed(!showsDismissed)}
+          />
+        )}
+        {showsDismissed &&
+          dismissed.map(part => <PartRow key={part.id} part={part} />)}
+      </Group>
+    </>
+  );
 }

@@ -1,1 +1,88 @@
-export function addBlueprint(): void {}
+import {
+  getBlueprint,
+  getLoadedFits,
+  getManualFindings,
+  loadFits,
+} from '@home-equipment/data/api/blueprint';
+import { scanPartLabel } from '@home-equipment/data/api/scans';
+import { Refusal } from '@home-equipment/data/refusal';
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+
+import type { Api } from '../../http/api';
+import { getReadable, listReadable, loadAccess } from '../../records/access';
+import type { Services } from '../../services';
+import { requireOperator } from '../operator/key';
+import { runScan } from '../scans/run-scan';
+import { loadPages } from '../search/pages';
+
+import { findLoadedFits, storeFits } from './loaded-fits';
+import { catalogFits } from './tables';
+
+const BATCH_BYTES = 16 * 1024 * 1024;
+
+export function addBlueprint(api: Api, services: Services): void {
+  const { db, folder, reader } = services;
+
+  api.route(getBlueprint, async ({ userId, params }) => {
+    const access = await loadAccess(db, userId);
+    const { record: asset } = await getReadable(db, access, 'asset', params.id);
+    const stored = await listReadable(db, access, 'part', {
+      assetId: asset.id,
+    });
+    return {
+      parts: blueprintOf(asset, stored, {
+        loadedFits: await findLoadedFits(db, asset),
+      }),
+    };
+  });
+
+  api.route(getManualFindings, async ({ userId, params }) => {
+    const access = await loadAccess(db, userId);
+    const {
+      record: { fileKey, assetId },
+    } = await getReadable(db, access, 'document', params.id);
+    const pages = fileKey && (await loadPages(db, fileKey));
+    if (!pages) return { findings: null };
+    const model =
+      assetId && (await getReadable(db, access, 'asset', assetId)).record.model;
+    return { findings: await reader.run('findManualParts', { pages, model }) };
+  });
+
+  api.route(scanPartLabel, async ({ userId, body: { documentId } }) => {
+    const { reading } = await runScan(services, {
+      kind: 'part',
+      userId,
+      documentId,
+      async read(path) {
+        const fields = await reader.run('readPartLabel', { path });
+        if (
+          fields.partNumber.value ||
+          fields.size.value ||
+          fields.barcode.value
+        )
+          return fields;
+        throw new Refusal(
+          422,
+          'no_plate',
+          'No part number or size could be read in this photo.',
+        );
+      },
+    });
+    return { fields: reading };
+  });
+
+  api.route(getLoadedFits, async ({ query }) => ({
+    fits: await findLoadedFits(db, query),
+  }));
+
+  api.route(
+    loadFits,
+    async ({ body: { rows, replace }, request }) => {
+      await requireOperator(folder.path, request);
+      if (replace) await db.delete(catalogFits);
+      await storeFits(db, rows);
+      return {};
+    },
+    { bodyLimit: BATCH_BYTES },
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import {
+  type BlueprintPart,
+  FIT_LABELS,
+  isIdentified,
+  originLabel,
+} from '@home-equipment/data/rules/blueprint';
+
+import DetailRow from '@app/components/DetailRow';
+import Group from '@app/components/Group';
+
+import { dotted, FIT_TONES } from '../wording';
+
+/** A part's number, and what vouches for it. */
+export default function PartFacts({
+  part,
+}: {
+  part: BlueprintPart;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { template, listing, fit, manualId, manualPage } = part;
+  if (!isIdentified(part)) {
+    return (
+      <Group>
+        <DetailRow label="Part number" value="" placeholder="Not known yet" />
+        <DetailRow label="What it does" value={template?.purpose} />
+        <DetailRow label="Where to find it" value={template?.whereToFind} />
+      </Group>
+    );
+  }
+  const openManual = manualId
+    ? () =>
+        navigation.navigate('Document', {
+          documentId: manualId,
+          page: manualPage ?? undefined,
+        })
+    : undefined;
+  const isSuperseded = listing?.replaces.includes(part.partNumber);
+  return (
+    <Group footer={template?.purpose}>
+      <DetailRow
+        mono
+        label="Part number"
+        value={part.partNumber}
+        hint={
+          isSuperseded
+            ? `Now sold as ${listing?.partNumber}`
+            : dotted(listing?.detail, listing?.note)
+        }
+      />
+      <DetailRow mono label="Size" value={part.size} />
+      <DetailRow label="Maker" value={part.maker} />
+      <DetailRow
+        label="Quantity"
+        value={part.qty > 1 ? String(part.qty) : ''}
+      />
+      {!isSuperseded && (
+        <DetailRow
+          mono
+          label="Earlier numbers"
+          value={listing?.replaces.join(', ')}
+        />
+      )}
+      <DetailRow
+        label="Fit"
+        value={fit && FIT_LABELS[fit]}
+        placeholder="Not confirmed"
+        tone={fit ? FIT_TONES[fit] : undefined}
+        hint={
+          listing
+            ? `Listed for ${listing.listedModel}. Source: ${listing.source.title}`
+            : undefined
+        }
+      />
+      <DetailRow
+        label="Came from"
+        value={originLabel(part)}
+        onPress={openManual}
+      />
+    </Group>
+  );
+}

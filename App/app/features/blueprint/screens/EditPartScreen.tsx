@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import EmptyState from '@app/components/EmptyState';
+import FormModal from '@app/components/FormModal';
+import type { ScreenProps } from '@app/utils/screens';
+
+import PartForm from '../components/PartForm';
+import useBlueprint from '../hooks/useBlueprint';
+
+export default function EditPartScreen({
+  route: { params },
+}: ScreenProps<'EditPart'>): ReactElement {
+  const { data: blueprint, isPending } = useBlueprint(params.assetId);
+  const part = blueprint?.parts.find(one => one.id === params.partId);
+  if (blueprint && (part || !params.partId))
+    return <PartForm asset={blueprint.asset} part={part} />;
+  return (
+    <FormModal title="Part" loading={isPending}>
+      <EmptyState
+        title="Part not found"
+        message="It was deleted, or is no longer shared with you."
+      />
+    </FormModal>
+  );
+}

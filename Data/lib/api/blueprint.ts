@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { part, PART_KINDS } from '../entities/part';
+import { id, requiredText, text } from '../fields';
+
+import type { Endpoint } from './endpoint';
+
+const page = z.number().int();
+
+const listedFit = z.object({
+  slot: z.string(),
+  maker: z.string(),
+  partNumber: z.string(),
+  fit: z.enum(['exact', 'likely']),
+  listedModel: z.string(),
+  replaces: z.array(z.string()),
+  source: z.object({ title: z.string(), url: z.string().optional() }),
+  size: z.string().optional(),
+  detail: z.string().optional(),
+  note: z.string().optional(),
+});
+
+const manualFindings = z.object({
+  parts: z.array(
+    z.object({
+      partNumber: z.string(),
+      description: z.string(),
+      kind: z.enum([...PART_KINDS, 'accessory']),
+      page,
+    }),
+  ),
+  filterSizes: z.array(z.object({ size: z.string(), page })),
+  intervals: z.array(
+    z.object({
+      title: z.string(),
+      intervalDays: z.number(),
+      quote: z.string(),
+      page,
+    }),
+  ),
+});
+export type ManualFindings = z.infer<typeof manualFindings>;
+
+export const catalogRow = z.object({
+  brand: requiredText('The brand is empty'),
+  model: requiredText('The model is empty'),
+  part: requiredText('The part is empty', 100),
+  partNumber: requiredText('The part number is empty'),
+  source: requiredText('The source is empty', 500),
+  maker: text().default(''),
+  size: text().default(''),
+});
+export type CatalogRow = z.infer<typeof catalogRow>;
+export const CATALOG_BATCH_ROWS = 5000;
+
+export const getBlueprint = {
+  method: 'GET',
+  path: '/api/assets/:id/blueprint',
+  summary:
+    "An asset's parts: its template and catalogue fits, under what was entered",
+  params: z.object({ id }),
+  response: z.object({
+    parts: z.array(
+      part.input.extend({
+        id,
+        isStored: z.boolean(),
+        fit: z.enum(['confirmed', 'exact', 'likely']).nullable(),
+        listing: listedFit.nullable(),
+        alternatives: z.array(listedFit),
+      }),
+    ),
+  }),
+} satisfies Endpoint;
+
+export const getManualFindings = {
+  method: 'GET',
+  path: '/api/documents/:id/parts',
+  summary:
+    'The parts, filter sizes and intervals in a manual. Null until its pages are read',
+  params: z.object({ id }),
+  response: z.object({ findings: manualFindings.nullable() }),
+} satisfies Endpoint;
+
+export const getLoadedFits = {
+  method: 'GET',
+  path: '/api/catalog/fits',
+  summary: "A model's parts in the catalogue that the operator loaded",
+  query: z.object({ brand: text(), model: text() }),
+  response: z.object({ fits: z.array(listedFit) }),
+} satisfies Endpoint;
+
+export const loadFits = {
+  method: 'POST',
+  path: '/api/operator/fits',
+  summary:
+    "Add to the parts catalogue. Takes the operator's secret in place of a session",
+  isPublic: true,
+  body: z.object({
+    rows: z.array(catalogRow).max(CATALOG_BATCH_ROWS),
+    /** Empties the loaded catalogue first. */
+    replace: z.boolean().default(false),
+  }),
+  response: z.object({}),
+} satisfies Endpoint;

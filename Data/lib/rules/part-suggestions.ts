@@ -1,0 +1,150 @@
+import type { ManualFindings } from '../api/blueprint';
+import type { Part, PartFields } from '../entities/part';
+
+import { type BlueprintPart, isIdentified, partKey } from './blueprint';
+
+/** A number from elsewhere, which the user can accept. */
+export interface PartSuggestion {
+  key: string;
+  /** The empty place that it fills. Without one it becomes a part of its own. */
+  target: BlueprintPart | undefined;
+  name: Pick<PartFields, 'description' | 'kind'>;
+  fields: Partial<PartFields>;
+}
+
+/** The last words decide: an "igniter bracket" is no igniter. */
+export function endsWithName(
+  phrase: string,
+  { description }: Pick<Part, 'description'>,
+): boolean {
+  const [head = ''] = phrase.toLowerCase().split(/[,(]/);
+  return ` ${head.trim()}`.endsWith(` ${description.toLowerCase()}`);
+}
+
+function lacks(
+  blueprint: BlueprintPart[],
+  field: 'partNumber' | 'size',
+  value: string,
+): boolean {
+  return !blueprint.some(part =>
+    [part[field], ...(part.listing?.replaces ?? [])].some(
+      known => partKey(known) === partKey(value),
+    ),
+  );
+}
+
+/** What a manual would add to a blueprint. Nothing that is already known is offered or overwritten. */
+export function manualSuggestions(
+  blueprint: BlueprintPart[],
+  manualId: string,
+  { parts, filterSizes }: ManualFindings,
+): PartSuggestion[] {
+  const open = blueprint.filter(
+    part =>
+      !part.dismissed && (!isIdentified(part) || part.manualId === manualId),
+  );
+  const cite = (manualPage: number): Partial<PartFields> => ({
+    origin: 'manual',
+    manualId,
+    manualPage,
+  });
+  const bySize = open.find(
+    part => part.kind === 'filter' && part.template?.boughtBySize && !part.size,
+  );
+  return [
+    ...filterSizes
+      .filter(({ size }) => lacks(blueprint, 'size', size))
+      .map(({ size, page }): PartSuggestion => ({
+        key: `size:${size}`,
+        target: bySize,
+        name: { description: bySize?.description ?? 'Filter', kind: 'filter' },
+        fields: { size, ...cite(page) },
+      })),
+    ...parts
+      .filter(({ partNumber }) => lacks(blueprint, 'partNumber', partNumber))
+      .map(({ partNumber, description, kind, page }): PartSuggestion => ({
+        key: `part:${partNumber}`,
+        target: open.find(
+          part => !part.partNumber && endsWithName(description, part),
+        ),
+        name: {
+          description: description.slice(0, 200),
+          kind: kind === 'accessory' ? 'wear' : kind,
+        },
+        fields: { partNumber, fitConfirmed: false, ...cite(page) },
+      })),
+  ];
+}
+
+/** What the parts of other units of the same model would add to a blueprint. */
+export function twinSuggestions(
+  blueprint: BlueprintPart[],
+  twinParts: Part[],
+): PartSuggestion[] {
+  const found = new Map<string, PartSuggestion>();
+  for (const twin of twinParts) {
+    if (twin.dismissed || !isIdentified(twin)) continue;
+    const {
+      description,
+      kind,
+      partNumber,
+      maker,
+      size,
+      qty,
+      origin,
+      manualPage,
+      fitConfirmed,
+    } = twin;
+    const target = blueprint.find(part => part.slot && part.slot === twin.slot);
+    const field = partNumber ? 'partNumber' : 'size';
+    const key = twin.slot ?? partKey(twin[field]);
+    if (found.has(key) || !lacks(blueprint, field, twin[field])) continue;
+    if (target && (target.dismissed || isIdentified(target))) continue;
+    found.set(key, {
+      key,
+      target,
+      name: { description, kind },
+      fields: {
+        partNumber,
+        maker,
+        size,
+        qty,
+        origin,
+        manualPage,
+        // A size follows the installation, not the model.
+        fitConfirmed: fitConfirmed && Boolean(partNumber),
+      },
+    });
+  }
+  return [...found.values()];
+}
+
+type Identity = Pick<Part, 'partNumber' | 'maker' | 'size'>;
+
+/** What a form saves of a part's number. An untouched one is left out, so that a catalogue's keeps following the model. */
+export function identityChanges(
+  before: Identity & Pick<Part, 'origin'>,
+  entered: Identity,
+  photographed: string[],
+): Partial<PartFields> {
+  const { partNumber, maker, size } = entered;
+  if (
+    partNumber === before.partNumber &&
+    maker === before.maker &&
+    size === before.size
+  )
+    return {};
+  const code = partNumber || size;
+  if (code && code === (before.partNumber || before.size))
+    return { partNumber, maker, size, origin: before.origin };
+  const origin = photographed.includes(code) ? 'photo' : 'typed';
+  return {
+    partNumber,
+    maker,
+    size,
+    origin: code ? origin : null,
+    manualId: null,
+    manualPage: null,
+    fitConfirmed: false,
+  };
+}
