@@ -92,6 +92,19 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_reference_pk" PRIMARY KEY("store","reference")
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_fits" (
+	"brand_key" text NOT NULL,
+	"model_stem" text NOT NULL,
+	"model_key" text NOT NULL,
+	"slot" text NOT NULL,
+	"part_number" text NOT NULL,
+	"listed_model" text NOT NULL,
+	"maker" text NOT NULL,
+	"size" text NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "catalog_fits_key" PRIMARY KEY("brand_key","model_stem","model_key","slot","part_number")
+);
+--> statement-breakpoint
 CREATE TABLE "stored_files" (
 	"key" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
