@@ -25,10 +25,12 @@ export default function TaskRow({ item, note, onPress }: Props): ReactElement {
   const markDone = useMarkDone();
   const canMark =
     task.lastDoneAt !== today && access?.can('update', 'lifecycleTask', task);
+  const when = describeDue(due, today);
   return (
     <Row
       title={task.title}
-      subtitle={describeDue(due, today)}
+      subtitle={when}
+      accessibilityLabel={`${task.title}, ${when}, ${note}`}
       tone={due < today ? 'danger' : undefined}
       badge={
         task.lastDoneAt === today

@@ -13,7 +13,7 @@ import useToast from '@app/hooks/useToast';
 
 interface Props {
   recall: Recall;
-  /** On the asset's own card it gives the remedy too; elsewhere it leads to the card. */
+  /** Anywhere else, it leads to the asset's card. */
   isOnCard: boolean;
 }
 
@@ -39,7 +39,7 @@ export default function RecallBanner({
     });
   if (url)
     actions.push({
-      label: 'Read the notice',
+      label: isOnCard ? 'Read the notice' : 'Notice',
       onPress: () => Linking.openURL(url).catch(report),
     });
   if (access?.can('update', 'recall')) {
@@ -63,7 +63,7 @@ export default function RecallBanner({
   const lines = [
     heading,
     hazard && `Hazard: ${hazard}`,
-    isOnCard && remedy && `Remedy: ${remedy}`,
+    remedy && `Remedy: ${remedy}`,
     isOnCard &&
       'The brand and model match. Check the serial number against the notice.',
   ];

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { checkRecalls } from '@home-equipment/data/api/recalls';
 
 import {
@@ -92,3 +94,11 @@ test('a free account is matched after an upgrade, and keeps its warnings after a
   await check();
   expect(await recalls()).toHaveLength(1);
 }, 60_000);
+
+test('a server with a feed address makes its first copy when the app first asks', async () => {
+  await server.stop();
+  server = await startTestServer({ RECALL_FEED_URL: feed.url });
+  const { ask, recalls } = await ownerOf('NW96B');
+  while (!(await ask()).body.succeededAt) await sleep(200);
+  expect(await recalls()).toHaveLength(1);
+}, 120_000);
