@@ -1,0 +1,61 @@
+import {
+  getBlueprint,
+  getLoadedFits,
+  loadFits,
+} from '@home-equipment/data/api/blueprint';
+import { readCatalog } from '@home-equipment/data/csv/read-catalog';
+
+import { request, startTestServer } from '../../../test/harness';
+import { readOperatorKey } from '../operator/key';
+
+const HEADER = 'Brand,Model,Part,Part number,Source';
+const rowsOf = (...lines) => readCatalog(Buffer.from(lines.join('\r\n')));
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+test("only the operator loads fits, and they reach the model's blueprint", async () => {
+  const user = await server.newUser();
+  const asset = await user.newAsset(await user.newProperty(), {
+    model: 'gf80-060a1',
+    systemType: 'Furnace',
+  });
+  const rows = rowsOf(
+    HEADER,
+    'Acme,GF80060A1,Igniter,IG-1,Acme parts list',
+    'Acme,GF80060A2,Flame sensor,FS-2,Acme parts list',
+    'Other,GF80060A1,Gas valve,GV-3,Other parts list',
+  );
+  expect((await user.send(loadFits, { body: { rows } })).status).not.toBe(200);
+  const { secret: token } = await readOperatorKey(server.dataFolder);
+  expect(
+    (await request(server.url, loadFits, { token, body: { rows } })).status,
+  ).toBe(200);
+
+  const { parts } = await user.call(getBlueprint, { params: { id: asset.id } });
+  expect(parts.filter(part => part.partNumber)).toMatchObject([
+    { slot: 'igniter', partNumber: 'IG-1', fit: 'exact', origin: 'catalog' },
+    { slot: 'flame-sensor', partNumber: 'FS-2', fit: 'likely' },
+  ]);
+
+  await request(server.url, loadFits, {
+    token,
+    body: { rows: rows.slice(0, 1), replace: true },
+  });
+  const { fits } = await user.call(getLoadedFits, {
+    query: { brand: 'Acme', model: asset.model },
+  });
+  expect(fits).toHaveLength(1);
+});
+
+test('a catalogue with a missing column or source is refused', () => {
+  expect(() => rowsOf('Brand,Model', 'Acme,A1')).toThrow(
+    'It lacks: part, partnumber, source',
+  );
+  expect(() => rowsOf(HEADER, 'Acme,A1,Igniter,IG-1,')).toThrow(
+    'Row 2: The source is empty',
+  );
+});
