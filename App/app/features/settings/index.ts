@@ -1,5 +1,6 @@
 import type { FeatureScreen } from '@app/utils/screens';
 
+import DeleteAccountScreen from './screens/DeleteAccountScreen';
 import ProfileScreen from './screens/ProfileScreen';
 import SettingsScreen from './screens/SettingsScreen';
 import SyncScreen from './screens/SyncScreen';
@@ -7,6 +8,7 @@ import SyncScreen from './screens/SyncScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
+      DeleteAccount: undefined;
       Profile: undefined;
       Sync: undefined;
     }
@@ -16,5 +18,6 @@ declare global {
 export const screens: FeatureScreen[] = [
   { name: 'Settings', component: SettingsScreen },
   { name: 'Sync', component: SyncScreen },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
   { name: 'Profile', component: ProfileScreen, isModal: true },
 ];

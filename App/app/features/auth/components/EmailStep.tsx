@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
+import { signInWithAppleToken } from '@home-equipment/data/api/apple-sign-in';
 import { requestSignIn } from '@home-equipment/data/api/auth';
 
 import Banner from '@app/components/Banner';
@@ -14,8 +15,14 @@ import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
 import { createApi, useSession } from '@app/data';
 import usePending from '@app/hooks/usePending';
+import {
+  isAppleSignInAvailable,
+  signInWithApple,
+} from '@app/modules/appleSignIn';
 import { useAppDispatch } from '@app/redux/hooks';
 import { serverUrlChanged } from '@app/redux/preferencesSlice';
+
+import { deviceTimeZone } from '../timeZone';
 
 export interface SentMail {
   email: string;
@@ -36,9 +43,9 @@ const schema = requestSignIn.body.extend({
 });
 
 export default function EmailStep({ email, onSent }: Props): ReactElement {
-  const { serverUrl } = useSession();
+  const { serverUrl, signIn } = useSession();
   const dispatch = useAppDispatch();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email, server: serverUrl },
   });
@@ -50,9 +57,23 @@ export default function EmailStep({ email, onSent }: Props): ReactElement {
       onSent({ ...body, sentTo });
     }),
   );
+  const apple = usePending(async () => {
+    if (!(await trigger('server'))) return;
+    const server = schema.shape.server.parse(getValues('server'));
+    const credential = await signInWithApple();
+    if (!credential) return;
+    const body = { ...credential, timeZone: deviceTimeZone() };
+    const session = await createApi({ serverUrl: server }).call(
+      signInWithAppleToken,
+      { body },
+    );
+    if (server !== serverUrl) dispatch(serverUrlChanged(server));
+    await signIn(session);
+  });
+  const error = send.error ?? apple.error;
   return (
     <>
-      {!!send.error && <Banner tone="danger" message={send.error} />}
+      {!!error && <Banner tone="danger" message={error} />}
       <Group footer="There is no password. A new address makes a free account.">
         <TextField
           control={control}
@@ -79,6 +100,15 @@ export default function EmailStep({ email, onSent }: Props): ReactElement {
           busy={send.pending}
           onPress={send.run}
         />
+        {isAppleSignInAvailable() && (
+          <Button
+            label="Sign in with Apple"
+            icon="apple"
+            variant="secondary"
+            busy={apple.pending}
+            onPress={apple.run}
+          />
+        )}
       </Block>
     </>
   );

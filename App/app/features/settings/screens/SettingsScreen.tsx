@@ -11,6 +11,7 @@ import { useAccount, useProperties, useSyncStatus } from '@app/data';
 import { SharingRows } from '@app/features/sharing';
 
 import NotificationRows from '../components/NotificationRows';
+import PrivacyRows from '../components/PrivacyRows';
 import SignOutRow from '../components/SignOutRow';
 import { syncSummary } from '../syncSummary';
 
@@ -60,6 +61,7 @@ export default function SettingsScreen(): ReactElement {
       </Group>
       <SharingRows />
       <NotificationRows />
+      <PrivacyRows />
       <SignOutRow />
     </Page>
   );
