@@ -129,7 +129,7 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
           suggestions={
             reading?.mfgDate.source === 'printed' ? date.suggestions : []
           }
-          placeholder="2019, 2019-06 or 2019-06-21"
+          placeholder="YYYY or YYYY-MM"
           hint={
             isAmbiguous && !values.mfgDate
               ? 'This serial’s date code repeats. Pick the date that fits.'
@@ -172,7 +172,7 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
             'systemType',
             completions(TYPE_NAMES, values.systemType),
           )}
-          placeholder="Gas furnace"
+          placeholder="Such as gas furnace"
           onEdit={followType}
         />
         <ChoiceField

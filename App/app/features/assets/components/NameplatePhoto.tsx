@@ -17,7 +17,6 @@ export default function NameplatePhoto({
       <Photo
         uri={useNameplateUri(documentId, 'display')}
         label="Nameplate photo"
-        aspectRatio={2.2}
         onPress={() => navigation.navigate('NameplatePhoto', { documentId })}
       />
     </Block>

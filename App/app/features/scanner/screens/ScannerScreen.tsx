@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Property } from '@home-equipment/data/entities/property';
@@ -23,7 +22,6 @@ import {
 } from '@app/data';
 import { pickPhotos, takePhoto } from '@app/modules/camera';
 import type { PickedFile } from '@app/modules/pickedFile.types';
-import { METRICS } from '@app/theme';
 import type { ScreenProps } from '@app/utils/screens';
 
 import ObstacleBanner from '../components/ObstacleBanner';
@@ -149,25 +147,23 @@ export default function ScannerScreen({
         />
       )}
       <Block>
-        <View style={styles.controls}>
-          {!failure && (
-            <AppText tone="neutral" variant="subhead" centered>
-              Find the label with the model and serial numbers, and fill the
-              picture with it.
-            </AppText>
-          )}
-          <Button
-            label={photo ? 'Retake photo' : 'Take photo'}
-            icon="camera"
-            onPress={() => capture(takePhoto)}
-          />
-          <ButtonBar
-            actions={[
-              { label: 'Choose photo', onPress: () => capture(pickPhotos) },
-              { label: 'Enter manually', onPress: enterManually },
-            ]}
-          />
-        </View>
+        {!failure && (
+          <AppText tone="neutral" variant="subhead" centered>
+            Find the label with the model and serial numbers, and fill the
+            picture with it.
+          </AppText>
+        )}
+        <Button
+          label={photo ? 'Retake photo' : 'Take photo'}
+          icon="camera"
+          onPress={() => capture(takePhoto)}
+        />
+        <ButtonBar
+          actions={[
+            { label: 'Choose photo', onPress: () => capture(pickPhotos) },
+            { label: 'Enter manually', onPress: enterManually },
+          ]}
+        />
       </Block>
       {standing && !failure && (
         <ObstacleBanner
@@ -191,7 +187,3 @@ export default function ScannerScreen({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: METRICS.gap },
-});

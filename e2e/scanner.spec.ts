@@ -1,0 +1,138 @@
+import { scanNameplate } from '@home-equipment/data/api/scans';
+
+import { drawPlate } from '../packages/label-reader/test/draw-plate';
+
+import { expect, test } from './fixtures';
+
+const PLATE = {
+  brand: 'Goodman',
+  type: 'GAS FURNACE',
+  model: 'GMVC960803BN',
+  serial: '1903456782',
+  date: '03/2019',
+  capacity: '80,000 BTU/HR',
+};
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const shown = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first();
+const openTab = (page, name) =>
+  page.getByRole('tablist').last().getByLabel(name, { exact: true }).click();
+
+async function choosePhoto(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'plate.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+async function openScanner(
+  { page, server, signIn },
+  seed = async (_user, _home) => {},
+) {
+  const user = await server.newUser();
+  await seed(user, await user.newProperty());
+  await signIn(user);
+  await openTab(page, 'Scan');
+  return user;
+}
+
+test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 and 1/10', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const user = await openScanner({ page, server, signIn });
+  await choosePhoto(page, await drawPlate(PLATE));
+  await expect(field(page, 'Brand')).toHaveValue(PLATE.brand, {
+    timeout: 60_000,
+  });
+  await expect(field(page, 'Model')).toHaveValue(PLATE.model);
+  await expect(field(page, 'Serial')).toHaveValue(PLATE.serial);
+  await expect(
+    page.getByRole('img', { name: 'Serial on the plate' }),
+  ).toBeVisible();
+  await field(page, 'Model').fill('GMVC960803BNAA');
+  await button(page, 'Save').click();
+  await expect(
+    shown(page, 'Mar 2019, from the date on the nameplate'),
+  ).toBeVisible();
+  await button(page, 'Scan another').click();
+  await expect(shown(page, '1/3')).toBeVisible();
+  await expect(shown(page, '1/10')).toBeVisible();
+  expect(await user.list('asset')).toMatchObject([
+    { model: 'GMVC960803BNAA', module: 'hvac', aiAsset: true },
+  ]);
+
+  await server.restart();
+  await page.reload();
+  await page.getByRole('button', { name: /^HVAC/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Goodman/ })
+    .first()
+    .click();
+  await expect(shown(page, 'GMVC960803BNAA')).toBeVisible();
+  await expect(button(page, 'Nameplate photo').locator('img')).toBeAttached();
+  expect(await user.list('document')).toMatchObject([
+    { kind: 'photo', mime: 'image/jpeg' },
+  ]);
+});
+
+test('acceptance 3: with three AI assets, a scan opens the manual form with an upgrade notice', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const user = await openScanner(
+    { page, server, signIn },
+    async (owner, home) => {
+      for (const seed of [1, 2, 3]) {
+        const documentId = await owner.upload(
+          home,
+          await drawPlate({ ...PLATE, seed }),
+        );
+        const { scanId } = await owner.call(scanNameplate, {
+          body: { documentId, awayFromHome: true },
+        });
+        await owner.newAsset(home, { scanId });
+      }
+    },
+  );
+  await choosePhoto(page, await drawPlate(PLATE));
+  await expect(
+    shown(page, /All 3 AI assets.*Your photo is kept/),
+  ).toBeVisible();
+  await expect(button(page, 'Upgrade')).toBeVisible();
+  await expect(field(page, 'Brand')).toHaveValue('');
+  await field(page, 'Brand').fill('Goodman');
+  await field(page, 'Model').fill(PLATE.model);
+  await field(page, 'Type').fill('Gas furnace');
+  await field(page, 'Serial').fill(PLATE.serial);
+  await expect(field(page, 'Manufacture date')).toHaveValue('2019-03');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Mar 2019, from the serial number')).toBeVisible();
+  await expect
+    .poll(async () => (await user.list('asset')).filter(one => !one.aiAsset))
+    .toMatchObject([
+      {
+        brand: 'Goodman',
+        module: 'hvac',
+        nameplatePhotoId: expect.any(String),
+      },
+    ]);
+});
+
+test('a file that is no photo gets a clear error and costs no scan', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await openScanner({ page, server, signIn });
+  await choosePhoto(page, Buffer.from('not a picture'));
+  await expect(shown(page, 'This file cannot be read')).toBeVisible();
+  await expect(shown(page, '0/10')).toBeVisible();
+});
