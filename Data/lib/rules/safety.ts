@@ -1,5 +1,5 @@
 const ALARM_SOUNDS =
-  /going off|went off|goes off|sound|beep|ring|blar|alarming|triggered|won.?t stop/;
+  /going off|went off|goes off|sound|beep|\bring|blar|alarming|triggered|won.?t stop/;
 
 // A hazard applies when every one of its patterns is found. A needless warning is the lesser harm.
 const HAZARDS: { when: RegExp[][]; steps: string }[] = [

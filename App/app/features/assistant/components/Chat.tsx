@@ -73,7 +73,7 @@ export default function Chat({
       if (
         !(await confirm({
           title: 'Clear this chat?',
-          confirmLabel: 'Clear',
+          confirmLabel: 'Clear chat',
           destructive: true,
         }))
       )

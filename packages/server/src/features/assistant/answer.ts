@@ -14,7 +14,7 @@ import {
 } from './topics/details';
 import { fault } from './topics/faults';
 import { quotePages } from './topics/manuals';
-import { describePart, namedParts, parts } from './topics/parts';
+import { describePart, namedParts, namesPart, parts } from './topics/parts';
 import { due, history, spending } from './topics/upkeep';
 
 const PART_WORDS = /\b(parts?|filters?|order|buy|spares?|merv)\b/;
@@ -28,17 +28,17 @@ const TOPICS: [RegExp, Topic][] = [
   ],
   [/recall/, recalls],
   [
-    /quote|estimate|\bbid\b|come (out|and|by|over)|\b(book|call|contact|send|hire)\b|technician|contractor|plumber|electrician|who services|request|how much (is|would|will|for) a new/,
+    /quote|estimate|\bbid\b|come (out|and|by|over)|\b(book|call|contact|send|hire)\b|technician|contractor|plumber|electrician|who (services|is my|is our)|request|how much (is|would|will|for) a new/,
     request,
   ],
   [
-    /(repair|fix)\w* or |or (repair|fix|replace)|worth|longer|life ?(span|expect|left)|years left|end of (its )?life|how long (will|do|does|should).* last|(time to|should (i|we)) (replace|get a new)(?!.*filter)/,
+    /(repair|fix)\w* or |or (repair|fix|replace)|worth|too old|longer|life ?(span|expect|left)|years left|end of (its )?life|how long (will|do|does|should).* last|(time to|should (i|we)) (replace|get a new)/,
     repairOrReplace,
   ],
   [/warrant|guarantee|\bcover(ed|age)\b/, warranty],
   [/\bspen[dt]|\bcost|\bpaid\b|\bpay\b|expens|money|receipts?/, spending],
   [
-    /how old|\bage[sd]?\b|oldest|newest|youngest|what year|\b(made|built|manufactured?|installed)\b|when.*\b(put in|install|buy|bought)\b|how long have/,
+    /how old|how many years|\bold\W*$|\bage[sd]?\b|oldest|newest|youngest|what year|\b(made|built|manufactured?|installed)\b|when.*\b(put in|install|buy|bought)\b|how long have/,
     age,
   ],
   [
@@ -49,7 +49,10 @@ const TOPICS: [RegExp, Topic][] = [
     /history|\blog\b|\blast\b.*(servic|replac|chang|clean|flush|fix|repair|time|inspect|tune)|(last|latest|recent) (work|maint|visit)|serviced|worked on|when (was|did)|been done/,
     history,
   ],
-  [/maintenance|upkeep/, due],
+  [
+    /maintenance|upkeep|(need|have|time) to (flush|clean|change|drain|test|inspect|service)/,
+    due,
+  ],
   [PART_WORDS, parts],
   [
     /\bsize|how (big|large)|capacity|\btons?\b|tonnage|gallons?|btus?\b|\b(amps|kw)\b|cubic/,
@@ -61,6 +64,25 @@ const TOPICS: [RegExp, Topic][] = [
   ],
   [/\bwhere\b|located|location/, place],
 ];
+
+/** The unit's own age or cost would be a wrong answer to a question about one of its parts. */
+const FOR_A_PART = new Map<Topic, Topic>([
+  [age, history],
+  [size, parts],
+  [place, parts],
+  [identity, parts],
+  [
+    repairOrReplace,
+    async question => [...(await due(question)), ...(await parts(question))],
+  ],
+  [
+    spending,
+    async question => [
+      { text: "I don't know what a single part costs." },
+      ...(await parts(question)),
+    ],
+  ],
+]);
 
 export function toQuestion(
   asked: string,
@@ -116,8 +138,8 @@ export async function findAnswer(question: Question): Promise<Finding[]> {
         )
       : [];
   if (pages.length) return pages;
-  if (mentioned.length && (topic === size || topic === place))
-    return parts(question);
+  if (topic && namesPart(question, mentioned))
+    return (FOR_A_PART.get(topic) ?? topic)({ ...question, isAboutPart: true });
   if (topic) return topic(question);
 
   if (mentioned.length && !isHowTo) return mentioned.map(describePart);

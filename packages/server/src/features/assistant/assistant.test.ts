@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { askAssistant } from '@home-equipment/data/api/assistant';
 
+import { makeManual } from '../../../../label-reader/test/make-manual';
 import { QUESTIONS } from '../../../test/assistant-questions';
 import { startTestServer } from '../../../test/harness';
+import { isIndexed } from '../search/pages';
 
 import { openModel } from './model';
 
@@ -138,6 +141,19 @@ test('cites the asset, and suggests parts and requests', async () => {
   ]);
 });
 
+test.each([
+  ['When did I install the igniter?', /^[^\n]*Replaced igniter$/],
+  ['When was the anode rod changed?', /^No service is logged/],
+  ['How much does a furnace filter cost?', /^I don't know[^]*FILXXCAR0016/],
+  ['Is it time to replace the air filter?', /overdue/],
+])(
+  'answers "%s" about the part, not its unit',
+  async (text, expected) => {
+    expect((await ask(text)).text).toMatch(expected);
+  },
+  30_000,
+);
+
 test('knows nothing of another property', async () => {
   expect(await ask('How old is the boiler?')).toMatchObject({
     text: expect.stringContaining('no boiler on record'),
@@ -200,7 +216,11 @@ test("takes a model's wording only if its numbers are among the facts", async ()
   const question = {
     text: 'which igniter?',
     assets: [furnace],
-    home: { today: '2026-01-01', list: async () => [] },
+    home: {
+      today: '2026-01-01',
+      list: async () => [],
+      loadedFitsOf: async () => [],
+    },
   };
   const plain = 'Igniter, LH33ZG001.';
   const wordings = [];
@@ -210,3 +230,24 @@ test("takes a model's wording only if its numbers are among the facts", async ()
   expect(wordings).toEqual(['Buy LH33ZG001.', plain, plain, plain]);
   expect(received.messages[0].content).toContain('80,000 BTU');
 }, 60_000);
+
+test('quotes the page of a manual', async () => {
+  const file = await makeManual([
+    ['Welcome'],
+    ['Code 45: the control circuit is locked out.'],
+    ['To reset the furnace, switch it off for a minute.'],
+  ]);
+  const manual = await owner.newDocument(home, file, {
+    assetId: furnace.id,
+    kind: 'manual',
+    title: 'Furnace manual',
+  });
+  while (!(await isIndexed(server.services.db, manual.fileKey)))
+    await pause(100);
+  expect((await ask('The furnace shows code 45')).citedPages).toEqual([
+    { documentId: manual.id, title: 'Furnace manual', page: 2 },
+  ]);
+  expect((await ask('How do I reset the furnace?')).text).toMatch(
+    /page 3.*switch it off/,
+  );
+}, 120_000);

@@ -19,6 +19,7 @@ export interface Question {
   /** The assets that it names, else all of them. */
   assets: Asset[];
   namesAssets: boolean;
+  isAboutPart?: boolean;
 }
 
 /** One line of a reply, with what backs it. */

@@ -48,7 +48,8 @@ function outlook(asset: Asset, home: Home): Finding {
   const { minYears, maxYears } = life;
   const typical = `${known}, and this type typically lasts ${minYears === maxYears ? minYears : `${minYears} to ${maxYears}`} years.`;
   if (!age) return about(asset, typical);
-  let verdict = 'It should have years left, so a repair usually makes sense.';
+  let verdict =
+    'It is still short of that, so a modest repair usually makes sense.';
   if (age.months >= minYears * 12)
     verdict = "Compare any large repair with a new unit's price.";
   if (age.months >= maxYears * 12)

@@ -17,12 +17,23 @@ export interface UnitPart {
 
 export async function partsOf({ assets, home }: Question): Promise<UnitPart[]> {
   const stored = await home.list('part');
-  return assets.flatMap(asset =>
-    blueprintOf(
+  const fits = await Promise.all(assets.map(home.loadedFitsOf));
+  return assets.flatMap((asset, index) => {
+    const all = blueprintOf(
       asset,
       stored.filter(({ assetId }) => assetId === asset.id),
-    ).map(part => ({ asset, part })),
-  );
+      { loadedFits: fits[index] },
+    );
+    const known = new Set(
+      all.filter(isIdentified).map(part => part.description.toLowerCase()),
+    );
+    return all
+      .filter(
+        part =>
+          isIdentified(part) || !known.has(part.description.toLowerCase()),
+      )
+      .map(part => ({ asset, part }));
+  });
 }
 
 export function describePart({ asset, part }: UnitPart): Finding {
@@ -53,6 +64,21 @@ export async function namedParts(question: Question): Promise<UnitPart[]> {
     asked,
     await partsOf(question),
     ({ part }) => `${part.description} ${part.slot ?? ''} ${part.partNumber}`,
+  );
+}
+
+/** Whether it names a part outright, by its last word: "filter", where "air" alone would not. */
+export function namesPart(
+  { text, assets, namesAssets }: Question,
+  candidates: UnitPart[],
+): boolean {
+  const asked = withoutNames(text, namesAssets ? assets : []);
+  return (
+    closest(
+      asked,
+      candidates,
+      ({ part }) => part.description.split(' ').at(-1) ?? '',
+    ).length > 0
   );
 }
 

@@ -8,18 +8,18 @@ import { about, type Question, type Topic } from '../reply';
 import { withoutNames } from '../subject';
 import { closest } from '../words';
 
-/** Keeps the items that the question singles out, or all of them. */
+/** Keeps the items that the question singles out. With none, all of them, unless it is about one part. */
 function narrow<Item>(
-  { text, assets, namesAssets }: Question,
+  { text, assets, namesAssets, isAboutPart }: Question,
   items: Item[],
   wordsOf: (item: Item) => string,
 ): Item[] {
   const asked = withoutNames(text, namesAssets ? assets : []).replace(
-    /\b(servic|maint|replac|chang|repair)\w*/g,
+    /\b(servic|maint|replac|chang|repair|install)\w*/g,
     '',
   );
   const found = closest(asked, items, wordsOf);
-  return found.length ? found : items;
+  return found.length || isAboutPart ? found : items;
 }
 
 export const due: Topic = async question => {
@@ -30,13 +30,14 @@ export const due: Topic = async question => {
       .filter(task => task.assetId === asset.id)
       .map(task => ({ asset, task, date: dueAt(task, asset) })),
   );
-  if (!all.length)
+  const found = narrow(question, all, ({ task }) => task.title);
+  if (!found.length)
     return [
       {
         text: "No maintenance task is recorded for that. Add one on the asset's Lifecycle tab.",
       },
     ];
-  return narrow(question, all, ({ task }) => task.title)
+  return found
     .sort((a, b) => a.date.localeCompare(b.date))
     .map(({ asset, task, date }) => {
       const late = daysBetween(date, home.today);
@@ -59,8 +60,9 @@ export const history: Topic = async question => {
       .filter(entry => entry.assetId === asset.id)
       .map(entry => ({ asset, entry })),
   );
-  if (!all.length) return [{ text: 'No service is logged for that.' }];
-  return narrow(question, all, ({ entry }) => entry.description)
+  const found = narrow(question, all, ({ entry }) => entry.description);
+  if (!found.length) return [{ text: 'No service is logged for that.' }];
+  return found
     .sort((a, b) => b.entry.date.localeCompare(a.entry.date))
     .map(({ asset, entry }) =>
       about(

@@ -1,0 +1,21 @@
+import { safetySteps } from './safety';
+
+test.each([
+  ['It smells like rotten eggs in the basement', /^Leave/],
+  ['I hear propane hissing', /^Leave/],
+  ['Carbon monoxide detector keeps beeping', /fresh air/],
+  ['Smoke is coming out of the dryer', /breaker/],
+  ['There is a burning smell from the panel', /breaker/],
+])('warns about "%s"', (message, steps) => {
+  expect(safetySteps(message)).toMatch(steps);
+});
+
+test.each([
+  'How old is the gas water heater?',
+  'When does the smoke alarm expire?',
+  'Is the CO alarm due for a test during the spring?',
+  'Which spark plug does the mower take?',
+  'Do I have a fire extinguisher?',
+])('lets "%s" pass', message => {
+  expect(safetySteps(message)).toBeNull();
+});
