@@ -8,7 +8,7 @@ const REQUIRED = ['brand', 'model', 'part', 'partnumber', 'source'];
 /** A parts catalogue's rows. One faulty row refuses the file, with its number. */
 export function readCatalog(bytes: Uint8Array): CatalogRow[] {
   const { data, errors, meta } = Papa.parse<Record<string, string>>(
-    decodeText(bytes),
+    decodeText(bytes).replace(/\r\n?/g, '\n'),
     {
       header: true,
       skipEmptyLines: 'greedy',

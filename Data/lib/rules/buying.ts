@@ -46,12 +46,19 @@ export function tasksOfPart(
   );
 }
 
+const NEEDS_NO_NEW_PART = /^(inspect|check|clean|test)\b/i;
+
+/** When it is next to be replaced. */
 export function partDueAt(
   part: BlueprintPart,
   asset: Asset,
   tasks: LifecycleTask[],
 ): CalendarDate | undefined {
   return tasksOfPart(part, tasks)
+    .filter(
+      task =>
+        !NEEDS_NO_NEW_PART.test(task.title) || /replace/i.test(task.title),
+    )
     .map(task => dueAt(task, asset))
     .sort()[0];
 }

@@ -6,6 +6,7 @@ import { type BlueprintPart, isIdentified, partKey } from './blueprint';
 /** A number from elsewhere, which the user can accept. */
 export interface PartSuggestion {
   key: string;
+  page?: number;
   /** The empty place that it fills. Without one it becomes a part of its own. */
   target: BlueprintPart | undefined;
   name: Pick<PartFields, 'description' | 'kind'>;
@@ -58,12 +59,15 @@ export function manualSuggestions(
         key: `size:${size}`,
         target: bySize,
         name: { description: bySize?.description ?? 'Filter', kind: 'filter' },
-        fields: { size, ...cite(page) },
+        page,
+        // A part that has a number keeps that number's page.
+        fields: { size, ...(!bySize?.partNumber && cite(page)) },
       })),
     ...parts
       .filter(({ partNumber }) => lacks(blueprint, 'partNumber', partNumber))
       .map(({ partNumber, description, kind, page }): PartSuggestion => ({
         key: `part:${partNumber}`,
+        page,
         target: open.find(
           part => !part.partNumber && endsWithName(description, part),
         ),

@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import { part } from '@home-equipment/data/entities/part';
 import { newId } from '@home-equipment/data/ids';
 import { slotPartId } from '@home-equipment/data/rules/blueprint';
-import { shoppingList, shoppingText } from '@home-equipment/data/rules/buying';
+import {
+  partDueAt,
+  shoppingList,
+  shoppingText,
+} from '@home-equipment/data/rules/buying';
 import {
   identityChanges,
   manualSuggestions,
@@ -207,4 +211,19 @@ test('the shopping list sums one size however it is written', () => {
   expect(shoppingText(shoppingList(due))).toBe(
     '2 × Filter: 16x25x1\n1 × Filter: 20x25x1',
   );
+});
+
+test('a part is due for its replacement, not for an inspection', () => {
+  const task = (title, intervalDays) => ({
+    title,
+    intervalDays,
+    assetId: place.id,
+    partSlot: 'water-filter',
+    lastDoneAt: '2026-01-01',
+  });
+  const tasks = [
+    task('Inspect the filter', 10),
+    task('Replace the filter', 30),
+  ];
+  expect(partDueAt(filterOf(fridge, []), fridge, tasks)).toBe('2026-01-31');
 });

@@ -123,7 +123,7 @@ export default function useManualOffers(
           isTask: false,
           title: suggestion.name.description,
           value: suggestion.fields.partNumber ?? suggestion.fields.size ?? '',
-          page: suggestion.fields.manualPage ?? 1,
+          page: suggestion.page ?? 1,
           writes: acceptSuggestion(asset, suggestion),
         })),
         ...(hasTasks ? taskOffers(blueprint, findings, today) : []),
