@@ -1,6 +1,5 @@
 import { formatDate } from '@home-equipment/data/dates';
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
-import type { Part } from '@home-equipment/data/entities/part';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 import { formatCents } from '@home-equipment/data/money';
@@ -9,20 +8,19 @@ import {
   ageOf,
   formatAge,
 } from '@home-equipment/data/rules/age';
+import {
+  FIT_LABELS,
+  isIdentified,
+  originLabel,
+} from '@home-equipment/data/rules/blueprint';
 import { costOf, spendingOf } from '@home-equipment/data/rules/costs';
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import type { Services } from '../../services';
 
 import { type Holdings, partsUsedIn } from './load';
 import type { Report } from './pdf';
 import { addPicture } from './pictures';
-
-const ORIGINS: Record<NonNullable<Part['origin']>, string> = {
-  catalog: 'Catalogue',
-  manual: 'Manual',
-  photo: 'Label photo',
-  typed: 'Typed',
-};
 
 function lines(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join('\n');
@@ -60,17 +58,19 @@ function addIdentity(report: Report, asset: Asset, held: Holdings): void {
   ]);
 }
 
-async function addParts(report: Report, { parts }: Holdings): Promise<void> {
-  const known = parts.filter(
-    part => !part.dismissed && (part.partNumber || part.size),
-  );
+async function addParts(
+  report: Report,
+  asset: Asset,
+  { parts }: Holdings,
+): Promise<void> {
+  const known = blueprintOf(asset, parts).filter(isIdentified);
   if (!known.length) return;
   report.heading('Parts');
   await report.table(
     [
       { title: 'Part', width: 5 },
       { title: 'Number and size', width: 5 },
-      { title: 'Source', width: 3 },
+      { title: 'Source', width: 4 },
       { title: 'Qty', width: 1, align: 'right' },
     ],
     known.map(part => [
@@ -79,10 +79,7 @@ async function addParts(report: Report, { parts }: Holdings): Promise<void> {
         part.partNumber && `${part.maker} ${part.partNumber}`.trim(),
         part.size,
       ),
-      lines(
-        !!part.origin && ORIGINS[part.origin],
-        !!part.manualPage && `Page ${part.manualPage}`,
-      ),
+      lines(originLabel(part), !!part.fit && FIT_LABELS[part.fit]),
       String(part.qty),
     ]),
   );
@@ -173,7 +170,7 @@ export async function addAssetRecord(
     height: 200,
   });
   addIdentity(report, asset, held);
-  await addParts(report, held);
+  await addParts(report, asset, held);
   await addHistory(report, held);
   await addCosts(report, held);
   await addReceiptPages(report, services, held);
