@@ -17,6 +17,7 @@ import { costOf, spendingOf } from '@home-equipment/data/rules/costs';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import type { Services } from '../../services';
+import { findLoadedFits } from '../blueprint/loaded-fits';
 
 import { type Holdings, partsUsedIn } from './load';
 import type { Report } from './pdf';
@@ -60,10 +61,12 @@ function addIdentity(report: Report, asset: Asset, held: Holdings): void {
 
 async function addParts(
   report: Report,
+  { db }: Services,
   asset: Asset,
   { parts }: Holdings,
 ): Promise<void> {
-  const known = blueprintOf(asset, parts).filter(isIdentified);
+  const loadedFits = await findLoadedFits(db, asset);
+  const known = blueprintOf(asset, parts, { loadedFits }).filter(isIdentified);
   if (!known.length) return;
   report.heading('Parts');
   await report.table(
@@ -170,7 +173,7 @@ export async function addAssetRecord(
     height: 200,
   });
   addIdentity(report, asset, held);
-  await addParts(report, asset, held);
+  await addParts(report, services, asset, held);
   await addHistory(report, held);
   await addCosts(report, held);
   await addReceiptPages(report, services, held);

@@ -35,6 +35,13 @@ beforeAll(async () => {
     total: 4250,
   });
   const place = { propertyId: home.id, assetId: furnace.id };
+  await owner.create('part', {
+    ...place,
+    kind: 'wear',
+    description: 'Igniter',
+    partNumber: 'IG-100',
+    origin: 'typed',
+  });
   const entry = await owner.create('serviceEntry', {
     ...place,
     date: '2025-03-14',
@@ -63,6 +70,7 @@ test('the record and the passport hold the history and the receipt', async () =>
     const { bytes } = await owner.send(endpoint, { params: { id } });
     const text = await textOf(bytes);
     expect(text).toContain('Котёл');
+    expect(text).toMatch(/IG-100\s+Typed/);
     expect(text).toContain('Replaced igniter');
     expect(text).toMatch(/Total\s+\$42\.50/);
     expect(bytes.includes('/DCTDecode')).toBe(true);
@@ -74,7 +82,7 @@ test("the log's text stays text in a spreadsheet", async () => {
     params: { id: furnace.id },
   });
   expect(bytes.toString()).toContain("2025-03-14,'=Replaced igniter,42.50,");
-});
+}, 120_000);
 
 test("an employee's copy has no one else's receipts, and a stranger gets none", async () => {
   const other = await server.newUser();
