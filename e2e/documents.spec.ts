@@ -1,0 +1,206 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { getAccount } from '@home-equipment/data/api/auth';
+import { scanNameplate } from '@home-equipment/data/api/scans';
+
+import { drawPlate } from '../packages/label-reader/test/draw-plate';
+import { makeManual } from '../packages/label-reader/test/make-manual';
+import { HOME } from '../packages/server/test/harness';
+
+import { expect, test } from './fixtures';
+
+const PLATE = { brand: 'Carrier', model: '59SC5A060', serial: '2319A40721' };
+
+const button = (page, name) =>
+  page.getByRole('button', { name }).filter({ visible: true }).last();
+
+async function newFurnace(server) {
+  const user = await server.newUser({ plan: 'pro' });
+  const home = await user.newProperty();
+  const furnace = await user.newAsset(home, { name: 'Furnace' });
+  return { user, home, furnace };
+}
+
+async function openDocuments(page) {
+  await button(page, /^Furnace/).click();
+  await page.getByRole('tab', { name: 'Documents' }).click();
+}
+
+async function choose(page, source, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  await (await chooser).setFiles(files);
+}
+
+async function pdf(name, ...content) {
+  const buffer = await makeManual(...content);
+  return { name, mimeType: 'application/pdf', buffer };
+}
+
+async function photo(name, seed) {
+  const buffer = await drawPlate({ ...PLATE, seed });
+  return { name, mimeType: 'image/jpeg', buffer };
+}
+
+test('acceptance 12: deleting an asset removes its documents, parts, tasks and logs, and frees its AI slot', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const user = await server.newUser({ plan: 'pro' });
+  const home = await user.newProperty();
+  const documentId = await user.upload(home, await drawPlate(PLATE));
+  const { scanId } = await user.call(scanNameplate, {
+    body: { documentId, position: HOME },
+  });
+  const furnace = await user.newAsset(home, { name: 'Furnace', scanId });
+  const on = { propertyId: home.id, assetId: furnace.id };
+  await user.create('document', { ...on, id: documentId, kind: 'photo' });
+  await user.newDocument(home, await makeManual(), { ...on, kind: 'manual' });
+  await user.create('part', { ...on, kind: 'filter', description: 'Filter' });
+  await user.create('lifecycleTask', {
+    ...on,
+    title: 'Clean the trap',
+    intervalDays: 90,
+  });
+  await user.create('serviceEntry', {
+    ...on,
+    date: '2024-03-01',
+    description: 'Tune-up',
+  });
+  const storedFiles = () =>
+    readdirSync(path.join(server.dataFolder, 'files'), {
+      recursive: true,
+      withFileTypes: true,
+    }).filter(file => file.isFile() && file.parentPath.includes(user.id));
+  const aiAssets = async () =>
+    (await user.call(getAccount)).owners[0].usage.aiAssets;
+  expect(await aiAssets()).toBe(1);
+
+  await signIn(user);
+  await openDocuments(page);
+  // Two originals, and the previews that the card asked for.
+  await expect.poll(() => storedFiles().length).toBeGreaterThanOrEqual(4);
+  await button(page, 'Delete asset').click();
+  await expect(page.getByText(/This also deletes 2 documents/)).toBeVisible();
+  await button(page, /^Delete$/).click();
+
+  await expect.poll(() => user.list('asset')).toEqual([]);
+  for (const type of ['document', 'part', 'lifecycleTask', 'serviceEntry'])
+    expect(await user.list(type)).toEqual([]);
+  await expect.poll(storedFiles).toEqual([]);
+  expect(await aiAssets()).toBe(0);
+});
+
+test('a search opens an added manual at the page with the words', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await signIn((await newFurnace(server)).user);
+  await openDocuments(page);
+  await button(page, 'Add documents').click();
+  await choose(page, 'Choose files', [
+    await pdf('Owners_guide.pdf'),
+    await pdf('Warranty.pdf', [['Terms']], { userPassword: 'secret' }),
+  ]);
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Manual · 3 pages · \d+ KB$/)).toBeVisible();
+  await expect(page.getByText(/This PDF has a password/)).toBeVisible();
+
+  await button(page, /^Search$/).click();
+  await page.getByRole('searchbox').last().fill('flashing pressure switch');
+  await button(page, /Owners guide.*Page 2/).click();
+  await expect(page.getByRole('img', { name: 'Page 2 of 3' })).toBeInViewport();
+  const pageNumber = page.getByLabel('Page number');
+  await expect(pageNumber).toHaveValue('2');
+  await pageNumber.fill('1');
+  await expect(page.getByRole('img', { name: 'Page 1 of 3' })).toBeInViewport();
+});
+
+test('a document is opened, shared, renamed, moved and deleted', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { user, home, furnace } = await newFurnace(server);
+  const boiler = await user.newAsset(home, { name: 'Boiler' });
+  const { id } = await user.newDocument(home, await drawPlate(PLATE), {
+    assetId: furnace.id,
+    title: 'Wiring',
+  });
+  await signIn(user);
+  await openDocuments(page);
+  await button(page, /^Wiring/).click();
+  await expect(page.getByRole('img', { name: 'Wiring' }).first()).toBeVisible();
+
+  await button(page, 'Document options').click();
+  const download = page.waitForEvent('download');
+  await button(page, /^Share$/).click();
+  expect((await download).suggestedFilename()).toBe('Wiring.jpg');
+
+  await button(page, 'Document options').click();
+  await button(page, 'Rename or move').click();
+  await page.getByLabel('Title').fill('Wiring diagram');
+  await page
+    .getByRole('combobox', { name: 'Kind' })
+    .selectOption({ label: 'Photo' });
+  await page
+    .getByRole('combobox', { name: 'Asset' })
+    .selectOption({ label: 'Boiler' });
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => user.get('document', id))
+    .toMatchObject({
+      title: 'Wiring diagram',
+      kind: 'photo',
+      assetId: boiler.id,
+    });
+
+  await button(page, 'Document options').click();
+  await button(page, /^Delete$/).click();
+  await expect(page.getByText('Delete “Wiring diagram”?')).toBeVisible();
+  await button(page, /^Delete$/).click();
+  await expect(button(page, 'Add documents')).toBeVisible();
+  await expect.poll(() => user.list('document')).toEqual([]);
+});
+
+test('with no signal, a kept manual is found and opened, and photos wait to become one document', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const { user, home, furnace } = await newFurnace(server);
+  await user.newDocument(home, await makeManual(), {
+    assetId: furnace.id,
+    kind: 'manual',
+    title: 'Install guide',
+  });
+  await signIn(user);
+  await openDocuments(page);
+  await button(page, 'Keep offline').click();
+  await expect(page.getByText('Available offline')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Add documents').click();
+  await choose(page, 'Choose photos', [
+    await photo('Permit.jpg', 1),
+    await photo('Back.jpg', 2),
+  ]);
+  await page.getByRole('switch', { name: 'Pages of one document' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+
+  await button(page, /^Search$/).click();
+  await page.getByRole('searchbox').last().fill('install');
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await button(page, /^Install guide/).click();
+  await expect(page.getByRole('img', { name: 'Page 1 of 3' })).toBeVisible();
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => user.list('document'), { timeout: 45_000 })
+    .toContainEqual(expect.objectContaining({ title: 'Permit', pageCount: 2 }));
+});
