@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Page from '@app/components/Page';
 import type { Action } from '@app/components/types';
 import { useCurrentProperty, useDevice, useProperties } from '@app/data';
+import { useDeclineSignInLinks } from '@app/features/auth';
 import { SearchResults } from '@app/features/search';
 import useToast from '@app/hooks/useToast';
 
@@ -16,6 +17,7 @@ export default function HomeScreen(): ReactElement | null {
   const property = useCurrentProperty();
   const hasSeveral = useProperties().length > 1;
   const [query, setQuery] = useState('');
+  useDeclineSignInLinks();
   if (!property) return null;
 
   const switcher: Action = {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import Banner from '@app/components/Banner';
@@ -7,6 +8,7 @@ import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import { useAccount, useDevice, useSession } from '@app/data';
+import { useDeclineSignInLinks } from '@app/features/auth';
 import { PendingInvitations } from '@app/features/sharing';
 import usePending from '@app/hooks/usePending';
 
@@ -15,9 +17,11 @@ import usePropertyForm from '../hooks/usePropertyForm';
 import PropertyFields from './PropertyFields';
 
 export default function FirstProperty(): ReactElement {
+  const navigation = useNavigation();
   const device = useDevice();
   const { signOut } = useSession();
   const { user } = useAccount();
+  useDeclineSignInLinks();
   const form = usePropertyForm();
   const save = usePending(
     form.handleSubmit(values => device.create('property', values)),
@@ -36,6 +40,12 @@ export default function FirstProperty(): ReactElement {
       </Block>
       <Group footer={`Signed in as ${user.email}`}>
         <Row button title="Sign out" onPress={() => signOut()} />
+        <Row
+          button
+          destructive
+          title="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Group>
     </Page>
   );
