@@ -96,8 +96,8 @@ export default function TextField<Values extends FieldValues, Output>({
       accessory={
         (chips || accessory) && (
           <>
-            {chips}
             {accessory}
+            {chips}
           </>
         )
       }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { formatDate } from '@home-equipment/data/dates';
+import { changedFields } from '@home-equipment/data/edits';
 import type { Receipt, receipt } from '@home-equipment/data/entities/receipt';
 
 import type { Write } from '@app/data';
@@ -40,7 +41,12 @@ export function writesToSave(
   }
   writes.push(
     before
-      ? { action: 'update', type: 'receipt', id, fields }
+      ? {
+          action: 'update',
+          type: 'receipt',
+          id,
+          fields: changedFields('receipt', before, fields),
+        }
       : { action: 'create', type: 'receipt', id, fields },
   );
   if (before?.documentId && before.documentId !== documentId)

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { today } from '@home-equipment/data/dates';
+import { changedFields } from '@home-equipment/data/edits';
 import type { Document } from '@home-equipment/data/entities/document';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import {
@@ -86,7 +87,12 @@ export function writesToSave(
   const { propertyId, assetId } = fields;
   const writes: Write[] = [
     saved
-      ? { action: 'update', type: 'serviceEntry', id: entryId, fields }
+      ? {
+          action: 'update',
+          type: 'serviceEntry',
+          id: entryId,
+          fields: changedFields('serviceEntry', saved, fields),
+        }
       : { action: 'create', type: 'serviceEntry', id: entryId, fields },
   ];
   for (const photoId of photoIds) {

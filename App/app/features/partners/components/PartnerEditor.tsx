@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
+import { changedFields } from '@home-equipment/data/edits';
 import { type Partner, partner } from '@home-equipment/data/entities/partner';
 import { newId } from '@home-equipment/data/ids';
 
@@ -60,7 +61,12 @@ export default function PartnerEditor({
   const save = handleSubmit(async fields => {
     const writes: Write[] = [
       saved
-        ? { action: 'update', type: 'partner', id, fields }
+        ? {
+            action: 'update',
+            type: 'partner',
+            id,
+            fields: changedFields('partner', saved, fields),
+          }
         : { action: 'create', type: 'partner', id, fields },
     ];
     for (const [assetId, isAssigned] of Object.entries(choices)) {
