@@ -31,12 +31,10 @@ async function openWithStore(stores) {
   jest
     .spyOn(storePurchases, 'products')
     .mockResolvedValue([{ id: 'pro', displayPrice: '$4.99' }]);
-  jest
-    .spyOn(storePurchases, 'buy')
-    .mockResolvedValue({
-      status: 'purchased',
-      purchase: { store: 'apple', token: 'signed', finish },
-    });
+  jest.spyOn(storePurchases, 'buy').mockResolvedValue({
+    status: 'purchased',
+    purchase: { store: 'apple', token: 'signed', finish },
+  });
   await renderWithData(PlansScreen, { server, wrapper: InterfaceProvider });
   return { server, finish };
 }

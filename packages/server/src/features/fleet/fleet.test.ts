@@ -243,13 +243,11 @@ describe('dossier', () => {
     };
     await db.insert(recallNotices).values({ number: notice.number, notice });
     await db.delete(recallFeed);
-    await db
-      .insert(recallFeed)
-      .values({
-        publishedFrom: '2026-05-04',
-        revision: '2',
-        succeededAt: new Date(),
-      });
+    await db.insert(recallFeed).values({
+      publishedFrom: '2026-05-04',
+      revision: '2',
+      succeededAt: new Date(),
+    });
     expect(await csvOf(downloadDossier, { format: 'csv' })).toMatchObject([
       { 'Recall status': 'May be affected' },
     ]);

@@ -83,16 +83,14 @@ export async function runScan<Reading>(
     const paidId = await paidScanId(writer.tx);
     if (paidId) return paidId;
     const id = newId();
-    await writer.tx
-      .insert(scans)
-      .values({
-        id,
-        ownerId: owner.id,
-        propertyId: property.id,
-        documentId,
-        fileKey,
-        kind,
-      });
+    await writer.tx.insert(scans).values({
+      id,
+      ownerId: owner.id,
+      propertyId: property.id,
+      documentId,
+      fileKey,
+      kind,
+    });
     await writer.tx
       .insert(usageCounters)
       .values({

@@ -61,15 +61,13 @@ export async function giveGrant(
 ): Promise<void> {
   const companyId = role === 'employee' ? owner.companyId : null;
   await tx.delete(memberships).where(sharesOf(owner.id, userId));
-  await tx
-    .insert(memberships)
-    .values(
-      [...new Set(propertyIds)].map(propertyId => ({
-        userId,
-        propertyId,
-        ownerId: owner.id,
-        companyId,
-        role,
-      })),
-    );
+  await tx.insert(memberships).values(
+    [...new Set(propertyIds)].map(propertyId => ({
+      userId,
+      propertyId,
+      ownerId: owner.id,
+      companyId,
+      role,
+    })),
+  );
 }
