@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { formatDate } from '@home-equipment/data/dates';
+import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import {
   type LifecycleTask,
@@ -39,6 +40,8 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
   const today = useToday();
   const confirm = useConfirm();
   const leave = useLeave();
+  // As it was when the form opened, so that saving undoes nothing that synced in since.
+  const [opened] = useState(task);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskForm),
     defaultValues: {
@@ -53,11 +56,11 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
   const due = timing && dueAt({ createdAt: today, ...task, ...timing }, asset);
 
   const save = handleSubmit(async values => {
-    if (task) {
+    if (opened) {
+      const changes = changedFields('lifecycleTask', opened, values);
       // A changed interval is no longer the maker's or the trade's.
-      const source =
-        values.intervalDays === task.intervalDays ? task.source : 'user';
-      await device.update('lifecycleTask', task.id, { ...values, source });
+      if ('intervalDays' in changes) changes.source = 'user';
+      await device.update('lifecycleTask', opened.id, changes);
     } else {
       await device.create('lifecycleTask', {
         ...values,
