@@ -58,16 +58,11 @@ export default defineConfig({
         find: /^@react-native-vector-icons\/material-design-icons$/,
         replacement: '@react-native-vector-icons/material-design-icons/static',
       },
-      // op-sqlite's worker imports the binary as a file address.
-      {
-        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
-        replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url',
-      },
     ],
   },
   worker: { format: 'es' },
   optimizeDeps: {
-    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    exclude: ['@sqlite.org/sqlite-wasm'],
   },
   build: {
     outDir: inApp('../dist/web'),
@@ -75,6 +70,7 @@ export default defineConfig({
     // The server's content security policy allows no inline fonts or scripts.
     assetsInlineLimit: 0,
     reportCompressedSize: false,
+    license: { fileName: 'licences.md' },
     chunkSizeWarningLimit: 4000,
     rolldownOptions: { checks: { pluginTimings: false } },
   },

@@ -129,12 +129,20 @@ export class FakeServer {
     return details;
   }
 
-  /** As after restoring an empty backup. */
-  forgetEverything() {
+  backUp() {
+    return [...this.log];
+  }
+
+  /** Goes back to a backup's records, by default to none. Files are lost. */
+  restore(backup = [], epoch = newId()) {
     this.records.clear();
     this.files.clear();
-    this.log = [];
-    this.epoch = newId();
+    this.log = [...backup];
+    this.epoch = epoch;
+    for (const { type, id, record } of backup) {
+      if (record) this.records.set(id, { type, record });
+      else this.records.delete(id);
+    }
   }
 
   /** Takes over axios and the phone's downloads. `phone.setOnline(false)` cuts both off. */

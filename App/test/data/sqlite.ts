@@ -20,6 +20,25 @@ export async function runOn(name: string, statement: string, params = []) {
     .selectObjects(statement, params.length ? params : undefined);
 }
 
+/** Puts a database file's bytes under a name. */
+export async function install(name: string, bytes: Uint8Array) {
+  const { capi, oo1, wasm } = await loadSqlite();
+  const database = new oo1.DB(':memory:');
+  const pointer = wasm.alloc(bytes.length);
+  wasm.heap8u().set(bytes, pointer);
+  database.checkRc(
+    capi.sqlite3_deserialize(
+      database,
+      'main',
+      pointer,
+      bytes.length,
+      bytes.length,
+      capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE,
+    ),
+  );
+  databases.set(name, database);
+}
+
 export function destroy(name: string) {
   databases.get(name)?.close();
   databases.delete(name);

@@ -4,8 +4,8 @@ import type { Database } from '../../db/database';
 import type { FileStore } from '../../modules/fileStore.types';
 import type { Api } from '../api/client';
 
-/** What changed: a type of record, the edit queue, stored files, or the account. */
-export type Topic = RecordType | 'queue' | 'files' | 'account';
+/** What changed: a type of record, the edit queue, stored files, a note, or the account. */
+export type Topic = RecordType | 'queue' | 'files' | 'notes' | 'account';
 
 /** What the engine's parts share. */
 export interface Context {

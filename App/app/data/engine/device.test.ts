@@ -210,7 +210,7 @@ test('a restored server gets back the records and files that it lost', async () 
   const photoId = await addPhoto();
   await device.update('asset', assetId, { nameplatePhotoId: photoId });
   await device.sync.everything();
-  server.forgetEverything();
+  server.restore();
   await device.update('asset', assetId, { place: 'Attic' });
   await device.sync.everything();
   expect(server.all('asset')).toMatchObject([

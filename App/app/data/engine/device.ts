@@ -18,7 +18,7 @@ import { Downloads } from './downloads';
 import { Overlay } from './overlay';
 import { listRecords, type RecordQuery } from './queries';
 import { discardRefused, retryRefused } from './refused';
-import { readSetting } from './rows';
+import { readSetting, writeSetting } from './rows';
 import { type Lock, SyncRunner } from './syncRunner';
 import { Uploads } from './uploads';
 import { applyWrites, type CreateOptions, type Write } from './writes';
@@ -40,6 +40,9 @@ export interface Backlog {
   /** Null until the first sync on this device is complete. */
   lastSyncedAt: string | null;
 }
+
+/** The colon keeps notes apart from the engine's own settings. */
+type NoteName = `${string}:${string}`;
 
 const TICK_MS = 60_000;
 
@@ -152,6 +155,16 @@ export class Device {
       if (!record) throw notFound();
       return overlay.planDeletion({ type, record });
     });
+  }
+
+  /** A note stays on this device, with the account's data. Its name starts with its feature's and a colon. */
+  readNote<Value>(name: NoteName): Promise<Value | null> {
+    return readSetting<Value>(this.sql, name);
+  }
+
+  async keepNote(name: NoteName, value: unknown): Promise<void> {
+    await writeSetting(this.sql, name, value);
+    await this.context.changed(['notes']);
   }
 
   /** Resolves once every queued edit is pushed and every change pulled. */

@@ -1,0 +1,103 @@
+// What release 0.1.0 left on a phone must open whole in every later one. Never make its files again.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { act, render, waitFor } from '@testing-library/react-native';
+
+import { sync } from '@home-equipment/data/api/sync';
+import { RECORD_TYPES } from '@home-equipment/data/records';
+
+import { openKeyValueStore } from '@app/db/keyValueStore';
+import { fileStore } from '@app/modules/fileStore';
+import { createStore } from '@app/redux/store';
+
+import { FakeServer } from '../../test/data/fakeServer';
+import saved from '../../test/data/release-0.1.0/device.json';
+import { install } from '../../test/data/sqlite';
+import { phone } from '../../test/phone';
+
+import { DataProvider, useDevice, useSession } from '.';
+import { listRefused } from './engine/refused';
+import { searchRecords } from './engine/search';
+
+const DATABASE = '../../test/data/release-0.1.0/records.sqlite';
+
+async function startOnSavedPhone() {
+  await install(
+    saved.databaseName,
+    readFileSync(path.join(__dirname, DATABASE)),
+  );
+  const storage = openKeyValueStore();
+  for (const [key, value] of Object.entries(saved.storage))
+    await storage.setItem(key, value);
+  for (const [key, content] of Object.entries(saved.files))
+    await fileStore.write(key, new TextEncoder().encode(content));
+  phone.secrets = new Map(Object.entries(saved.secrets));
+
+  let device;
+  const Ready = () => void (device = useDevice());
+  function Root() {
+    const { status, error } = useSession();
+    if (error) throw error;
+    return status === 'ready' ? <Ready /> : null;
+  }
+  const persisted = createStore(storage);
+  render(
+    <DataProvider store={persisted}>
+      <Root />
+    </DataProvider>,
+  );
+  await waitFor(() => expect(device).toBeDefined(), { timeout: 60_000 });
+  return { device, state: persisted.store.getState() };
+}
+
+test("the first release's data opens whole, and its queue is sent", async () => {
+  const server = new FakeServer(saved.server.account).install();
+  server.restore(saved.server.log, saved.server.epoch);
+  phone.setOnline(false);
+  const { device, state } = await startOnSavedPhone();
+  const [furnace, heater] = saved.shown.asset;
+  const [manual, photo] = saved.shown.document;
+
+  expect(state.preferences).toMatchObject({
+    serverUrl: 'http://server.test',
+    selectedPropertyId: saved.shown.property[1].id,
+    notifications: { reminders: true, recalls: false },
+  });
+  for (const [type, records] of Object.entries(saved.shown)) {
+    expect(RECORD_TYPES).toContain(type);
+    expect(await device.list(type)).toMatchObject(records);
+  }
+  expect((await searchRecords(device.sql, 'ab120x')).asset).toMatchObject([
+    furnace,
+  ]);
+  expect(await device.readNote(`requests:${furnace.id}`)).toMatchObject([
+    { message: 'No heat.', status: 'failed' },
+  ]);
+  const { key } = await device.downloads.open(manual, 'original');
+  expect(Buffer.from(await fileStore.read(key)).toString()).toBe(
+    '%PDF the kept manual',
+  );
+  expect(device.backlog.get()).toMatchObject({ pending: 6, refused: 1 });
+
+  await act(async () => {
+    phone.setOnline(true);
+    await device.sync.everything();
+  });
+  expect(server.callsTo(sync)[0].body.cursor).toEqual({
+    epoch: saved.server.epoch,
+    feeds: { account: saved.server.log.length },
+  });
+  expect(server.all('asset')).toMatchObject([
+    { id: furnace.id, place: 'Behind the stairs' },
+    { id: heater.id, nameplatePhotoId: photo.id },
+  ]);
+  expect(await server.files.get(photo.id).text()).toBe('content of plate.jpg');
+  expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 1 });
+  expect(await listRefused(device.sql)).toMatchObject([
+    {
+      message: 'Only the owner can change this.',
+      fields: { phone: '555-0100' },
+    },
+  ]);
+});
