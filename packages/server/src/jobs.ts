@@ -3,11 +3,13 @@ import { type ConstructorOptions, fromDrizzle, PgBoss } from 'pg-boss';
 
 import type { Database } from './database/open';
 
-export interface JobOptions {
+export interface JobOptions<Input> {
   /** A cron expression, in UTC. */
   schedule?: string;
   /** How long a run may take before it counts as lost with its server, and is tried again. */
   timeoutSeconds?: number;
+  /** All the work that is left, going by the data. It replaces the queue at start, so a restore or a kill loses none. */
+  backlog?: () => Promise<Input[]>;
 }
 
 export interface Job<Input> {
@@ -21,7 +23,7 @@ export interface Job<Input> {
 export interface Jobs {
   define<Input extends object>(
     name: string,
-    options: JobOptions,
+    options: JobOptions<Input>,
     run: (input: Input) => Promise<void>,
   ): Promise<Job<Input>>;
   stop(): Promise<void>;
@@ -43,7 +45,7 @@ export async function startJobs(
   return {
     async define<Input extends object>(
       name: string,
-      { schedule, timeoutSeconds = 900 }: JobOptions,
+      { schedule, timeoutSeconds = 900, backlog }: JobOptions<Input>,
       run: (input: Input) => Promise<void>,
     ) {
       await boss.createQueue(name, {
@@ -53,6 +55,12 @@ export async function startJobs(
         expireInSeconds: timeoutSeconds,
       });
       if (schedule) await boss.schedule(name, schedule, {});
+      if (backlog && doesWork) {
+        // In this order, so that the backlog covers whatever another server had queued.
+        await boss.deleteQueuedJobs(name);
+        const jobs = (await backlog()).map(data => ({ data }));
+        if (jobs.length) await boss.insert(name, jobs);
+      }
       const wake = (): void => {
         if (workerId) boss.notifyWorker(workerId);
       };

@@ -29,6 +29,8 @@ export interface ServerOptions {
   webFolder?: string;
   /** Off for a server that lives only as long as one command. */
   runsJobs?: boolean;
+  /** The demo adds its plan switch here, so that no setting can turn it on. */
+  extraFeatures?: typeof FEATURES;
 }
 
 export interface RunningServer {
@@ -64,6 +66,7 @@ export async function startServer(
     print = console.log,
     webFolder = BUILT_WEB_APP,
     runsJobs = true,
+    extraFeatures = [],
   } = options;
   const settings = readSettings(serverSettings, env);
   const mailer = createMailer(settings, print);
@@ -109,7 +112,8 @@ export async function startServer(
       publicUrl: () => settings.PUBLIC_URL ?? url(),
     };
     const api = createApi(app, token => userOfSession(services, token));
-    for (const addFeature of FEATURES) await addFeature(api, services);
+    for (const addFeature of [...FEATURES, ...extraFeatures])
+      await addFeature(api, services);
     await app.listen({ host: settings.HOST, port: settings.PORT });
     await admitOperator(folder.path, url());
     return { url: url(), services, endpoints: api.endpoints, stop };

@@ -1,0 +1,15 @@
+import { sql } from 'drizzle-orm';
+
+import { type Database, queryRows } from '../../database/open';
+
+import type { FileToIndex } from './indexing';
+
+/** The documents' files that have pages left to read. */
+export function unindexedFiles(db: Database): Promise<FileToIndex[]> {
+  return queryRows<FileToIndex>(
+    db,
+    sql`select distinct key as "fileKey", coalesce((record->>'pageCount')::int, 1) as "pageCount"
+      from stored_files join records on type = 'document' and record->>'fileKey' = key
+      where record->>'problem' is null and not exists (select from indexed_files where file_key = key)`,
+  );
+}
