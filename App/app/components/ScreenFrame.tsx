@@ -80,7 +80,7 @@ export default function ScreenFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const { key, name } = useRoute();
   const inStack = useNavigationState(state => state.type === 'stack');
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -148,6 +148,8 @@ export default function ScreenFrame({
 
   return (
     <KeyboardAvoidingView
+      role="main"
+      testID={`screen-${name}`}
       behavior={material ? 'padding' : undefined}
       style={[styles.fill, { backgroundColor: colors.ground }]}
     >

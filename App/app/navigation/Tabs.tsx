@@ -1,6 +1,10 @@
-import { Platform } from 'react-native';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform, View } from 'react-native';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import Icon from '@app/components/Icon';
 import { ReminderScheduler } from '@app/features/lifecycle';
@@ -21,6 +25,9 @@ const TAB_ICONS: Record<string, IconName> = {
 /** Every screen but the tabs' own first ones. */
 export const INNER_SCREENS = SCREENS.filter(({ name }) => !(name in TAB_ICONS));
 
+// Phones do this unasked. Without it, a browser's Tab key walks through the tabs that are out of sight.
+enableScreens();
+
 const Tab = createBottomTabNavigator();
 
 export default function Tabs(): ReactElement {
@@ -32,6 +39,11 @@ export default function Tabs(): ReactElement {
     <>
       <ReminderScheduler />
       <Tab.Navigator
+        tabBar={props => (
+          <View role="navigation">
+            <BottomTabBar {...props} />
+          </View>
+        )}
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors.neutral,
