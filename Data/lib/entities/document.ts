@@ -35,6 +35,8 @@ export const document = declareEntity({
     serviceEntryId: orNull(id),
     kind: z.enum(DOCUMENT_KINDS),
     title: text().default(''),
+    /** What was found in a manual and turned down, so that no device offers it again. */
+    rejectedOffers: z.array(text(300)).max(5000).optional(),
   },
   serverFields: FILE_FIELDS,
   references: {

@@ -1,10 +1,12 @@
 // A real server on loopback, with a clock that tests can move. It uses PostgreSQL where TEST_DATABASE_URL is set.
+// With TEST_S3_URL too, two servers share that database and a bucket, and take the requests in turn.
 import { randomUUID } from 'node:crypto';
 import {
   cpSync,
   existsSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   renameSync,
   rmSync,
 } from 'node:fs';
@@ -13,7 +15,6 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { eq } from 'drizzle-orm';
-import pg from 'pg';
 
 import { pathOf } from '@home-equipment/data/api/endpoint';
 import { uploadFile } from '@home-equipment/data/api/files';
@@ -24,6 +25,8 @@ import { memberships, users } from '../src/database/tables';
 import { openSession } from '../src/features/auth/sessions';
 import { findOrCreateUser } from '../src/records/users';
 import { startServer } from '../src/start';
+
+import { HAS_SHARED_STORAGE, newBucket, newDatabase } from './shared-storage';
 
 const inCheckout = name =>
   fileURLToPath(new URL(`../../../${name}`, import.meta.url));
@@ -44,10 +47,15 @@ async function emptyDatabase() {
   return template;
 }
 
-async function onPostgres(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+/** By an installation's address, its servers' addresses, with the next one first. */
+const rotas = new Map();
+
+function nextServer(url, endpoint) {
+  const rota = rotas.get(url);
+  // The operator's secret opens only the server whose data folder holds it.
+  if (!rota || endpoint.path.startsWith('/api/operator/')) return url;
+  rota.push(rota.shift());
+  return rota[0];
 }
 
 /** Calls an endpoint, and gives `{ status, headers, bytes, body }`. */
@@ -59,7 +67,7 @@ export async function request(
   const form = files && new FormData();
   for (const file of files ?? []) form.append('file', new Blob([file]), 'file');
   const response = await fetch(
-    `${url}${pathOf(endpoint, params)}${query ? `?${new URLSearchParams(query)}` : ''}`,
+    `${nextServer(url, endpoint)}${pathOf(endpoint, params)}${query ? `?${new URLSearchParams(query)}` : ''}`,
     {
       method: endpoint.method,
       headers: {
@@ -80,23 +88,18 @@ export async function request(
 }
 
 export async function startTestServer(extraEnv = {}) {
-  const dataFolder = mkdtempSync(path.join(tmpdir(), 'home-equipment-'));
-  const env = {
+  const [database, bucket] = [await newDatabase(), await newBucket()];
+  const envs = Array.from({ length: HAS_SHARED_STORAGE ? 2 : 1 }, () => ({
     PORT: '0',
-    DATA_DIR: dataFolder,
+    DATA_DIR: mkdtempSync(path.join(tmpdir(), 'home-equipment-')),
     READER_WORKERS: '1',
     RECALL_FEED_URL: 'off',
+    ...database?.env,
+    ...bucket?.env,
     ...extraEnv,
-  };
-  const database =
-    process.env.TEST_DATABASE_URL && `test_${randomUUID().replaceAll('-', '')}`;
-  if (database) {
-    await onPostgres(`create database ${database}`);
-    env.DATABASE_URL = new URL(
-      `/${database}`,
-      process.env.TEST_DATABASE_URL,
-    ).href;
-  } else {
+  }));
+  const dataFolder = envs[0].DATA_DIR;
+  if (!database) {
     cpSync(await emptyDatabase(), path.join(dataFolder, 'database'), {
       recursive: true,
     });
@@ -104,25 +107,35 @@ export async function startTestServer(extraEnv = {}) {
 
   let aheadMs = 0;
   const printed = [];
-  const start = () =>
-    startServer({
-      env,
-      now: () => new Date(Date.now() + aheadMs),
-      print: text => printed.push(text),
-      webFolder: inCheckout('dist/web'),
-    });
-  let running = await start();
-  const { url } = running;
-  env.PORT = new URL(url).port;
+  const servers = [];
+  async function start() {
+    for (const env of envs) {
+      const server = await startServer({
+        env: { PUBLIC_URL: servers[0]?.url, ...env },
+        now: () => new Date(Date.now() + aheadMs),
+        print: text => printed.push(text),
+        webFolder: inCheckout('dist/web'),
+      });
+      env.PORT = new URL(server.url).port;
+      servers.push(server);
+    }
+  }
+  const stop = () => Promise.all(servers.splice(0).map(one => one.stop()));
+  await start();
+  const { url } = servers[0];
+  rotas.set(
+    url,
+    servers.map(one => one.url),
+  );
 
   async function newUser({
     plan = 'free',
     email = `${randomUUID()}@example.com`,
     timeZone = 'UTC',
   } = {}) {
-    const { db, now } = running.services;
+    const { db, now } = servers[0].services;
     const { id } = await findOrCreateUser(db, email, timeZone, now());
-    const { token } = await openSession(running.services, id);
+    const { token } = await openSession(servers[0].services, id);
     const user = {
       id,
       email,
@@ -178,12 +191,12 @@ export async function startTestServer(extraEnv = {}) {
           ...fields,
         }),
       setPlan: grantedPlan =>
-        running.services.db
+        servers[0].services.db
           .update(users)
           .set({ grantedPlan })
           .where(eq(users.id, id)),
       share: (property, other, role) =>
-        running.services.db.insert(memberships).values({
+        servers[0].services.db.insert(memberships).values({
           userId: other.id,
           propertyId: property.id,
           ownerId: id,
@@ -200,23 +213,33 @@ export async function startTestServer(extraEnv = {}) {
     /** The mail that it printed. */
     printed,
     newUser,
+    servers,
     get services() {
-      return running.services;
+      return servers[0].services;
     },
     get endpoints() {
-      return running.endpoints;
+      return servers[0].endpoints;
     },
     setDaysAhead(days) {
       aheadMs = days * 86_400_000;
     },
+    /** The keys of an owner's files, as the store itself lists them. */
+    storedKeys: async ({ id }) =>
+      bucket?.keys(id) ??
+      readdirSync(path.join(dataFolder, 'files', id)).map(
+        name => `${id}/${name}`,
+      ),
     async restart() {
-      await running.stop();
-      running = await start();
+      await stop();
+      await start();
     },
     async stop() {
-      await running.stop();
-      rmSync(dataFolder, { recursive: true, force: true });
-      if (database) await onPostgres(`drop database ${database} with (force)`);
+      rotas.delete(url);
+      await stop();
+      for (const { DATA_DIR } of envs)
+        rmSync(DATA_DIR, { recursive: true, force: true });
+      await database?.remove();
+      await bucket?.remove();
     },
   };
 }

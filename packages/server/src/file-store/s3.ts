@@ -4,16 +4,25 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { NotFound, S3 } from '@aws-sdk/client-s3';
+import {
+  NoSuchKey,
+  NotFound,
+  S3,
+  S3ServiceException,
+} from '@aws-sdk/client-s3';
+
+import { notFound, Refusal } from '@home-equipment/data/refusal';
 
 import type { DataFolder } from '../data-folder';
 import type { Settings } from '../settings';
 
 import type { FileStore } from './file-store';
 
-export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
+// A download holds its connection for as long as its client takes, so a cap would let slow ones stall all others.
+const AGENT = { maxSockets: Infinity };
+
+export function s3Client(settings: Settings): S3 {
   const {
-    S3_BUCKET: Bucket,
     S3_ACCESS_KEY_ID: accessKeyId,
     S3_SECRET_ACCESS_KEY: secretAccessKey,
   } = settings;
@@ -23,39 +32,68 @@ export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
       'Check the settings. S3_BUCKET needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.',
     );
   }
-  const s3 = new S3({
+  // It is about the library's later releases, which an operator cannot choose.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+  return new S3({
     region: settings.S3_REGION,
     endpoint: settings.S3_ENDPOINT,
+    ignoreConfiguredEndpointUrls: true,
     forcePathStyle: Boolean(settings.S3_ENDPOINT),
     credentials: { accessKeyId, secretAccessKey },
+    // In its `auto` mode, which the environment could choose, it asks the network for its region.
     defaultsMode: 'standard',
     requestChecksumCalculation: 'WHEN_REQUIRED',
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 60_000,
+      httpAgent: AGENT,
+      httpsAgent: AGENT,
+    },
   });
+}
+
+function refuse(error: Error): never {
+  if (error instanceof NoSuchKey) throw notFound();
+  // A refused HEAD request has a status and no message.
+  const status =
+    error instanceof S3ServiceException
+      ? ` (HTTP ${error.$metadata.httpStatusCode})`
+      : '';
+  console.error(
+    `The file store failed${status}: ${error.message}. Check it, and the S3 settings.`,
+  );
+  throw new Refusal(
+    503,
+    'storage_unreachable',
+    'The server cannot reach its file store. Try again shortly.',
+  );
+}
+
+export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
+  const s3 = s3Client(settings);
+  const Bucket = settings.S3_BUCKET;
 
   const read: FileStore['read'] = async Key => {
-    const { Body, ContentLength = 0 } = await s3.getObject({ Bucket, Key });
+    const { Body, ContentLength = 0 } = await s3
+      .getObject({ Bucket, Key })
+      .catch(refuse);
     return { stream: Body as Readable, size: ContentLength };
   };
   return {
     read,
     async put(Key, file) {
       const { size } = await stat(file);
-      await s3.putObject({
-        Bucket,
-        Key,
-        Body: createReadStream(file),
-        ContentLength: size,
-      });
+      const Body = createReadStream(file);
+      await s3
+        .putObject({ Bucket, Key, Body, ContentLength: size })
+        .catch(refuse)
+        .finally(() => Body.destroy());
     },
-    async has(Key) {
-      try {
-        await s3.headObject({ Bucket, Key });
-        return true;
-      } catch (error) {
-        if (error instanceof NotFound) return false;
-        throw error;
-      }
-    },
+    has: Key =>
+      s3.headObject({ Bucket, Key }).then(
+        () => true,
+        (error: Error) => (error instanceof NotFound ? false : refuse(error)),
+      ),
     withPath: (key, work) =>
       folder.withScratch(async scratch => {
         const copy = path.join(scratch, 'file');
@@ -63,7 +101,7 @@ export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
         return work(copy);
       }),
     async remove(Key) {
-      await s3.deleteObject({ Bucket, Key });
+      await s3.deleteObject({ Bucket, Key }).catch(refuse);
     },
   };
 }

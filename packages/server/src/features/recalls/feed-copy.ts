@@ -46,17 +46,27 @@ function store(
   });
 }
 
+/** True for the one caller, on any server, that starts the first copy. */
+export async function beginCopy(
+  db: Database,
+  today: CalendarDate,
+): Promise<boolean> {
+  const begun = await db
+    .insert(recallFeed)
+    .values({ publishedFrom: today, revision: randomUUID() })
+    .onConflictDoNothing()
+    .returning();
+  return begun.length > 0;
+}
+
 /** Copies the whole feed at first, resuming where it stopped, and then what was published since. */
 export async function updateCopy(
   db: Database,
   source: FeedSource,
   today: CalendarDate,
 ): Promise<void> {
-  const [feed] = await db
-    .insert(recallFeed)
-    .values({ publishedFrom: today, revision: randomUUID() })
-    .onConflictDoUpdate({ target: recallFeed.isOnly, set: { isOnly: true } })
-    .returning();
+  await beginCopy(db, today);
+  const [feed] = await db.select().from(recallFeed);
   const { copiedThrough, publishedFrom, succeededAt } =
     feed as typeof recallFeed.$inferSelect;
   if (!succeededAt) {

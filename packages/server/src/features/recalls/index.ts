@@ -12,7 +12,7 @@ import type { Services } from '../../services';
 import { readSettings, webAddress } from '../../settings';
 
 import { runRecallCheck } from './daily-check';
-import { cacheMatcher } from './feed-copy';
+import { beginCopy, cacheMatcher } from './feed-copy';
 import { lastRecallCheck } from './status';
 import { recallFeed } from './tables';
 import { warnAll, warnOnWrite } from './warnings';
@@ -43,7 +43,6 @@ export async function addRecalls(api: Api, services: Services): Promise<void> {
         await runRecallCheck(services, { feedUrl }, matcherOf);
     },
   );
-  let hasAskedForFirstCopy = false;
 
   // Covers the assets that a property had before its plan included recalls.
   api.route(checkRecalls, async ({ userId, body: { propertyId } }) => {
@@ -56,10 +55,8 @@ export async function addRecalls(api: Api, services: Services): Promise<void> {
     const refusal = featureRefusal(owner, 'recalls', now());
     if (refusal) throw refusal;
     const [feed] = await db.select().from(recallFeed);
-    if (isFetching && !feed && !hasAskedForFirstCopy) {
-      hasAskedForFirstCopy = true;
+    if (isFetching && !feed && (await beginCopy(db, todayIn('UTC', now()))))
       await daily.enqueue({});
-    }
     await warnAll(services, await matcherOf(db), { propertyId });
     const found = await listRecords(db, 'recall', { propertyId });
     return {

@@ -11,8 +11,12 @@ import { listReadable } from '../../records/access';
 import type { Services } from '../../services';
 import { runScan } from '../scans/run-scan';
 
+import { removeImagesOfDeletedReceipts } from './images';
+
 export function addReceipts(api: Api, services: Services): void {
   const { db, reader, now } = services;
+
+  services.writeHooks.push(removeImagesOfDeletedReceipts);
 
   api.route(scanReceipt, async ({ userId, body: { documentId } }) => {
     const { reading } = await runScan(services, {

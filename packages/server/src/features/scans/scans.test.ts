@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
 
 import sharp from 'sharp';
 
@@ -101,12 +100,11 @@ test('a corrupt, oversized, non-image or blank upload gets a clear error and cos
 
 test('identical bytes are stored once, download by signed link, and go with their last use', async () => {
   const { user, property } = await newHome();
-  const stored = () => readdirSync(`${server.dataFolder}/files/${user.id}`);
   const [first, second] = [
     await user.newDocument(property, plate),
     await user.newDocument(property, plate),
   ];
-  expect(stored()).toHaveLength(1);
+  expect(await server.storedKeys(user)).toEqual([first.fileKey]);
   await user.remove('document', first.id);
   const { links } = await user.call(linkFiles, {
     body: { documentIds: [second.id], variant: 'thumbnail' },
@@ -119,5 +117,5 @@ test('identical bytes are stored once, download by signed link, and go with thei
   server.setDaysAhead(1);
   expect((await fetch(server.url + links[second.id])).status).toBe(403);
   await user.remove('document', second.id);
-  expect(stored()).toEqual([]);
+  expect(await server.storedKeys(user)).toEqual([]);
 });

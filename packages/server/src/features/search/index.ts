@@ -6,6 +6,7 @@ import { getReadable, loadAccess } from '../../records/access';
 import { changesTo } from '../../records/writer';
 import type { Services } from '../../services';
 
+import { unindexedFiles } from './backlog';
 import { type FileToIndex, indexForATurn } from './indexing';
 import { searchPages } from './pages';
 
@@ -14,7 +15,7 @@ export async function addSearch(api: Api, services: Services): Promise<void> {
 
   const indexing: Job<FileToIndex> = await services.jobs.define<FileToIndex>(
     'index-file',
-    { timeoutSeconds: 300 },
+    { timeoutSeconds: 300, backlog: () => unindexedFiles(db) },
     async file => {
       const { hasMore } = await indexForATurn(services, file);
       if (hasMore) await indexing.enqueue(file);
