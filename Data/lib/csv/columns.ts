@@ -48,7 +48,7 @@ const HEADINGS: Record<AssetColumn, string> = {
 };
 
 /** "HB.model_number", "Model #" and "MODEL NO. (required)" all give "modelno". */
-function headingKey(heading: string): string {
+export function headingKey(heading: string): string {
   return heading
     .toLowerCase()
     .replace(/^\s*hb\.|\(.*\)/g, '')

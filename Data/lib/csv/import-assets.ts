@@ -17,7 +17,7 @@ import {
   readRow,
   type RowOptions,
 } from './read-row';
-import { type CsvTable, refuseTooManyRows } from './read-table';
+import { type CsvTable, overflowOf, refuseTooManyRows } from './read-table';
 
 export interface ImportOptions extends RowOptions {
   /** The user's choice. Without it, the order comes from the dates themselves. */
@@ -101,9 +101,8 @@ export function previewTable(
   const rows: { row: number; cells: AssetCells }[] = [];
   const shifted: RowError[] = [];
   for (const { row, cells } of table.rows) {
-    if (cells.slice(table.header.length).some(cell => cell.trim())) {
-      const message =
-        'This row has more cells than the header. Put quotation marks around any value that contains the separator.';
+    const message = overflowOf(table, cells);
+    if (message) {
       shifted.push({ row, message, problems: [] });
       continue;
     }

@@ -12,7 +12,7 @@ import {
 } from './columns';
 import { type DateOrder, readDate } from './read-date';
 import { readModule } from './read-module';
-import { unprotect } from './write-csv';
+import { lostDigits, unprotect } from './write-csv';
 
 const rowSchema = asset.input.omit({
   propertyId: true,
@@ -53,7 +53,6 @@ type DateColumn = (typeof DATE_COLUMNS)[number];
 
 // The last is how Homebox writes a date that was never set.
 const NO_DATE = /^(?:|[-–—?]+|n\/?a|none|null|unknown|tbd|0001-.*)$/i;
-const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d{1,3}$/i;
 const LONGEST_WARRANTY_YEARS = 50;
 
 const quoted = (text: string): string =>
@@ -139,11 +138,9 @@ export function readRow(
   for (const column of ASSET_COLUMNS) {
     const text = raw[column]?.trim() ?? '';
     cells[column] = unprotect(text);
-    if ((column === 'serial' || column === 'model') && SCIENTIFIC.test(text)) {
-      reporter(column)(
-        `A spreadsheet shortened this to ${text}, and its digits are lost. Format the column as Text and type it again`,
-      );
-    }
+    const lost =
+      (column === 'serial' || column === 'model') && lostDigits(text);
+    if (lost) reporter(column)(lost);
   }
 
   const module = findModule(cells, options);

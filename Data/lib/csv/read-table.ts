@@ -17,6 +17,11 @@ export interface CsvTable {
   rows: TableRow[];
 }
 
+interface TableKind {
+  countKnownHeadings: (cells: string[]) => number;
+  maxRows: number;
+}
+
 /** Check a picked file's size against this before loading it. */
 export const MAX_CSV_BYTES = 20 * 1024 * 1024;
 
@@ -43,16 +48,29 @@ const OTHER_FORMATS: [RegExp, string][] = [
   ],
 ];
 
-const unreadable = (message: string): Refusal =>
+export const unreadable = (message: string): Refusal =>
   new Refusal(400, 'unreadable_csv', message);
 
-export function refuseTooManyRows(count: number): void {
-  if (count <= LIMITS.csvRows) return;
+export function refuseTooManyRows(
+  count: number,
+  limit: number = LIMITS.csvRows,
+): void {
+  if (count <= limit) return;
   throw new Refusal(
     413,
     'too_many_rows',
-    `At most ${LIMITS.csvRows} rows can be added at once. Split the list and add each part.`,
+    `At most ${limit} rows can be added at once. Split the list and add each part.`,
   );
+}
+
+/** What is wrong with a row whose cells have slipped out from under their headings. */
+export function overflowOf(
+  { header }: CsvTable,
+  cells: string[],
+): string | null {
+  return filled(cells.slice(header.length)).length
+    ? 'This row has more cells than the header. Put quotation marks around any value that contains the separator.'
+    : null;
 }
 
 interface ParsedRow extends TableRow {
@@ -86,11 +104,12 @@ function firstRows(
 /** The row, under any delimiter, with the most headings that we know; failing that, the widest. */
 function findHeader(
   text: string,
+  countKnown: TableKind['countKnownHeadings'],
 ): (TableRow & { delimiter: string }) | undefined {
   const start = text.slice(0, HEADER_SEARCH_CHARACTERS);
   const candidates = DELIMITERS.flatMap(delimiter =>
     firstRows(start, delimiter, HEADER_SEARCH_ROWS).map(row => {
-      const known = countKnownHeadings(row.cells);
+      const known = countKnown(row.cells);
       return { ...row, delimiter, known: known > 1 ? known : 0 };
     }),
   );
@@ -102,29 +121,34 @@ function findHeader(
   )[0];
 }
 
-/** Throws a Refusal that names the cause when the file as a whole cannot be used. */
+/** A list of assets. Throws a Refusal that names the cause when the file as a whole cannot be used. */
 export function readTable(bytes: Uint8Array): CsvTable {
   if (bytes.length > MAX_CSV_BYTES) {
     throw unreadable(
       `This file is over ${MAX_CSV_BYTES / 1024 / 1024} MB, far more than a list of ${LIMITS.csvRows} rows.`,
     );
   }
+  return readAnyTable(bytes, { countKnownHeadings, maxRows: LIMITS.csvRows });
+}
+
+export function readAnyTable(bytes: Uint8Array, kind: TableKind): CsvTable {
   const text = decodeText(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(EXCEL_HINT, '');
   for (const [signature, message] of OTHER_FORMATS) {
     if (signature.test(text)) throw unreadable(message);
   }
-  const header = findHeader(text);
+  const header = findHeader(text, kind.countKnownHeadings);
   if (!header) throw unreadable('This file is empty.');
 
-  const parsed = firstRows(text, header.delimiter, 2 * LIMITS.csvRows);
+  const parsed = firstRows(text, header.delimiter, 2 * kind.maxRows);
   const headings = filled(header.cells).join();
   const rows = parsed.filter(
     ({ row, cells }) => row > header.row && filled(cells).join() !== headings,
   );
   refuseTooManyRows(
-    parsed.length === 2 * LIMITS.csvRows ? Infinity : rows.length,
+    parsed.length === 2 * kind.maxRows ? Infinity : rows.length,
+    kind.maxRows,
   );
   // An open quote swallows the rows after it, so no part of such a file can be trusted.
   const broken = parsed.find(row => row.brokenQuotes);

@@ -34,3 +34,10 @@ export function unprotect(cell: string): string {
   if (cell.startsWith("'") && NEEDS_APOSTROPHE.test(cell)) return cell.slice(1);
   return /^="([^"]*)"$/.exec(cell)?.[1] ?? cell;
 }
+
+/** What is wrong with a code that a spreadsheet took for a number. */
+export function lostDigits(cell: string): string | null {
+  return /^\d(?:[.,]\d+)?E\+\d{1,3}$/i.test(cell)
+    ? `A spreadsheet shortened this to ${cell}, and its digits are lost. Format the column as Text and type it again`
+    : null;
+}
