@@ -2,8 +2,15 @@ export { type CallApi, createApi, OfflineError } from './api/client';
 export { useDevice, useSession } from './contexts';
 export { default as DataProvider } from './DataProvider';
 export type { Access } from './engine/access';
+export {
+  fitsNote,
+  listTwinIds,
+  modelName,
+  readLoadedFits,
+} from './engine/blueprints';
 export type { Device } from './engine/device';
 export type { LocalFile } from './engine/downloads';
+export { listDueDays, listDueTasks } from './engine/dueTasks';
 export type { RecordQuery, Where } from './engine/queries';
 export type { RefusedChange } from './engine/refused';
 export type { SearchResults, SearchScope } from './engine/search';

@@ -4,7 +4,7 @@ import type { WorkerReply, WorkerRequest } from './sqlite.worker';
 import { oneAtATime } from './turns';
 
 const ASK_EVERY_MS = 50;
-/** A tab that the browser suspends could not answer, so an idle one lets go unasked. */
+/** The browser may suspend a hidden tab, which then could not answer, so an idle one lets go unasked. */
 const IDLE_MS = 3000;
 
 type Ask = (request: WorkerRequest) => Promise<unknown[]>;
@@ -71,6 +71,10 @@ export async function connect(name: string): Promise<Connection> {
     giveBack = undefined;
   };
   otherTabs.onmessage = () => void inTurn(release);
+  const releaseIfHidden = (): void => {
+    if (document.hidden) void inTurn(release);
+  };
+  document.addEventListener('visibilitychange', releaseIfHidden);
 
   const hold = <Result>(work: () => Promise<Result>): Promise<Result> =>
     inTurn(async () => {
@@ -84,12 +88,13 @@ export async function connect(name: string): Promise<Connection> {
         giveBack = unlock;
       }
       return work().finally(() => {
-        idleTimer = setTimeout(() => void inTurn(release), IDLE_MS);
+        idleTimer = setTimeout(releaseIfHidden, IDLE_MS);
       });
     });
 
   const close = async (): Promise<void> => {
     await inTurn(release);
+    document.removeEventListener('visibilitychange', releaseIfHidden);
     otherTabs.close();
     worker.terminate();
   };

@@ -26,6 +26,31 @@ const MIGRATIONS: string[][] = [
       PRIMARY KEY (document_id, variant))`,
     'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  [
+    // Orders assets as `assetTitle` names them.
+    `ALTER TABLE records ADD COLUMN asset_title TEXT AS (coalesce(
+      nullif(data ->> 'name', ''),
+      ltrim(coalesce(nullif(data ->> 'brand', 'Unknown'), '') || ' ' ||
+        coalesce(nullif(data ->> 'systemType', ''), data ->> 'model'))))`,
+    // All that decides an asset's blueprint.
+    `ALTER TABLE records ADD COLUMN asset_kind TEXT AS (
+      json_extract(data, '$.brand', '$.model', '$.systemType'))`,
+    // Null for a task that counts from its asset's install date.
+    `ALTER TABLE records ADD COLUMN task_due TEXT AS (date(
+      coalesce(data ->> 'lastDoneAt', data ->> 'trackedFrom'), (data ->> 'intervalDays') || ' days'))`,
+    `CREATE INDEX assets_by_module ON records
+      (type, property_id, data ->> 'module', asset_title COLLATE NOCASE, id) WHERE type = 'asset'`,
+    `CREATE INDEX assets_by_creation ON records
+      (type, property_id, (data ->> 'createdAt') COLLATE NOCASE DESC, id) WHERE type = 'asset'`,
+    "CREATE INDEX assets_by_kind ON records (type, asset_kind, property_id, id) WHERE type = 'asset'",
+    "CREATE INDEX tasks_by_due ON records (type, task_due, id) WHERE type = 'lifecycleTask'",
+    // Search reads this alone, and none of the records that do not match.
+    "CREATE INDEX records_by_text ON records (type, property_id, id, search) WHERE search != ''",
+    // The updates and deletes that the server took, less their values, in case it is restored from a backup.
+    `CREATE TABLE acknowledged (
+      position INTEGER PRIMARY KEY, acknowledged_at TEXT NOT NULL, data TEXT NOT NULL)`,
+    'CREATE INDEX acknowledged_by_time ON acknowledged (acknowledged_at)',
+  ],
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

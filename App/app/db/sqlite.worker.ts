@@ -61,7 +61,8 @@ async function open(name: string): Promise<void> {
   });
   await pool.unpauseVfs();
   database = new pool.OpfsSAHPoolDb(FILE);
-  database.exec('PRAGMA temp_store = MEMORY');
+  // No other connection can open these files, and this spares each statement a look at them.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
 }
 
 async function answer(request: WorkerRequest): Promise<unknown[]> {

@@ -58,6 +58,7 @@ export class FakeServer {
   refuseEdit: (edit) => Refusal | undefined = () => undefined;
   now = () => new Date();
   epoch = newId();
+  pageSize = 5000;
   private log = [];
   private readonly handlers = new Map();
 
@@ -235,7 +236,7 @@ export class FakeServer {
         refused.push({ ...refusal, message: refusal.message, editId: edit.id });
     }
     const from = restarted ? 0 : (cursor?.feeds.account ?? 0);
-    const changes = this.log.slice(from, from + 5000);
+    const changes = this.log.slice(from, from + this.pageSize);
     const to = from + changes.length;
     return {
       restarted,

@@ -1,4 +1,4 @@
-import { uploadFile } from '@home-equipment/data/api/files';
+import { linkFiles, uploadFile } from '@home-equipment/data/api/files';
 import { sync } from '@home-equipment/data/api/sync';
 import { newId } from '@home-equipment/data/ids';
 import { Refusal } from '@home-equipment/data/refusal';
@@ -218,6 +218,72 @@ test('a restored server gets back the records and files that it lost', async () 
   ]);
   expect(server.files.has(photoId)).toBe(true);
   expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+});
+
+test('a restored server gets back the updates and deletes that it had acknowledged', async () => {
+  const { server, device, assetId, unit } = await setUp();
+  const goneId = server.add('asset', unit).id;
+  await device.syncNow();
+  const backup = server.backUp();
+  await device.update('asset', assetId, { place: 'Attic', serial: 'Mine' });
+  await device.delete('asset', goneId);
+  await device.syncNow();
+  server.change(assetId, { serial: 'Theirs, later' });
+  await device.syncNow();
+  const acknowledged = pushed(server).map(({ id, updatedAt }) => ({
+    id,
+    updatedAt,
+  }));
+
+  for (let restores = 0; restores < 2; restores++) {
+    server.restore(backup);
+    await device.syncNow();
+    expect(server.all('asset')).toMatchObject([
+      { place: 'Attic', serial: 'Theirs, later' },
+    ]);
+    expect(pushed(server).slice(-2)).toMatchObject(acknowledged);
+    expect(await device.list('asset')).toEqual(server.all('asset'));
+    expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+  }
+});
+
+test('an edit made during a pull of several pages is sent once, and no page is missed', async () => {
+  const { server, device, assetId, unit } = await setUp();
+  server.pageSize = 2;
+  for (let count = 0; count < 9; count++) server.add('asset', unit);
+  const stop = device.account.subscribe(() => {
+    stop();
+    void device.update('asset', assetId, { place: 'Attic' });
+  });
+  server.account = {
+    ...server.account,
+    user: { ...server.account.user, name: 'Renamed' },
+  };
+  await device.syncNow();
+  expect(pushed(server)).toHaveLength(1);
+  expect(await device.list('asset')).toEqual(server.all('asset'));
+  expect(device.backlog.get().pending).toBe(0);
+});
+
+test('a manual that this device sent counts as kept, and is not fetched again', async () => {
+  const { server, device, propertyId, assetId } = await setUp();
+  const id = await device.uploads.keep(propertyId, pickFiles('guide.pdf'));
+  await device.create(
+    'document',
+    { propertyId, assetId, kind: 'manual' },
+    { id },
+  );
+  await device.sync.everything();
+  expect(await device.downloads.countOffline(assetId)).toEqual({
+    kept: 1,
+    total: 1,
+  });
+  const file = await device.downloads.open(
+    await device.get('document', id),
+    'original',
+  );
+  expect(file.name).toBe('guide.pdf');
+  expect(server.callsTo(linkFiles)).toEqual([]);
 });
 
 test('kept files open offline', async () => {

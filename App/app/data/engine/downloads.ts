@@ -26,6 +26,8 @@ interface LinkBatch {
   links: Promise<Record<string, string>>;
 }
 
+/** The server joins several photos into one PDF, which this device then lacks. */
+const IS_SENT_WHOLE = "state = 'sent' AND json_array_length(files) = 1";
 const GATHER_MS = 10;
 const LINKS_PER_CALL = 200;
 const PREVIEW_MIME = 'image/jpeg';
@@ -80,8 +82,9 @@ export class Downloads {
       kept: number;
       total: number;
     }>(
-      `SELECT count(file) AS kept, count(*) AS total
-       FROM records LEFT JOIN downloads ON document_id = id AND variant = 'original'
+      `SELECT count(coalesce(file, files)) AS kept, count(*) AS total FROM records
+       LEFT JOIN downloads ON downloads.document_id = id AND variant = 'original'
+       LEFT JOIN uploads ON uploads.document_id = id AND ${IS_SENT_WHOLE}
        WHERE asset_id = ? AND type = 'document' AND data ->> 'fileKey' IS NOT NULL`,
       [assetId],
     );
@@ -121,8 +124,11 @@ export class Downloads {
     documentId: string,
     variant: FileVariant,
   ): Promise<LocalFile | null> {
+    // A PDF that this device sent is the original. A photo is not: the server's copy has no GPS tags.
     const [row] = await this.context.database.sql<{ file: string }>(
-      'SELECT file FROM downloads WHERE document_id = ? AND variant = ?',
+      `SELECT file FROM downloads WHERE document_id = ?1 AND variant = ?2
+       UNION ALL SELECT files -> 0 FROM uploads WHERE document_id = ?1 AND ?2 = 'original'
+         AND ${IS_SENT_WHOLE} AND files -> 0 ->> 'mime' = 'application/pdf'`,
       [documentId, variant],
     );
     return this.locate(row && JSON.parse(row.file));

@@ -14,9 +14,10 @@ import {
 
 import type { Sql } from '../../db/connection';
 
+import { IN_LIST } from './lists';
 import { conditionOf, countRecords } from './queries';
 import { linksOf } from './references';
-import { deleteRows, IN_LIST, putRows, selectTyped } from './rows';
+import { deleteRows, putRows, selectTyped } from './rows';
 
 /** Takes every queued edit's effect off the records, which leaves what the server last sent. */
 export async function liftOverlay(sql: Sql): Promise<void> {
@@ -108,7 +109,8 @@ export class Overlay {
     if (!ids.length) return;
     this.unsaved.clear();
     await this.sql(
-      `INSERT INTO shadowed SELECT * FROM records WHERE id ${IN_LIST} AND feed IS NOT NULL`,
+      `INSERT INTO shadowed SELECT id, type, feed, property_id, asset_id, search, data
+       FROM records WHERE id ${IN_LIST} AND feed IS NOT NULL`,
       [JSON.stringify(ids)],
     );
     await deleteRows(this.sql, ids);

@@ -2,7 +2,7 @@ import type { RecordOf, RecordType } from '@home-equipment/data/records';
 
 import type { Sql, SqlValue } from '../../db/connection';
 
-import { IN_LIST } from './rows';
+import { IN_LIST, selectJson } from './lists';
 
 export type FieldOf<Type extends RecordType> = keyof RecordOf<Type> & string;
 
@@ -15,8 +15,11 @@ export type Where<Type extends RecordType> = {
   [Field in FieldOf<Type>]?: Match<RecordOf<Type>[Field]>;
 };
 
-/** `-date` is latest first. Text is ordered without regard to case. */
-type Order<Type extends RecordType> = FieldOf<Type> | `-${FieldOf<Type>}`;
+/** `-date` is latest first. Text is ordered without regard to case, and assets can be ordered by their title. */
+type Order<Type extends RecordType> =
+  | FieldOf<Type>
+  | `-${FieldOf<Type>}`
+  | (Type extends 'asset' ? 'assetTitle' : never);
 
 export interface RecordQuery<Type extends RecordType> {
   where?: Where<Type>;
@@ -29,11 +32,16 @@ const COLUMNS: Record<string, string> = {
   id: 'id',
   propertyId: 'property_id',
   assetId: 'asset_id',
+  assetTitle: 'asset_title',
 };
 
+function checkedName(name: string): string {
+  if (!/^\w+$/.test(name)) throw new Error(`"${name}" is no name.`);
+  return name;
+}
+
 function columnOf(field: string): string {
-  if (!/^\w+$/.test(field)) throw new Error(`"${field}" is no field name.`);
-  return COLUMNS[field] ?? `(data ->> '${field}')`;
+  return COLUMNS[field] ?? `(data ->> '${checkedName(field)}')`;
 }
 
 function testsOf(column: string, match: unknown): [string, unknown][] {
@@ -60,19 +68,17 @@ export function conditionOf(
   const isNarrow = tests.some(([test]) => /^(asset_)?id I[SN] [?(]/.test(test));
   return {
     condition: [
-      isNarrow ? '+type = ?' : 'type = ?',
+      // Not a parameter, as some indexes hold one type only.
+      `${isNarrow ? '+' : ''}type = '${checkedName(type)}'`,
       ...tests.map(([test]) => test),
     ].join(' AND '),
-    params: [
-      type,
-      ...tests.map(([, value]) =>
-        typeof value === 'boolean' ? Number(value) : (value as SqlValue),
-      ),
-    ],
+    params: tests.map(([, value]) =>
+      typeof value === 'boolean' ? Number(value) : (value as SqlValue),
+    ),
   };
 }
 
-export async function listRecords<Type extends RecordType>(
+export function listRecords<Type extends RecordType>(
   sql: Sql,
   type: Type,
   { where, orderBy = [], limit = -1, offset = 0 }: RecordQuery<Type> = {},
@@ -84,12 +90,13 @@ export async function listRecords<Type extends RecordType>(
       ? `${columnOf(field.slice(1))} COLLATE NOCASE DESC`
       : `${columnOf(field)} COLLATE NOCASE`,
   );
-  const rows = await sql<{ data: string }>(
+  // With no order asked for, the plus keeps SQLite from walking every record by id.
+  return selectJson(
+    sql,
     `SELECT data FROM records WHERE ${condition}
-     ORDER BY ${[...order, '+id'].join(', ')} LIMIT ? OFFSET ?`,
+     ORDER BY ${[...order, order.length ? 'id' : '+id'].join(', ')} LIMIT ? OFFSET ?`,
     [...params, limit, offset],
   );
-  return rows.map(row => JSON.parse(row.data) as RecordOf<Type>);
 }
 
 export async function countRecords<Type extends RecordType>(

@@ -4,8 +4,8 @@ import type { RecordType } from '@home-equipment/data/records';
 
 import type { Sql, SqlValue } from '../../db/connection';
 
+import { IN_LIST } from './lists';
 import { Overlay } from './overlay';
-import { IN_LIST } from './rows';
 
 export interface Reason {
   reason: string;

@@ -4,10 +4,11 @@ import type { AnyRecord, RecordType } from '@home-equipment/data/records';
 
 import type { Sql } from '../../db/connection';
 
+import { IN_LIST } from './lists';
 import { liftOverlay } from './overlay';
 import { dequeue, readQueue, type Reason, replayQueue, requeue } from './queue';
 import { linksOf } from './references';
-import { IN_LIST, selectTyped } from './rows';
+import { selectTyped } from './rows';
 import { dropUploads, type KeptFile, readUploads } from './uploadRows';
 
 export interface RefusedChange extends Reason {

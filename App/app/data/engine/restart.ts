@@ -1,7 +1,8 @@
-// After the server is restored from a backup, the device may hold the only copy of a record.
-import type { Edit } from '@home-equipment/data/edits';
+// After the server is restored from a backup, the device may hold the only copy of a record or of a change.
+import type { Edit, Fields } from '@home-equipment/data/edits';
 import { newId } from '@home-equipment/data/ids';
 import {
+  type AnyRecord,
   entityOf,
   propertyIdOf,
   RECORD_TYPES,
@@ -10,6 +11,7 @@ import {
 
 import type { Sql } from '../../db/connection';
 
+import { IN_LIST, selectJson } from './lists';
 import { enqueue } from './queue';
 import { postponeForwardLinks } from './references';
 import { selectTyped } from './rows';
@@ -17,22 +19,77 @@ import { selectTyped } from './rows';
 /** In place of a feed, until the fresh pull brings the record again. */
 const UNCONFIRMED = '?';
 
+/** Under the year for which the server knows an edit's id again. */
+const REMEMBERED_MS = 360 * 24 * 60 * 60_000;
+
+/** An edit without its values, which may be lost to this user by the time that it is sent again. */
+type Trace = Omit<Edit, 'fields'> & { names: string[] };
+
+/** A scan is usable once, and the restored server may never have seen it. */
+function valuesOf(record: AnyRecord, names: string[]): Fields {
+  return Object.fromEntries(
+    names.filter(name => name !== 'scanId').map(name => [name, record[name]]),
+  );
+}
+
+/** Takes accepted edits off the queue. A create needs no trace: its record is one. */
+export async function retireAccepted(
+  sql: Sql,
+  accepted: Edit[],
+  now: string,
+): Promise<void> {
+  const traces = accepted
+    .filter(edit => edit.action !== 'create')
+    .map(({ fields, ...edit }): Trace => ({
+      ...edit,
+      names: Object.keys(fields),
+    }));
+  await sql(
+    'INSERT INTO acknowledged (acknowledged_at, data) SELECT ?, value FROM json_each(?)',
+    [now, JSON.stringify(traces)],
+  );
+  await sql('DELETE FROM acknowledged WHERE acknowledged_at < ?', [
+    new Date(Date.parse(now) - REMEMBERED_MS).toISOString(),
+  ]);
+  await sql("DELETE FROM edits WHERE state = 'accepted'");
+}
+
+/**
+ * They keep their ids and stamps, so the server skips those that the backup holds, and later edits still win.
+ * The values are the last that the server sent, so none that was overwritten comes back.
+ */
+async function requeueAcknowledged(sql: Sql): Promise<void> {
+  const traces = await selectJson<Trace>(
+    sql,
+    'SELECT data FROM acknowledged ORDER BY position',
+  );
+  const known = await selectTyped(sql, `id ${IN_LIST}`, [
+    JSON.stringify(traces.map(trace => trace.recordId)),
+  ]);
+  const records = new Map(known.map(({ record }) => [record.id, record]));
+  const edits = traces.flatMap(({ names, ...edit }): Edit | [] => {
+    const record = records.get(edit.recordId);
+    if (edit.action === 'delete') return { ...edit, fields: {} };
+    return record ? { ...edit, fields: valuesOf(record, names) } : [];
+  });
+  await enqueue(sql, edits, 'front');
+  await sql('DELETE FROM acknowledged');
+}
+
+/** At the start of the fresh pull, with the queued edits lifted off the records. */
 export async function doubtAllRecords(sql: Sql): Promise<void> {
+  await requeueAcknowledged(sql);
   await sql('UPDATE records SET feed = ?', [UNCONFIRMED]);
   await sql("UPDATE edits SET state = 'pending' WHERE state = 'accepted'");
 }
 
 function creationOf({ type, record }: TypedRecord): Edit {
-  // A scan is usable once, and the restored server may never have seen it.
-  const names = Object.keys(entityOf(type).fields).filter(
-    name => name !== 'scanId',
-  );
   return {
     id: newId(),
     type,
     recordId: record.id,
     action: 'create',
-    fields: Object.fromEntries(names.map(name => [name, record[name]])),
+    fields: valuesOf(record, Object.keys(entityOf(type).fields)),
     updatedAt: record.createdAt,
   };
 }

@@ -1,16 +1,10 @@
-// Records as rows. Lists travel as one JSON parameter, so that any number of them costs one statement.
-import {
-  type AnyRecord,
-  propertyIdOf,
-  type RecordType,
-  type TypedRecord,
-} from '@home-equipment/data/records';
+// Records and settings as rows.
+import { propertyIdOf, type TypedRecord } from '@home-equipment/data/records';
 
 import type { Sql, SqlValue } from '../../db/connection';
 
-import { searchTextOf } from './search';
-
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+import { IN_LIST, selectJson } from './lists';
+import { searchTextOf } from './searchText';
 
 export async function putRows(
   sql: Sql,
@@ -29,7 +23,7 @@ export async function putRows(
   await sql(
     `INSERT OR REPLACE INTO records
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
-     FROM json_each(?)`,
+     FROM jsonb_each(?)`,
     [JSON.stringify(values)],
   );
 }
@@ -39,19 +33,16 @@ export async function deleteRows(sql: Sql, ids: string[]): Promise<void> {
   await sql(`DELETE FROM records WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
-export async function selectTyped(
+export function selectTyped(
   sql: Sql,
   condition: string,
   params: SqlValue[],
 ): Promise<TypedRecord[]> {
-  const rows = await sql<{ type: RecordType; data: string }>(
-    `SELECT type, data FROM records WHERE ${condition}`,
+  return selectJson(
+    sql,
+    `SELECT '{"type":"' || type || '","record":' || data || '}' AS data FROM records WHERE ${condition}`,
     params,
   );
-  return rows.map(({ type, data }) => ({
-    type,
-    record: JSON.parse(data) as AnyRecord,
-  }));
 }
 
 export async function readSetting<Value>(

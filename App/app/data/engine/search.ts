@@ -1,27 +1,16 @@
-import type {
-  RecordOf,
-  RecordType,
-  TypedRecord,
-} from '@home-equipment/data/records';
+import type { RecordOf } from '@home-equipment/data/records';
 
 import type { Sql } from '../../db/connection';
 
-/** In the order of the results. A code is matched without its spaces too. */
-const SEARCHED = {
-  asset: {
-    words: ['name', 'brand', 'systemType', 'capacity', 'place', 'notes'],
-    codes: ['model', 'serial'],
-  },
-  part: { words: ['description', 'maker'], codes: ['partNumber', 'size'] },
-  serviceEntry: { words: ['description'], codes: [] },
-  receipt: { words: ['vendor', 'notes', 'formerAssetName'], codes: [] },
-  document: { words: ['title'], codes: [] },
-} satisfies {
-  [Type in RecordType]?: Record<'words' | 'codes', (keyof RecordOf<Type>)[]>;
-};
+import { type FoundPart, searchBlueprints } from './blueprints';
+import { selectJson } from './lists';
+import { conditionOf } from './queries';
+import { SEARCHED, type SearchedType, wordsOf } from './searchText';
 
-export type SearchedType = keyof typeof SEARCHED;
-export type SearchResults = { [Type in SearchedType]: RecordOf<Type>[] };
+/** Parts include those that a blueprint shows, but that have no record yet. */
+export type SearchResults = {
+  [Type in SearchedType]: (Type extends 'part' ? FoundPart : RecordOf<Type>)[];
+};
 
 export interface SearchScope {
   propertyId?: string;
@@ -30,56 +19,44 @@ export interface SearchScope {
   limit?: number;
 }
 
-const MAX_WORDS = 12;
-const ACCENTS_AND_PUNCTUATION = /[\u0300-\u036f]|[!-/:-@[-`{-~\u2010-\u2027]/g;
-
-function fold(text: unknown): string {
-  return String(text ?? '')
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/×/g, 'x')
-    .replace(ACCENTS_AND_PUNCTUATION, '');
-}
-
-export function searchTextOf({ type, record }: TypedRecord): string {
-  if (!(type in SEARCHED) || record.dismissed) return '';
-  const { words, codes } = SEARCHED[type as SearchedType];
-  return fold(
-    [
-      ...words.map(field => record[field]),
-      ...codes.map(field => String(record[field] ?? '').replace(/\s/g, '')),
-    ].join(' '),
-  );
-}
-
 /** The records that hold every word of `text`, newest first. */
 export async function searchRecords(
   sql: Sql,
   text: string,
   { propertyId, assetId, limit = 50 }: SearchScope = {},
 ): Promise<SearchResults> {
-  const words = fold(text).split(/\s+/).filter(Boolean).slice(0, MAX_WORDS);
-  const find = async (type: string): Promise<unknown[]> => {
+  const words = wordsOf(text);
+  const find = async (type: SearchedType): Promise<unknown[]> => {
     if (!words.length) return [];
-    const tests: [string, string | undefined][] = [
-      ['type = ?', type],
-      ['property_id = ?', assetId ? undefined : propertyId],
-      [type === 'asset' ? 'id = ?' : 'asset_id = ?', assetId],
-      ...words.map((word): [string, string] => ['instr(search, ?)', word]),
-    ];
-    const used = tests.filter(([, value]) => value);
-    const rows = await sql<{ data: string }>(
-      `SELECT data FROM records WHERE rowid IN (
-         SELECT rowid FROM records WHERE ${used.map(([test]) => test).join(' AND ')}
-         ORDER BY id DESC LIMIT ?)
-       ORDER BY id DESC`,
-      [...used.map(([, value]) => value ?? null), limit],
+    const { condition, params } = conditionOf(
+      type,
+      assetId
+        ? { [type === 'asset' ? 'id' : 'assetId']: assetId }
+        : { propertyId },
     );
-    return rows.map(row => JSON.parse(row.data));
+    return selectJson(
+      sql,
+      `SELECT data FROM records WHERE rowid IN (
+         SELECT rowid FROM records ${assetId ? '' : 'INDEXED BY records_by_text'}
+         WHERE ${condition} AND search != '' ${'AND instr(search, ?) '.repeat(words.length)}
+         ORDER BY id DESC LIMIT ?)
+       ORDER BY id DESC LIMIT ?`,
+      [...params, ...words, limit, limit],
+    );
   };
-  const found = Object.keys(SEARCHED).map(async type => [
-    type,
-    await find(type),
-  ]);
-  return Object.fromEntries(await Promise.all(found));
+  const types = Object.keys(SEARCHED) as SearchedType[];
+  const found: SearchResults = Object.fromEntries(
+    await Promise.all(types.map(async type => [type, await find(type)])),
+  );
+  if (!words.length) return found;
+
+  const shown = await searchBlueprints(
+    sql,
+    words,
+    { propertyId, assetId },
+    limit,
+  );
+  // A stored part with no number of its own is shown with the catalogue's.
+  const parts = new Map([...found.part, ...shown].map(part => [part.id, part]));
+  return { ...found, part: [...parts.values()].slice(0, limit) };
 }

@@ -7,16 +7,11 @@ import { RECORD_TYPES } from '@home-equipment/data/records';
 import type { Sql } from '../../db/connection';
 
 import type { Context, Topic } from './context';
+import { IN_LIST } from './lists';
 import { liftOverlay } from './overlay';
 import { readQueue, replayQueue } from './queue';
-import { doubtAllRecords, resendUnconfirmed } from './restart';
-import {
-  deleteRows,
-  IN_LIST,
-  putRows,
-  readSetting,
-  writeSetting,
-} from './rows';
+import { doubtAllRecords, resendUnconfirmed, retireAccepted } from './restart';
+import { deleteRows, putRows, readSetting, writeSetting } from './rows';
 import { settleUploads } from './uploadRows';
 
 type Answer = ResponseOf<typeof sync>;
@@ -110,7 +105,12 @@ async function takeAnswer(
       ]);
     }
     await takeChanges(sql, changes);
-    if (!hasMore) await sql("DELETE FROM edits WHERE state = 'accepted'");
+    if (!hasMore && accepted.length)
+      await retireAccepted(
+        sql,
+        accepted.map(one => one.edit),
+        account.serverTime,
+      );
     if (!hasMore && isRestarting) await resendUnconfirmed(sql, userId);
     const replayed = await replayQueue(sql, userId);
     await settleUploads(sql);
@@ -137,17 +137,23 @@ async function takeAnswer(
 /** Pushes and pulls until nothing is left of either. */
 export async function syncRecords(context: Context): Promise<void> {
   const { database, api } = context;
+  const ask = (cursor: Cursor | null, edits: Edit[]): Promise<Answer> =>
+    api.call(sync, { body: { cursor, edits } });
+  let nextPage: Promise<Answer> | undefined;
   for (let mustAsk = true; ;) {
     const from = (await readSetting<Position>(database.sql, 'position')) ?? {
       cursor: null,
       isRestarting: false,
     };
     // Queued edits may need records that have yet to be sent again.
-    const edits = from.isRestarting ? [] : await nextBatch(database.sql);
-    if (!mustAsk && !edits.length) return;
-    const answer = await api.call(sync, {
-      body: { cursor: from.cursor, edits },
-    });
+    const waiting = from.isRestarting ? [] : await nextBatch(database.sql);
+    if (!mustAsk && !waiting.length) return;
+    const edits = nextPage ? [] : waiting;
+    const answer: Answer = await (nextPage ?? ask(from.cursor, edits));
+    // The next page travels while this one is stored, unless edits need the turn.
+    nextPage =
+      answer.hasMore && !waiting.length ? ask(answer.cursor, []) : undefined;
+    nextPage?.catch(() => {});
     await context.changed(
       await database.transaction(sql =>
         takeAnswer(sql, context, from, edits, answer),

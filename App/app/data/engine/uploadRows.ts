@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from '../../db/connection';
 
+import { IN_LIST } from './lists';
 import type { Reason } from './queue';
-import { IN_LIST } from './rows';
 
 /** A file in the device's file store. */
 export interface KeptFile {

@@ -19,11 +19,11 @@ import { featureRefusal } from '@home-equipment/data/rules/plans';
 import type { Sql } from '../../db/connection';
 
 import { accessTo } from './access';
+import { IN_LIST } from './lists';
 import { Overlay } from './overlay';
 import { enqueue, readQueue } from './queue';
 import { linksOf, postponeForwardLinks } from './references';
 import { fixRefused } from './refused';
-import { IN_LIST } from './rows';
 import { dropUploads, settleUploads } from './uploadRows';
 
 export interface CreateOptions {

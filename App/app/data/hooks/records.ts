@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   keepPreviousData,
   useQuery,
@@ -49,6 +51,37 @@ export function useDeviceQuery<Result>(
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+const PAGE_SIZE = 100;
+
+export interface Pages<Item> {
+  items: Item[];
+  isLoading: boolean;
+  /** For a list's `onEndReached`. */
+  loadMore(): void;
+}
+
+/** A long list's first items, which `read` cuts off at `limit`. */
+export function usePages<Item>(
+  key: readonly unknown[],
+  topics: readonly Topic[],
+  read: (device: Device, limit: number) => Promise<Item[]>,
+  { enabled }: Pick<ReadOptions, 'enabled'> = {},
+): Pages<Item> {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { data: items = [], isLoading } = useDeviceQuery(
+    [...key, limit],
+    topics,
+    device => read(device, limit),
+    { enabled, keepPrevious: limit > PAGE_SIZE },
+  );
+  return {
+    items,
+    isLoading,
+    // Doubling keeps the whole cost of a long scroll in step with its length.
+    loadMore: () => setLimit(items.length < limit ? limit : limit * 2),
+  };
 }
 
 /** `data` is null where there is no such record, or no id. */
@@ -107,7 +140,7 @@ export function useSearch(
 ): UseQueryResult<SearchResults> {
   return useDeviceQuery(
     ['search', text, scope],
-    RECORD_TYPES,
+    [...RECORD_TYPES, 'notes'],
     ({ sql }) => searchRecords(sql, text, scope),
     { keepPrevious: true },
   );

@@ -1,0 +1,200 @@
+import fc from 'fast-check';
+
+import { addDays } from '@home-equipment/data/dates';
+import { assetTitle } from '@home-equipment/data/entities/asset';
+import { slotPartId } from '@home-equipment/data/rules/blueprint';
+import { dueTasks } from '@home-equipment/data/rules/reminders';
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+
+import { FakeServer } from '../../../test/data/fakeServer';
+import { openTestDevice } from '../../../test/data/openTestDevice';
+
+import { fitsNote, listTwinIds } from './blueprints';
+import { listDueDays, listDueTasks } from './dueTasks';
+import { listRecords } from './queries';
+import { searchRecords } from './search';
+
+const DISHWASHER = {
+  brand: 'Smeg',
+  model: 'STU8212',
+  systemType: 'Dishwasher',
+};
+
+async function setUp() {
+  const server = new FakeServer().install();
+  const propertyId = server.add('property', { name: 'Home' }).id;
+  const device = await openTestDevice(server.account);
+  const addAsset = (fields = {}) =>
+    server.add('asset', {
+      propertyId,
+      module: 'appliances',
+      ...DISHWASHER,
+      ...fields,
+    });
+  async function findParts(text, scope = {}) {
+    await device.syncNow();
+    return (await searchRecords(device.sql, text, { propertyId, ...scope }))
+      .part;
+  }
+  return { server, device, propertyId, addAsset, findParts };
+}
+
+const listedPart = asset =>
+  blueprintOf(asset, []).find(part => part.partNumber);
+
+test('search finds the parts that a blueprint shows without storing them', async () => {
+  const { server, addAsset, findParts } = await setUp();
+  const asset = addAsset();
+  const other = addAsset({ model: 'Unlisted' });
+  addAsset({ propertyId: server.add('property', { name: 'Elsewhere' }).id });
+  const filter = listedPart(asset);
+
+  expect(await findParts(filter.partNumber)).toEqual([filter]);
+  expect(
+    await findParts(`smeg ${filter.partNumber.slice(2)}`, {
+      assetId: asset.id,
+    }),
+  ).toEqual([filter]);
+  expect(await findParts(filter.partNumber, { assetId: other.id })).toEqual([]);
+  expect((await findParts(filter.description)).map(part => part.id)).toEqual(
+    [other, asset].map(({ id }) => slotPartId(id, filter.slot)),
+  );
+  server.change(asset.id, { model: 'Corrected' });
+  expect(await findParts(filter.partNumber)).toEqual([]);
+});
+
+test("what the owner stored hides the catalogue's number, and nothing is found twice", async () => {
+  const { server, addAsset, findParts } = await setUp();
+  const [touched, dismissed, retyped] = [
+    { qty: 2 },
+    { dismissed: true },
+    { partNumber: 'OWN-1' },
+  ].map(fields =>
+    server.add('part', {
+      ...listedPart(addAsset()),
+      partNumber: '',
+      ...fields,
+    }),
+  );
+  const { partNumber, description } = listedPart(server.all('asset')[0]);
+  expect(await findParts(partNumber, { limit: 1 })).toMatchObject([
+    { id: touched.id, qty: 2, partNumber },
+  ]);
+  const ids = (await findParts(description)).map(part => part.id);
+  expect(ids.sort()).toEqual([touched.id, retyped.id].sort());
+  expect(ids).not.toContain(dismissed.id);
+});
+
+test("search finds numbers from the operator's catalogue", async () => {
+  const { device, addAsset, findParts } = await setUp();
+  const asset = addAsset({ brand: 'Acme', model: 'AB-1' });
+  expect(await findParts('kf77')).toEqual([]);
+  await device.keepNote(fitsNote(asset), [
+    {
+      slot: 'sump-filter',
+      maker: 'Acme',
+      partNumber: 'KF-77',
+      fit: 'exact',
+      replaces: [],
+    },
+  ]);
+  expect(await findParts('kf77')).toMatchObject([
+    { assetId: asset.id, partNumber: 'KF-77' },
+  ]);
+});
+
+test('twins share a model, however it is spelt', async () => {
+  const { device, addAsset } = await setUp();
+  const [asset, twin, , unknown] = [
+    {},
+    { brand: 'SMEG', model: 'stu-8212', systemType: '' },
+    { model: 'A "quoted" \\ model' },
+    { model: 'Unknown' },
+    { model: 'Unknown' },
+  ].map(addAsset);
+  await device.syncNow();
+  expect(await listTwinIds(device.sql, asset)).toEqual([twin.id]);
+  expect(await listTwinIds(device.sql, unknown)).toEqual([]);
+});
+
+test('assets are ordered by the title that they show', async () => {
+  const { device, addAsset } = await setUp();
+  const titles = [
+    { name: 'attic fan' },
+    { brand: 'Bosch' },
+    { brand: 'Bosch', systemType: '', model: 'X1' },
+    { brand: 'Unknown', systemType: 'Roof' },
+    { name: 'Sump pump', brand: 'Acme' },
+  ]
+    .reverse()
+    .map(fields => assetTitle(addAsset(fields)))
+    .reverse();
+  await device.syncNow();
+  const listed = await device.list('asset', { orderBy: 'assetTitle' });
+  expect(listed.map(assetTitle)).toEqual(titles);
+});
+
+test('the order and counts of due tasks follow the due date rule', async () => {
+  const { server, device, propertyId, addAsset } = await setUp();
+  const day = fc.option(
+    fc.nat(20).map(days => addDays('2028-02-20', days)),
+    { freq: 2 },
+  );
+  const samples = fc.sample(
+    fc.record({
+      installDate: day,
+      lastDoneAt: day,
+      trackedFrom: day,
+      intervalDays: fc.constantFrom(1, 9, 365, 36_500),
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+  for (const { installDate, ...task } of samples) {
+    const assetId = addAsset({ installDate }).id;
+    server.add('lifecycleTask', {
+      propertyId,
+      assetId,
+      title: 'Clean',
+      ...task,
+    });
+  }
+  await device.syncNow();
+  const all = dueTasks(server.all('lifecycleTask'), server.all('asset'));
+  const middle = all[60].due;
+
+  expect(await listDueTasks(device.sql, {})).toEqual(all);
+  expect(await listDueTasks(device.sql, { limit: 70 })).toEqual(
+    all.slice(0, 70),
+  );
+  expect(await listDueTasks(device.sql, { until: middle })).toEqual(
+    all.filter(({ due }) => due <= middle),
+  );
+  const dates = [...new Set(all.map(({ due }) => due))].filter(
+    due => due > middle,
+  );
+  expect(
+    await listDueDays(device.sql, { after: middle, days: 25, tasksPerDay: 2 }),
+  ).toEqual(
+    dates.slice(0, 25).map(due => {
+      const items = all.filter(item => item.due === due);
+      return { due, count: items.length, items: items.slice(0, 2) };
+    }),
+  );
+});
+
+test.each([
+  [{ where: { propertyId: 'p', module: 'hvac' }, orderBy: 'assetTitle' }],
+  [{ where: { propertyId: 'p' }, orderBy: '-createdAt' }],
+])('a page of %j is read from an index, with no sorting', async query => {
+  const { device } = await setUp();
+  let plan;
+  await listRecords(
+    async (statement, params) =>
+      (plan = await device.sql(`EXPLAIN QUERY PLAN ${statement}`, params)),
+    'asset',
+    query,
+  );
+  const steps = plan.map(step => step.detail).join();
+  expect(steps).toMatch(/INDEX assets_by/);
+  expect(steps).not.toMatch(/TEMP B-TREE/);
+});
