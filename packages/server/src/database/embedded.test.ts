@@ -32,7 +32,7 @@ test('a commit reaches fsync, and is there after a kill', () => {
         syncBuiltinESMExports();
         const { claimDataFolder } = await import('./packages/server/src/data-folder.ts');
         const { openEmbedded } = await import('./packages/server/src/database/embedded.ts');
-        const { client } = await openEmbedded(claimDataFolder(process.argv[1]).path + '/database');
+        const { pool } = await openEmbedded(claimDataFolder(process.argv[1]).path + '/database');
         syncs = 0;
         fs.writeSync(1, String(await (async () => { ${work} })()));
         process.kill(process.pid, 'SIGKILL');`,
@@ -42,10 +42,10 @@ test('a commit reaches fsync, and is there after a kill', () => {
     ).stdout;
   expect(
     run(
-      "await client.exec('create table kept as select 7 as n'); return syncs > 0;",
+      "await pool.query('create table kept as select 7 as n'); return syncs > 0;",
     ),
   ).toBe('true');
   expect(
-    run("return (await client.query('select n from kept')).rows[0].n;"),
+    run("return (await pool.query('select n from kept')).rows[0].n;"),
   ).toBe('7');
 });

@@ -7,7 +7,9 @@ import type { RecordOf, RecordType } from '@home-equipment/data/records';
 import { notFound } from '@home-equipment/data/refusal';
 import { type Actor, canRead } from '@home-equipment/data/rules/permissions';
 
+import { batched } from '../database/batched';
 import type { Database } from '../database/open';
+import { isAnyKey, prepareSelect } from '../database/prepared';
 import { isAnyId } from '../database/sql';
 import { memberships, records } from '../database/tables';
 
@@ -31,14 +33,21 @@ export interface Access {
 
 export type Place = Pick<RecordRow, 'id' | 'ownerId' | 'propertyId'>;
 
+const findShares = batched(
+  prepareSelect(query =>
+    query
+      .select()
+      .from(memberships)
+      .where(isAnyKey(memberships.userId, 'uuid')),
+  ),
+  share => share.userId,
+);
+
 export async function loadAccess(
   db: Database,
   userId: string,
 ): Promise<Access> {
-  const shares = await db
-    .select()
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
+  const shares = await findShares(db, userId);
   const access: Access = {
     userId,
     memberships: new Map(shares.map(share => [share.propertyId, share])),

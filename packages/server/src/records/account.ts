@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import type {
   Account,
@@ -8,8 +8,9 @@ import type {
 import { notFound } from '@home-equipment/data/refusal';
 import { scanPeriodStart } from '@home-equipment/data/rules/plans';
 
+import { batched } from '../database/batched';
 import type { Database } from '../database/open';
-import { isAnyId } from '../database/sql';
+import { isAnyKey, prepareSelect } from '../database/prepared';
 import { users } from '../database/tables';
 
 import type { Access } from './access';
@@ -26,23 +27,36 @@ interface OwnerState {
   lastChange: number;
 }
 
+const findOwners = batched(
+  prepareSelect(query =>
+    query
+      .select({
+        ...getTableColumns(users),
+        aiAssets:
+          sql<number>`(select count(*)::int from records where owner_id = users.id and record->>'aiAsset' = 'true')`.as(
+            'ai_assets',
+          ),
+        scans: sql<Record<
+          string,
+          number
+        > | null>`(select jsonb_object_agg(period, scans) from usage_counters where user_id = users.id)`.as(
+          'scans',
+        ),
+      })
+      .from(users)
+      .where(isAnyKey(users.id, 'uuid')),
+  ),
+  row => row.id,
+);
+
 async function loadOwners(
   db: Database,
   ids: string[],
   now: Date,
 ): Promise<OwnerState[]> {
-  const rows = await db
-    .select({
-      row: users,
-      aiAssets: sql<number>`(select count(*)::int from records where owner_id = users.id and record->>'aiAsset' = 'true')`,
-      scans: sql<Record<
-        string,
-        number
-      > | null>`(select jsonb_object_agg(period, scans) from usage_counters where user_id = users.id)`,
-    })
-    .from(users)
-    .where(isAnyId(users.id, ids));
-  return rows.map(({ row, aiAssets, scans }) => {
+  const found = await Promise.all(ids.map(id => findOwners(db, id)));
+  return found.flat().map(row => {
+    const { aiAssets, scans } = row;
     const user = toUser(row, now);
     const { id, plan, trialStartedAt } = user;
     const usage = {
@@ -78,7 +92,7 @@ export async function loadAccount(
   const memberships = [...access.memberships.values()];
   const states = await loadOwners(
     db,
-    [access.userId, ...new Set(memberships.map(share => share.ownerId))],
+    [...new Set([access.userId, ...memberships.map(share => share.ownerId)])],
     now,
   );
   const user = states.find(state => state.user.id === access.userId)?.user;

@@ -24,7 +24,7 @@ import {
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import { type Access, actorFor, actorInAccount, isReadable } from './access';
-import { listRows, type RecordRow } from './queries';
+import type { RecordRow } from './queries';
 import { displayName } from './users';
 import type { RecordWriter } from './writer';
 
@@ -181,13 +181,10 @@ async function admitProperty(
 ): Promise<void> {
   const property = record as Property;
   const owner = writer.owner(property.ownerId);
-  await writer.save();
-  const [other] = await listRows(writer.tx, 'property', {
-    ownerId: owner.id,
-    limit: 1,
-  });
-  const refusal = other && featureRefusal(owner, 'manyProperties', writer.now);
+  const hasOther = await writer.hasProperty(owner.id);
+  const refusal =
+    hasOther && featureRefusal(owner, 'manyProperties', writer.now);
   if (refusal) throw refusal;
-  property.isPrimary = !other;
+  property.isPrimary = !hasOther;
   property.companyId = owner.companyId;
 }

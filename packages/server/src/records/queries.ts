@@ -8,7 +8,7 @@ import type {
 } from '@home-equipment/data/records';
 
 import type { Database } from '../database/open';
-import { isAnyId } from '../database/sql';
+import { isAnyKey, prepareSelect } from '../database/prepared';
 import { records } from '../database/tables';
 
 /** A record with its place. `record` is null once it is deleted. */
@@ -33,6 +33,10 @@ export interface RecordFilter {
 const { id, type, ownerId, propertyId, record, stamps } = records;
 const ROW = { id, type, ownerId, propertyId, record, stamps };
 
+const selectRows = prepareSelect(query =>
+  query.select(ROW).from(records).where(isAnyKey(records.id, 'uuid')),
+);
+
 /** A record's field as text, for a filter's `where`. */
 export function field(name: string): SQL<string> {
   return sql`${records.record}->>${sql.raw(`'${name}'`)}`;
@@ -42,8 +46,7 @@ export async function findRows(
   db: Database,
   ids: string[],
 ): Promise<RecordRow[]> {
-  if (!ids.length) return [];
-  return db.select(ROW).from(records).where(isAnyId(records.id, ids));
+  return ids.length ? selectRows(db, { keys: ids }) : [];
 }
 
 export async function listRows<Type extends RecordType>(

@@ -1,24 +1,40 @@
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
+import { type Prepared, prepareSelect } from '../database/prepared';
 import { memberships, users } from '../database/tables';
 import type { Services } from '../services';
 
 import { type Access, loadAccess } from './access';
+import type { UserRow } from './users';
 import { RecordWriter } from './writer';
 
-/** One owner's writes run one at a time. That keeps quotas true, and changes in the order that devices pull them. */
-async function writeLocking<Result>(
-  services: Services,
-  owners: SQL,
-  work: (writer: RecordWriter) => Promise<Result>,
-): Promise<Result> {
-  const [result, afterCommit] = await services.db.transaction(async tx => {
-    const locked = await tx
+const USER_ID = sql.placeholder('userId');
+
+function locking(owners: SQL): Prepared<UserRow[]> {
+  return prepareSelect(query =>
+    query
       .select()
       .from(users)
       .where(owners)
       .orderBy(users.id)
-      .for('no key update');
+      .for('no key update'),
+  );
+}
+
+const lockUser = locking(eq(users.id, USER_ID));
+const lockUserAndOwners = locking(
+  sql`${users.id} = any(array(select ${USER_ID}::uuid union all select ${memberships.ownerId} from ${memberships} where ${memberships.userId} = ${USER_ID}))`,
+);
+
+/** One owner's writes run one at a time. That keeps quotas true, and changes in the order that devices pull them. */
+async function writeLocking<Result>(
+  services: Services,
+  lock: Prepared<UserRow[]>,
+  userId: string,
+  work: (writer: RecordWriter) => Promise<Result>,
+): Promise<Result> {
+  const [result, afterCommit] = await services.db.transaction(async tx => {
+    const locked = await lock(tx, { userId });
     const writer = new RecordWriter(tx, locked, services.now());
     const value = await work(writer);
     await writer.finish(services.writeHooks);
@@ -37,7 +53,7 @@ export function writeForOwner<Result>(
   ownerId: string,
   work: (writer: RecordWriter) => Promise<Result>,
 ): Promise<Result> {
-  return writeLocking(services, eq(users.id, ownerId), work);
+  return writeLocking(services, lockUser, ownerId, work);
 }
 
 /** A write on behalf of a user, to any account that they have a role in. */
@@ -46,8 +62,7 @@ export function writeAsUser<Result>(
   userId: string,
   work: (writer: RecordWriter, access: Access) => Promise<Result>,
 ): Promise<Result> {
-  const owners = sql`(select ${userId}::uuid union select ${memberships.ownerId} from ${memberships} where ${memberships.userId} = ${userId})`;
-  return writeLocking(services, inArray(users.id, owners), async writer =>
+  return writeLocking(services, lockUserAndOwners, userId, async writer =>
     work(writer, await loadAccess(writer.tx, userId)),
   );
 }

@@ -1,4 +1,4 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { User } from '@home-equipment/data/entities/account';
 import type { Property } from '@home-equipment/data/entities/property';
@@ -12,8 +12,9 @@ import { notFound } from '@home-equipment/data/refusal';
 import { planDeletion } from '@home-equipment/data/rules/deletion';
 
 import type { Database } from '../database/open';
+import { prepareSql } from '../database/prepared';
 import { asJson, isAnyId } from '../database/sql';
-import { records, users } from '../database/tables';
+import { records } from '../database/tables';
 
 import { field, findRows, listRows, type RecordRow } from './queries';
 import { toUser, type UserRow } from './users';
@@ -40,6 +41,20 @@ export function changesTo<Type extends RecordType>(
     change => change.type === type,
   ) as unknown as RecordChange<Type>[];
 }
+
+const saveRows = prepareSql(sql`
+  insert into records (id, type, owner_id, property_id, asset_id, partner_id, change, record, stamps)
+  select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, change, record, stamps
+  from jsonb_to_recordset(${sql.placeholder('rows')}::jsonb)
+    as given(id uuid, type text, "ownerId" uuid, "propertyId" uuid, change bigint, record jsonb, stamps jsonb)
+  on conflict (id) do update
+  set asset_id = excluded.asset_id, partner_id = excluded.partner_id, change = excluded.change,
+    record = excluded.record, stamps = excluded.stamps
+  where records.owner_id = excluded.owner_id`);
+
+const saveLastChange = prepareSql(
+  sql`update users set last_change = ${sql.placeholder('lastChange')} where id = ${sql.placeholder('id')}`,
+);
 
 function holdsAnyId(name: string, ids: string[]): SQL {
   if (name === 'propertyId' || name === 'assetId' || name === 'partnerId')
@@ -92,6 +107,17 @@ export class RecordWriter {
     return row?.type === type && row.record
       ? (row.record as RecordOf<Type>)
       : undefined;
+  }
+
+  /** Whether the owner has any property. It asks the database only while none is in memory. */
+  async hasProperty(ownerId: string): Promise<boolean> {
+    for (const row of this.rows.values()) {
+      if (row?.type === 'property' && row.ownerId === ownerId && row.record)
+        return true;
+    }
+    await this.save();
+    const found = await listRows(this.tx, 'property', { ownerId, limit: 1 });
+    return found.length > 0;
   }
 
   /** Stores a row. Storing an unchanged one sends it to every device again. */
@@ -177,18 +203,8 @@ export class RecordWriter {
       return { ...row, change: owner.lastChange };
     });
     this.unsaved.clear();
-    await this.tx.execute(sql`
-      insert into records (id, type, owner_id, property_id, asset_id, partner_id, change, record, stamps)
-      select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, change, record, stamps
-      from jsonb_to_recordset(${asJson(values)})
-        as given(id uuid, type text, "ownerId" uuid, "propertyId" uuid, change bigint, record jsonb, stamps jsonb)
-      on conflict (id) do update
-      set asset_id = excluded.asset_id, partner_id = excluded.partner_id, change = excluded.change,
-        record = excluded.record, stamps = excluded.stamps
-      where records.owner_id = excluded.owner_id`);
-    for (const { id, lastChange } of owners) {
-      await this.tx.update(users).set({ lastChange }).where(eq(users.id, id));
-    }
+    await saveRows(this.tx, { rows: JSON.stringify(values) });
+    for (const owner of owners) await saveLastChange(this.tx, owner);
   }
 
   /** Saves, and lets the hooks see every change, their own included. */

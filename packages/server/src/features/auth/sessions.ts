@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import type { Session } from '@home-equipment/data/api/auth';
 
+import { batched } from '../../database/batched';
+import { isAnyKey, prepareSelect } from '../../database/prepared';
 import { loadAccess } from '../../records/access';
 import { loadAccount } from '../../records/account';
 import { hashOf, newSecret } from '../../secrets';
@@ -12,6 +14,15 @@ import { sessions } from './tables';
 const DAY_MS = 24 * 60 * 60 * 1000;
 /** A session ends this long after its last use. */
 const IDLE_LIFE_MS = 90 * DAY_MS;
+
+// Waiting for the event loop's turn gathers every request that has arrived, and their later reads stay together too.
+const findSessions = batched(
+  prepareSelect(query =>
+    query.select().from(sessions).where(isAnyKey(sessions.tokenHash, 'text')),
+  ),
+  session => session.tokenHash,
+  setImmediate,
+);
 
 export async function openSession(
   { db, now, installation }: Services,
@@ -39,15 +50,15 @@ export async function userOfSession(
   { db, now }: Services,
   token: string,
 ): Promise<string | undefined> {
-  const isThisOne = eq(sessions.tokenHash, hashOf(token));
-  const [session] = await db.select().from(sessions).where(isThisOne);
+  const tokenHash = hashOf(token);
+  const [session] = await findSessions(db, tokenHash);
   if (!session || session.expiresAt <= now()) return undefined;
   const renewed = now().getTime() + IDLE_LIFE_MS;
   if (renewed - session.expiresAt.getTime() > DAY_MS) {
     await db
       .update(sessions)
       .set({ expiresAt: new Date(renewed) })
-      .where(isThisOne);
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return session.userId;
 }

@@ -4,11 +4,19 @@ import type { RefusedEdit } from '@home-equipment/data/api/sync';
 import type { Edit } from '@home-equipment/data/edits';
 import { Refusal } from '@home-equipment/data/refusal';
 
-import { asJson, isAnyId } from '../../database/sql';
+import { prepareSql } from '../../database/prepared';
+import { isAnyId } from '../../database/sql';
 import { appliedEdits } from '../../database/tables';
 import { applyEdit, loadForEdits } from '../../records/apply-edit';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
+
+/** Marks edits as applied, and gives those that were not before. */
+const claimEdits = prepareSql<{ id: string }>(sql`
+  insert into applied_edits (user_id, id, applied_at)
+  select ${sql.placeholder('userId')}::uuid, unnest(${sql.placeholder('ids')}::uuid[]), ${sql.placeholder('now')}::timestamptz
+  on conflict do nothing
+  returning id`);
 
 export function pushEdits(
   services: Services,
@@ -16,39 +24,37 @@ export function pushEdits(
   edits: Edit[],
 ): Promise<RefusedEdit[]> {
   return writeAsUser(services, userId, async (writer, access) => {
-    const earlier = await writer.tx
-      .select({ id: appliedEdits.id })
-      .from(appliedEdits)
-      .where(
-        and(
-          eq(appliedEdits.userId, userId),
-          isAnyId(
-            appliedEdits.id,
-            edits.map(edit => edit.id),
-          ),
-        ),
-      );
-    const seen = new Set(earlier.map(edit => edit.id));
-    const applied: string[] = [];
+    const claimed = await claimEdits(writer.tx, {
+      userId,
+      ids: edits.map(edit => edit.id),
+      now: writer.now,
+    });
+    const unapplied = new Set(claimed.rows.map(edit => edit.id));
     const refused: RefusedEdit[] = [];
 
     await loadForEdits(writer, edits);
     for (const edit of edits) {
-      if (seen.has(edit.id)) continue;
+      if (!unapplied.has(edit.id)) continue;
       try {
         await applyEdit(writer, access, edit);
-        seen.add(edit.id);
-        applied.push(edit.id);
+        unapplied.delete(edit.id);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const { status, reason, message } = error;
         refused.push({ editId: edit.id, status, reason, message });
       }
     }
-    await writer.tx.execute(sql`
-      insert into applied_edits (user_id, id, applied_at)
-      select ${userId}::uuid, id::uuid, ${writer.now.toISOString()}::timestamptz
-      from jsonb_array_elements_text(${asJson(applied)}) as id`);
+    // A refused edit may be sent again.
+    if (unapplied.size) {
+      await writer.tx
+        .delete(appliedEdits)
+        .where(
+          and(
+            eq(appliedEdits.userId, userId),
+            isAnyId(appliedEdits.id, unapplied),
+          ),
+        );
+    }
     return refused;
   });
 }
