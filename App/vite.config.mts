@@ -10,6 +10,8 @@ const inApp = (file: string): string => path.join(import.meta.dirname, file);
 const HOLDS_WORKLETS =
   /node_modules\/(react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)|@gorhom)\/|\/App\/app\/(components|features)\/.*\.tsx$/;
 
+const rolldownOptions = { checks: { bundlerTimings: false } };
+
 export default defineConfig({
   root: inApp('web'),
   cacheDir: inApp('../.cache/vite'),
@@ -60,7 +62,7 @@ export default defineConfig({
       },
     ],
   },
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions },
   optimizeDeps: {
     exclude: ['@sqlite.org/sqlite-wasm'],
   },
@@ -72,6 +74,6 @@ export default defineConfig({
     reportCompressedSize: false,
     license: { fileName: 'licences.md' },
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { checks: { pluginTimings: false } },
+    rolldownOptions,
   },
 });

@@ -4,8 +4,8 @@ export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  /** Calls back when another tab writes. Returns the way to stop. */
-  watch?(onChange: () => void): () => void;
+  /** Calls back when another tab writes. */
+  watch?(onChange: () => void): void;
 }
 
 /** For what belongs to the device rather than to an account. */
