@@ -47,9 +47,12 @@ const HEADINGS: Record<AssetColumn, string> = {
   notes: 'notes, note, comments, comment, remarks, description',
 };
 
+const LONGEST_HEADING = 200;
+
 /** "HB.model_number", "Model #" and "MODEL NO. (required)" all give "modelno". */
 export function headingKey(heading: string): string {
   return heading
+    .slice(0, LONGEST_HEADING)
     .toLowerCase()
     .replace(/^\s*hb\.|\(.*\)/g, '')
     .replace(/(?:number|num|nr|#)\W*$/, 'no')

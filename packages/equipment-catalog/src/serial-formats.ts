@@ -49,7 +49,8 @@ export function settleSerial(query: SerialQuery): SettledSerial {
   return {
     serial: serial
       .normalize('NFD')
-      .replace(/[A-Z\d]/gi, () => best.key.charAt(next++)),
+      .toUpperCase()
+      .replace(/[A-Z\d]/g, () => best.key.charAt(next++)),
     format: 'corrected',
   };
 }

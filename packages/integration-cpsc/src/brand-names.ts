@@ -6,7 +6,7 @@ import {
 const COMPANY_WORDS =
   /\b(?:inc|llc|ltd|co|corp|corporation|company|mfg|manufacturing|industries|electronics|appliances|usa|the|and)\b/g;
 const CAPITALISED_PHRASE =
-  /(?:\p{L}*\p{Lu}[\p{L}'’]*(?:(?:[ .+&/-]+| and )(?=\p{Lu}))?)+/gu;
+  /(?<!\p{L})(?:\p{L}*\p{Lu}[\p{L}'’]*(?:(?:[ .+&/-]+| and )(?=\p{Lu}))?)+/gu;
 
 /** "A. O. Smith Corp." -> ["a", "o", "smith"] */
 function nameWords(name: string): string[] {
@@ -22,7 +22,9 @@ function nameWords(name: string): string[] {
 
 /** Brands are not marked in the feed, so every capitalised phrase is kept as a possible one. */
 export function properNames(passages: string[]): string[] {
-  const prose = passages.join(', ').replace(/[A-Z]*\d[A-Z\d-]*/g, ',');
+  const prose = passages
+    .join(', ')
+    .replace(/(?<![A-Z])[A-Z]*\d[A-Z\d-]*/g, ',');
   const phrases = new Set(prose.match(CAPITALISED_PHRASE));
   const names = [...phrases].map(phrase => nameWords(phrase).join(' '));
   return [...new Set(names)].filter(name => name.length > 1);

@@ -15,6 +15,7 @@ export interface ManualFindings {
 }
 
 const MIN_RUNNING_PAGES = 4;
+const PAGES_TO_COMPARE = 30;
 
 /** A head or foot has its number at the same height on page after page, or on every other one. */
 function isRunningHead(number: string, pages: PageText[]): boolean {
@@ -77,9 +78,12 @@ export async function findManualParts({
       );
   }
   const cover = pages.length > 2 ? pages[0] : undefined;
+  // An odd step takes in both left and right pages.
+  const step = Math.floor(pages.length / PAGES_TO_COMPARE) | 1;
+  const compared = pages.filter((_, index) => index % step === 0);
   const isOwnNumber = ({ partNumber }: Mention): boolean =>
     plainKey(partNumber) === plainKey(model ?? '') ||
-    isRunningHead(partNumber, pages);
+    isRunningHead(partNumber, compared);
   // A cover carries the manual's number and the models', in the shapes that part numbers have.
   const offCover = inProse.filter(
     ({ partNumber }) => !(cover?.page === 1 && cover.text.includes(partNumber)),

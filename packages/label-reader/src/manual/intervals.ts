@@ -1,3 +1,5 @@
+import { NUMBER_WORDS } from '@home-equipment/data/words';
+
 export interface ManualInterval {
   title: string;
   intervalDays: number;
@@ -12,21 +14,7 @@ const UNIT_DAYS: Record<string, number> = {
   month: 30,
   year: 365,
 };
-const COUNTS = [
-  'one',
-  'two',
-  'three',
-  'four',
-  'five',
-  'six',
-  'seven',
-  'eight',
-  'nine',
-  'ten',
-  'eleven',
-  'twelve',
-];
-const COUNT = `(?:\\d{1,3}|other|${COUNTS.join('|')})`;
+const COUNT = `(?:\\d{1,3}|other|${NUMBER_WORDS.join('|')})`;
 const EVERY = new RegExp(
   `\\b(?:every(?: \\d+ hours or)?|each|once (?:a|per|every))\\s+(?:(${COUNT})(?: \\(\\d+\\))?(?:\\s*(?:-|to|or)\\s*${COUNT})?\\s*)?(day|week|month|year)s?\\b`,
   'i',
@@ -79,7 +67,7 @@ function daysIn(sentence: string): number | undefined {
   if (!unit)
     return NAMED_PERIODS.find(([pattern]) => pattern.test(sentence))?.[1];
   const times =
-    count === 'other' ? 2 : COUNTS.indexOf(count) + 1 || Number(count);
+    count === 'other' ? 2 : NUMBER_WORDS.indexOf(count) + 1 || Number(count);
   return unit === 'month' && times % 12 === 0
     ? (times / 12) * 365
     : times * UNIT_DAYS[unit]!;

@@ -16,7 +16,7 @@ export interface Mention {
 }
 
 const SENTENCE_END =
-  /(?<!\b(?:nos?|pt|cat|ref|figs?|mr|in|assy|approx))[.!?]\s+(?=[A-Z(\d])|\s*[•■●▪]\s*/i;
+  /(?<!\b(?:nos?|pt|cat|ref|figs?|mr|in|assy|approx))[.!?]\s+(?=[A-Z(\d])|[•■●▪]/i;
 const HEADING = /^(?:[A-Z][\w/&'-]*:? ?){1,4}$/;
 
 /** Lines joined into sentences. A heading stands by itself, and so does a short line before a capital. */

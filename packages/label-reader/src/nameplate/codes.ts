@@ -4,7 +4,9 @@ import { gapBetween, type Span, spansMatching, textOf } from './plate-line';
 
 const UNIT =
   '(?:V(?:AC|DC|[O0]?LTS?)?|HZ|A(?:MPS?)?|K?W(?:ATTS?)?|PH(?:ASE)?|PSIG?|KPA|BTU\\S*|LBS?|OZ|KG|GAL\\S*|HP|RPM|MM|CM|MHZ)';
-const RATING = new RegExp(`^(?:AC)?(?:[\\d.,/-]{1,11}${UNIT}[~.,/]*)+$`);
+const RATING = new RegExp(
+  `^(?:AC)?[.,/]*(?:[\\d-][\\d.,/-]{0,10}${UNIT}[~.,/]*)+$`,
+);
 const STARTS_WITH_UNIT = new RegExp(`^ ?(?=[A-Z]{2})${UNIT}(?![A-Z\\d])`);
 /** Phone numbers, addresses, standards, refrigerants and dates. */
 const NEVER_A_CODE =

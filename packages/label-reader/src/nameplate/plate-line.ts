@@ -1,7 +1,7 @@
 import type { Patch } from '../image/patch';
 import { patchOfChars } from '../ocr/locate';
 import type { TextLine } from '../ocr/read-text';
-import type { ReadChar } from '../ocr/recognise';
+import { checkSpaces, withChars } from '../ocr/spacing';
 
 /** The characters of a line from `start` up to `end`. */
 export interface Span {
@@ -36,41 +36,19 @@ export function gapBetween(
 }
 
 function capital(char: string): string {
-  return char.normalize('NFD').charAt(0).toUpperCase();
-}
-
-/** The network both drops and invents spaces, so its opinion is weighed against the width of the gap. */
-function isSpace(chance: number, gapInPitches: number): boolean {
-  return gapInPitches >= 2.3 - 1.2 * chance ** 0.5;
+  return char.normalize('NFD').toUpperCase().charAt(0);
 }
 
 /** A line in unaccented capitals, with its spaces checked. */
 export function tidyLine(line: TextLine): TextLine {
-  const inked = line.chars.filter(({ char }) => char !== ' ');
-  const gaps = inked.slice(1).map((read, i) => read.at - inked[i]!.at);
-  const pitch = gaps.reduce((sum, gap) => sum + gap, 0) / gaps.length;
-  const chars = inked.flatMap((read, i): ReadChar[] => {
-    const char = {
+  return withChars(
+    line,
+    checkSpaces(line.chars).map(read => ({
       ...read,
       char: capital(read.char),
       rival: capital(read.rival),
-    };
-    const gap = gaps[i - 1];
-    const chance = read.spaceBefore ?? 0;
-    if (gap === undefined || !(chance > 0.97 || isSpace(chance, gap / pitch)))
-      return [char];
-    return [
-      {
-        char: ' ',
-        confidence: 1,
-        at: read.at - gap / 2,
-        rival: '',
-        rivalConfidence: 0,
-      },
-      char,
-    ];
-  });
-  return { ...line, chars, text: chars.map(({ char }) => char).join('') };
+    })),
+  );
 }
 
 export function spansMatching(

@@ -51,3 +51,21 @@ test.each([
 ])('the nominal size in %s', (text, sizes) => {
   expect(findFilterSizes(text)).toEqual(sizes);
 });
+
+test.each([
+  [['PART', 'NO.FC100A1029']],
+  [['PART NO.FC100A1029']],
+  [['P/N:FC100A1029']],
+])('the caption of %j is no part of the number', texts => {
+  const runs = texts.map((text, i) => ({
+    text,
+    x: i * 60,
+    y: 0,
+    width: 50,
+    height: 10,
+  }));
+  expect(findPartLabelFields(runs).partNumber).toMatchObject({
+    value: 'FC100A1029',
+    alternatives: [],
+  });
+});

@@ -27,8 +27,15 @@ const OTHER_CAPTION =
   /\b(?:ser(?:ial)?|S\/N|lot|date|batch|patent|UPC|replaces|fits|MPR|FPR)\b/i;
 const UNCAPTIONED = 0.45;
 
+/** A caption's end, which OCR joins to the number when it misses the space. */
+const JOINED_CAPTION = /^(?:[A-Z]*N[O0]\.|P\/N|[A-Z/]+[:#])/;
+
 const codesIn = (text: string): string[] =>
-  text.toUpperCase().split(/\s+/).map(trimCode).filter(isCode);
+  text
+    .toUpperCase()
+    .split(/\s+/)
+    .map(word => trimCode(word.replace(JOINED_CAPTION, '')))
+    .filter(isCode);
 
 function findPartNumber(runs: ReadRun[]): Found {
   const candidates = CAPTIONS.flatMap(([caption, confidence]) =>

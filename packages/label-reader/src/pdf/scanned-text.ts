@@ -1,6 +1,7 @@
 import type { ReadField } from '@home-equipment/data/readings';
 
 import { locate, type Raster, type TextLine, type TextPage } from '../ocr';
+import { checkSpaces, withChars, withoutSharedChars } from '../ocr/spacing';
 
 import { groupRows, overlap, rowText, type TextRun } from './text-run';
 
@@ -15,7 +16,8 @@ export type Found<Value = string> = ReadField<Value> & { run?: ReadRun };
 export const NOT_FOUND = { value: null, confidence: 0 };
 
 export function runsOf({ lines }: TextPage): ReadRun[] {
-  return lines.map(line => {
+  return withoutSharedChars(lines).map(read => {
+    const line = withChars(read, checkSpaces(read.chars));
     const { left, top, right, bottom } = line.box;
     return {
       text: line.text,

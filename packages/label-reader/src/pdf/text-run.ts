@@ -7,10 +7,26 @@ export interface TextRun {
   height: number;
 }
 
-/** Runs that stand side by side, top to bottom and then left to right. */
+// Each is about twice what a crowded page has. They bound the work on a map or a data dump.
+const MAX_PAGE_CHARACTERS = 30_000;
+const MAX_PAGE_RUNS = 3000;
+const MAX_ROW_RUNS = 60;
+const MAX_RUN_CHARACTERS = 500;
+
+function withinBounds<Run extends TextRun>(runs: Run[]): Run[] {
+  let room = MAX_PAGE_CHARACTERS;
+  return runs
+    .slice(0, MAX_PAGE_RUNS)
+    .filter(
+      ({ text }) =>
+        text.length <= MAX_RUN_CHARACTERS && (room -= text.length) >= 0,
+    );
+}
+
+/** A page's runs that stand side by side, top to bottom and then left to right. */
 export function groupRows<Run extends TextRun>(runs: Run[]): Run[][] {
   const rows: Run[][] = [];
-  for (const run of runs.toSorted((a, b) => a.y - b.y)) {
+  for (const run of withinBounds(runs).sort((a, b) => a.y - b.y)) {
     const row = rows.at(-1);
     if (row && fitsRow(row, run)) row.push(run);
     else rows.push([run]);
@@ -20,6 +36,7 @@ export function groupRows<Run extends TextRun>(runs: Run[]): Run[][] {
 
 function fitsRow(row: TextRun[], run: TextRun): boolean {
   return (
+    row.length < MAX_ROW_RUNS &&
     row.some(
       other => run.y - other.y < 0.5 * Math.min(run.height, other.height),
     ) &&

@@ -42,8 +42,6 @@ export function openLane(options: LaneOptions): Lane {
       serialization: 'advanced',
       // The parent's flags (a loader, a debugger's port) are not the worker's.
       execArgv: [],
-      // A library's prints must not mix with a command's output.
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       // With fewer arenas, glibc reuses the memory that image threads free.
       env: { MALLOC_ARENA_MAX: '2', ...process.env },
     },

@@ -148,8 +148,12 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
       }),
     ),
   );
-  const printings = (date?: string): typeof candidates =>
-    candidates.filter(({ dates }) => dates[0] === date);
+  const byDate = new Map<string | undefined, typeof candidates>();
+  for (const candidate of candidates) {
+    const [date] = candidate.dates;
+    if (!byDate.get(date)?.push(candidate)) byDate.set(date, [candidate]);
+  }
+  const printings = (date?: string): typeof candidates => byDate.get(date)!;
   const weight = ({ dates, score }: (typeof candidates)[number]): number =>
     score + Math.min(2, printings(dates[0]).length);
   const [best, ...others] = candidates.sort((a, b) => weight(b) - weight(a));

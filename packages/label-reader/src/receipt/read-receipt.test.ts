@@ -66,6 +66,11 @@ test.each([
     'Item(s) Subtotal:  $45.98|Shipping:  $5.99|Total before tax:  $51.97|Estimated tax:  $3.64|Grand Total:  $55.61',
     5561,
   ],
+  [
+    'a total of savings',
+    'BALANCE  61.13|Visa  61.13|Member Savings  3.50|Total  3.50',
+    6113,
+  ],
   ['a refund', 'SUBTOTAL  -20.00|SALES TAX  -1.40|TOTAL  -$21.40', -2140],
   ['a trailing minus', 'SUBTOTAL  20.00-|TAX  1.40-|TOTAL  21.40-', -2140],
   ['a heading above', 'Labor  150.00|Amount Due|$1,250.00', 125000],
@@ -117,6 +122,20 @@ test('a chain is known by its web address, but not on a contractor’s invoice',
       ),
     ).value,
   ).toBe('Reyes Plumbing');
+});
+
+test('a chain’s logo may have a letter misread', () => {
+  expect(findVendor(rowsOf('MENARDE|12 Elm St')).value).toBe('Menards');
+});
+
+test('a letter that two words’ boxes share is read once', async () => {
+  const photo = await drawReceipt({
+    vendor: 'MILLER HARDWARE',
+    date: '03/04/2026',
+    total: 4387,
+  });
+  const { vendor } = await readReceipt({ path: scratch.save(photo), today });
+  expect(vendor.value).toMatch(/^MILLER ?HARDWARE$/);
 });
 
 test('a photo lying on its side is read, with strips', async () => {

@@ -76,6 +76,8 @@ const WEIGHTS: Partial<Record<Role, number>> = {
 };
 const SURE_SCORE = 4;
 const SURE_LEAD = 1.5;
+/** Of a longer list, the end has the total. */
+const MAX_AMOUNTS = 1000;
 
 function roleOf(label: string): Role {
   const squeezed = label.toLowerCase().replace(/\s/g, '');
@@ -151,62 +153,58 @@ function sumsOf(amounts: Amount[]): Sum[] {
   });
 }
 
-/** Weighs each amount by its labels, and by whether the receipt's own sums arrive at it. */
-function scoreOf(cents: number, amounts: Amount[], sums: Sum[]): number {
+/** Weighs amounts by their labels, and by whether the receipt's own sums arrive at them. */
+function scorerFor(amounts: Amount[]): (cents: number) => number {
   const of = (...roles: Role[]): number[] =>
     amounts
-      .filter(({ role }) => roles.includes(role))
+      .filter(({ role, cents }) => roles.includes(role) && cents > 0)
       .map(amount => amount.cents);
-  const roles = new Set(
-    amounts.filter(amount => amount.cents === cents).map(({ role }) => role),
-  );
-  const [top = 0, ...rest] = [...roles]
-    .map(role => WEIGHTS[role] ?? 0)
-    .sort((a, b) => b - a);
-  let score = top + rest.reduce((sum, weight) => sum + Math.min(2, weight), 0);
-  if (sums.some(({ end }) => end.cents === cents)) score += 3.5;
-  // A total that a fee or a tip raises to a later total was a step on the way.
-  if (
-    sums.some(
-      ({ start, end }) =>
-        start.cents === cents && ['total', 'final'].includes(end.role),
+  const sums = sumsOf(amounts);
+  const totals = new Set(of('total', 'final'));
+  const owed = new Set(of('total', 'final', 'due'));
+  const given = new Set(of('cash', 'paid'));
+  const [changes, payments] = [of('change'), of('deposit', 'paid')];
+  const [subtotals, asides] = [of('subtotal'), of('aside')];
+  return cents => {
+    const roles = new Set(
+      amounts.filter(amount => amount.cents === cents).map(({ role }) => role),
+    );
+    const [top = 0, ...rest] = [...roles]
+      .map(role => WEIGHTS[role] ?? 0)
+      .sort((a, b) => b - a);
+    let score =
+      top + rest.reduce((sum, weight) => sum + Math.min(2, weight), 0);
+    if (sums.some(({ end }) => end.cents === cents)) score += 3.5;
+    // A total that a fee or a tip raises to a later total was a step on the way.
+    if (
+      sums.some(
+        ({ start, end }) =>
+          start.cents === cents && ['total', 'final'].includes(end.role),
+      )
     )
-  )
-    score -= 5;
-  if (
-    of('cash', 'paid').some(given =>
-      of('change').some(change => change > 0 && given - change === cents),
-    )
-  )
-    score += 4;
-  if (
-    of('change').some(
-      change =>
-        change > 0 && of('total', 'final', 'due').includes(cents - change),
-    )
-  )
-    score -= 4;
-  // What is left after a deposit is not what the job cost.
-  if (
-    of('deposit', 'paid').some(
-      paid => paid > 0 && of('total', 'final').includes(cents + paid),
-    ) &&
-    !roles.has('total')
-  )
-    score -= 4;
-  if (of('subtotal').some(subtotal => subtotal > cents * 2)) score -= 2;
-  return score;
+      score -= 5;
+    if (changes.some(change => given.has(cents + change))) score += 4;
+    if (changes.some(change => owed.has(cents - change))) score -= 4;
+    // What is left after a deposit is not what the job cost.
+    if (payments.some(paid => totals.has(cents + paid)) && !roles.has('total'))
+      score -= 4;
+    if (subtotals.some(subtotal => subtotal > cents * 2)) score -= 2;
+    // Savings have a total of their own, which nobody pays.
+    if (asides.includes(cents) && given.size > 0 && !given.has(cents))
+      score -= 3;
+    return score;
+  };
 }
 
 export function findTotal(rows: ReadRun[][]): Found<number> {
-  const amounts = amountsOf(rows);
-  const sums = sumsOf(amounts);
+  const amounts = amountsOf(rows).slice(-MAX_AMOUNTS);
+  const scoreOf = scorerFor(amounts);
   const candidates = amounts.filter(
     ({ cents, role }) =>
       cents > 0 && !['aside', 'change', 'tip'].includes(role),
   );
   const ranked = [...new Set(candidates.map(({ cents }) => cents))]
-    .map(cents => ({ cents, score: scoreOf(cents, amounts, sums) }))
+    .map(cents => ({ cents, score: scoreOf(cents) }))
     .sort((a, b) => b.score - a.score || b.cents - a.cents);
   const [best, second] = ranked;
   if (!best) return NOT_FOUND;

@@ -1,3 +1,6 @@
+import { plainKey } from '@home-equipment/equipment-catalog';
+
+import { editDistance } from '../nameplate/similarity';
 import {
   type Found,
   legibility,
@@ -16,7 +19,7 @@ const CHAINS: [string, RegExp][] = [
   ['Walmart', /\bwal[-* ]?mart/i],
   ['Costco', /\bcostco/i],
   ['Best Buy', /\bbest ?buy(?:\.com| ?#)|welcome ?to ?best ?buy/i],
-  ['Target', /\btarget\.com|expect ?more\W*pay ?less/i],
+  ['Target', /target\.com|expect ?more\W*pay ?less/i],
   ['Amazon', /\bamazon\.com/i],
   ['SupplyHouse', /\bsupplyhouse\.com/i],
 ];
@@ -30,6 +33,7 @@ const TRADE =
 const CUSTOMER =
   /^(?:bill(?:ed)?|ship|sold) ?to\b|^(?:customer|service address)/i;
 const LEGAL_FORM = /[\s,.]*(?:\b(?:inc|llc|ltd)\b|s[dio]n\W*bh\w?).*$/i;
+const SIGN_OFF = /thank|www\.|\.com\b/i;
 const TRADE_WORDS = TRADE.source.split('|').filter(word => word.length > 6);
 const HEAD_ROWS = 9;
 
@@ -46,6 +50,15 @@ function mend(name: string): string {
     return word === word.toUpperCase()
       ? known.toUpperCase()
       : known.charAt(0).toUpperCase() + known.slice(1);
+  });
+}
+
+/** The chain whose logo was read as `name`: a long one may have a letter wrong or an emblem beside it. */
+function chainCalled(name: string): string | undefined {
+  const read = plainKey(name);
+  return CHAINS.map(([chain]) => chain).find(chain => {
+    const key = plainKey(chain);
+    return editDistance(key, read) <= (key.length > 5 ? 1 : 0);
   });
 }
 
@@ -122,13 +135,27 @@ export function findVendor(rows: ReadRun[][]): Found {
     if (run) return { value, confidence: 0.9, run };
   }
   if (!best) return NOT_FOUND;
+  const value = best.value.replace(LEGAL_FORM, '') || best.value;
+  const chain = chainCalled(value);
+  const key = plainKey(value);
+  // A name that is printed again, in a web address or a thank-you, was picked and read right.
+  const isRepeated =
+    key.length > 5 &&
+    best.score > 0 &&
+    rows
+      .slice(HEAD_ROWS)
+      .map(rowText)
+      .some(text => SIGN_OFF.test(text) && plainKey(text).includes(key));
   const isSure = best.score > 1.5 && best.score - (others[0]?.score ?? 0) > 0.5;
   return {
-    value: best.value.replace(LEGAL_FORM, '') || best.value,
-    confidence: Math.min(
-      isSure ? 0.9 : 0.5,
-      legibility(best.run, best.run.text),
-    ),
+    value: chain ?? value,
+    confidence:
+      isRepeated || chain
+        ? 0.9
+        : Math.min(
+            isSure ? 0.9 : 0.5,
+            legibility(best.run, best.run.text) ** 2,
+          ),
     alternatives: others.slice(0, 2).map(({ value }) => value),
     run: best.run,
   };

@@ -102,6 +102,7 @@ const WEBP_FLAGS_AT = 20;
 const WEBP_HAS_EXIF_OR_XMP = 0b1100;
 
 export function stripWebp(webp: Buffer): Buffer | null {
+  if (webp.length < WEBP_FLAGS_AT) return null;
   const length = 8 + webp.readUInt32LE(4);
   if (length > webp.length) return null;
   const kept = [webp.subarray(0, 12)];
