@@ -68,6 +68,8 @@ const initialState = () => ({
   } | null,
   storeProducts: [] as { id: string; title: string; displayPrice: string }[],
   storeAnswer: 'purchase' as 'purchase' | 'cancel' | 'defer' | 'fail',
+  /** From before anyone listened. The library replays them. */
+  missedStoreErrors: [] as { code: string }[],
   purchases: [] as {
     productId: string;
     token: string;

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { requestPurchase } from 'react-native-iap';
+import { initConnection, requestPurchase } from 'react-native-iap';
 
 import { phone } from '../../test/phone';
 
@@ -59,4 +59,25 @@ test('replaces the current subscription on Google Play', async () => {
     purchaseToken: 'token-pro',
     subscriptionProductReplacementParams: { oldProductId: 'pro' },
   });
+});
+
+test("an earlier call's error is not taken for this purchase's", async () => {
+  phone.missedStoreErrors = [{ code: 'network-error' }];
+  expect((await storePurchases.buy('pro', 'me')).status).toBe('purchased');
+});
+
+test('buying again what Apple has sold already ends with that purchase', async () => {
+  phone.purchases = [{ productId: 'pro', token: 'earlier' }];
+  expect(await storePurchases.buy('pro', 'me')).toMatchObject({
+    purchase: { token: 'earlier' },
+  });
+});
+
+test('gives up on a store that never answers', async () => {
+  jest.useFakeTimers();
+  jest.mocked(initConnection).mockReturnValueOnce(new Promise(() => {}));
+  const asking = storePurchases.products(['pro']);
+  jest.advanceTimersByTime(30_000);
+  jest.useRealTimers();
+  await expect(asking).rejects.toThrow('did not answer');
 });

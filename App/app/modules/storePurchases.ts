@@ -5,13 +5,16 @@ import {
   fetchProducts,
   finishTransaction,
   getAvailablePurchases,
+  getPendingTransactionsIOS,
   initConnection,
   type ProductSubscription,
   type Purchase,
+  type PurchaseAndroid,
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   type RequestSubscriptionAndroidProps,
+  type RequestSubscriptionPropsByPlatforms,
   restorePurchases,
 } from 'react-native-iap';
 
@@ -22,9 +25,31 @@ import type {
   StorePurchases,
 } from './storePurchases.types';
 
+const TIMEOUT_MS = 30_000;
+
+const ourStore = (): StorePurchase['store'] =>
+  Platform.OS === 'ios' ? 'apple' : 'google';
+
+/** For the calls that wait on the store alone. One that waits on the user may take any time. */
+function inTime<T>(call: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () =>
+        reject(
+          new DeviceError(
+            'failed',
+            'The store did not answer. Check your connection and try again.',
+          ),
+        ),
+      TIMEOUT_MS,
+    );
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 async function withStore<T>(action: () => Promise<T>): Promise<T> {
   try {
-    await initConnection();
+    await inTime(initConnection());
     return await action();
   } catch (error) {
     if (error instanceof DeviceError) throw error;
@@ -37,7 +62,7 @@ async function withStore<T>(action: () => Promise<T>): Promise<T> {
 }
 
 async function subscriptions(skus: string[]): Promise<ProductSubscription[]> {
-  return ((await fetchProducts({ skus, type: 'subs' })) ??
+  return ((await inTime(fetchProducts({ skus, type: 'subs' }))) ??
     []) as ProductSubscription[];
 }
 
@@ -45,17 +70,30 @@ function paidPurchaseOf(purchase: Purchase): StorePurchase | undefined {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken)
     return undefined;
   return {
-    store: Platform.OS === 'ios' ? 'apple' : 'google',
+    store: ourStore(),
     productId: purchase.productId,
     token: purchase.purchaseToken,
     finish: () =>
-      withStore(() => finishTransaction({ purchase, isConsumable: false })),
+      withStore(() =>
+        inTime(finishTransaction({ purchase, isConsumable: false })),
+      ),
   };
 }
 
+const paidOnes = (purchases: Purchase[]): StorePurchase[] =>
+  purchases.flatMap(purchase => paidPurchaseOf(purchase) ?? []);
+
 async function owned(): Promise<StorePurchase[]> {
-  return (await getAvailablePurchases()).flatMap(
-    purchase => paidPurchaseOf(purchase) ?? [],
+  return paidOnes(await inTime(getAvailablePurchases()));
+}
+
+async function unfinished(): Promise<StorePurchase[]> {
+  if (Platform.OS === 'ios')
+    return paidOnes(await inTime(getPendingTransactionsIOS()));
+  return paidOnes(
+    (await inTime(getAvailablePurchases())).filter(
+      purchase => !(purchase as PurchaseAndroid).isAcknowledgedAndroid,
+    ),
   );
 }
 
@@ -84,25 +122,35 @@ async function googleRequest(
   };
 }
 
-async function buy(
+async function purchaseRequest(
   productId: string,
   accountToken: string,
-): Promise<PurchaseOutcome> {
+): Promise<RequestSubscriptionPropsByPlatforms> {
   const [product] = await subscriptions([productId]);
   if (!product)
     throw new DeviceError(
       'unavailable',
       'The store does not offer this plan here.',
     );
-  const request =
-    Platform.OS === 'ios'
-      ? { apple: { sku: productId, appAccountToken: accountToken } }
-      : { google: await googleRequest(product, accountToken) };
+  return Platform.OS === 'ios'
+    ? { apple: { sku: productId, appAccountToken: accountToken } }
+    : { google: await googleRequest(product, accountToken) };
+}
 
+function buy(
+  productId: string,
+  accountToken: string,
+): Promise<PurchaseOutcome> {
   // The result comes as an event, not from the request.
   const listeners: EventSubscription[] = [];
   return new Promise<PurchaseOutcome>((resolve, reject) => {
-    const settle = (error: { code?: string }): void => {
+    // The library replays older events to its first listener, so these start early and skip them.
+    let isRequested = false;
+    const paid = (purchase: StorePurchase | undefined): void =>
+      resolve(
+        purchase ? { status: 'purchased', purchase } : { status: 'pending' },
+      );
+    const unpaid = (error: { code?: string }): void => {
       if (error.code === ErrorCode.UserCancelled)
         resolve({ status: 'cancelled' });
       else if (
@@ -113,21 +161,29 @@ async function buy(
       else reject(error);
     };
     listeners.push(
-      purchaseErrorListener(settle),
+      purchaseErrorListener(error => isRequested && unpaid(error)),
       purchaseUpdatedListener(update => {
-        const purchase = paidPurchaseOf(update);
-        // Apple answers a downgrade with the current subscription, and switches at its renewal.
-        if (update.productId !== productId || !purchase)
-          resolve({ status: 'pending' });
-        else resolve({ status: 'purchased', purchase });
+        if (isRequested && update.productId === productId)
+          paid(paidPurchaseOf(update));
       }),
     );
-    requestPurchase({ type: 'subs', request }).catch(settle);
+    purchaseRequest(productId, accountToken)
+      .then(async request => {
+        isRequested = true;
+        await requestPurchase({ type: 'subs', request });
+        // Apple's sheet has closed. There is no event for a transaction that was
+        // seen before, nor for a downgrade, which waits for the next renewal.
+        if (Platform.OS === 'ios')
+          paid((await owned()).find(one => one.productId === productId));
+      })
+      .catch(unpaid);
   }).finally(() => listeners.forEach(listener => listener.remove()));
 }
 
 export const storePurchases: StorePurchases = {
-  isAvailable: true,
+  get store() {
+    return ourStore();
+  },
   products: ids =>
     withStore(async () =>
       (await subscriptions(ids)).map(({ id, title, displayPrice }) => ({
@@ -138,6 +194,6 @@ export const storePurchases: StorePurchases = {
     ),
   buy: (productId, accountToken) =>
     withStore(() => buy(productId, accountToken)),
-  owned: () => withStore(owned),
+  unfinished: () => withStore(unfinished),
   restore: () => withStore(() => restorePurchases().then(owned)),
 };

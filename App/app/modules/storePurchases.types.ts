@@ -17,19 +17,19 @@ export interface StorePurchase {
 export type PurchaseOutcome =
   | { status: 'purchased'; purchase: StorePurchase }
   | { status: 'cancelled' }
-  /** Waits for a payment or a parent's approval, and turns up in `owned` afterwards. */
+  /** Waits for a payment or a parent's approval, and turns up in `unfinished` afterwards. */
   | { status: 'pending' };
 
 /** Subscriptions in the App Store and Google Play. Failures are `DeviceError`s. */
 export interface StorePurchases {
-  /** False in the browser. */
-  isAvailable: boolean;
+  /** Null in the browser. */
+  store: StorePurchase['store'] | null;
   /** Leaves out ids that the store does not know. */
   products(ids: string[]): Promise<StoreProduct[]>;
   /** `accountToken` is a UUID that the store signs into the purchase, to tie it to one account. */
   buy(productId: string, accountToken: string): Promise<PurchaseOutcome>;
-  /** Active subscriptions, without asking the user anything. */
-  owned(): Promise<StorePurchase[]>;
-  /** Like `owned`, after a refresh for which Apple may ask the user to sign in. */
+  /** Paid for, but not finished. Asks the user nothing. */
+  unfinished(): Promise<StorePurchase[]>;
+  /** Active subscriptions, after a refresh for which Apple may ask the user to sign in. */
   restore(): Promise<StorePurchase[]>;
 }

@@ -9,9 +9,9 @@ async function refuse(): Promise<never> {
 }
 
 export const storePurchases: StorePurchases = {
-  isAvailable: false,
+  store: null,
   products: async () => [],
   buy: refuse,
-  owned: async () => [],
+  unfinished: async () => [],
   restore: refuse,
 };

@@ -6,15 +6,19 @@ export const { ErrorCode } = jest.requireActual(
 
 const updateListeners = new Set<(purchase: object) => void>();
 const errorListeners = new Set<(error: object) => void>();
-const listenTo = listeners => listener => {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-};
-const purchaseOf = ({ productId, token }) => ({
+const listenTo =
+  (listeners, missed = () => []) =>
+  listener => {
+    listeners.add(listener);
+    void Promise.resolve().then(() => missed().forEach(listener));
+    return { remove: () => listeners.delete(listener) };
+  };
+const purchaseOf = ({ productId, token, finished }) => ({
   id: token,
   productId,
   purchaseToken: token,
   purchaseState: 'purchased',
+  isAcknowledgedAndroid: !!finished,
 });
 const REFUSALS = {
   cancel: ErrorCode.UserCancelled,
@@ -23,11 +27,15 @@ const REFUSALS = {
 };
 
 export const purchaseUpdatedListener = listenTo(updateListeners);
-export const purchaseErrorListener = listenTo(errorListeners);
-export const initConnection = async () => true;
+export const purchaseErrorListener = listenTo(errorListeners, () =>
+  phone.missedStoreErrors.splice(0),
+);
+export const initConnection = jest.fn(async () => true);
 export const restorePurchases = async () => {};
 export const getAvailablePurchases = async () =>
   phone.purchases.map(purchaseOf);
+export const getPendingTransactionsIOS = async () =>
+  phone.purchases.filter(one => !one.finished).map(purchaseOf);
 
 export const fetchProducts = async ({ skus }) =>
   phone.storeProducts
@@ -46,6 +54,9 @@ export const requestPurchase = jest.fn(
       );
     }
     const productId = apple?.sku ?? google.skus[0];
+    // On iOS the library announces each transaction once.
+    if (apple && phone.purchases.some(one => one.productId === productId))
+      return;
     const accountToken = apple?.appAccountToken ?? google?.obfuscatedAccountId;
     const purchase = {
       productId,

@@ -20,6 +20,8 @@ export const getStores = {
   response: z.object({
     stores: z.array(store),
     productIds: z.record(paidPlan, z.string()),
+    /** Whether this is the demo, where plans are switched for nothing. */
+    isDemo: z.boolean().default(false),
   }),
 } satisfies Endpoint;
 
@@ -32,5 +34,14 @@ export const recordPurchase = {
     /** Apple's signed transaction, or Google's purchase token. */
     token: requiredText("Give the store's token", 20_000),
   }),
+  response: z.object({ plan }),
+} satisfies Endpoint;
+
+/** Only the demo serves this. No setting turns it on. */
+export const switchDemoPlan = {
+  method: 'POST',
+  path: '/api/demo/plan',
+  summary: 'Switch to a plan without paying',
+  body: z.object({ plan }),
   response: z.object({ plan }),
 } satisfies Endpoint;

@@ -50,7 +50,6 @@ export function makeSigner() {
     sign: fields =>
       new SignJWT({
         bundleId: BUNDLE_ID,
-        environment: 'Production',
         signedDate: Date.now(),
         ...fields,
       })
@@ -59,13 +58,19 @@ export function makeSigner() {
   };
 }
 
-/** `sold` maps a reference to `{ productId, accountId, endsAt, refunded }`. */
+/** `sold` maps a reference to `{ productId, accountId, endsAt, refunded, environment }`. */
 export async function startFakeStores() {
   const { root, sign } = makeSigner();
   const sold = new Map();
   const signed = reference => {
-    const { productId, accountId, endsAt } = sold.get(reference);
+    const {
+      productId,
+      accountId,
+      endsAt,
+      environment = 'Production',
+    } = sold.get(reference);
     return sign({
+      environment,
       originalTransactionId: reference,
       productId,
       appAccountToken: accountId,
@@ -102,6 +107,7 @@ export async function startFakeStores() {
     ];
   }
   const server = createServer(async (request, response) => {
+    if (stores.isSilent) return;
     const [status, body] = await answer(request);
     response
       .writeHead(status, { 'content-type': 'application/json' })
@@ -121,6 +127,7 @@ export async function startFakeStores() {
   const stores = {
     sold,
     isDown: false,
+    isSilent: false,
     tokenOf: (store, reference) =>
       store === 'apple' ? signed(reference) : reference,
     env: {
@@ -146,6 +153,7 @@ export async function startFakeStores() {
       PLAY_TOKEN_URL: `${url}/token`,
     },
     stop() {
+      server.closeAllConnections();
       server.close();
       rmSync(folder, { recursive: true });
     },

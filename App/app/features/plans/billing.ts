@@ -1,16 +1,21 @@
 import { createContext } from 'react';
 
-import type { PaidPlan } from '@home-equipment/data/api/billing';
 import type { Plan } from '@home-equipment/data/entities/account';
 
 export type PurchaseResult = 'purchased' | 'cancelled' | 'pending';
 
+export interface Offer {
+  /** A plan with no price is not on sale. */
+  prices: Partial<Record<Plan, string>>;
+  isDemo: boolean;
+}
+
 /** A failure is thrown, with a message for the user. */
 export interface Billing {
   getPlan(): Promise<Plan>;
-  /** The price of each plan on sale. Null where no store is available. */
-  getPrices(): Promise<Partial<Record<PaidPlan, string>> | null>;
-  purchase(plan: PaidPlan): Promise<PurchaseResult>;
+  /** Null where no store is available. */
+  getOffer(): Promise<Offer | null>;
+  purchase(plan: Plan): Promise<PurchaseResult>;
   /** Gives the plan after it. */
   restore(): Promise<Plan>;
 }

@@ -2,6 +2,8 @@ import type { FeatureScreen } from '@app/utils/screens';
 
 import PlansScreen from './screens/PlansScreen';
 
+export { default as useClaimPurchases } from './hooks/useClaimPurchases';
+
 export const screens: FeatureScreen[] = [
   { name: 'Plans', component: PlansScreen },
 ];

@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { getStores, recordPurchase } from '@home-equipment/data/api/billing';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  getStores,
+  recordPurchase,
+  switchDemoPlan,
+} from '@home-equipment/data/api/billing';
 import { Refusal } from '@home-equipment/data/refusal';
 
 import InterfaceProvider from '@app/components/InterfaceProvider';
-import { storePurchases } from '@app/modules/storePurchases';
 
 import {
   FakeServer,
@@ -12,8 +17,10 @@ import {
   renderWithData,
   storeFor,
 } from '../../../test/data/renderWithData';
+import { phone } from '../../../test/phone';
 
 import { BillingContext } from './billing';
+import useClaimPurchases from './hooks/useClaimPurchases';
 import { createLocalBilling } from './localBilling';
 import PlansScreen from './screens/PlansScreen';
 
@@ -21,41 +28,41 @@ const WAIT = { timeout: 20_000 };
 const find = text => screen.findByText(text, {}, WAIT);
 jest.setTimeout(90_000);
 
-async function openWithStore(stores) {
+afterEach(() => jest.restoreAllMocks());
+
+function serverWith(shop) {
   const server = new FakeServer(makeAccount({ plan: 'free' }));
-  const finish = jest.fn();
   server.on(getStores, () => ({
-    stores,
     productIds: { pro: 'pro', fleet: 'fleet' },
+    ...shop,
   }));
-  jest
-    .spyOn(storePurchases, 'products')
-    .mockResolvedValue([{ id: 'pro', displayPrice: '$4.99' }]);
-  jest.spyOn(storePurchases, 'buy').mockResolvedValue({
-    status: 'purchased',
-    purchase: { store: 'apple', token: 'signed', finish },
-  });
+  return server;
+}
+
+async function openPlans(shop) {
+  const server = serverWith(shop);
+  phone.storeProducts = [{ id: 'pro', title: 'PRO', displayPrice: '$4.99' }];
   await renderWithData(PlansScreen, { server, wrapper: InterfaceProvider });
-  return { server, finish };
+  return server;
 }
 
 test('a store purchase is finished only once the server has recorded it', async () => {
-  const { server, finish } = await openWithStore(['apple', 'google']);
+  const server = await openPlans({ stores: ['apple', 'google'] });
   server.on(recordPurchase, () => {
     throw new Refusal(422, 'unknown_purchase', 'Not confirmed.');
   });
   await fireEvent.press(await find('Upgrade to PRO'));
   await find('Not confirmed.');
-  expect(finish).not.toHaveBeenCalled();
+  expect(phone.purchases).toMatchObject([{ finished: false }]);
 
   server.on(recordPurchase, () => ({ plan: 'pro' }));
   await fireEvent.press(await find('Upgrade to PRO'));
-  await find('You bought PRO.');
-  expect(finish).toHaveBeenCalledTimes(1);
+  await find('You are on PRO.');
+  expect(phone.purchases).toMatchObject([{ finished: true }]);
 });
 
 test('nothing is sold that the server cannot verify', async () => {
-  await openWithStore([]);
+  await openPlans({ stores: [] });
   await find(/operator sets your plan/);
   expect(screen.queryByText('Upgrade to PRO')).toBeNull();
 });
@@ -81,4 +88,38 @@ test('local billing fails, cancels or succeeds on demand, without the server', a
   await find('Switch to PRO');
   expect(await billing.restore()).toBe('fleet');
   expect(server.callsTo(recordPurchase)).toEqual([]);
+});
+
+test.each(['ios', 'android'] as const)(
+  'on %s, unfinished purchases are claimed at launch, past one that is refused',
+  async system => {
+    jest.replaceProperty(Platform, 'OS', system);
+    const server = serverWith({ stores: ['apple', 'google'] });
+    server.on(recordPurchase, ({ body }) => {
+      if (body.token === 'ours') return { plan: 'pro' };
+      throw new Refusal(409, 'purchase_in_use', 'Not yours.');
+    });
+    phone.purchases = [
+      { productId: 'pro', token: 'old', finished: true },
+      { productId: 'fleet', token: 'theirs', finished: false },
+      { productId: 'pro', token: 'ours', finished: false },
+    ];
+    const Launch = () => void useClaimPurchases();
+    await renderWithData(Launch, { server });
+    await waitFor(() => expect(phone.purchases[2].finished).toBe(true), WAIT);
+    expect(phone.purchases[1].finished).toBe(false);
+    expect(server.callsTo(recordPurchase)).toHaveLength(2);
+  },
+);
+
+test('the demo switches to any plan, and has no store', async () => {
+  const server = await openPlans({ stores: [], isDemo: true });
+  server.on(switchDemoPlan, ({ body }) => {
+    server.account = makeAccount({ ...server.account.user, ...body });
+    return body;
+  });
+  await fireEvent.press(await find('Switch to Fleet'));
+  await find('You are on Fleet.');
+  await find('Switch to Free');
+  expect(screen.queryByText('Restore purchases')).toBeNull();
 });

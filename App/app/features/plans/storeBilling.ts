@@ -1,58 +1,88 @@
-import { Platform } from 'react-native';
-
 import {
   getStores,
   PAID_PLANS,
   recordPurchase,
+  type Store,
+  switchDemoPlan,
 } from '@home-equipment/data/api/billing';
-import type { Plan } from '@home-equipment/data/entities/account';
+import { type Plan, PLANS } from '@home-equipment/data/entities/account';
 
-import type { useDevice } from '@app/data';
+import type { Device } from '@app/data';
 import { storePurchases } from '@app/modules/storePurchases';
 import type { StorePurchase } from '@app/modules/storePurchases.types';
 
 import type { Billing } from './billing';
 
-export function createStoreBilling(
-  device: ReturnType<typeof useDevice>,
-): Billing {
-  const getPlan = async (): Promise<Plan> => device.account.get().user.plan;
+/** Nothing is sold that the server could not verify. */
+const hasOurStore = (stores: Store[]): boolean =>
+  stores.some(store => store === storePurchases.store);
 
-  async function record(purchases: StorePurchase[]): Promise<void> {
-    for (const { store, token, finish } of purchases) {
+/** One that the server refuses holds up no other. */
+async function record(
+  device: Device,
+  purchases: StorePurchase[],
+): Promise<void> {
+  const results = await Promise.allSettled(
+    purchases.map(async ({ store, token, finish }) => {
       await device.callApi(recordPurchase, { body: { store, token } });
       await finish();
-    }
-    await device.syncNow();
-  }
+    }),
+  );
+  await device.syncNow();
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** Records what was paid for while the app was closed or the server out of reach. */
+export async function claimUnfinished(device: Device): Promise<void> {
+  if (!storePurchases.store) return;
+  const { stores } = await device.callApi(getStores, {});
+  if (!hasOurStore(stores)) return;
+  const purchases = await storePurchases.unfinished();
+  if (purchases.length) await record(device, purchases);
+}
+
+export function createStoreBilling(device: Device): Billing {
+  const getPlan = async (): Promise<Plan> => device.account.get().user.plan;
 
   return {
     getPlan,
-    async getPrices() {
-      if (!storePurchases.isAvailable) return null;
-      const { stores, productIds } = await device.callApi(getStores, {});
-      // Nothing is sold that this server could not verify.
-      if (!stores.includes(Platform.OS === 'ios' ? 'apple' : 'google'))
-        return null;
-      const products = await storePurchases.products(Object.values(productIds));
-      return Object.fromEntries(
-        PAID_PLANS.map(plan => [
-          plan,
-          products.find(({ id }) => id === productIds[plan])?.displayPrice,
-        ]),
+    async getOffer() {
+      const { stores, productIds, isDemo } = await device.callApi(
+        getStores,
+        {},
       );
+      if (isDemo) {
+        const prices = PLANS.map(plan => [plan, 'No charge']);
+        return { prices: Object.fromEntries(prices), isDemo };
+      }
+      if (!hasOurStore(stores)) return null;
+      const products = await storePurchases.products(Object.values(productIds));
+      const prices = PAID_PLANS.map(plan => [
+        plan,
+        products.find(({ id }) => id === productIds[plan])?.displayPrice,
+      ]);
+      return { prices: Object.fromEntries(prices), isDemo };
     },
     async purchase(plan) {
-      const { productIds } = await device.callApi(getStores, {});
+      const { productIds, isDemo } = await device.callApi(getStores, {});
+      if (isDemo) {
+        await device.callApi(switchDemoPlan, { body: { plan } });
+        await device.syncNow();
+        return 'purchased';
+      }
+      if (plan === 'free')
+        throw new Error('Cancel your subscription in the store.');
       const outcome = await storePurchases.buy(
         productIds[plan],
         device.account.get().user.id,
       );
-      if (outcome.status === 'purchased') await record([outcome.purchase]);
+      if (outcome.status === 'purchased')
+        await record(device, [outcome.purchase]);
       return outcome.status;
     },
     async restore() {
-      await record(await storePurchases.restore());
+      await record(device, await storePurchases.restore());
       return getPlan();
     },
   };

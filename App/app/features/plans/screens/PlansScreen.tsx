@@ -2,8 +2,7 @@ import { type ReactElement, useContext, useMemo } from 'react';
 
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { PAID_PLANS, type PaidPlan } from '@home-equipment/data/api/billing';
-import { PLANS } from '@home-equipment/data/entities/account';
+import { type Plan, PLANS } from '@home-equipment/data/entities/account';
 import { featureRefusal, PLAN_NAMES } from '@home-equipment/data/rules/plans';
 
 import Banner from '@app/components/Banner';
@@ -37,14 +36,14 @@ export default function PlansScreen({
     queryKey: ['plan', user.id, user.plan],
     queryFn: billing.getPlan,
   });
-  const prices = useQuery({
+  const offer = useQuery({
     ...ANY_NETWORK,
-    queryKey: ['planPrices', user.id],
-    queryFn: billing.getPrices,
+    queryKey: ['planOffer', user.id],
+    queryFn: billing.getOffer,
   });
   const change = useMutation({
     ...ANY_NETWORK,
-    async mutationFn(wanted: PaidPlan | 'restore') {
+    async mutationFn(wanted: Plan | 'restore') {
       if (wanted === 'restore') {
         const restored = await billing.restore();
         return toast(
@@ -54,20 +53,21 @@ export default function PlansScreen({
         );
       }
       const result = await billing.purchase(wanted);
-      if (result === 'purchased') toast(`You bought ${PLAN_NAMES[wanted]}.`);
+      if (result === 'purchased') toast(`You are on ${PLAN_NAMES[wanted]}.`);
       if (result === 'pending')
         toast(
-          'The store has yet to finish this. Restore purchases once it has.',
+          'The store has yet to finish this. Your plan changes once it has.',
         );
     },
     onSettled: () => current.refetch(),
   });
 
   const plan = current.data ?? user.plan;
+  const isDemo = offer.data?.isDemo;
   const feature = route.params?.feature;
   const needed = feature && featureRefusal({ ...user, plan }, feature, now);
   const action = (
-    wanted: PaidPlan | 'restore',
+    wanted: Plan | 'restore',
     title: string,
     detail?: string,
   ): ReactElement => (
@@ -101,37 +101,42 @@ export default function PlansScreen({
           <Row title="AI trial" detail={trialStatus(user, now)} />
         )}
       </Group>
-      {prices.data === null && (
+      {offer.data === null && (
         <Banner
           title="No store here"
           message="The server's operator sets your plan. Ask them to change it."
         />
       )}
-      {prices.error && (
+      {isDemo && (
+        <Banner
+          title="This is the demo"
+          message="Try any plan. Nothing is charged."
+        />
+      )}
+      {offer.error && (
         <Banner
           tone="warning"
           title="Prices could not be loaded"
-          message={prices.error.message}
-          actions={[{ label: 'Retry', onPress: () => prices.refetch() }]}
+          message={offer.error.message}
+          actions={[{ label: 'Retry', onPress: () => offer.refetch() }]}
         />
       )}
       {PLANS.map(one => {
-        const paid = PAID_PLANS.find(candidate => candidate === one);
-        const price = paid && one !== plan && prices.data?.[paid];
+        const price = one !== plan && offer.data?.prices[one];
         const verb =
-          PLANS.indexOf(one) > PLANS.indexOf(plan) ? 'Upgrade' : 'Switch';
+          !isDemo && PLANS.indexOf(one) > PLANS.indexOf(plan)
+            ? 'Upgrade'
+            : 'Switch';
         return (
           <Group key={one} title={PLAN_NAMES[one]}>
             {PLAN_CONTENTS[one].map(line => (
               <Row key={line} title={line} />
             ))}
-            {price
-              ? action(paid, `${verb} to ${PLAN_NAMES[one]}`, price)
-              : null}
+            {price ? action(one, `${verb} to ${PLAN_NAMES[one]}`, price) : null}
           </Group>
         );
       })}
-      {prices.data && (
+      {offer.data && !isDemo && (
         <Group footer="A subscription renews until you cancel it in the store. On a smaller plan all your data stays, and extra properties become read-only.">
           {action('restore', 'Restore purchases')}
         </Group>

@@ -1,69 +1,40 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Environment as AppleEnvironment } from '@apple/app-store-server-library';
+import { Refusal } from '@home-equipment/data/refusal';
 
 import { type Environment, readSettings } from '../../settings';
 
+import { openEnvironment } from './app-store-environment';
 import { appStoreSettings } from './settings';
 import { type StoreClient, unknownPurchase } from './store-client';
 
+// The sandbox numbers its transactions apart, so its ids could meet real ones.
+const TEST_MARK = 'sandbox:';
+
+/** Tries the server's own environment first, and then the sandbox, where App Review buys. */
 export async function openAppStore(env: Environment): Promise<StoreClient> {
   const settings = readSettings(appStoreSettings, env);
-  const { AppStoreServerAPIClient, SignedDataVerifier, Status } =
-    await import('@apple/app-store-server-library');
-  const environment = settings.APP_STORE_ENVIRONMENT as AppleEnvironment;
-  const client = new AppStoreServerAPIClient(
-    await readFile(settings.APP_STORE_KEY_FILE, 'utf8'),
-    settings.APP_STORE_KEY_ID,
-    settings.APP_STORE_ISSUER_ID,
-    settings.APP_STORE_BUNDLE_ID,
-    environment,
-  );
-  // The library has no option for its address.
-  if (settings.APP_STORE_URL)
-    Object.assign(client, { urlBase: new URL(settings.APP_STORE_URL).origin });
-  // No revocation check of certificates: a subscription's state always comes from Apple's own API.
-  const verifier = new SignedDataVerifier(
-    [await readFile(settings.APP_STORE_ROOT_FILE)],
-    false,
-    environment,
-    settings.APP_STORE_BUNDLE_ID,
-    settings.APP_STORE_APP_ID,
-  );
+  const own = await openEnvironment(settings, settings.APP_STORE_ENVIRONMENT);
+  const sandbox = await openEnvironment(settings, 'Sandbox');
 
   return {
-    async referenceOf(token) {
-      const transaction = await verifier
-        .verifyAndDecodeTransaction(token)
-        .catch(() => undefined);
-      if (!transaction?.originalTransactionId) throw unknownPurchase();
-      return transaction.originalTransactionId;
-    },
-    async lookUp(reference) {
-      const { data = [] } = await client.getAllSubscriptionStatuses(reference);
-      const latest = data
-        .flatMap(group => group.lastTransactions ?? [])
-        .find(one => one.originalTransactionId === reference);
-      if (!latest?.signedTransactionInfo) throw unknownPurchase();
-      const transaction = await verifier.verifyAndDecodeTransaction(
-        latest.signedTransactionInfo,
-      );
-      let until =
-        latest.status === Status.ACTIVE ? transaction.expiresDate : undefined;
+    async referenceOf(token, buyerEmail) {
+      const id = await own.subscriptionIdOf(token);
+      if (id) return id;
+      const testId = await sandbox.subscriptionIdOf(token);
+      if (!testId) throw unknownPurchase();
+      // A test purchase is free, and anyone with a TestFlight build can make one.
       if (
-        latest.status === Status.BILLING_GRACE_PERIOD &&
-        latest.signedRenewalInfo
-      ) {
-        const renewal = await verifier.verifyAndDecodeRenewalInfo(
-          latest.signedRenewalInfo,
+        !settings.APP_STORE_TESTERS.some(one => [buyerEmail, '*'].includes(one))
+      )
+        throw new Refusal(
+          422,
+          'test_purchase',
+          'This was a test purchase, and nothing was charged. The server takes those only from the testers that its operator has named.',
         );
-        until = renewal.gracePeriodExpiresDate;
-      }
-      return {
-        productId: transaction.productId ?? '',
-        accountId: transaction.appAccountToken,
-        paidUntil: until ? new Date(until) : null,
-      };
+      return TEST_MARK + testId;
     },
+    lookUp: reference =>
+      reference.startsWith(TEST_MARK)
+        ? sandbox.lookUp(reference.slice(TEST_MARK.length))
+        : own.lookUp(reference),
   };
 }

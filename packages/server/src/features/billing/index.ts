@@ -1,4 +1,8 @@
-import { getStores, recordPurchase } from '@home-equipment/data/api/billing';
+import {
+  getStores,
+  recordPurchase,
+  switchDemoPlan,
+} from '@home-equipment/data/api/billing';
 
 import { limitRate } from '../../database/rate-limit';
 import type { Api } from '../../http/api';
@@ -39,11 +43,13 @@ export async function addBilling(api: Api, services: Services): Promise<void> {
   api.route(getStores, async () => ({
     stores: [...shop.clients.keys()],
     productIds: shop.productIds,
+    isDemo: api.endpoints.includes(switchDemoPlan),
   }));
 
   api.route(recordPurchase, async ({ userId, body: { store, token } }) => {
     await limitRate(services, CHECKS, userId);
-    const reference = await clientFor(shop, store).referenceOf(token);
+    const { email } = await getUser(services.db, userId, services.now());
+    const reference = await clientFor(shop, store).referenceOf(token, email);
     await checkSubscription(services, shop, { store, reference, userId });
     return { plan: (await getUser(services.db, userId, services.now())).plan };
   });

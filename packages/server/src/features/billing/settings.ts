@@ -20,6 +20,10 @@ export const appStoreSettings = z.object({
   APP_STORE_ENVIRONMENT: z
     .enum(['Production', 'Sandbox'])
     .default('Production'),
+  APP_STORE_TESTERS: z
+    .string()
+    .default('')
+    .transform(list => list.toLowerCase().split(/[\s,]+/)),
   APP_STORE_URL: webAddress.optional(),
 });
 

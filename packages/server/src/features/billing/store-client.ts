@@ -12,7 +12,7 @@ export interface Subscription {
 
 export interface StoreClient {
   /** What the store knows a purchase's subscription by, across renewals. */
-  referenceOf(token: string): Promise<string>;
+  referenceOf(token: string, buyerEmail: string): Promise<string>;
   lookUp(reference: string): Promise<Subscription>;
 }
 
