@@ -129,9 +129,8 @@ test('acceptance 10: the daily check puts a recall banner on Home and the card',
   await signIn(user);
   const banner = shown(page, 'Basement furnace may be affected by a recall');
   await expect(banner).toBeVisible();
+  await press(page, 'What to do');
   await expect(shown(page, /Remedy: Stop using the furnace/)).toBeVisible();
-  await expect(shown(page, /Recalls last checked/)).toBeVisible();
-  await press(page, 'See asset');
   await expect(
     shown(page, /Check the serial number against the notice/),
   ).toBeVisible();
@@ -141,4 +140,8 @@ test('acceptance 10: the daily check puts a recall banner on Home and the card',
   await expect
     .poll(() => user.list('recall'))
     .toMatchObject([{ dismissed: true }]);
+
+  await press(page, 'Back');
+  await press(page, 'Property details');
+  await expect(shown(page, /Recalls last checked/)).toBeVisible();
 });

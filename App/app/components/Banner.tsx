@@ -54,7 +54,15 @@ export default function Banner({
               {title}
             </AppText>
           )}
-          {!!message && <AppText variant="subhead">{message}</AppText>}
+          {message?.split('\n').map((line, index) => (
+            <AppText
+              key={index}
+              variant="subhead"
+              style={index > 0 && styles.paragraph}
+            >
+              {line}
+            </AppText>
+          ))}
         </View>
         {actions.length > 0 && (
           <View style={styles.actions}>
@@ -92,6 +100,7 @@ const styles = StyleSheet.create({
   icon: { paddingTop: 11, paddingLeft: 14, paddingRight: 10 },
   body: { flex: 1 },
   words: { gap: 2, paddingVertical: 12, paddingRight: 12 },
+  paragraph: { marginTop: 4 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -72,6 +72,15 @@ export default function NativeHeader({
     });
   }, [navigation, title, largeTitle, colors, looks]);
 
+  // The bar's own autoFocus is Android's alone, and it takes the focus only once the screen has arrived.
+  const autoFocus = search?.autoFocus;
+  useEffect(() => {
+    if (!autoFocus) return;
+    return navigation.addListener('transitionEnd', ({ data }) => {
+      if (!data.closing && !typed.current) searchBar.current?.focus();
+    });
+  }, [navigation, autoFocus]);
+
   const query = search?.value;
   useEffect(() => {
     if (query === undefined || query === typed.current) return;

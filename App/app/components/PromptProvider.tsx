@@ -6,7 +6,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 
 import {
   PromptContext,
-  type Prompts,
+  type PromptHost,
   type Question,
 } from '@app/hooks/overlays';
 import useTheme from '@app/hooks/useTheme';
@@ -43,7 +43,7 @@ export default function PromptProvider({
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const prompts = useMemo<Prompts>(
+  const prompts = useMemo<PromptHost>(
     () => ({
       confirm,
       choose: ({ title, message, options }) =>

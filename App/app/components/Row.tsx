@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { IconColor, IconName, Tone } from '@app/theme';
@@ -23,6 +23,8 @@ export interface RowProps {
   mono?: 'title' | 'subtitle' | 'detail';
   /** Cuts the title and subtitle short; by default they wrap in full. */
   lines?: number;
+  /** For a total. */
+  bold?: boolean;
   badge?: BadgeProps;
   icon?: IconName;
   iconColor?: IconColor;
@@ -47,6 +49,10 @@ export interface RowProps {
   onLongPress?: () => void;
   accessibilityLabel?: string;
 }
+
+// Screen widths, divided by the text's scale, below which these move under the title rather than squeeze it.
+const BADGE_BESIDE_FROM = 360;
+const DETAIL_BESIDE_FROM = 280;
 
 function leadingOf({
   leading,
@@ -95,6 +101,27 @@ export default function Row(props: RowProps): ReactElement {
   const titleTone = props.destructive ? 'danger' : buttonTone;
   const chevron =
     props.chevron ?? (!!onPress && !titleTone && !isChoice && !props.trailing);
+  const weight = props.bold ? '600' : undefined;
+
+  const { width, fontScale } = useWindowDimensions();
+  const isDetailBeside = width / fontScale >= DETAIL_BESIDE_FROM;
+  const isBadgeBeside = width / fontScale >= BADGE_BESIDE_FROM;
+  const detailText = !!detail && (
+    <AppText
+      tone={props.bold ? undefined : tone}
+      weight={weight}
+      mono={mono === 'detail'}
+      style={isDetailBeside && styles.detail}
+    >
+      {detail}
+    </AppText>
+  );
+  const badgeView = badge && (
+    <View>
+      <Badge {...badge} />
+    </View>
+  );
+
   return (
     <RowFrame
       role={isChoice ? choiceRole : 'button'}
@@ -110,7 +137,12 @@ export default function Row(props: RowProps): ReactElement {
       trailing={props.trailing}
     >
       <View style={styles.words}>
-        <AppText tone={titleTone} mono={mono === 'title'} numberOfLines={lines}>
+        <AppText
+          weight={weight}
+          tone={titleTone}
+          mono={mono === 'title'}
+          numberOfLines={lines}
+        >
           {title}
         </AppText>
         {!!subtitle && (
@@ -123,24 +155,26 @@ export default function Row(props: RowProps): ReactElement {
             {subtitle}
           </AppText>
         )}
+        {!isDetailBeside && detailText}
+        {!isBadgeBeside && badgeView}
         {props.children}
       </View>
-      {(!!detail || badge) && (
+      {((isDetailBeside && detailText) || (isBadgeBeside && badgeView)) && (
         <View style={styles.end}>
-          {!!detail && (
-            <AppText tone={tone} mono={mono === 'detail'} style={styles.detail}>
-              {detail}
-            </AppText>
-          )}
-          {badge && (
-            <View>
-              <Badge {...badge} />
-            </View>
-          )}
+          {detailText}
+          {isBadgeBeside && badgeView}
         </View>
       )}
       {busy && <Spinner label="Working" />}
-      {checked && <Icon name="check" tone="accent" />}
+      {props.multiple ? (
+        <Icon
+          name={checked ? 'check-circle' : 'circle-outline'}
+          size={24}
+          tone={checked ? 'accent' : 'neutral'}
+        />
+      ) : (
+        checked && <Icon name="check" tone="accent" />
+      )}
       {chevron && <Chevron />}
     </RowFrame>
   );

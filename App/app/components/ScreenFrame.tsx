@@ -54,6 +54,7 @@ interface Body {
     | 'refreshControl'
     | 'onScroll'
     | 'scrollEventThrottle'
+    | 'tabIndex'
   >;
   /** The part of the header that scrolls away with the content. */
   heading: ReactElement;
@@ -114,6 +115,8 @@ export default function ScreenFrame({
             onRefresh={refresh.run}
           />
         ) : undefined,
+      // So that a keyboard can scroll a page that has only text.
+      tabIndex: Platform.OS === 'web' ? 0 : undefined,
       scrollEventThrottle: 32,
       onScroll: event =>
         setScrolled(

@@ -13,6 +13,7 @@ export default function SearchField({
   value,
   onChange,
   placeholder = 'Search',
+  autoFocus,
 }: Search): ReactElement {
   const { dark, colors } = useTheme();
   return (
@@ -30,6 +31,7 @@ export default function SearchField({
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 
 import useConfirm from '@app/hooks/useConfirm';
-import { DISCARD_QUESTION } from '@app/hooks/useDiscardGuard';
+import useDiscardGuard, { DISCARD_QUESTION } from '@app/hooks/useDiscardGuard';
 import useTheme from '@app/hooks/useTheme';
 import { METRICS } from '@app/theme';
 
@@ -38,6 +38,8 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const confirm = useConfirm();
+  // A browser's Back button reaches the screen under the sheet.
+  useDiscardGuard(open && Boolean(dirty));
   if (!open) return null;
 
   async function requestClose(): Promise<void> {
@@ -128,6 +130,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: 20,
     paddingRight: 8,
-    marginBottom: 8,
+    marginVertical: 8,
   },
 });

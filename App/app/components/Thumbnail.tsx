@@ -1,5 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import useTheme from '@app/hooks/useTheme';
+import { METRICS } from '@app/theme';
+
 import Photo from './Photo';
 
 interface Props extends Pick<
@@ -13,12 +16,18 @@ export default function Thumbnail({
   size = 44,
   ...photo
 }: Props): ReactElement {
+  const { colors } = useTheme();
   return (
     <Photo
       {...photo}
       aspectRatio={1}
       iconSize={size / 2}
-      style={{ width: size, height: size }}
+      style={{
+        width: size,
+        height: size,
+        borderWidth: METRICS.hairline,
+        borderColor: colors.separator,
+      }}
     />
   );
 }

@@ -22,6 +22,7 @@ export interface Search {
   value: string;
   onChange: (text: string) => void;
   placeholder?: string;
+  autoFocus?: boolean;
 }
 
 export interface Option<Value> {

@@ -26,6 +26,14 @@ export interface Prompts {
   choose: <const Value>(menu: Menu<Value>) => Promise<Value | undefined>;
 }
 
+export interface PromptHost {
+  confirm: (question: Question, withdrawn: AbortSignal) => Promise<boolean>;
+  choose: <Value>(
+    menu: Menu<Value>,
+    withdrawn: AbortSignal,
+  ) => Promise<Value | undefined>;
+}
+
 export interface ToastOptions {
   tone?: 'success' | 'danger';
   action?: { label: string; onPress: () => void };
@@ -33,7 +41,7 @@ export interface ToastOptions {
 
 export type ShowToast = (message: string, options?: ToastOptions) => void;
 
-export const PromptContext = createContext<Prompts | null>(null);
+export const PromptContext = createContext<PromptHost | null>(null);
 export const ToastContext = createContext<ShowToast | null>(null);
 
 export function useOverlay<Value>(context: Context<Value | null>): Value {

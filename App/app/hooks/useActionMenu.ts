@@ -1,6 +1,7 @@
-import { PromptContext, type Prompts, useOverlay } from './overlays';
+import type { Prompts } from './overlays';
+import usePrompts from './usePrompts';
 
 /** Offers options; resolves to the chosen value, or undefined on Cancel. */
 export default function useActionMenu(): Prompts['choose'] {
-  return useOverlay(PromptContext).choose;
+  return usePrompts().choose;
 }

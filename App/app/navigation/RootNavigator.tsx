@@ -5,6 +5,7 @@ import { useSession } from '@app/data';
 import { SignInFlow } from '@app/features/auth';
 import useNavigationTheme from '@app/hooks/useNavigationTheme';
 
+import { BROWSER_HISTORY } from './browserHistory';
 import SignedInStack from './SignedInStack';
 import { Stack } from './stack';
 import StatusScreen from './StatusScreen';
@@ -16,7 +17,11 @@ export default function RootNavigator(): ReactElement {
     <NavigationContainer
       key={status}
       theme={theme}
-      documentTitle={{ enabled: false }}
+      linking={status === 'ready' ? BROWSER_HISTORY : undefined}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, 'Home Equipment'].filter(Boolean).join(' – '),
+      }}
     >
       {status === 'ready' && <SignedInStack />}
       {status === 'signedOut' && (

@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import {
   BottomTabBar,
   createBottomTabNavigator,
@@ -9,7 +9,7 @@ import { enableScreens } from 'react-native-screens';
 import Icon from '@app/components/Icon';
 import { ReminderScheduler } from '@app/features/lifecycle';
 import useTheme from '@app/hooks/useTheme';
-import type { IconName } from '@app/theme';
+import { type IconName, METRICS } from '@app/theme';
 
 import { SCREENS } from './screens';
 import { Stack, stackScreen } from './stack';
@@ -32,6 +32,7 @@ const Tab = createBottomTabNavigator();
 
 export default function Tabs(): ReactElement {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const pages = INNER_SCREENS.filter(({ isModal }) => !isModal).map(
     stackScreen,
   );
@@ -48,7 +49,16 @@ export default function Tabs(): ReactElement {
           headerShown: false,
           tabBarInactiveTintColor: colors.neutral,
           tabBarHideOnKeyboard: Platform.OS === 'android',
-          tabBarStyle: Platform.OS === 'web' ? { height: 56 } : undefined,
+          tabBarStyle:
+            Platform.OS === 'web'
+              ? {
+                  height: 56,
+                  paddingHorizontal: Math.max(
+                    0,
+                    (width - METRICS.columnWidth) / 2,
+                  ),
+                }
+              : undefined,
         }}
       >
         {Object.entries(TAB_ICONS).flatMap(([tab, icon]) =>

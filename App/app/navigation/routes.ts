@@ -17,6 +17,7 @@ declare global {
       Asset: { assetId: string; tab?: AssetTab };
       Property: { propertyId: string };
       Properties: undefined;
+      SwitchProperty: undefined;
       EditProperty: { propertyId?: string } | undefined;
       EditAsset: { assetId?: string; module?: HomeModule } | undefined;
       Document: { documentId: string; page?: number };
@@ -25,6 +26,8 @@ declare global {
       EditReceipt: { propertyId: string; receiptId?: string; assetId?: string };
       EditServiceEntry: { assetId: string; entryId?: string };
       Partners: undefined;
+      EditPartner: { partnerId?: string };
+      EditTask: { assetId: string; taskId?: string };
       Request: {
         assetId: string;
         type: 'service' | 'quote' | 'replacement';

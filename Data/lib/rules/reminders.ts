@@ -14,13 +14,21 @@ export interface DueTask {
   due: CalendarDate;
 }
 
+/** The tasks that fall due on one day. */
+export interface DueDay {
+  due: CalendarDate;
+  count: number;
+  /** The first few of them. */
+  items: DueTask[];
+}
+
 export interface DayReminder {
   day: CalendarDate;
   title: string;
   body: string;
 }
 
-const MOST_LINES = 4;
+export const MOST_REMINDER_LINES = 4;
 
 /** Soonest first. */
 export function dueTasks(tasks: LifecycleTask[], assets: Asset[]): DueTask[] {
@@ -47,33 +55,32 @@ export function describeDue(due: CalendarDate, today: CalendarDate): string {
 
 /** One reminder for each day, from today on, on which any task is 14 days or 1 day away. */
 export function remindersByDay(
-  items: DueTask[],
+  dueDays: DueDay[],
   today: CalendarDate,
 ): DayReminder[] {
-  const days = new Map<CalendarDate, DueTask[]>();
-  for (const item of items) {
-    const left = daysBetween(today, item.due);
+  const days = new Map<CalendarDate, DueDay[]>();
+  for (const dueDay of dueDays) {
+    const left = daysBetween(today, dueDay.due);
     for (const lead of REMINDER_LEAD_DAYS.filter(one => one <= left)) {
-      const day = addDays(item.due, -lead);
-      const onDay = days.get(day) ?? [];
-      onDay.push(item);
-      days.set(day, onDay);
+      const day = addDays(dueDay.due, -lead);
+      days.set(day, [...(days.get(day) ?? []), dueDay]);
     }
   }
   return [...days]
     .sort(([a], [b]) => a.localeCompare(b))
     .map(([day, onDay]) => {
+      const count = onDay.reduce((sum, one) => sum + one.count, 0);
       const lines = onDay
-        .slice(0, MOST_LINES)
+        .flatMap(one => one.items)
+        .slice(0, MOST_REMINDER_LINES)
         .map(
           ({ task, asset, due }) =>
             `${assetTitle(asset)}: ${task.title}, due ${formatTimeLeft(due, day)}`,
         );
-      if (onDay.length > MOST_LINES)
-        lines.push(`and ${onDay.length - MOST_LINES} more`);
+      if (count > lines.length) lines.push(`and ${count - lines.length} more`);
       return {
         day,
-        title: `${countOf(onDay.length, 'maintenance task')} coming up`,
+        title: `${countOf(count, 'maintenance task')} coming up`,
         body: lines.join('\n'),
       };
     });

@@ -3,14 +3,6 @@ import type { FeatureScreen } from '@app/utils/screens';
 import EditPartnerScreen from './screens/EditPartnerScreen';
 import PartnersScreen from './screens/PartnersScreen';
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      EditPartner: { partnerId?: string };
-    }
-  }
-}
-
 export const screens: FeatureScreen[] = [
   { name: 'Partners', component: PartnersScreen },
   { name: 'EditPartner', component: EditPartnerScreen, isModal: true },

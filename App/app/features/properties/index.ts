@@ -8,14 +8,6 @@ import SwitchPropertyScreen from './screens/SwitchPropertyScreen';
 export { default as FirstProperty } from './components/FirstProperty';
 export { default as PropertyBanners } from './components/PropertyBanners';
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      SwitchProperty: undefined;
-    }
-  }
-}
-
 export const screens: FeatureScreen[] = [
   { name: 'Property', component: PropertyScreen },
   { name: 'Properties', component: PropertiesScreen },

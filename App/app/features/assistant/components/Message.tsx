@@ -29,7 +29,9 @@ function Answer({ message }: { message: ChatMessage }): ReactElement {
     suggestedParts,
     suggestedRequests,
   } = message;
-  const { data: assets = [] } = useRecords('asset', { where: { propertyId } });
+  const { data: assets = [] } = useRecords('asset', {
+    where: { id: citedAssetIds },
+  });
   const cited = citedAssetIds.flatMap(
     id => assets.find(asset => asset.id === id) ?? [],
   );

@@ -11,16 +11,19 @@ import type { RowError } from '@home-equipment/data/csv/import-assets';
 import AppText from '@app/components/AppText';
 import Input from '@app/components/Input';
 import useTheme from '@app/hooks/useTheme';
+import { METRICS } from '@app/theme';
 
-const COLUMNS: AssetColumn[] = [
-  'brand',
-  'model',
-  'systemType',
-  'serial',
-  'module',
-  'place',
-  'installDate',
-];
+/** The grid's columns, with the example that the first row shows. */
+const EXAMPLES = {
+  brand: 'Carrier',
+  model: '59SC5A',
+  systemType: 'Furnace',
+  serial: 'Optional',
+  module: 'HVAC',
+  place: 'Attic',
+  installDate: '2019-04-25',
+} satisfies AssetCells;
+const COLUMNS = Object.keys(EXAMPLES) as (keyof typeof EXAMPLES)[];
 
 interface Props {
   rows: AssetCells[];
@@ -33,7 +36,7 @@ export default function AssetGrid({
   errors,
   onChange,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, washes } = useTheme();
   const isWrong = (row: number, column: AssetColumn): boolean =>
     errors.some(
       error =>
@@ -75,7 +78,8 @@ export default function AssetGrid({
                   aria-invalid={wrong}
                   autoCorrect={false}
                   autoCapitalize={isCode ? 'characters' : 'words'}
-                  mono={isCode}
+                  mono={isCode && Boolean(cells[column])}
+                  placeholder={index === 0 ? EXAMPLES[column] : undefined}
                   value={cells[column] ?? ''}
                   onChangeText={text =>
                     onChange(index, { ...cells, [column]: text })
@@ -83,7 +87,8 @@ export default function AssetGrid({
                   style={[
                     styles.cell,
                     styles.input,
-                    { borderColor: wrong ? colors.danger : colors.ground },
+                    { borderColor: colors.separator },
+                    wrong && { backgroundColor: washes.danger },
                   ]}
                 />
               );
@@ -100,5 +105,8 @@ const styles = StyleSheet.create({
   number: { width: 36 },
   cell: { width: 132, paddingLeft: 8, paddingRight: 8 },
   heading: { paddingVertical: 10 },
-  input: { borderWidth: 1 },
+  input: {
+    borderTopWidth: METRICS.hairline,
+    borderLeftWidth: METRICS.hairline,
+  },
 });

@@ -35,10 +35,10 @@ export default function ColumnChoices({
     column =>
       showsAll || mapping[column] !== undefined || missing.includes(column),
   );
-  const exampleOf = (position = -1): string | undefined =>
-    table.rows
-      .find(({ cells }) => cells[position]?.trim())
-      ?.cells[position]?.slice(0, 60);
+  function exampleOf(position = -1): string | undefined {
+    const row = table.rows.find(({ cells }) => cells[position]?.trim());
+    return row && `Such as “${row.cells[position]?.slice(0, 60)}”`;
+  }
   return (
     <Group
       header="Columns"

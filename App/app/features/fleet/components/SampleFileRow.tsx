@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { sampleCsv } from '@home-equipment/data/csv/export-assets';
 
+import TaskRow from '@app/components/TaskRow';
 import { fileStore } from '@app/modules/fileStore';
 import { shareFile } from '@app/modules/share';
-
-import TaskRow from './TaskRow';
 
 const KEY = 'samples/assets.csv';
 

@@ -10,7 +10,10 @@ import { derivedId, newId } from '@home-equipment/data/ids';
 import type { HomeModule } from '@home-equipment/data/modules';
 import { findEquipmentType } from '@home-equipment/equipment-catalog/equipment-types';
 
-import { useDevice, useProperties, useRecords, useToday } from '@app/data';
+import { useRecords, useToday } from '@app/data';
+import useServerChange from '@app/hooks/useServerChange';
+
+import usePortfolio from './usePortfolio';
 
 export interface BatchChoices {
   propertyId: string;
@@ -28,24 +31,24 @@ export interface Batch {
 
 /** What the grid and the CSV import share: the user's choices, and the write. */
 export default function useBatch(firstPropertyId: string): Batch {
-  const device = useDevice();
+  const change = useServerChange();
   const today = useToday();
-  const known = useProperties();
+  const { properties } = usePortfolio(firstPropertyId);
   const { data: existing } = useRecords('asset', {});
   const [choices, setChoices] = useState<BatchChoices>({
     propertyId: firstPropertyId,
   });
   const batchId = useRef(newId());
-  const options = useMemo(() => {
-    const ownerId = known.find(one => one.id === firstPropertyId)?.ownerId;
-    return {
+  const options = useMemo(
+    () => ({
       ...choices,
       today,
       existing,
-      properties: known.filter(one => one.ownerId === ownerId),
+      properties,
       moduleOfEquipment: (text: string) => findEquipmentType(text)?.module,
-    };
-  }, [choices, today, existing, known, firstPropertyId]);
+    }),
+    [choices, today, existing, properties],
+  );
 
   return {
     options,
@@ -60,10 +63,8 @@ export default function useBatch(firstPropertyId: string): Batch {
           propertyId: fields.propertyId ?? choices.propertyId,
         },
       }));
-      await device.syncNow();
-      await device.callApi(importAssets, { body: { assets } });
+      await change(importAssets, { body: { assets } });
       batchId.current = newId();
-      await device.syncNow();
     },
   };
 }

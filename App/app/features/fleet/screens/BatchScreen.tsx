@@ -6,19 +6,17 @@ import { downloadAssets } from '@home-equipment/data/api/fleet';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
+import useShareDownload from '@app/hooks/useShareDownload';
 import type { ScreenProps } from '@app/utils/screens';
 
-import TaskRow from '../components/TaskRow';
-import useExport from '../hooks/useExport';
+import ExportRows from '../components/ExportRows';
 
 export default function BatchScreen({
   route,
 }: ScreenProps<'BatchAdd'>): ReactElement {
   const navigation = useNavigation();
   const { propertyId } = route.params;
-  const { property, hasSiblings, share } = useExport(propertyId);
-  const exportOf = (scope: 'one' | 'all') => () =>
-    share(downloadAssets, { query: { propertyId, scope } }, 'Assets');
+  const share = useShareDownload();
   return (
     <Page title="Batch add">
       <Group footer="Assets added this way use no scans and no AI slots.">
@@ -41,18 +39,12 @@ export default function BatchScreen({
         header="Export assets"
         footer="A CSV file that imports again unchanged."
       >
-        <TaskRow
-          title={`Export ${property?.name ?? 'this property'}`}
-          icon="export-variant"
-          task={exportOf('one')}
+        <ExportRows
+          propertyId={propertyId}
+          onExport={(query, subject) =>
+            share(downloadAssets, { query }, `Assets - ${subject}`, 'csv')
+          }
         />
-        {hasSiblings && (
-          <TaskRow
-            title="Export all properties"
-            icon="export-variant"
-            task={exportOf('all')}
-          />
-        )}
       </Group>
     </Page>
   );

@@ -8,22 +8,24 @@ import {
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
+import TaskRow from '@app/components/TaskRow';
+import useShareDownload from '@app/hooks/useShareDownload';
 import type { ScreenProps } from '@app/utils/screens';
 
-import TaskRow from '../components/TaskRow';
-import useExport from '../hooks/useExport';
+import usePortfolio from '../hooks/usePortfolio';
 
 export default function DossierScreen({
   route,
 }: ScreenProps<'Dossier'>): ReactElement {
   const { propertyId } = route.params;
-  const { property, hasSiblings, share } = useExport(propertyId);
+  const { property, properties } = usePortfolio(propertyId);
+  const share = useShareDownload();
   const [scope, setScope] = useState<ReportScope['scope']>('one');
   const exportAs = (format: 'pdf' | 'csv') => () =>
     share(
       downloadDossier,
       { query: { propertyId, scope, format } },
-      'Insurance dossier',
+      `Insurance dossier - ${scope === 'all' ? 'All properties' : property?.name}`,
       format,
     );
   return (
@@ -37,7 +39,7 @@ export default function DossierScreen({
             onPress={() => setScope('one')}
           />
         )}
-        {hasSiblings && (
+        {properties.length > 1 && (
           <Row
             title="All properties"
             checked={scope === 'all'}

@@ -25,6 +25,7 @@ import Banner from '@app/components/Banner';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
+import TaskRow from '@app/components/TaskRow';
 import { pickCsv, readPickedFile } from '@app/modules/filePicker';
 import { MODULE_LOOKS } from '@app/theme';
 import type { ScreenProps } from '@app/utils/screens';
@@ -33,7 +34,6 @@ import BatchChoices from '../components/BatchChoices';
 import ColumnChoices from '../components/ColumnChoices';
 import SampleFileRow from '../components/SampleFileRow';
 import SkippedRows from '../components/SkippedRows';
-import TaskRow from '../components/TaskRow';
 import useBatch from '../hooks/useBatch';
 
 const ROWS_SHOWN = 20;
@@ -84,7 +84,7 @@ export default function ImportScreen({
     const facts = [
       batch.options.properties?.find(one => one.id === fields.propertyId)?.name,
       MODULE_NAMES[fields.module],
-      fields.model,
+      !assetTitle(fields).includes(fields.model) && fields.model,
       fields.installDate && `Installed ${formatDate(fields.installDate)}`,
     ];
     return (
@@ -114,6 +114,7 @@ export default function ImportScreen({
     <FormModal
       title="Import CSV"
       loading={batch.isLoading}
+      dirty={Boolean(file)}
       onSave={save}
       saveLabel={count ? `Import ${count}` : 'Import'}
       saveDisabled={!count}

@@ -15,16 +15,12 @@ import ChoiceRow from '@app/components/ChoiceRow';
 import Group from '@app/components/Group';
 import ListPage, { type ListSection } from '@app/components/ListPage';
 import Row from '@app/components/Row';
-import {
-  useProperties,
-  usePropertyAccess,
-  useRecords,
-  useToday,
-} from '@app/data';
+import { usePropertyAccess, useRecords, useToday } from '@app/data';
+import useShareDownload from '@app/hooks/useShareDownload';
 import type { ScreenProps } from '@app/utils/screens';
 
-import TaskRow from '../components/TaskRow';
-import useExport from '../hooks/useExport';
+import ExportRows from '../components/ExportRows';
+import usePortfolio from '../hooks/usePortfolio';
 
 type Cost = Receipt | ServiceEntry;
 
@@ -35,10 +31,8 @@ export default function LedgerScreen({
   const thisYear = useToday().slice(0, 4);
   const [propertyId, setPropertyId] = useState(route.params.propertyId);
   const [chosenYear, setYear] = useState<string | null>(null);
-  const { property, hasSiblings, share } = useExport(propertyId);
-  const properties = useProperties().filter(
-    one => one.ownerId === property?.ownerId,
-  );
+  const { property, properties } = usePortfolio(propertyId);
+  const share = useShareDownload();
   const access = usePropertyAccess(propertyId);
   const receipts = useRecords('receipt', {
     where: { propertyId },
@@ -80,12 +74,6 @@ export default function LedgerScreen({
       footer: 'Not counted until you link a receipt.',
     },
   ];
-  const exportOf = (scope: 'one' | 'all') => () =>
-    share(
-      downloadLedger,
-      { query: { propertyId, scope, year } },
-      `Tax ledger ${year}`,
-    );
 
   const renderCost = (cost: Cost): ReactElement =>
     'vendor' in cost ? (
@@ -171,21 +159,24 @@ export default function LedgerScreen({
                 detail={formatCents(cents)}
               />
             ))}
-            <Row title="Total expenses" detail={formatCents(expenseCents)} />
+            <Row
+              bold
+              title="Total expenses"
+              detail={formatCents(expenseCents)}
+            />
           </Group>
           <Group>
-            <TaskRow
-              title="Export CSV"
-              icon="export-variant"
-              task={exportOf('one')}
+            <ExportRows
+              propertyId={propertyId}
+              onExport={(scope, subject) =>
+                share(
+                  downloadLedger,
+                  { query: { ...scope, year } },
+                  `Tax ledger ${year} - ${subject}`,
+                  'csv',
+                )
+              }
             />
-            {hasSiblings && (
-              <TaskRow
-                title="Export all properties"
-                icon="export-variant"
-                task={exportOf('all')}
-              />
-            )}
           </Group>
         </>
       }

@@ -8,11 +8,12 @@ import {
 } from '@home-equipment/data/dates';
 import type { Recall } from '@home-equipment/data/entities/recall';
 import {
-  type DueTask,
+  type DueDay,
+  MOST_REMINDER_LINES,
   remindersByDay,
 } from '@home-equipment/data/rules/reminders';
 
-import { useRecords, useToday } from '@app/data';
+import { listDueDays, useDeviceQuery, useRecords, useToday } from '@app/data';
 import {
   onNotificationPress,
   replaceScheduled,
@@ -20,17 +21,20 @@ import {
 import type { ScheduledNotification } from '@app/modules/notifications.types';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { useDueTasks } from '../hooks/useDueTasks';
+import { DUE_TOPICS } from '../hooks/useDueTasks';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+
+/** Enough to fill the 64 notifications that a phone keeps, with a fortnight's lead. */
+const DUE_DAYS = 80;
 
 // With no zone named, this is the phone's own 9 o'clock.
 const morningOf = (day: CalendarDate): Date => new Date(`${day}T09:00:00`);
 
 function taskNotifications(
-  items: DueTask[],
+  dueDays: DueDay[],
   today: CalendarDate,
 ): ScheduledNotification[] {
-  return remindersByDay(items, today).map(({ day, title, body }) => ({
+  return remindersByDay(dueDays, today).map(({ day, title, body }) => ({
     id: `tasks-${day}`,
     title,
     body,
@@ -64,18 +68,28 @@ export default function ReminderScheduler(): null {
   const wanted = useAppSelector(state => state.preferences.notifications);
   const { permission } = useNotificationPermission();
   const today = useToday();
-  const { data: tasks } = useDueTasks();
+  const { data: dueDays } = useDeviceQuery(
+    ['dueDays', today],
+    DUE_TOPICS,
+    ({ sql }) =>
+      listDueDays(sql, {
+        after: today,
+        days: DUE_DAYS,
+        tasksPerDay: MOST_REMINDER_LINES,
+      }),
+    { enabled: permission === 'granted' },
+  );
   const { data: recalls } = useRecords('recall');
 
   useEffect(() => {
-    if (permission !== 'granted' || !tasks || !recalls) return;
+    if (permission !== 'granted' || !dueDays || !recalls) return;
     schedule([
-      ...(wanted.reminders ? taskNotifications(tasks, today) : []),
+      ...(wanted.reminders ? taskNotifications(dueDays, today) : []),
       ...(wanted.recalls
         ? recalls.filter(one => !one.dismissed).flatMap(recallNotifications)
         : []),
     ]);
-  }, [permission, tasks, recalls, wanted, today]);
+  }, [permission, dueDays, recalls, wanted, today]);
 
   useEffect(
     () =>

@@ -7,11 +7,11 @@ import type { DueTask } from '@home-equipment/data/rules/reminders';
 
 import EmptyState from '@app/components/EmptyState';
 import ListPage, { type ListSection } from '@app/components/ListPage';
-import { useProperties, useToday } from '@app/data';
+import { listDueTasks, usePages, useProperties, useToday } from '@app/data';
 
 import NotificationPrompt from '../components/NotificationPrompt';
 import TaskRow from '../components/TaskRow';
-import { useDueTasks } from '../hooks/useDueTasks';
+import { DUE_TOPICS } from '../hooks/useDueTasks';
 
 const SOON_DAYS = 30;
 
@@ -43,7 +43,11 @@ function sectionsOf(
 export default function RemindersScreen(): ReactElement {
   const navigation = useNavigation();
   const properties = useProperties();
-  const { data: items = [], isPending } = useDueTasks();
+  const { items, isLoading, loadMore } = usePages(
+    ['reminders'],
+    DUE_TOPICS,
+    ({ sql }, limit) => listDueTasks(sql, { limit }),
+  );
 
   function whereIs({ asset }: DueTask): string {
     const property =
@@ -57,7 +61,8 @@ export default function RemindersScreen(): ReactElement {
   return (
     <ListPage
       title="Reminders"
-      loading={isPending}
+      loading={isLoading}
+      onEndReached={loadMore}
       sections={sectionsOf(items, useToday())}
       keyOf={item => item.task.id}
       before={items.length > 0 && <NotificationPrompt />}
@@ -78,6 +83,10 @@ export default function RemindersScreen(): ReactElement {
           icon="bell-outline"
           title="Nothing is due"
           message="Add equipment, or add a task on an asset's Lifecycle tab, and its upkeep shows here."
+          action={{
+            label: 'Scan a nameplate',
+            onPress: () => navigation.navigate('Scanner'),
+          }}
         />
       }
     />

@@ -1,15 +1,21 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { Property } from '@home-equipment/data/entities/property';
 
+import ChoiceRow from '@app/components/ChoiceRow';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { usePropertyAccess, useRecords } from '@app/data';
+import {
+  useCountsBy,
+  useCurrentProperty,
+  usePropertyAccess,
+  useRecords,
+} from '@app/data';
 import { MODULE_LOOKS } from '@app/theme';
 
 interface Props {
-  property: Property;
+  properties: Property[];
   partnerId: string;
   /** By asset, where the user has changed it. */
   choices: Record<string, boolean>;
@@ -17,19 +23,28 @@ interface Props {
   onChoose: (assetId: string, isAssigned: boolean) => void;
 }
 
+/** The assets that a partner looks after, one property at a time. */
 export default function AssignedAssets({
-  property,
+  properties,
   partnerId,
   choices,
   disabled,
   onChoose,
-}: Props): ReactElement {
-  const access = usePropertyAccess(property.id);
-  const { data: partners = [] } = useRecords('partner');
-  const { data: assets = [] } = useRecords('asset', {
-    where: { propertyId: property.id },
-    orderBy: 'module',
+}: Props): ReactElement | null {
+  const [chosenId, choose] = useState(useCurrentProperty()?.id);
+  const property: Property | undefined =
+    properties.find(one => one.id === chosenId) ?? properties[0];
+  const access = usePropertyAccess(property?.id);
+  const { data: counts = {} } = useCountsBy('asset', 'propertyId', {
+    partnerId,
   });
+  const { data: partners = [] } = useRecords('partner');
+  const { data: assets = [], isPending } = useRecords(
+    'asset',
+    { where: { propertyId: property?.id }, orderBy: 'module' },
+    { enabled: Boolean(property) },
+  );
+  if (!property) return null;
 
   function rowOf(asset: Asset): ReactElement {
     const checked = choices[asset.id] ?? asset.partnerId === partnerId;
@@ -52,6 +67,28 @@ export default function AssignedAssets({
   }
 
   return (
-    <Group header={`Services at ${property.name}`}>{assets.map(rowOf)}</Group>
+    <>
+      {properties.length > 1 && (
+        <Group header="Looks after">
+          <ChoiceRow
+            label="Property"
+            options={properties.map(({ id, name }) => ({
+              value: id,
+              label: counts[id] ? `${name} (${counts[id]})` : name,
+            }))}
+            value={property.id}
+            onChange={id => choose(id ?? undefined)}
+          />
+        </Group>
+      )}
+      <Group
+        header={properties.length > 1 ? undefined : 'Looks after'}
+        loading={isPending}
+        empty="This property has no equipment yet."
+        footer="These assets show the partner on their card, with buttons to request service or a quote."
+      >
+        {assets.map(rowOf)}
+      </Group>
+    </>
   );
 }

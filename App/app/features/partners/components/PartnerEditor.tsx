@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Linking } from 'react-native';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -20,6 +19,7 @@ import {
   usePropertyAccess,
   type Write,
 } from '@app/data';
+import useCall from '@app/hooks/useCall';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
@@ -55,8 +55,6 @@ export default function PartnerEditor({
   const trade = useWatch({ control, name: 'trade' });
   const refusal = saved && access?.whyNot('update', 'partner', saved);
   const field = { control, disabled: !!refusal };
-  // An extension's digits are no part of the number.
-  const dialled = saved?.phone.replace(/\s*(x|ext).*|[^\d+]/gi, '');
 
   const save = handleSubmit(async fields => {
     const writes: Write[] = [
@@ -82,7 +80,7 @@ export default function PartnerEditor({
     await device.write(writes);
     leave();
   });
-  const call = usePending(() => Linking.openURL(`tel:${dialled}`));
+  const call = useCall();
   const remove = usePending(async () => {
     const isSure = await confirm({
       title: `Delete ${saved?.name}?`,
@@ -100,42 +98,57 @@ export default function PartnerEditor({
       title={saved ? 'Partner' : 'New partner'}
       dirty={formState.isDirty || Object.keys(choices).length > 0}
       onSave={refusal ? undefined : save}
-      error={remove.error ?? call.error}
+      error={remove.error}
     >
       {refusal && <Banner message={refusal.message} />}
       <Group footer="Service and quote requests go to this e-mail address.">
-        <TextField {...field} name="name" label="Name" kind="name" />
+        <TextField
+          {...field}
+          name="name"
+          label="Name"
+          kind="name"
+          placeholder="Company or person"
+        />
         <TextField
           {...field}
           name="trade"
           label="Trade"
           suggestions={trade || refusal ? [] : TRADES}
         />
-        <TextField {...field} name="phone" label="Phone" kind="phone" />
-        <TextField {...field} name="email" label="E-mail" kind="email" />
+        <TextField
+          {...field}
+          name="phone"
+          label="Phone"
+          kind="phone"
+          placeholder="Optional"
+        />
+        <TextField
+          {...field}
+          name="email"
+          label="E-mail"
+          kind="email"
+          placeholder="office@example.com"
+        />
       </Group>
-      {!!dialled && (
+      {!!saved?.phone && (
         <Group>
           <Row
             button
             icon="phone"
-            title={`Call ${saved?.phone}`}
-            onPress={call.run}
+            title={`Call ${saved.phone}`}
+            onPress={() => call(saved.phone)}
           />
         </Group>
       )}
-      {properties.map(property => (
-        <AssignedAssets
-          key={property.id}
-          property={property}
-          partnerId={id}
-          choices={choices}
-          disabled={!!refusal}
-          onChoose={(assetId, isAssigned) =>
-            setChoices({ ...choices, [assetId]: isAssigned })
-          }
-        />
-      ))}
+      <AssignedAssets
+        properties={properties}
+        partnerId={id}
+        choices={choices}
+        disabled={!!refusal}
+        onChoose={(assetId, isAssigned) =>
+          setChoices({ ...choices, [assetId]: isAssigned })
+        }
+      />
       {saved && (access?.can('delete', 'partner', saved) ?? true) && (
         <Group>
           <Row button destructive title="Delete partner" onPress={remove.run} />

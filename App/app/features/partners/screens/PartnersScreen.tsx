@@ -24,18 +24,20 @@ export default function PartnersScreen(): ReactElement {
     onPress: () => navigation.navigate('EditPartner', {}),
   } as const;
 
+  const canAdd = access?.can('create', 'partner');
   return (
     <ListPage
       title="Partners"
       loading={!partners}
-      actions={access?.can('create', 'partner') ? [add] : []}
+      actions={canAdd ? [add] : []}
       sections={[{ key: 'all', items: partners ?? [] }]}
       keyOf={partner => partner.id}
-      renderRow={({ id, name, trade, phone }) => (
+      renderRow={({ id, name, trade }) => (
         <Row
           title={name}
-          subtitle={[trade, phone].filter(Boolean).join(' · ')}
-          detail={countOf(assetCounts[id] ?? 0, 'asset')}
+          subtitle={[trade, countOf(assetCounts[id] ?? 0, 'asset')]
+            .filter(Boolean)
+            .join(' · ')}
           icon="account-wrench"
           iconColor="orange"
           onPress={() => navigation.navigate('EditPartner', { partnerId: id })}
@@ -45,7 +47,9 @@ export default function PartnersScreen(): ReactElement {
         <EmptyState
           icon="account-wrench"
           title="No partners yet"
-          message="Tap + to add a contractor. You can then request service or a quote from an asset's card."
+          iconColor="orange"
+          message="Link a contractor to your equipment, and request service or a quote from its card."
+          action={canAdd ? { ...add, label: 'Add a contractor' } : undefined}
         />
       }
     />

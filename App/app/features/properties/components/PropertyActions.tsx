@@ -8,9 +8,11 @@ import { countOf } from '@home-equipment/data/words';
 import Banner from '@app/components/Banner';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
+import TaskRow from '@app/components/TaskRow';
 import { useDevice, useProperties, usePropertyAccess } from '@app/data';
 import useConfirm from '@app/hooks/useConfirm';
 import usePending from '@app/hooks/usePending';
+import useServerChange from '@app/hooks/useServerChange';
 
 import useLock from '../hooks/useLock';
 
@@ -26,11 +28,7 @@ export default function PropertyActions({
   const access = usePropertyAccess(id);
   const isLast = useProperties().length === 1;
   const lock = useLock(property);
-  const makePrimary = usePending(async () => {
-    await device.syncNow();
-    await device.callApi(choosePrimaryProperty, { params: { id } });
-    await device.syncNow();
-  });
+  const change = useServerChange();
   const remove = usePending(async () => {
     const { deleted } = await device.previewDeletion('property', id);
     const [assets, documents, receipts] = ['asset', 'document', 'receipt'].map(
@@ -47,7 +45,7 @@ export default function PropertyActions({
     // With no property left, the navigator starts over by itself.
     if (!isLast) navigation.goBack();
   });
-  const problem = lock.problem ?? makePrimary.error ?? remove.error;
+  const problem = lock.problem ?? remove.error;
   return (
     <>
       {!!problem && <Banner tone="danger" message={problem} />}
@@ -63,11 +61,9 @@ export default function PropertyActions({
       )}
       {access?.role === 'owner' && !property.isPrimary && (
         <Group footer="Without the Fleet plan, only the primary property can be changed.">
-          <Row
-            button
+          <TaskRow
             title="Make primary"
-            busy={makePrimary.pending}
-            onPress={makePrimary.run}
+            task={() => change(choosePrimaryProperty, { params: { id } })}
           />
         </Group>
       )}

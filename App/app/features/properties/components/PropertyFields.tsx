@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { TRIAL_DAYS } from '@home-equipment/data/rules/plans';
+
 import Banner from '@app/components/Banner';
 import ChoiceField from '@app/components/ChoiceField';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TextField from '@app/components/TextField';
+import { useAccount } from '@app/data';
 
 import useHomeBase from '../hooks/useHomeBase';
 import type { PropertyForm } from '../hooks/usePropertyForm';
@@ -22,6 +25,11 @@ export default function PropertyFields({
   form: PropertyForm;
 }): ReactElement {
   const { locate, isLocating, problem } = useHomeBase();
+  const { plan, trialStartedAt } = useAccount().user;
+  const trialNote =
+    plan === 'free' && !trialStartedAt
+      ? ` Locking starts your free ${TRIAL_DAYS}-day trial.`
+      : '';
   const isLocked = typeof useWatch({ control, name: 'lat' }) === 'number';
 
   async function lock(): Promise<void> {
@@ -58,7 +66,7 @@ export default function PropertyFields({
       </Group>
       <Group
         header="Home base"
-        footer="Lock it while you are at the property. Reading nameplates and the other AI features wait for the lock, and your first one starts the free trial."
+        footer={`Lock it while you are at the property. Reading nameplates and the other AI features wait for the lock.${trialNote}`}
       >
         {isLocked && (
           <Row

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@home-equipment/data/words';
 
+import type { BadgeProps } from '@app/components/Badge';
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
@@ -17,6 +18,8 @@ interface Props {
   onPress: (propertyId: string) => void;
 }
 
+const SEARCH_FROM = 6;
+
 export default function PropertyList({
   title,
   checkedId,
@@ -25,20 +28,28 @@ export default function PropertyList({
   const { user } = useAccount();
   const addProperty = useAddProperty();
   const counts = useCountsBy('asset', 'propertyId', {}).data;
+  const recalls = useCountsBy('recall', 'propertyId', {
+    dismissed: false,
+  }).data;
   const [query, setQuery] = useState('');
   const words = query.toLowerCase().split(/\s+/);
   const all = useProperties();
   const found = all.filter(({ name, address }) =>
     words.every(word => `${name} ${address}`.toLowerCase().includes(word)),
   );
+  function badgeOf(id: string, isOwnPrimary: boolean): BadgeProps | undefined {
+    if (recalls?.[id]) return { label: 'Recall', tone: 'danger' };
+    return isOwnPrimary && all.length > 1 ? { label: 'Primary' } : undefined;
+  }
+
   return (
     <ListPage
       title={title}
-      search={{
-        value: query,
-        onChange: setQuery,
-        placeholder: 'Name or address',
-      }}
+      search={
+        all.length >= SEARCH_FROM || query
+          ? { value: query, onChange: setQuery, placeholder: 'Name or address' }
+          : undefined
+      }
       actions={[{ label: 'Add property', icon: 'plus', onPress: addProperty }]}
       sections={[
         { key: 'own', items: found.filter(one => one.ownerId === user.id) },
@@ -56,11 +67,7 @@ export default function PropertyList({
           subtitle={[address, countOf(counts?.[id] ?? 0, 'asset')]
             .filter(Boolean)
             .join(' · ')}
-          badge={
-            isPrimary && ownerId === user.id && all.length > 1
-              ? { label: 'Primary' }
-              : undefined
-          }
+          badge={badgeOf(id, isPrimary && ownerId === user.id)}
           checked={checkedId ? id === checkedId : undefined}
           onPress={() => onPress(id)}
         />

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+
+import { changedFields } from '@home-equipment/data/edits';
 
 import FormModal from '@app/components/FormModal';
-import { useDevice, useProperties } from '@app/data';
+import { useAccount, useDevice, useProperties } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import { useAppDispatch } from '@app/redux/hooks';
 import { propertySelected } from '@app/redux/preferencesSlice';
@@ -17,17 +19,21 @@ export default function EditPropertyScreen({
   const device = useDevice();
   const dispatch = useAppDispatch();
   const leave = useLeave();
+  const properties = useProperties();
+  // As it was when the form opened, so that saving undoes nothing that synced in since.
+  const [opened] = useState(properties.find(one => one.id === propertyId));
+  const { user } = useAccount();
+  const ownsOne = properties.some(one => one.ownerId === user.id);
   const form = usePropertyForm(
-    useProperties().find(one => one.id === propertyId),
+    opened ?? { kind: ownsOne ? 'rental' : 'residence' },
   );
-  const { isDirty, dirtyFields } = form.formState;
   const save = form.handleSubmit(async values => {
-    if (propertyId) {
-      // A field that someone else changed while the form was open keeps their value.
-      const edited = Object.entries(values).filter(
-        ([name]) => name in dirtyFields,
+    if (opened) {
+      await device.update(
+        'property',
+        opened.id,
+        changedFields('property', opened, values),
       );
-      await device.update('property', propertyId, Object.fromEntries(edited));
     } else {
       dispatch(propertySelected(await device.create('property', values)));
     }
@@ -36,7 +42,7 @@ export default function EditPropertyScreen({
   return (
     <FormModal
       title={propertyId ? 'Edit property' : 'New property'}
-      dirty={isDirty}
+      dirty={form.formState.isDirty}
       onSave={save}
     >
       <PropertyFields form={form} />

@@ -8,6 +8,7 @@ import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import { useProperties, usePropertyAccess } from '@app/data';
+import { LastRecallCheck } from '@app/features/recalls';
 import { SharePassport } from '@app/features/reports';
 import type { ScreenProps } from '@app/utils/screens';
 
@@ -54,6 +55,9 @@ export default function PropertyScreen({
         <DetailRow
           label="Home base"
           value={lockedAt && `Locked ${formatDate(today(new Date(lockedAt)))}`}
+          placeholder={
+            property.lat === null ? 'Not locked' : 'Locks at the next sync'
+          }
         />
         {access.role !== 'owner' && (
           <DetailRow
@@ -63,6 +67,7 @@ export default function PropertyScreen({
           />
         )}
       </Group>
+      <LastRecallCheck propertyId={propertyId} />
       <SharePassport property={property} />
       <PropertyActions property={property} />
     </Page>

@@ -8,7 +8,7 @@ import { formatDate, today } from '@home-equipment/data/dates';
 
 import AppText from '@app/components/AppText';
 import Block from '@app/components/Block';
-import { useAccount, useDevice } from '@app/data';
+import { useAccount, useCount, useDevice, usePropertyAccess } from '@app/data';
 
 type Check = ResponseOf<typeof checkRecalls>;
 
@@ -30,12 +30,17 @@ export default function LastCheck({
 }): ReactElement | null {
   const device = useDevice();
   const { user } = useAccount();
+  const { data: assets } = useCount('asset', { propertyId });
+  const enabled = Boolean(
+    usePropertyAccess(propertyId)?.has('recalls') && assets,
+  );
   const { data, isError } = useQuery({
     queryKey: ['recallCheck', user.id, propertyId],
     async queryFn() {
       await device.syncNow();
       return device.callApi(checkRecalls, { body: { propertyId } });
     },
+    enabled,
     networkMode: 'always',
     retry: false,
     staleTime: ASK_AGAIN_MS,
@@ -48,7 +53,7 @@ export default function LastCheck({
     if (warnings) device.syncNow().catch(() => {});
   }, [device, warnings]);
 
-  if (!data && !isError) return null;
+  if (!enabled || (!data && !isError)) return null;
   return (
     <Block>
       <AppText variant="footnote" tone={data?.failure ? 'warning' : 'neutral'}>

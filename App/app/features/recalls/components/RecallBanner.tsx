@@ -34,12 +34,12 @@ export default function RecallBanner({
   const actions: Action[] = [];
   if (!isOnCard)
     actions.push({
-      label: 'See asset',
+      label: 'What to do',
       onPress: () => navigation.navigate('Asset', { assetId }),
     });
-  if (url)
+  else if (url)
     actions.push({
-      label: isOnCard ? 'Read the notice' : 'Notice',
+      label: 'Read the notice',
       onPress: () => Linking.openURL(url).catch(report),
     });
   if (access?.can('update', 'recall')) {
@@ -63,7 +63,7 @@ export default function RecallBanner({
   const lines = [
     heading,
     hazard && `Hazard: ${hazard}`,
-    remedy && `Remedy: ${remedy}`,
+    isOnCard && remedy && `Remedy: ${remedy}`,
     isOnCard &&
       'The brand and model match. Check the serial number against the notice.',
   ];

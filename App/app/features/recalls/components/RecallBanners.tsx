@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useCount, usePropertyAccess, useRecords } from '@app/data';
+import { useRecords } from '@app/data';
 
-import LastCheck from './LastCheck';
 import RecallBanner from './RecallBanner';
+import RecallsElsewhere from './RecallsElsewhere';
 
 interface Props {
   propertyId: string;
@@ -15,14 +15,12 @@ export default function RecallBanners({
   propertyId,
   assetId,
 }: Props): ReactElement {
-  const access = usePropertyAccess(propertyId);
-  const { data: assets } = useCount('asset', { propertyId });
   const { data: recalls = [] } = useRecords('recall', {
     where: { propertyId, assetId },
     orderBy: '-date',
   });
   const shown = recalls.filter(recall => assetId || !recall.dismissed);
-  const showsCheck = assetId ? shown.length > 0 : Boolean(assets);
+
   return (
     <>
       {shown.map(recall => (
@@ -32,9 +30,7 @@ export default function RecallBanners({
           isOnCard={Boolean(assetId)}
         />
       ))}
-      {showsCheck && access?.has('recalls') && (
-        <LastCheck propertyId={propertyId} />
-      )}
+      {!assetId && <RecallsElsewhere propertyId={propertyId} />}
     </>
   );
 }

@@ -7,29 +7,30 @@ import {
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 
 import Group from '@app/components/Group';
-
-import ShareRow from './ShareRow';
+import TaskRow from '@app/components/TaskRow';
+import useShareDownload from '@app/hooks/useShareDownload';
 
 export default function ShareAssetRecord({
   asset,
 }: {
   asset: Asset;
 }): ReactElement {
+  const share = useShareDownload();
+  const request = { params: { id: asset.id } };
+  const title = assetTitle(asset);
   return (
     <Group footer="The record has the nameplate, parts, service history, costs and receipts.">
-      <ShareRow
+      <TaskRow
         title="Share record as PDF"
-        endpoint={assetRecordPdf}
-        id={asset.id}
-        name={`${assetTitle(asset)} record.pdf`}
-        mime="application/pdf"
+        icon="export-variant"
+        task={() => share(assetRecordPdf, request, `${title} record`, 'pdf')}
       />
-      <ShareRow
+      <TaskRow
         title="Export log as CSV"
-        endpoint={serviceLogCsv}
-        id={asset.id}
-        name={`${assetTitle(asset)} service log.csv`}
-        mime="text/csv"
+        icon="export-variant"
+        task={() =>
+          share(serviceLogCsv, request, `${title} service log`, 'csv')
+        }
       />
     </Group>
   );

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Linking } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
@@ -11,7 +10,7 @@ import ButtonBar from '@app/components/ButtonBar';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecord } from '@app/data';
-import useToast from '@app/hooks/useToast';
+import useCall from '@app/hooks/useCall';
 
 import { useRequests } from '../hooks/useRequests';
 
@@ -24,7 +23,7 @@ export default function PartnerPanel({
   asset: Asset;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const toast = useToast();
+  const call = useCall();
   const access = usePropertyAccess(asset.propertyId);
   const { data: partner } = useRecord('partner', asset.partnerId);
   const { requests } = useRequests(asset.id);
@@ -34,16 +33,14 @@ export default function PartnerPanel({
 
   const shown = requests.filter(one => showsClosed || one.status !== 'closed');
   const canRequest = access?.can('create', 'serviceRequest');
-  const call = (phone: string): Promise<void> =>
-    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      toast(`This device cannot call ${phone}.`, { tone: 'danger' }),
-    );
+
   return (
     <>
       <Group>
         {partner && (
           <Row
             icon="account-wrench"
+            iconColor="orange"
             title={`Serviced by ${partner.name}`}
             subtitle={
               [partner.trade, partner.phone].filter(Boolean).join(' · ') ||
@@ -65,7 +62,9 @@ export default function PartnerPanel({
           <Row
             button
             title="Add an e-mail address to send requests"
-            onPress={() => navigation.navigate('Partners')}
+            onPress={() =>
+              navigation.navigate('EditPartner', { partnerId: partner.id })
+            }
           />
         )}
         {shown.map(request => (

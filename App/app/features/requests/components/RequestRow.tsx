@@ -12,10 +12,11 @@ import AppText from '@app/components/AppText';
 import type { BadgeProps } from '@app/components/Badge';
 import Button from '@app/components/Button';
 import Row from '@app/components/Row';
-import { useDevice, usePropertyAccess } from '@app/data';
+import { usePropertyAccess } from '@app/data';
 import type { MenuOption } from '@app/hooks/overlays';
 import useActionMenu from '@app/hooks/useActionMenu';
 import usePending from '@app/hooks/usePending';
+import useServerChange from '@app/hooks/useServerChange';
 
 import { type ListedRequest, useRequests } from '../hooks/useRequests';
 
@@ -52,7 +53,7 @@ interface Props {
 export default function RequestRow({ asset, request }: Props): ReactElement {
   const { id, type, message, preferredDates, createdAt } = request;
   const { badge, steps } = STATUSES[request.status];
-  const device = useDevice();
+  const changeOnServer = useServerChange();
   const choose = useActionMenu();
   const { send, discard } = useRequests(asset.id);
   const canChange = usePropertyAccess(asset.propertyId)?.can(
@@ -72,13 +73,11 @@ export default function RequestRow({ asset, request }: Props): ReactElement {
       options: steps,
     });
     if (step === 'delete') await discard(id);
-    else if (step) {
-      await device.callApi(markRequest, {
+    else if (step)
+      await changeOnServer(markRequest, {
         params: { id },
         body: { status: step },
       });
-      await device.syncNow();
-    }
   });
   const problem = change.error ?? retry.error ?? request.failure;
   return (

@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { sendRequest } from '@home-equipment/data/api/requests';
 import {
   type RequestDetails,
@@ -8,7 +6,6 @@ import {
 } from '@home-equipment/data/entities/service-request';
 
 import { type Device, useDevice, useDeviceQuery } from '@app/data';
-import { readSetting, writeSetting } from '@app/data/engine/rows';
 import useToast from '@app/hooks/useToast';
 
 export type ListedRequest = RequestDetails &
@@ -23,13 +20,13 @@ interface Requests {
 }
 
 // The server's answers that sync has yet to bring, and requests that never reached it, wait in the account's own database.
-const keyOf = (assetId: string): string => `requests:${assetId}`;
+const noteOf = (assetId: string) => `requests:${assetId}` as const;
 
 async function readKept(
-  { sql }: Device,
+  device: Device,
   assetId: string,
 ): Promise<ListedRequest[]> {
-  return (await readSetting<ListedRequest[]>(sql, keyOf(assetId))) ?? [];
+  return (await device.readNote<ListedRequest[]>(noteOf(assetId))) ?? [];
 }
 
 async function listRequests(
@@ -49,11 +46,13 @@ async function listRequests(
 
 export function useRequests(assetId: string): Requests {
   const device = useDevice();
-  const client = useQueryClient();
+
   const toast = useToast();
-  const key = ['requests', assetId];
-  const { data: requests = [] } = useDeviceQuery(key, ['serviceRequest'], () =>
-    listRequests(device, assetId),
+
+  const { data: requests = [] } = useDeviceQuery(
+    ['requests', assetId],
+    ['serviceRequest', 'notes'],
+    () => listRequests(device, assetId),
   );
 
   async function keep(
@@ -63,12 +62,10 @@ export function useRequests(assetId: string): Requests {
     const others = (await readKept(device, assetId)).filter(
       one => one.id !== id,
     );
-    await writeSetting(
-      device.sql,
-      keyOf(assetId),
+    await device.keepNote(
+      noteOf(assetId),
       request ? [...others, request] : others,
     );
-    await client.invalidateQueries({ queryKey: ['device', ...key] });
   }
 
   async function attempt(
@@ -95,6 +92,13 @@ export function useRequests(assetId: string): Requests {
     }
   }
 
+  /** Drops the kept copy once sync has brought the server's. */
+  async function settle({ id, status }: ListedRequest): Promise<void> {
+    await device.syncNow();
+    if ((await device.get('serviceRequest', id))?.status === status)
+      await keep(id, null);
+  }
+
   return {
     requests,
     async send(id, details) {
@@ -102,15 +106,8 @@ export function useRequests(assetId: string): Requests {
       await keep(id, request);
       if (wasSent(request)) toast('Request sent', { tone: 'success' });
       else toast(`Not sent. ${request.failure}`, { tone: 'danger' });
-      const hasSynced = await device.syncNow().then(
-        () => true,
-        () => false,
-      );
-      if (
-        hasSynced &&
-        (await device.get('serviceRequest', id))?.status === request.status
-      )
-        await keep(id, null);
+      // Until then the kept copy is shown, so the form need not wait.
+      settle(request).catch(() => {});
     },
     async discard(id) {
       await device.delete('serviceRequest', id);

@@ -44,10 +44,18 @@ export default function RequestScreen({
             : 'No service partner'
         }
         message="Requests go by e-mail to the contractor that is linked to the asset."
-        action={{
-          label: 'Open partners',
-          onPress: () => navigation.navigate('Partners'),
-        }}
+        action={
+          partner
+            ? {
+                label: 'Add an e-mail address',
+                onPress: () =>
+                  navigation.navigate('EditPartner', { partnerId: partner.id }),
+              }
+            : {
+                label: 'Open partners',
+                onPress: () => navigation.navigate('Partners'),
+              }
+        }
       />
     </FormModal>
   );

@@ -1,14 +1,10 @@
+import { Linking } from 'react-native';
 import type { ReactElement } from 'react';
-
-import { useQuery } from '@tanstack/react-query';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import SwitchRow from '@app/components/SwitchRow';
-import {
-  getNotificationPermission,
-  requestNotificationPermission,
-} from '@app/modules/notifications';
+import { useNotificationPermission } from '@app/features/lifecycle';
 import type { NotificationPermission } from '@app/modules/notifications.types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { notificationsChanged } from '@app/redux/preferencesSlice';
@@ -21,12 +17,7 @@ const NOTES: Partial<Record<NotificationPermission, string>> = {
 export default function NotificationRows(): ReactElement {
   const dispatch = useAppDispatch();
   const wanted = useAppSelector(state => state.preferences.notifications);
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: getNotificationPermission,
-    networkMode: 'always',
-    staleTime: 0,
-  });
+  const { permission, ask } = useNotificationPermission();
   return (
     <Group header="Notifications" footer={permission && NOTES[permission]}>
       <SwitchRow
@@ -44,10 +35,13 @@ export default function NotificationRows(): ReactElement {
         onChange={recalls => dispatch(notificationsChanged({ recalls }))}
       />
       {permission === 'notAsked' && (
+        <Row button title="Allow notifications" onPress={ask} />
+      )}
+      {permission === 'denied' && (
         <Row
           button
-          title="Allow notifications"
-          onPress={() => requestNotificationPermission().then(() => refetch())}
+          title="Open the phone's settings"
+          onPress={() => Linking.openSettings()}
         />
       )}
     </Group>

@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { RecordType } from '@home-equipment/data/records';
@@ -8,6 +9,8 @@ import { type RefusedChange, useDevice } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import usePending from '@app/hooks/usePending';
 
+import { formOf } from '../refusedForms';
+
 const ACTION_NAMES: Record<RefusedChange['action'], string> = {
   create: 'New',
   update: 'Edited',
@@ -15,15 +18,26 @@ const ACTION_NAMES: Record<RefusedChange['action'], string> = {
   upload: 'Upload of',
 };
 
-function typeName(type: RecordType): string {
-  return type.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
-}
+const TYPE_NAMES: Record<RecordType, string> = {
+  property: 'property',
+  partner: 'partner',
+  asset: 'asset',
+  part: 'part',
+  lifecycleTask: 'task',
+  serviceEntry: 'log entry',
+  document: 'document',
+  receipt: 'receipt',
+  serviceRequest: 'request',
+  recall: 'recall warning',
+  chatMessage: 'chat message',
+};
 
 export default function RefusedRow({
   change,
 }: {
   change: RefusedChange;
 }): ReactElement {
+  const navigation = useNavigation();
   const device = useDevice();
   const choose = useActionMenu();
   const values: Record<string, unknown> = {
@@ -36,19 +50,23 @@ export default function RefusedRow({
     values.vendor ||
     values.description ||
     values.model;
-  const title = `${ACTION_NAMES[change.action]} ${typeName(change.type)}${name ? `: ${name}` : ''}`;
+  const title = `${ACTION_NAMES[change.action]} ${TYPE_NAMES[change.type]}${name ? `: ${name}` : ''}`;
   const files = change.files.length
     ? `, with ${countOf(change.files.length, 'unsent file')}`
     : '';
+  const form = formOf(change);
   const settle = usePending(async () => {
     const choice = await choose({
       title,
       message: `Discarding deletes this change for good${files}.`,
       options: [
+        ...(form ? [{ label: 'Open to fix', value: 'fix' }] : []),
         { label: 'Try again', value: 'retry' },
         { label: 'Discard', value: 'discard', destructive: true },
       ],
     });
+    if (choice === 'fix' && form)
+      navigation.dispatch(CommonActions.navigate(form[0], form[1]));
     if (choice === 'retry') await device.retryRefused(change.id);
     if (choice === 'discard') await device.discardRefused(change.id);
   });

@@ -26,7 +26,7 @@ export default function SignOutRow(): ReactElement {
           ? []
           : [
               {
-                label: 'And clear this device',
+                label: 'On this device, and erase its copy',
                 value: 'wipe',
                 destructive: true,
               },

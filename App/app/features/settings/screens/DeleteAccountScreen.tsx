@@ -32,7 +32,9 @@ export default function DeleteAccountScreen(): ReactElement {
       <Banner
         tone="warning"
         title="This cannot be undone"
-        message="Your properties go, with all their records and files, also for the people that you share them with. What you logged in other people's properties stays, without your name. Export your data first to keep a copy."
+        message={
+          "Your properties go, with all their records and files, also for the people that you share them with.\nWhat you logged in other people's properties stays, without your name.\nExport your data first to keep a copy."
+        }
       />
       <Group footer="A subscription is not cancelled by this: end it in the store where you bought it.">
         <TextField
@@ -41,6 +43,7 @@ export default function DeleteAccountScreen(): ReactElement {
           kind="email"
           autoComplete="off"
           label="Your e-mail address"
+          placeholder="Required"
           hint={`Type ${email} to confirm.`}
         />
       </Group>

@@ -8,11 +8,12 @@ import { updateAccount } from '@home-equipment/data/api/auth';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
-import { useAccount, useDevice } from '@app/data';
+import { useAccount } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
+import useServerChange from '@app/hooks/useServerChange';
 
 export default function ProfileScreen(): ReactElement {
-  const device = useDevice();
+  const change = useServerChange();
   const leave = useLeave();
   const { name, timeZone } = useAccount().user;
   const { control, handleSubmit, formState } = useForm({
@@ -20,8 +21,7 @@ export default function ProfileScreen(): ReactElement {
     defaultValues: { name, timeZone },
   });
   const save = handleSubmit(async body => {
-    await device.callApi(updateAccount, { body });
-    await device.syncNow();
+    await change(updateAccount, { body });
     leave();
   });
   return (
@@ -40,6 +40,7 @@ export default function ProfileScreen(): ReactElement {
           name="timeZone"
           kind="name"
           label="Time zone"
+          suggestions={[Intl.DateTimeFormat().resolvedOptions().timeZone]}
           hint="Such as America/Chicago. Monthly scans renew by it."
         />
       </Group>

@@ -47,8 +47,8 @@ export default function SettingsScreen(): ReactElement {
         />
         <Row
           title="Service partners"
-          icon="account-hard-hat"
-          iconColor="teal"
+          icon="account-wrench"
+          iconColor="orange"
           onPress={() => navigation.navigate('Partners')}
         />
         <Row

@@ -9,7 +9,6 @@ import {
 import { countOf } from '@home-equipment/data/words';
 
 import Banner from '@app/components/Banner';
-import { useDevice } from '@app/data';
 import usePending from '@app/hooks/usePending';
 
 import { useSharingChange, useSharingList } from '../hooks/sharing';
@@ -23,14 +22,9 @@ function Invitation({
   from,
   propertyNames,
 }: ReceivedInvitation): ReactElement {
-  const device = useDevice();
   const change = useSharingChange();
-  const accept = usePending(() =>
-    change(device.callApi(acceptInvitation, { params: { id } })),
-  );
-  const decline = usePending(() =>
-    change(device.callApi(dropInvitation, { params: { id } })),
-  );
+  const accept = usePending(() => change(acceptInvitation, { params: { id } }));
+  const decline = usePending(() => change(dropInvitation, { params: { id } }));
   const places =
     propertyNames.length > NAMES_SHOWN
       ? countOf(propertyNames.length, 'property', 'properties')

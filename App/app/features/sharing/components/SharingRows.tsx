@@ -5,24 +5,17 @@ import { leaveAccount } from '@home-equipment/data/api/sharing';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { useAccount, useDevice, useProperties } from '@app/data';
+import TaskRow from '@app/components/TaskRow';
+import { useAccount, useProperties } from '@app/data';
 
 import { useSharingChange } from '../hooks/sharing';
 
-import ConfirmedRow from './ConfirmedRow';
-
 export default function SharingRows(): ReactElement {
   const navigation = useNavigation();
-  const device = useDevice();
+
   const change = useSharingChange();
   const { user, owners } = useAccount();
   const properties = useProperties();
-
-  async function leave(id: string): Promise<void> {
-    // Edits that are still on the device would be refused afterwards.
-    await device.syncNow();
-    await change(device.callApi(leaveAccount, { params: { id } }));
-  }
 
   return (
     <Group header="Sharing">
@@ -35,13 +28,13 @@ export default function SharingRows(): ReactElement {
       <Row
         title="Team"
         icon="account-hard-hat"
-        iconColor="orange"
+        iconColor="teal"
         onPress={() => navigation.navigate('People', { role: 'employee' })}
       />
       {owners
         .filter(owner => owner.id !== user.id)
         .map(({ id, name }) => (
-          <ConfirmedRow
+          <TaskRow
             key={id}
             destructive
             title={`Leave ${name}'s properties`}
@@ -55,7 +48,7 @@ export default function SharingRows(): ReactElement {
                 'They leave your devices. What you added stays with the owner.',
               confirmLabel: 'Leave',
             }}
-            task={() => leave(id)}
+            task={() => change(leaveAccount, { params: { id } })}
           />
         ))}
     </Group>

@@ -10,7 +10,8 @@ import type {
   listPeople,
 } from '@home-equipment/data/api/sharing';
 
-import { useAccount, useDevice } from '@app/data';
+import { type CallApi, useAccount, useDevice } from '@app/data';
+import useServerChange from '@app/hooks/useServerChange';
 
 type Listing = typeof listPeople | typeof listInvitations;
 
@@ -33,17 +34,12 @@ export function useSharingList<Route extends Listing>(
   });
 }
 
-/** Waits for a call, then fetches the lists and the access that it may have changed. */
-export function useSharingChange(): <Result>(
-  call: Promise<Result>,
-) => Promise<Result> {
-  const device = useDevice();
+/** A change on the server, after which the lists are fetched again. */
+export function useSharingChange(): CallApi {
+  const change = useServerChange();
   const client = useQueryClient();
-  return call =>
-    call.finally(() =>
-      Promise.all([
-        device.syncNow(),
-        client.invalidateQueries({ queryKey: ['sharing'] }),
-      ]),
+  return (endpoint, request) =>
+    change(endpoint, request).finally(() =>
+      client.invalidateQueries({ queryKey: ['sharing'] }),
     );
 }

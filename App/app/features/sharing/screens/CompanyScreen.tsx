@@ -8,7 +8,6 @@ import { companyInput, nameCompany } from '@home-equipment/data/api/sharing';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
-import { useDevice } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import type { ScreenProps } from '@app/utils/screens';
 
@@ -17,7 +16,6 @@ import { useSharingChange } from '../hooks/sharing';
 export default function CompanyScreen({
   route,
 }: ScreenProps<'EditCompany'>): ReactElement {
-  const device = useDevice();
   const change = useSharingChange();
   const leave = useLeave();
   const { control, formState, handleSubmit } = useForm({
@@ -25,7 +23,7 @@ export default function CompanyScreen({
     defaultValues: route.params,
   });
   const save = handleSubmit(async body => {
-    await change(device.callApi(nameCompany, { body }));
+    await change(nameCompany, { body });
     leave();
   });
   return (

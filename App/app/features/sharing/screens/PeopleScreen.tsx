@@ -10,10 +10,10 @@ import Banner from '@app/components/Banner';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
-import { useAccount, useDevice, useNow } from '@app/data';
+import TaskRow from '@app/components/TaskRow';
+import { useAccount, useNow } from '@app/data';
 import type { ScreenProps } from '@app/utils/screens';
 
-import ConfirmedRow from '../components/ConfirmedRow';
 import { useSharingChange, useSharingList } from '../hooks/sharing';
 import { ROLE_WORDS } from '../roles';
 
@@ -23,7 +23,7 @@ export default function PeopleScreen({
   const { role } = route.params;
   const { group, feature, rights } = ROLE_WORDS[role];
   const navigation = useNavigation();
-  const device = useDevice();
+
   const change = useSharingChange();
   const locked = featureRefusal(useAccount().user, feature, useNow());
   const { data, error, isPending, refetch } = useSharingList(listPeople);
@@ -59,7 +59,7 @@ export default function PeopleScreen({
         >
           <Row
             title={needsCompany ? 'Name your company' : 'Company'}
-            detail={company}
+            subtitle={company}
             button={needsCompany}
             onPress={() =>
               navigation.navigate('EditCompany', { name: company })
@@ -98,21 +98,21 @@ export default function PeopleScreen({
           />
         )}
       </Group>
-      <Group header="Invited">
+      <Group header="Invited" footer="Tap an invitation to withdraw it.">
         {data?.invitations
           .filter(invitation => invitation.role === role)
           .map(({ id, email, expiresAt }) => (
-            <ConfirmedRow
+            <TaskRow
               key={id}
+              button={false}
+              chevron={false}
               title={email}
               subtitle={`Open until ${formatDate(today(new Date(expiresAt)))}`}
               question={{
                 title: `Withdraw the invitation to ${email}?`,
                 confirmLabel: 'Withdraw',
               }}
-              task={() =>
-                change(device.callApi(dropInvitation, { params: { id } }))
-              }
+              task={() => change(dropInvitation, { params: { id } })}
             />
           ))}
       </Group>

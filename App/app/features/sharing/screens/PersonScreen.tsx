@@ -15,13 +15,13 @@ import ChoiceField from '@app/components/ChoiceField';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
+import TaskRow from '@app/components/TaskRow';
 import TextField from '@app/components/TextField';
-import { useAccount, useDevice, useNow, useProperties } from '@app/data';
+import { useAccount, useNow, useProperties } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/utils/screens';
 
-import ConfirmedRow from '../components/ConfirmedRow';
 import { useSharingChange } from '../hooks/sharing';
 import { ROLE_WORDS } from '../roles';
 
@@ -34,7 +34,7 @@ export default function PersonScreen({
   route,
 }: ScreenProps<'EditPerson'>): ReactElement {
   const { role, person } = route.params;
-  const device = useDevice();
+
   const change = useSharingChange();
   const leave = useLeave();
   const toast = useToast();
@@ -57,13 +57,10 @@ export default function PersonScreen({
     );
 
   const save = handleSubmit(async body => {
-    await device.syncNow();
     if (person) {
-      await change(
-        device.callApi(changePerson, { params: { id: person.userId }, body }),
-      );
+      await change(changePerson, { params: { id: person.userId }, body });
     } else {
-      const { sentTo } = await change(device.callApi(sendInvitation, { body }));
+      const { sentTo } = await change(sendInvitation, { body });
       toast(
         sentTo === 'email'
           ? `Invitation sent to ${body.email}`
@@ -85,6 +82,7 @@ export default function PersonScreen({
           control={control}
           name="email"
           label="E-mail"
+          placeholder="name@example.com"
           kind="email"
           autoFocus={!person}
           disabled={Boolean(person)}
@@ -121,7 +119,7 @@ export default function PersonScreen({
       </Group>
       {person && (
         <Group>
-          <ConfirmedRow
+          <TaskRow
             destructive
             title="Remove access"
             question={{
@@ -131,9 +129,7 @@ export default function PersonScreen({
               confirmLabel: 'Remove',
             }}
             task={async () => {
-              await change(
-                device.callApi(removePerson, { params: { id: person.userId } }),
-              );
+              await change(removePerson, { params: { id: person.userId } });
               leave();
             }}
           />

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 
-import Row, { type RowProps } from '@app/components/Row';
 import type { Question } from '@app/hooks/overlays';
 import useConfirm from '@app/hooks/useConfirm';
 import usePending from '@app/hooks/usePending';
 
-interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'destructive'> {
-  question: Question;
+import Row, { type RowProps } from './Row';
+
+interface Props extends Omit<RowProps, 'onPress' | 'busy' | 'tone'> {
   task: () => Promise<unknown>;
+  /** Asked first, for a task that takes something away. */
+  question?: Question;
 }
 
-/** Asks before it takes something away, and says why that failed. */
-export default function ConfirmedRow({
-  question,
+/** A button row that spins while its task runs, and says why it failed. */
+export default function TaskRow({
   task,
+  question,
   subtitle,
   ...row
 }: Props): ReactElement {
@@ -21,12 +23,14 @@ export default function ConfirmedRow({
   const { run, pending, error } = usePending(task);
   return (
     <Row
+      button
       {...row}
       busy={pending}
       subtitle={error ?? subtitle}
       tone={error ? 'danger' : undefined}
       onPress={async () => {
-        if (await confirm({ ...question, destructive: true })) await run();
+        if (!question || (await confirm({ ...question, destructive: true })))
+          await run();
       }}
     />
   );

@@ -1,9 +1,0 @@
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      EditTask: { assetId: string; taskId?: string };
-    }
-  }
-}
-
-export {};
