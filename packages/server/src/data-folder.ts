@@ -1,10 +1,22 @@
-import { closeSync, mkdirSync, openSync, rmSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, rmSync, statfsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { tryLock } from 'fs-native-extensions';
 
+import { noSpace } from './faults';
+
+/** Files leave this much free, so that the database can go on: its log grows 16 MB at a time. */
+const RESERVED_MB = 64;
+
 export class FolderInUseError extends Error {}
+
+export function requireRoom(folder: string): void {
+  const { bavail, bsize, blocks } = statfsSync(folder);
+  // Some network file systems report no size at all.
+  if (blocks && bavail * bsize < RESERVED_MB * 2 ** 20)
+    throw noSpace(`the data folder has under ${RESERVED_MB} MB free`);
+}
 
 export interface DataFolder {
   path: string;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { type ConstructorOptions, fromDrizzle, PgBoss } from 'pg-boss';
 
 import type { Database } from './database/open';
+import { describeFault } from './faults';
 
 export interface JobOptions<Input> {
   /** A cron expression, in UTC. */
@@ -26,6 +27,7 @@ export interface Jobs {
     options: JobOptions<Input>,
     run: (input: Input) => Promise<void>,
   ): Promise<Job<Input>>;
+  /** Takes no more work, and waits a few seconds for what is running. Whatever is cut short runs again later. */
   stop(): Promise<void>;
 }
 
@@ -37,9 +39,11 @@ export async function startJobs(
     ...options,
     supervise: doesWork,
     schedule: doesWork,
+    registerInstance: false,
   });
+  let isStopping = false;
   boss.on('error', error =>
-    console.error('The job queue failed:', error.message),
+    console.error('The job queue failed:', describeFault(error)),
   );
   await boss.start();
   return {
@@ -73,11 +77,9 @@ export async function startJobs(
             try {
               for (const job of jobs) await run(job.data);
             } catch (error) {
-              console.error(
-                `The job ${name} failed:`,
-                (error as Error).message,
-              );
-              throw error;
+              const reason = describeFault(error);
+              if (!isStopping) console.error(`The job ${name} failed:`, reason);
+              throw new Error(reason);
             } finally {
               wake();
             }
@@ -95,6 +97,9 @@ export async function startJobs(
         },
       };
     },
-    stop: () => boss.stop({ timeout: 5000 }),
+    stop() {
+      isStopping = true;
+      return boss.stop({ timeout: 5000 });
+    },
   };
 }

@@ -8,9 +8,10 @@ import { createReaderPool } from '@home-equipment/label-reader';
 import { claimDataFolder } from './data-folder';
 import { type Database, openDatabase } from './database/open';
 import { installation } from './database/tables';
+import { describeFault } from './faults';
 import { FEATURES } from './features';
 import { userOfSession } from './features/auth/sessions';
-import { admitOperator } from './features/operator/key';
+import { admitOperator, hasServed } from './features/operator/key';
 import { diskFileStore } from './file-store/disk';
 import { createApi } from './http/api';
 import { createHttpApp } from './http/app';
@@ -29,6 +30,8 @@ export interface ServerOptions {
   webFolder?: string;
   /** Off for a server that lives only as long as one command. */
   runsJobs?: boolean;
+  /** Lets it pair a used data folder with an empty database, which is otherwise a sign of a lost one. */
+  isRestoring?: boolean;
   /** The demo adds its plan switch here, so that no setting can turn it on. */
   extraFeatures?: typeof FEATURES;
 }
@@ -66,6 +69,7 @@ export async function startServer(
     print = console.log,
     webFolder = BUILT_WEB_APP,
     runsJobs = true,
+    isRestoring = false,
     extraFeatures = [],
   } = options;
   const settings = readSettings(serverSettings, env);
@@ -86,6 +90,16 @@ export async function startServer(
       settings.DATABASE_URL,
     );
     closers.push(close);
+    if (
+      !isRestoring &&
+      hasServed(folder.path) &&
+      !(await db.$count(installation))
+    ) {
+      throw new Error(
+        `The data folder ${folder.path} has been used, but its database is empty. ` +
+          'Check DATABASE_URL, or restore a backup. To start afresh, use a new data folder.',
+      );
+    }
     const jobs = await startJobs(jobOptions, runsJobs);
     closers.push(jobs.stop);
     const reader = createReaderPool({
@@ -93,9 +107,9 @@ export async function startServer(
       threads: settings.READER_THREADS,
       queueLimit: settings.READER_QUEUE_LIMIT,
     });
-    closers.push(reader.close);
     const app = await createHttpApp(settings, webFolder);
-    closers.push(() => app.close());
+    // Together: jobs must know of the stop before the reader goes, and one that waits on the reader ends only then.
+    closers.push(() => Promise.all([jobs.stop(), app.close(), reader.close()]));
 
     const url = (): string => localUrl(app.server.address() as AddressInfo);
     const services: Services = {
@@ -119,6 +133,6 @@ export async function startServer(
     return { url: url(), services, endpoints: api.endpoints, stop };
   } catch (error) {
     await stop();
-    throw error;
+    throw new Error(describeFault(error));
   }
 }

@@ -5,7 +5,7 @@ import type { Endpoint } from '@home-equipment/data/api/endpoint';
 import { claimDataFolder, FolderInUseError } from '../data-folder';
 import { readOperatorKey } from '../features/operator/key';
 import { readSettings, serverSettings } from '../settings';
-import type { RunningServer } from '../start';
+import type { RunningServer, ServerOptions } from '../start';
 
 export type OperatorCall = (
   endpoint: Endpoint,
@@ -25,6 +25,7 @@ function isServing(dataFolder: string): boolean {
 /** A server on loopback that lives only as long as one command. */
 export async function startCommandServer(
   dataFolder?: string,
+  options: Pick<ServerOptions, 'isRestoring'> = {},
 ): Promise<RunningServer> {
   const { startServer } = await import('../start');
   const env = {
@@ -33,7 +34,7 @@ export async function startCommandServer(
     HOST: '127.0.0.1',
     PORT: '0',
   };
-  return startServer({ env, runsJobs: false });
+  return startServer({ ...options, env, runsJobs: false });
 }
 
 /** Reaches the server that runs on a data folder, or starts one on loopback for as long as the work takes. */

@@ -2,22 +2,22 @@ import { existsSync } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { FileStore } from './file-store';
+import { requireRoom } from '../data-folder';
+import { flushFile, flushFolder } from '../flush';
 
-async function flush(file: string, flags: string): Promise<void> {
-  const handle = await open(file, flags);
-  await handle.sync().finally(() => handle.close());
-}
+import type { FileStore } from './file-store';
 
 export function diskFileStore(root: string): FileStore {
   const pathOf = (key: string): string => path.join(root, key);
   return {
     async put(key, file) {
       const folder = path.dirname(pathOf(key));
+      requireRoom(path.dirname(file));
+      await flushFile(file);
       await mkdir(folder, { recursive: true, mode: 0o700 });
-      await flush(file, 'r+');
       await rename(file, pathOf(key));
-      if (process.platform !== 'win32') await flush(folder, 'r');
+      // Each of them may be new, or be another upload's that it has not flushed yet.
+      await Promise.all([folder, root, path.dirname(root)].map(flushFolder));
     },
     has: async key => existsSync(pathOf(key)),
     async read(key) {

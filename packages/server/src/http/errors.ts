@@ -6,6 +6,8 @@ import {
   type ReaderErrorCode,
 } from '@home-equipment/label-reader';
 
+import { describeFault, isDiskFull, isUnreachable, rootCause } from '../faults';
+
 const READER_STATUS: Partial<Record<ReaderErrorCode, number>> = {
   unsupported: 415,
   corrupt: 422,
@@ -13,25 +15,10 @@ const READER_STATUS: Partial<Record<ReaderErrorCode, number>> = {
   too_large: 413,
 };
 
-// Node's codes and PostgreSQL's.
-const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-const UNREACHABLE =
-  /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|57P0.|3D000)$/;
-
-function rootCause(error: Error): Error & { code?: string } {
-  return error.cause instanceof Error ? rootCause(error.cause) : error;
-}
+const STORAGE_RETRY_SECONDS = 5;
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof ReaderError) {
-    return new Refusal(
-      READER_STATUS[error.code] ?? 503,
-      error.code,
-      error.message,
-      error.retryAfterSeconds,
-    );
-  }
   if (error.validation) {
     return invalid(
       error.validation.map(({ instancePath, message = 'Invalid' }) => ({
@@ -47,27 +34,33 @@ function asRefusal(error: FastifyError): Refusal {
       error.message,
     );
   }
-
-  // Only the cause is logged: a failed query's own message holds the user's data.
-  const cause = rootCause(error);
-  console.error(cause.stack);
-  if (DISK_FULL.test(cause.code ?? '')) {
+  if (isDiskFull(error)) {
+    console.error(describeFault(error));
     return new Refusal(
       507,
       'disk_full',
       "The server's disk is full. Nothing was saved.",
     );
   }
-  if (
-    UNREACHABLE.test(cause.code ?? '') ||
-    cause.message.startsWith('Connection terminated')
-  ) {
+  if (error instanceof ReaderError) {
+    return new Refusal(
+      READER_STATUS[error.code] ?? 503,
+      error.code,
+      error.message,
+      error.retryAfterSeconds,
+    );
+  }
+
+  if (isUnreachable(error)) {
+    console.error(describeFault(error));
     return new Refusal(
       503,
       'storage_unreachable',
       'The server cannot reach its storage. Try again shortly.',
+      STORAGE_RETRY_SECONDS,
     );
   }
+  console.error(rootCause(error).stack);
   return new Refusal(
     500,
     'server_error',

@@ -1,4 +1,5 @@
 // Operator commands prove themselves with a secret that only the data folder's owner can read.
+import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -16,6 +17,11 @@ export interface OperatorKey {
 
 const keyFile = (dataFolder: string): string =>
   path.join(dataFolder, 'operator.json');
+
+/** Whether any server has started on this folder before. */
+export function hasServed(dataFolder: string): boolean {
+  return existsSync(keyFile(dataFolder));
+}
 
 export async function admitOperator(
   dataFolder: string,

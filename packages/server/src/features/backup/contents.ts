@@ -1,18 +1,24 @@
-// A backup is a tar archive: `manifest.json`, `tables/<table>/<n>.json`, `files/<key>`, and last an empty `end`.
+// What a database holds, going by the database itself, so that a new table is in backups from its first day.
 import { sql } from 'drizzle-orm';
 
 import { type Database, queryRows } from '../../database/open';
 
-export interface Manifest {
-  migrations: number;
+export async function appliedMigrations(db: Database): Promise<number> {
+  const rows = await queryRows(
+    db,
+    sql`select id from drizzle.__drizzle_migrations`,
+  );
+  return rows.length;
 }
 
-export async function manifestOf(db: Database): Promise<Manifest> {
-  const [row] = await queryRows<Manifest>(
+/** The keys of the files that a document has, or that wait for one. */
+export async function usedFileKeys(db: Database): Promise<string[]> {
+  const used = await queryRows<{ key: string }>(
     db,
-    sql`select count(*)::int as migrations from drizzle.__drizzle_migrations`,
+    sql`select record->>'fileKey' as key from records where type = 'document' and record->>'fileKey' is not null
+      union select file_key from uploads where details is not null`,
   );
-  return row as Manifest;
+  return used.map(({ key }) => key);
 }
 
 /** Each table's stored columns, with every table after those that it refers to. */
