@@ -5,8 +5,6 @@ const UNCOMPILED = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@bam.tech',
-  '@exodus',
   '@dr.pogodin',
   '@expo',
   '@gorhom',

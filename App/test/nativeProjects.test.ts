@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { appLink } from '@app/features/auth/appLink';
+
 const APP = path.join(__dirname, '..');
 const read = file => readFileSync(path.join(APP, file), 'utf8');
 const matches = (text, pattern) =>
@@ -103,4 +105,21 @@ test('autolinking finds the hoisted native libraries', () => {
       'sourceDir',
     ]);
   }
+});
+
+test('the scene delegate that iOS is told of exists', () => {
+  const [name] = matches(INFO, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+  expect(read('ios/HomeEquipment/AppDelegate.swift')).toContain(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
+test("the browser's hand-over names this Android app", () => {
+  const [id] = matches(
+    read('android/app/build.gradle'),
+    /applicationId "(.*)"/g,
+  );
+  expect(appLink({ server: 'https://a.test' }, 'android')).toContain(
+    `;package=${id};`,
+  );
 });

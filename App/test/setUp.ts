@@ -2,9 +2,6 @@
 import { PhoneFormData } from './mocks/formData';
 import { resetPhone } from './phone';
 
-jest.mock('@bam.tech/react-native-image-resizer', () =>
-  require('./mocks/imageResizer'),
-);
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fileSystem'));
 jest.mock('@invertase/react-native-apple-authentication', () =>
   require('./mocks/appleAuthentication'),

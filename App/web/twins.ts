@@ -47,8 +47,8 @@ export type Twins = [
     typeof import('@app/modules/haptics.web')
   >,
   Twin<
-    typeof import('@app/modules/imageResizer'),
-    typeof import('@app/modules/imageResizer.web')
+    typeof import('@app/modules/AppleButton'),
+    typeof import('@app/modules/AppleButton.web')
   >,
   Twin<
     typeof import('@app/modules/location'),

@@ -8,7 +8,12 @@ test('gives the token with the nonce that was sent, a new one each time', async 
   phone.appleAccount = { identityToken: 'jwt', givenName: 'Test' };
   const first = await signInWithApple();
   const { nonce } = jest.mocked(appleAuth.performRequest).mock.lastCall[0];
-  expect(first).toEqual({ identityToken: 'jwt', name: 'Test', nonce });
+  expect(first).toEqual({
+    identityToken: 'jwt',
+    authorizationCode: 'code',
+    name: 'Test',
+    nonce,
+  });
   expect((await signInWithApple()).nonce).not.toBe(nonce);
 });
 

@@ -1,10 +1,6 @@
 import type { AppleCredential } from './appleSignIn.types';
 import { DeviceError } from './DeviceError';
 
-export function isAppleSignInAvailable(): boolean {
-  return false;
-}
-
 export async function signInWithApple(): Promise<AppleCredential | null> {
   throw new DeviceError(
     'unavailable',

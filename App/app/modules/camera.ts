@@ -57,12 +57,13 @@ function photosOf({
   }
   const failure = new DeviceError(
     'failed',
-    'The photo could not be opened. Try again.',
+    'The photo could not be opened. If it is only in the cloud, connect and try again.',
     errorMessage,
   );
   if (errorCode) throw failure;
-  return assets.map(({ uri, fileName = 'photo.jpg', type, fileSize = 0 }) => {
-    if (!uri) throw failure;
+  return assets.map(({ uri, fileName = 'photo.jpg', type, fileSize }) => {
+    // A photo that iCloud could not deliver comes with an address, but no file and no size.
+    if (!uri || !fileSize) throw failure;
     return {
       uri,
       name: fileName,

@@ -26,5 +26,10 @@ export async function getPosition(): Promise<PositionResult> {
   if (!answers) return { status: 'unavailable' };
   if (!Object.values(answers).includes(RESULTS.GRANTED))
     return { status: 'denied' };
+  // Else Android asks again, each time, of a user who allowed only a rough position.
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: false,
+  });
   return findFix(Geolocation, RECENT_FIX_MS);
 }

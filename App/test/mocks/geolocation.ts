@@ -1,6 +1,7 @@
 import { phone } from '../phone';
 
 export default {
+  setRNConfiguration() {},
   getCurrentPosition(found, failed, { enableHighAccuracy }) {
     const { position, locationAllowed } = phone;
     if (!locationAllowed) return failed({ code: 1 });

@@ -14,6 +14,8 @@ export const signInWithAppleToken = {
     identityToken: text(5000),
     /** The token's `nonce` claim is the SHA-256 of this, in hex. */
     nonce: text(),
+    /** Lets the server revoke the sign-in when the account is deleted. */
+    authorizationCode: text(1000).nullable().default(null),
     name: text(100).nullable().default(null),
     timeZone: timeZone.default('UTC'),
   }),

@@ -1,15 +1,20 @@
 import { Linking } from 'react-native';
 
-const SIGN_IN_LINK = /^homeequipment:\/\/sign-in\/?#token=([\w-]+)/;
+import { readAppLink, type SignInLink } from './appLink';
 
 // The system repeats the link that launched the app, also after a sign-out.
 let hasReadLaunchLink = false;
 
-/** Hands over each sign-in link's token once. Returns the way to stop. */
-export function watchSignInLinks(onToken: (token: string) => void): () => void {
+/** Passes a sign-in to the phone app. Null except in a phone's browser. */
+export const openInApp: ((token?: string) => void) | null = null;
+
+/** Hands over each sign-in link once. Returns the way to stop. */
+export function watchSignInLinks(
+  onLink: (link: SignInLink) => void,
+): () => void {
   function read(url: string | null | undefined): void {
-    const token = SIGN_IN_LINK.exec(url ?? '')?.[1];
-    if (token) onToken(token);
+    const link = readAppLink(url ?? '');
+    if (link) onLink(link);
   }
   if (!hasReadLaunchLink) Linking.getInitialURL().then(read, () => {});
   hasReadLaunchLink = true;

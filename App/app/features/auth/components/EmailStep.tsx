@@ -1,9 +1,8 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { z } from 'zod';
 
 import { signInWithAppleToken } from '@home-equipment/data/api/apple-sign-in';
 import { requestSignIn } from '@home-equipment/data/api/auth';
@@ -12,16 +11,19 @@ import Banner from '@app/components/Banner';
 import Block from '@app/components/Block';
 import Button from '@app/components/Button';
 import Group from '@app/components/Group';
+import Spinner from '@app/components/Spinner';
 import TextField from '@app/components/TextField';
 import { createApi, useSession } from '@app/data';
 import usePending from '@app/hooks/usePending';
-import {
-  isAppleSignInAvailable,
-  signInWithApple,
-} from '@app/modules/appleSignIn';
+import useTheme from '@app/hooks/useTheme';
+import AppleButton from '@app/modules/AppleButton';
+import { signInWithApple } from '@app/modules/appleSignIn';
 import { useAppDispatch } from '@app/redux/hooks';
 import { serverUrlChanged } from '@app/redux/preferencesSlice';
+import { METRICS } from '@app/theme';
 
+import { serverAddress } from '../serverAddress';
+import { openInApp } from '../signInLinks';
 import { deviceTimeZone } from '../timeZone';
 
 export interface SentMail {
@@ -34,20 +36,17 @@ interface Props {
   onSent: (mail: SentMail) => void;
 }
 
-const schema = requestSignIn.body.extend({
-  server: z
-    .string()
-    .trim()
-    .regex(/^https?:\/\/[^\s/]\S*$/i, 'Start with https:// or http://')
-    .transform(address => address.replace(/\/+$/, '')),
-});
+const schema = requestSignIn.body.extend({ server: serverAddress });
 
 export default function EmailStep({ email, onSent }: Props): ReactElement {
   const { serverUrl, signIn } = useSession();
+  const { dark } = useTheme();
   const dispatch = useAppDispatch();
   const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email, server: serverUrl },
+    // A link can change the server while this shows.
+    values: { email, server: serverUrl },
+    resetOptions: { keepDirtyValues: true },
   });
   const send = usePending(
     handleSubmit(async ({ server, ...body }) => {
@@ -59,7 +58,7 @@ export default function EmailStep({ email, onSent }: Props): ReactElement {
   );
   const apple = usePending(async () => {
     if (!(await trigger('server'))) return;
-    const server = schema.shape.server.parse(getValues('server'));
+    const server = serverAddress.parse(getValues('server'));
     const credential = await signInWithApple();
     if (!credential) return;
     const body = { ...credential, timeZone: deviceTimeZone() };
@@ -100,16 +99,25 @@ export default function EmailStep({ email, onSent }: Props): ReactElement {
           busy={send.pending}
           onPress={send.run}
         />
-        {isAppleSignInAvailable() && (
+        <AppleButton
+          onDarkGround={dark}
+          cornerRadius={METRICS.controlRadius}
+          onPress={apple.run}
+          style={styles.apple}
+        />
+        {apple.pending && <Spinner label="Signing in" />}
+        {openInApp && (
           <Button
-            label="Sign in with Apple"
-            icon="apple"
+            label="Open in the app"
             variant="secondary"
-            busy={apple.pending}
-            onPress={apple.run}
+            onPress={() => openInApp?.()}
           />
         )}
       </Block>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  apple: { height: METRICS.rowHeight },
+});

@@ -9,9 +9,11 @@ import { useSession } from '@app/data';
 import { BLOCK, METRICS } from '@app/theme';
 
 import useSignInLink from '../hooks/useSignInLink';
+import { openInApp } from '../signInLinks';
 
 import CodeStep from './CodeStep';
 import EmailStep, { type SentMail } from './EmailStep';
+import HandOverStep from './HandOverStep';
 
 export default function SignInFlow(): ReactElement {
   const { hasExpired } = useSession();
@@ -41,7 +43,12 @@ export default function SignInFlow(): ReactElement {
       {hasExpired && !sentTo && (
         <Banner message="Your sign-in has expired. Unsent changes are kept until you sign in again." />
       )}
-      {sentTo ? (
+      {link.heldToken ? (
+        <HandOverStep
+          onOpenApp={() => openInApp?.(link.heldToken)}
+          onStay={link.signInHere}
+        />
+      ) : sentTo ? (
         <CodeStep
           email={email}
           sentTo={sentTo}

@@ -16,9 +16,9 @@ import type { Services } from '../../services';
 import { readSettings } from '../../settings';
 import { openSession } from '../auth/sessions';
 
+import { APPLE_ID_URL, openRevocation } from './revocation';
 import { appleIdentities } from './tables';
 
-const ISSUER = 'https://appleid.apple.com';
 const TOKEN_LIFE_MINUTES = 10;
 const CLOCK_SKEW_MINUTES = 1;
 const ONCE = {
@@ -30,7 +30,7 @@ const ONCE = {
 const settings = z.object({
   /** The app's bundle id. Without it, Apple sign-in is off. */
   APPLE_SIGN_IN_AUDIENCE: z.string().optional(),
-  APPLE_SIGN_IN_KEYS_URL: z.url().default(`${ISSUER}/auth/keys`),
+  APPLE_SIGN_IN_KEYS_URL: z.url().default(`${APPLE_ID_URL}/auth/keys`),
 });
 
 // Apple sends the flag as a boolean or as text.
@@ -47,11 +47,22 @@ function failure(message: string): Refusal {
   );
 }
 
-export function addAppleSignIn(api: Api, services: Services): void {
+export async function addAppleSignIn(
+  api: Api,
+  services: Services,
+): Promise<void> {
   const { db, now } = services;
   const { APPLE_SIGN_IN_AUDIENCE: audience, APPLE_SIGN_IN_KEYS_URL: keysUrl } =
     readSettings(settings, services.env);
   const keys = createRemoteJWKSet(new URL(keysUrl));
+  const revocation = await openRevocation(services);
+  if (revocation) {
+    await services.jobs.define(
+      'revoke-apple-sign-ins',
+      { schedule: '* * * * *' },
+      revocation.revokeOrphans,
+    );
+  }
 
   async function userOf(
     subject: string,
@@ -76,7 +87,7 @@ export function addAppleSignIn(api: Api, services: Services): void {
   api.route(signInWithAppleToken, async ({ body }) => {
     if (!audience) throw failure('This server has no Apple sign-in set up.');
     const verified = await jwtVerify(body.identityToken, keys, {
-      issuer: ISSUER,
+      issuer: APPLE_ID_URL,
       audience,
       algorithms: ['RS256'],
       requiredClaims: ['exp'],
@@ -95,6 +106,8 @@ export function addAppleSignIn(api: Api, services: Services): void {
         .update(users)
         .set({ name: body.name })
         .where(and(eq(users.id, userId), eq(users.name, '')));
+    if (body.authorizationCode)
+      await revocation?.keepToken(userId, claims.sub, body.authorizationCode);
     return openSession(services, userId);
   });
 }
