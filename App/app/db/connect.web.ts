@@ -1,34 +1,11 @@
 // The browser lets one worker at a time open a database's files, so tabs pass them around under a lock.
 import type { Connection, SqlValue } from './connection';
-import type { WorkerReply, WorkerRequest } from './sqlite.worker';
-import { oneAtATime } from './turns';
+import { takeTurns } from './turns';
+import { takeWorker } from './workerLink';
 
 const ASK_EVERY_MS = 50;
 /** The browser may suspend a hidden tab, which then could not answer, so an idle one lets go unasked. */
 const IDLE_MS = 3000;
-
-type Ask = (request: WorkerRequest) => Promise<unknown[]>;
-
-/** The worker answers in the order that it was asked. */
-function talkTo(worker: Worker): Ask {
-  const waiting: ((reply: WorkerReply) => void)[] = [];
-  let crash: WorkerReply | undefined;
-  worker.onmessage = ({ data }) => waiting.shift()?.(data);
-  worker.onerror = () => {
-    crash = { error: 'The database could not be loaded. Reload the page.' };
-    for (const answer of waiting.splice(0)) answer(crash);
-  };
-  return async request => {
-    const reply =
-      crash ??
-      (await new Promise<WorkerReply>(answer => {
-        waiting.push(answer);
-        worker.postMessage(request);
-      }));
-    if ('error' in reply) throw new Error(reply.error);
-    return reply.rows;
-  };
-}
 
 /** Resolves, once this tab has the lock, to the function that gives it back. */
 async function borrow(
@@ -55,48 +32,52 @@ export async function connect(name: string): Promise<Connection> {
   // Asks the browser not to evict unsent work when its disk runs low.
   void navigator.storage.persist?.();
 
-  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
-    type: 'module',
-  });
-  const ask = talkTo(worker);
+  const { ask, stop } = takeWorker();
   const otherTabs = new BroadcastChannel(`database ${name}`);
-  const inTurn = oneAtATime();
-  let giveBack: (() => void) | undefined;
+  const { alone, together } = takeTurns();
+  /** Once the database is open, gives the way to hand its lock back. */
+  let opening: Promise<() => void> | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const release = async (): Promise<void> => {
-    clearTimeout(idleTimer);
-    if (!giveBack) return;
-    await ask({ action: 'close' }).finally(giveBack);
-    giveBack = undefined;
-  };
-  otherTabs.onmessage = () => void inTurn(release);
+  async function open(): Promise<() => void> {
+    const giveBack = await borrow(`database ${name}`, otherTabs);
+    await ask({ action: 'open', name }).catch((error: unknown) => {
+      giveBack();
+      throw error;
+    });
+    return giveBack;
+  }
+
+  const release = (): Promise<void> =>
+    alone(async () => {
+      clearTimeout(idleTimer);
+      const giveBack = await opening;
+      opening = undefined;
+      if (giveBack) await ask({ action: 'close' }).finally(giveBack);
+    });
   const releaseIfHidden = (): void => {
-    if (document.hidden) void inTurn(release);
+    if (document.hidden) void release();
   };
+  otherTabs.onmessage = () => void release();
   document.addEventListener('visibilitychange', releaseIfHidden);
 
   const hold = <Result>(work: () => Promise<Result>): Promise<Result> =>
-    inTurn(async () => {
-      clearTimeout(idleTimer);
-      if (!giveBack) {
-        const unlock = await borrow(`database ${name}`, otherTabs);
-        await ask({ action: 'open', name }).catch((error: unknown) => {
-          unlock();
-          throw error;
-        });
-        giveBack = unlock;
-      }
+    together(async () => {
+      await (opening ??= open().catch((error: unknown) => {
+        opening = undefined;
+        throw error;
+      }));
       return work().finally(() => {
+        clearTimeout(idleTimer);
         idleTimer = setTimeout(releaseIfHidden, IDLE_MS);
       });
     });
 
   const close = async (): Promise<void> => {
-    await inTurn(release);
+    await release();
     document.removeEventListener('visibilitychange', releaseIfHidden);
     otherTabs.close();
-    worker.terminate();
+    stop();
   };
 
   return {

@@ -8,6 +8,7 @@ export type Sql = <Row = Record<string, SqlValue>>(
 
 /** What each platform's SQLite has to offer. */
 export interface Connection {
+  /** Statements run in the order that they were given, awaited or not. */
   run: Sql;
   /** Keeps other users of the same file out while `work` runs. Absent where there are none. */
   hold?<Result>(work: () => Promise<Result>): Promise<Result>;

@@ -61,8 +61,10 @@ async function open(name: string): Promise<void> {
   });
   await pool.unpauseVfs();
   database = new pool.OpfsSAHPoolDb(FILE);
-  // No other connection can open these files, and this spares each statement a look at them.
-  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+  // No other connection can open these files. Saying so allows a write-ahead log, which saves with one flush.
+  database.exec(
+    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY',
+  );
 }
 
 async function answer(request: WorkerRequest): Promise<unknown[]> {

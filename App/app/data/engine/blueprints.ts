@@ -30,7 +30,8 @@ type Model = Pick<Asset, 'brand' | 'model'>;
 
 /** Units with the same brand, model and type. */
 interface Kind extends Model, Pick<Asset, 'systemType'> {
-  name: string;
+  /** Its `modelName`, once something has needed it. */
+  name?: string;
   /** The parts of a unit that has none stored, once a search has needed them. */
   slots?: Slot[];
 }
@@ -65,10 +66,14 @@ function kindOf(text: string): Kind {
       string,
       string,
     ];
-    kind = { brand, model, systemType, name: modelName({ brand, model }) };
+    kind = { brand, model, systemType };
     kinds.set(text, kind);
   }
   return kind;
+}
+
+function nameOf(kind: Kind): string {
+  return (kind.name ??= modelName(kind));
 }
 
 /** What follows FROM, to read one asset, a property's or all. */
@@ -101,7 +106,7 @@ export async function listTwinIds(
   const name = modelName(asset);
   if (!name) return [];
   const same = (await listKinds(sql)).filter(
-    text => kindOf(text).name === name,
+    text => nameOf(kindOf(text)) === name,
   );
   return selectJson(
     sql,
@@ -149,7 +154,10 @@ export async function searchBlueprints(
   place: Place,
   limit: number,
 ): Promise<FoundPart[]> {
-  const loaded = await readLoadedFits(sql);
+  const [loaded, present] = await Promise.all([
+    readLoadedFits(sql),
+    listKinds(sql, place),
+  ]);
   const matched = new Map<Slot[], FoundPart[]>();
   const partsMatching = (slots: Slot[]): FoundPart[] => {
     const parts =
@@ -161,9 +169,9 @@ export async function searchBlueprints(
     return parts;
   };
   const partsByKind = new Map<string, FoundPart[]>();
-  for (const text of await listKinds(sql, place)) {
+  for (const text of present) {
     const kind = kindOf(text);
-    const fits = loaded.get(kind.name);
+    const fits = loaded.size ? loaded.get(nameOf(kind)) : undefined;
     const parts = partsMatching(
       fits ? computeSlots(kind, fits) : (kind.slots ??= builtInSlots(kind)),
     );
@@ -194,9 +202,9 @@ export async function searchBlueprints(
       const own = stored.filter(part => part.assetId === id);
       const parts = own.length
         ? partsMatching(
-            blueprintOf(unit, own, { loadedFits: loaded.get(unit.name) }).map(
-              slotOf,
-            ),
+            blueprintOf(unit, own, {
+              loadedFits: loaded.get(nameOf(unit)),
+            }).map(slotOf),
           )
         : (partsByKind.get(text) ?? []).map(part => ({
             ...part,

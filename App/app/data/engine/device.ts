@@ -163,8 +163,8 @@ export class Device {
   }
 
   async keepNote(name: NoteName, value: unknown): Promise<void> {
-    await writeSetting(this.sql, name, value);
-    await this.context.changed(['notes']);
+    if (await writeSetting(this.sql, name, value))
+      await this.context.changed(['notes']);
   }
 
   /** Resolves once every queued edit is pushed and every change pulled. */
@@ -186,33 +186,27 @@ export class Device {
   /** Reads again what is held in memory, after this tab or another changed it. */
   async reload(topics: Topic[]): Promise<void> {
     const { sql } = this;
-    if (topics.includes('account')) {
-      const kept = await readSetting<{ account: Account; clockOffset: number }>(
-        sql,
-        'account',
-      );
-      const known = this.account.get();
-      this.clockOffset = kept?.clockOffset ?? 0;
-      this.tick();
+    const [kept, properties, [counts], lastSyncedAt] = await Promise.all([
+      topics.includes('account') &&
+        readSetting<{ account: Account; clockOffset: number }>(sql, 'account'),
+      topics.includes('property') &&
+        this.list('property', { orderBy: ['-isPrimary', 'name'] }),
+      sql<Omit<Backlog, 'lastSyncedAt'>>(
+        `SELECT count(*) FILTER (WHERE state IN ('pending', 'queued')) AS pending,
+                count(*) FILTER (WHERE state = 'refused') AS refused
+         FROM (SELECT state FROM edits UNION ALL SELECT state FROM uploads)`,
+      ),
+      readSetting<string>(sql, 'lastSyncedAt'),
+    ]);
+    if (kept) {
+      this.clockOffset = kept.clockOffset;
       // The time alone is no reason to draw every screen again.
-      if (kept)
-        this.account.set({ ...kept.account, serverTime: known.serverTime });
+      const { serverTime } = this.account.get();
+      this.account.set({ ...kept.account, serverTime });
     }
-    if (topics.includes('property')) {
-      this.properties.set(
-        await this.list('property', { orderBy: ['-isPrimary', 'name'] }),
-      );
-    }
-    const [counts] = await sql<Omit<Backlog, 'lastSyncedAt'>>(
-      `SELECT count(*) FILTER (WHERE state IN ('pending', 'queued')) AS pending,
-              count(*) FILTER (WHERE state = 'refused') AS refused
-       FROM (SELECT state FROM edits UNION ALL SELECT state FROM uploads)`,
-    );
-    this.backlog.set({
-      pending: counts?.pending ?? 0,
-      refused: counts?.refused ?? 0,
-      lastSyncedAt: await readSetting<string>(sql, 'lastSyncedAt'),
-    });
+    this.tick();
+    if (properties) this.properties.set(properties);
+    this.backlog.set({ pending: 0, refused: 0, ...counts, lastSyncedAt });
   }
 
   private async change(

@@ -90,11 +90,14 @@ export function listRecords<Type extends RecordType>(
       ? `${columnOf(field.slice(1))} COLLATE NOCASE DESC`
       : `${columnOf(field)} COLLATE NOCASE`,
   );
+  // Sorting whole records costs more than fetching them in order.
   // With no order asked for, the plus keeps SQLite from walking every record by id.
   return selectJson(
     sql,
-    `SELECT data FROM records WHERE ${condition}
-     ORDER BY ${[...order, order.length ? 'id' : '+id'].join(', ')} LIMIT ? OFFSET ?`,
+    `SELECT data FROM (
+       SELECT rowid AS place FROM records WHERE ${condition}
+       ORDER BY ${[...order, order.length ? 'id' : '+id'].join(', ')} LIMIT ? OFFSET ?)
+     CROSS JOIN records ON records.rowid = place`,
     [...params, limit, offset],
   );
 }

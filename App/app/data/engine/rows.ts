@@ -56,13 +56,16 @@ export async function readSetting<Value>(
   return row ? (JSON.parse(row.value) as Value) : null;
 }
 
+/** Says whether that changed it. */
 export async function writeSetting(
   sql: Sql,
   name: string,
   value: unknown,
-): Promise<void> {
-  await sql('INSERT OR REPLACE INTO settings VALUES (?, ?)', [
-    name,
-    JSON.stringify(value),
-  ]);
+): Promise<boolean> {
+  const written = await sql(
+    `INSERT INTO settings VALUES (?1, ?2)
+     ON CONFLICT (name) DO UPDATE SET value = ?2 WHERE value != ?2 RETURNING name`,
+    [name, JSON.stringify(value)],
+  );
+  return written.length > 0;
 }

@@ -45,17 +45,13 @@ export async function searchRecords(
     );
   };
   const types = Object.keys(SEARCHED) as SearchedType[];
-  const found: SearchResults = Object.fromEntries(
-    await Promise.all(types.map(async type => [type, await find(type)])),
-  );
-  if (!words.length) return found;
-
-  const shown = await searchBlueprints(
-    sql,
-    words,
-    { propertyId, assetId },
-    limit,
-  );
+  const [byType, shown] = await Promise.all([
+    Promise.all(types.map(async type => [type, await find(type)])),
+    words.length
+      ? searchBlueprints(sql, words, { propertyId, assetId }, limit)
+      : [],
+  ]);
+  const found: SearchResults = Object.fromEntries(byType);
   // A stored part with no number of its own is shown with the catalogue's.
   const parts = new Map([...found.part, ...shown].map(part => [part.id, part]));
   return { ...found, part: [...parts.values()].slice(0, limit) };

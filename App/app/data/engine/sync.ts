@@ -125,12 +125,12 @@ async function takeAnswer(
   }
 
   const position: Position = { cursor, isRestarting: isRestarting && hasMore };
-  await writeSetting(sql, 'position', position);
-  await writeSetting(sql, 'account', {
-    account,
-    clockOffset: Date.parse(account.serverTime) - clock(),
-  });
-  if (!hasMore) await writeSetting(sql, 'lastSyncedAt', account.serverTime);
+  const clockOffset = Date.parse(account.serverTime) - clock();
+  await Promise.all([
+    writeSetting(sql, 'position', position),
+    writeSetting(sql, 'account', { account, clockOffset }),
+    !hasMore && writeSetting(sql, 'lastSyncedAt', account.serverTime),
+  ]);
   return topics;
 }
 

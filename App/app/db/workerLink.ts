@@ -1,0 +1,46 @@
+import type { WorkerReply, WorkerRequest } from './sqlite.worker';
+
+interface WorkerLink {
+  ask(request: WorkerRequest): Promise<unknown[]>;
+  stop(): void;
+}
+
+/** The worker answers in the order that it was asked. */
+function startWorker(): WorkerLink {
+  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
+    type: 'module',
+  });
+  const waiting: ((reply: WorkerReply) => void)[] = [];
+  let crash: WorkerReply | undefined;
+  worker.onmessage = ({ data }) => waiting.shift()?.(data);
+  worker.onerror = () => {
+    crash = { error: 'The database could not be loaded. Reload the page.' };
+    for (const answer of waiting.splice(0)) answer(crash);
+  };
+  return {
+    async ask(request) {
+      const reply =
+        crash ??
+        (await new Promise<WorkerReply>(answer => {
+          waiting.push(answer);
+          worker.postMessage(request);
+        }));
+      if ('error' in reply) throw new Error(reply.error);
+      return reply.rows;
+    },
+    stop: () => worker.terminate(),
+  };
+}
+
+let spare: WorkerLink | undefined;
+
+/** Lets SQLite load while the app's own code does. */
+export function startWorkerEarly(): void {
+  spare ??= startWorker();
+}
+
+export function takeWorker(): WorkerLink {
+  const link = spare ?? startWorker();
+  spare = undefined;
+  return link;
+}
