@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -9,6 +8,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { notFound } from '@home-equipment/data/refusal';
 
@@ -40,17 +40,20 @@ export async function createHttpApp(
   // Answers are typed by their endpoint, and records were validated on the way in.
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
   app.setErrorHandler(sendError);
-  app.addHook('onRequest', async (request, reply) => {
-    if (request.url.startsWith('/api/'))
-      reply.header('cache-control', 'no-store');
-  });
 
-  await app.register(helmet, {
+  // Not Fastify's plugin, which builds these anew for each request.
+  const setSafetyHeaders = helmet({
     contentSecurityPolicy: { directives: PAGE_POLICY },
     hsts: settings.PUBLIC_URL?.startsWith('https:')
       ? { includeSubDomains: false }
       : false,
   });
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith('/api/'))
+      reply.header('cache-control', 'no-store');
+    setSafetyHeaders(request.raw, reply.raw, error => done(error as Error));
+  });
+
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {
