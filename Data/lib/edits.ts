@@ -74,7 +74,7 @@ export function newRecord(
 /** The valid fields of `wanted` that differ from the record's. */
 export function changedFields(
   type: RecordType,
-  record: AnyRecord,
+  record: Fields,
   wanted: Fields,
 ): Fields {
   const valid = Object.entries(parseOrRefuse(changeSchemaOf(type), wanted));
