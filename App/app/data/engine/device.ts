@@ -46,6 +46,16 @@ type NoteName = `${string}:${string}`;
 
 const TICK_MS = 60_000;
 
+/** "Unit 2" comes before "Unit 10". */
+const BY_NAME = new Intl.Collator('en', { numeric: true });
+
+function inShownOrder(one: Property, other: Property): number {
+  return (
+    Number(other.isPrimary) - Number(one.isPrimary) ||
+    BY_NAME.compare(one.name, other.name)
+  );
+}
+
 /** One account's data on this device. */
 export class Device {
   readonly account: Watched<Account>;
@@ -189,8 +199,7 @@ export class Device {
     const [kept, properties, [counts], lastSyncedAt] = await Promise.all([
       topics.includes('account') &&
         readSetting<{ account: Account; clockOffset: number }>(sql, 'account'),
-      topics.includes('property') &&
-        this.list('property', { orderBy: ['-isPrimary', 'name'] }),
+      topics.includes('property') && this.list('property'),
       sql<Omit<Backlog, 'lastSyncedAt'>>(
         `SELECT count(*) FILTER (WHERE state IN ('pending', 'queued')) AS pending,
                 count(*) FILTER (WHERE state = 'refused') AS refused
@@ -205,7 +214,7 @@ export class Device {
       this.account.set({ ...kept.account, serverTime });
     }
     this.tick();
-    if (properties) this.properties.set(properties);
+    if (properties) this.properties.set(properties.sort(inShownOrder));
     this.backlog.set({ pending: 0, refused: 0, ...counts, lastSyncedAt });
   }
 

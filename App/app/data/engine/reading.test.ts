@@ -117,6 +117,19 @@ test('twins share a model, however it is spelt', async () => {
   expect(await listTwinIds(device.sql, unknown)).toEqual([]);
 });
 
+test('properties come primary first, then by name and number', async () => {
+  const { server, device } = await setUp();
+  for (const name of ['Unit 10', 'unit 2', 'Érable'])
+    server.add('property', { name });
+  await device.syncNow();
+  expect(device.properties.get().map(one => one.name)).toEqual([
+    'Home',
+    'Érable',
+    'unit 2',
+    'Unit 10',
+  ]);
+});
+
 test('assets are ordered by the title that they show', async () => {
   const { device, addAsset } = await setUp();
   const titles = [

@@ -90,7 +90,7 @@ async function takeAnswer(
   const lostFeeds = Object.keys(from.cursor?.feeds ?? {}).filter(
     feed => !(feed in cursor.feeds),
   );
-  if (!restarted) await noteOutcomes(sql, sent, answer.refused);
+  if (sent.length && !restarted) await noteOutcomes(sql, sent, answer.refused);
   const accepted = await readQueue(sql, "state = 'accepted'");
 
   if (
@@ -141,12 +141,13 @@ export async function syncRecords(context: Context): Promise<void> {
     api.call(sync, { body: { cursor, edits } });
   let nextPage: Promise<Answer> | undefined;
   for (let mustAsk = true; ;) {
-    const from = (await readSetting<Position>(database.sql, 'position')) ?? {
-      cursor: null,
-      isRestarting: false,
-    };
+    const [position, batch] = await Promise.all([
+      readSetting<Position>(database.sql, 'position'),
+      nextBatch(database.sql),
+    ]);
+    const from = position ?? { cursor: null, isRestarting: false };
     // Queued edits may need records that have yet to be sent again.
-    const waiting = from.isRestarting ? [] : await nextBatch(database.sql);
+    const waiting = from.isRestarting ? [] : batch;
     if (!mustAsk && !waiting.length) return;
     const edits = nextPage ? [] : waiting;
     const answer: Answer = await (nextPage ?? ask(from.cursor, edits));
