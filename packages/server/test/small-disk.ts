@@ -26,14 +26,14 @@ export async function mountSmallDisk(megabytes) {
   return {
     path: root,
     /** Takes all the free space but this many bytes. */
-    fill(bytesLeft = 0) {
+    leave(bytes) {
+      fs.appendFileSync(filler, '');
       const { bavail, bsize } = fs.statfsSync(root);
-      fs.appendFileSync(
-        filler,
-        Buffer.alloc(Math.max(0, bavail * bsize - bytesLeft)),
-      );
+      const excess = Math.floor(bavail * bsize - bytes);
+      if (excess > 0) fs.appendFileSync(filler, Buffer.alloc(excess));
+      else fs.truncateSync(filler, fs.statSync(filler).size + excess);
     },
-    free: () => fs.rmSync(filler),
+    free: () => fs.rmSync(filler, { force: true }),
     async remove() {
       holder.stdin.end();
       await once(holder, 'exit');

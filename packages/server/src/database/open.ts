@@ -36,11 +36,34 @@ function connectPostgres(connectionString: string): Connections {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
+    // Or a query would wait for ever on a machine that has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   return {
     pool,
     jobOptions: { connectionString, max: 3 },
     close: () => pool.end(),
+  };
+}
+
+/** Drizzle's own keeps for ever a connection that is lost at `begin`, and reports a failed rollback in place of its cause. */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  const sessions = new WeakMap<pg.PoolClient, Database>();
+  return async (work, config) => {
+    const connection = await pool.connect();
+    const session = sessions.get(connection) ?? drizzle(connection, NAMING);
+    sessions.set(connection, session);
+    let loss: Error | undefined;
+    const noteLoss = (error: Error): Error => (loss ??= error);
+    connection.on('error', noteLoss);
+    try {
+      return await session.transaction(work, config);
+    } catch (error) {
+      throw loss ?? error;
+    } finally {
+      connection.off('error', noteLoss).release(loss);
+    }
   };
 }
 
@@ -63,7 +86,9 @@ export async function openDatabase(
   } finally {
     connection.release(true);
   }
-  return { db: drizzle(pool, NAMING), jobOptions, close };
+  const db: Database = drizzle(pool, NAMING);
+  db.transaction = transactionsOn(pool);
+  return { db, jobOptions, close };
 }
 
 /** Cast counts with `::int`: a bigint comes as a string. */

@@ -70,10 +70,12 @@ function asRefusal(error: FastifyError): Refusal {
 
 export function sendError(
   error: FastifyError,
-  _request: FastifyRequest,
+  request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { status, reason, message, retryAfterSeconds } = asRefusal(error);
+  // The rest of a half-read upload would block its connection, and the next request on it.
+  request.raw.unpipe().resume();
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.removeHeader('content-disposition');
   reply.code(status).type('application/json').send({ reason, message });

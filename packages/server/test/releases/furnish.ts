@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { drawPlate } from '../../../label-reader/test/draw-plate';
 import { drawReceipt } from '../../../label-reader/test/draw-receipt';
 import { makeManual } from '../../../label-reader/test/make-manual';
+import { uploadOf } from '../loads';
 
 const HOME = { lat: 44.98, lng: -93.27 };
 
@@ -12,9 +13,7 @@ export async function furnish({ owner, member, employee }) {
   const add = (plural, fields) => owner('POST', `/api/${plural}`, fields);
   async function upload(propertyId, file) {
     const documentId = randomUUID();
-    const form = new FormData();
-    form.append('file', new Blob([await file]), 'file');
-    await add(`files?propertyId=${propertyId}&documentId=${documentId}`, form);
+    await owner('POST', ...uploadOf(propertyId, documentId, await file));
     return documentId;
   }
 
