@@ -53,23 +53,35 @@ export const catalogRow = z.object({
 export type CatalogRow = z.infer<typeof catalogRow>;
 export const CATALOG_BATCH_ROWS = 5000;
 
+const blueprintParts = z.object({
+  parts: z.array(
+    part.input.extend({
+      id,
+      isStored: z.boolean(),
+      fit: z.enum(['confirmed', 'exact', 'likely']).nullable(),
+      listing: listedFit.nullable(),
+      alternatives: z.array(listedFit),
+    }),
+  ),
+});
+
 export const getBlueprint = {
   method: 'GET',
   path: '/api/assets/:id/blueprint',
   summary:
     "An asset's parts: its template and catalogue fits, under what was entered",
   params: z.object({ id }),
-  response: z.object({
-    parts: z.array(
-      part.input.extend({
-        id,
-        isStored: z.boolean(),
-        fit: z.enum(['confirmed', 'exact', 'likely']).nullable(),
-        listing: listedFit.nullable(),
-        alternatives: z.array(listedFit),
-      }),
-    ),
-  }),
+  response: blueprintParts,
+} satisfies Endpoint;
+
+export const findParts = {
+  method: 'GET',
+  path: '/api/properties/:id/parts',
+  summary:
+    "The parts in a property that have a number or a size, the catalogue's included. `number` keeps those that hold it",
+  params: z.object({ id }),
+  query: z.object({ number: text().default('') }),
+  response: blueprintParts,
 } satisfies Endpoint;
 
 export const getManualFindings = {

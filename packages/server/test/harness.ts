@@ -87,23 +87,30 @@ export async function request(
   };
 }
 
+/** With an empty embedded database in it, unless the tests run on PostgreSQL. */
+export async function newDataFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'home-equipment-'));
+  if (!process.env.TEST_DATABASE_URL) {
+    cpSync(await emptyDatabase(), path.join(folder, 'database'), {
+      recursive: true,
+    });
+  }
+  return folder;
+}
+
 export async function startTestServer(extraEnv = {}) {
   const [database, bucket] = [await newDatabase(), await newBucket()];
-  const envs = Array.from({ length: HAS_SHARED_STORAGE ? 2 : 1 }, () => ({
+  const dataFolder = await newDataFolder();
+  const others = HAS_SHARED_STORAGE ? [await newDataFolder()] : [];
+  const envs = [dataFolder, ...others].map(DATA_DIR => ({
     PORT: '0',
-    DATA_DIR: mkdtempSync(path.join(tmpdir(), 'home-equipment-')),
+    DATA_DIR,
     READER_WORKERS: '1',
     RECALL_FEED_URL: 'off',
     ...database?.env,
     ...bucket?.env,
     ...extraEnv,
   }));
-  const dataFolder = envs[0].DATA_DIR;
-  if (!database) {
-    cpSync(await emptyDatabase(), path.join(dataFolder, 'database'), {
-      recursive: true,
-    });
-  }
 
   let aheadMs = 0;
   const printed = [];
@@ -141,7 +148,7 @@ export async function startTestServer(extraEnv = {}) {
       email,
       token,
       send: (endpoint, parts = {}) =>
-        request(url, endpoint, { ...parts, token }),
+        request(url, endpoint, { ...parts, token: user.token }),
       /** Gives the body, or throws on a refusal. */
       async call(endpoint, parts = {}) {
         const { status, body } = await user.send(endpoint, parts);

@@ -11,7 +11,7 @@ const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
 
 export const HAS_SHARED_STORAGE = Boolean(TEST_DATABASE_URL && TEST_S3_URL);
 
-async function onPostgres(statement) {
+async function onPostgres(statement: string) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -41,7 +41,7 @@ export async function newBucket() {
   await s3.createBucket({ Bucket });
   return {
     env,
-    async keys(Prefix) {
+    async keys(Prefix: string) {
       const { Contents = [] } = await s3.listObjectsV2({ Bucket, Prefix });
       return Contents.map(({ Key }) => Key);
     },

@@ -86,8 +86,10 @@ export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
       const Body = createReadStream(file);
       await s3
         .putObject({ Bucket, Key, Body, ContentLength: size })
-        .catch(refuse)
-        .finally(() => Body.destroy());
+        .catch((error: Error) => {
+          Body.destroy();
+          refuse(error);
+        });
     },
     has: Key =>
       s3.headObject({ Bucket, Key }).then(

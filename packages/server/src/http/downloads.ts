@@ -16,6 +16,9 @@ export function sendDownload(
   { name, mime, body, size }: Download,
 ): FastifyReply {
   const safeName = name.replace(/[^\p{L}\p{N} ._-]+/gu, '_');
+  // Once an answer has begun, a failure can only break it off, so the log must say why.
+  if (typeof body === 'object' && 'pipe' in body)
+    body.on('error', error => console.error('A download failed:', error));
   if (size !== undefined) reply.header('content-length', size);
   return reply
     .type(mime)

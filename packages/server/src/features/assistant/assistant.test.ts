@@ -219,7 +219,7 @@ test("takes a model's wording only if its numbers are among the facts", async ()
     home: {
       today: '2026-01-01',
       list: async () => [],
-      loadedFitsOf: async () => [],
+      blueprintOf: async () => [],
     },
   };
   const plain = 'Igniter, LH33ZG001.';

@@ -2,11 +2,11 @@ import type { PageMatch } from '@home-equipment/data/api/search';
 import type { CalendarDate } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { RecordOf, RecordType } from '@home-equipment/data/records';
-import type { ListedFit } from '@home-equipment/data/rules/blueprint';
+import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 
 import type { Database } from '../../database/open';
 import { type Access, listReadable } from '../../records/access';
-import { findLoadedFits } from '../blueprint/loaded-fits';
+import { type BlueprintOf, loadBlueprints } from '../blueprint/blueprints';
 import { searchPages } from '../search/pages';
 
 /** All that the assistant can know: one property, as one user may read it. */
@@ -15,8 +15,7 @@ export interface Home {
   assets: Asset[];
   list<Type extends RecordType>(type: Type): Promise<RecordOf<Type>[]>;
   partnerNameOf(asset: Asset): Promise<string | undefined>;
-  /** What the catalogue that the operator loaded lists for it. */
-  loadedFitsOf(asset: Asset): Promise<ListedFit[]>;
+  blueprintOf(asset: Asset): Promise<BlueprintPart[]>;
   search(query: string, assetId?: string): Promise<PageMatch[]>;
 }
 
@@ -26,18 +25,30 @@ export async function openHome(
   propertyId: string,
   today: CalendarDate,
 ): Promise<Home> {
-  const list: Home['list'] = type =>
-    listReadable(db, access, type, { propertyId });
-  let partners: Promise<RecordOf<'partner'>[]> | undefined;
+  // A question reads each kind of record once, however many topics ask for it.
+  const lists = new Map<RecordType, Promise<unknown[]>>();
+  function list<Type extends RecordType>(
+    type: Type,
+  ): Promise<RecordOf<Type>[]> {
+    const filter = type === 'partner' ? {} : { propertyId };
+    if (!lists.has(type))
+      lists.set(type, listReadable(db, access, type, filter));
+    return lists.get(type) as Promise<RecordOf<Type>[]>;
+  }
+  const assets = await list('asset');
+  let blueprints: Promise<BlueprintOf> | undefined;
   return {
     today,
-    assets: await list('asset'),
+    assets,
     list,
-    async partnerNameOf({ partnerId }) {
-      partners ??= listReadable(db, access, 'partner', {});
-      return (await partners).find(({ id }) => id === partnerId)?.name;
+    partnerNameOf: async ({ partnerId }) =>
+      (await list('partner')).find(({ id }) => id === partnerId)?.name,
+    async blueprintOf(asset) {
+      blueprints ??= list('part').then(parts =>
+        loadBlueprints(db, assets, parts),
+      );
+      return (await blueprints)(asset);
     },
-    loadedFitsOf: asset => findLoadedFits(db, asset),
     search: (query, assetId) =>
       searchPages(db, access, { query, propertyId, assetId, limit: 3 }),
   };

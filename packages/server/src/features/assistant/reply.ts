@@ -19,7 +19,8 @@ export interface Question {
   /** The assets that it names, else all of them. */
   assets: Asset[];
   namesAssets: boolean;
-  isAboutPart?: boolean;
+  /** The part that it is about, in lower case. */
+  partName?: string;
 }
 
 /** One line of a reply, with what backs it. */

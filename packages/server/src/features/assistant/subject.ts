@@ -6,6 +6,7 @@ import {
   typeLineage,
 } from '@home-equipment/equipment-catalog';
 
+import type { Question } from './reply';
 import { bestOf, keywordsOf } from './words';
 
 export function typeOf(asset: Asset): EquipmentType | undefined {
@@ -38,13 +39,13 @@ export function namedAssets(text: string, assets: Asset[]): Asset[] {
   });
 }
 
-/** The text without the words that only name these assets. */
-export function withoutNames(text: string, assets: Asset[]): string {
-  const names = assets.flatMap(asset => {
+/** A question's keywords, less those that only name its assets. */
+export function askedIn({ text, assets, namesAssets }: Question): string {
+  const names = (namesAssets ? assets : []).flatMap(asset => {
     const type = typeOf(asset);
-    const spoken = (type?.synonyms ?? []).filter(name =>
-      text.includes(name.toLowerCase()),
-    );
+    const spoken = (
+      type ? [type.name, ...type.plateKeywords, ...type.synonyms] : []
+    ).filter(name => text.includes(name.toLowerCase()));
     return [
       asset.name,
       asset.brand,

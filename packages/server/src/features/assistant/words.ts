@@ -1,7 +1,9 @@
 const FILLERS = new Set(
   `a about an and any are at be by can could did do does for from get go has have how i if in is it its last me
   much my need new next of on or our please say says should show tell that the there this to us was we what
-  when where which who why will with would you your manual unit`.split(/\s+/),
+  when where which who why will with would you your manual unit up out off`.split(
+    /\s+/,
+  ),
 );
 
 /** The words that carry meaning, in lower case. */
@@ -10,11 +12,23 @@ export function keywordsOf(text: string): string[] {
   return [...new Set(words)].filter(word => !FILLERS.has(word));
 }
 
-function stemsOf(text: string): Set<string> {
+/** Stems that people use for one thing. */
+const SAME_AS = new Map([
+  ['drain', 'flush'],
+  ['freon', 'refrigerant'],
+  ['tuneup', 'tun'],
+  ['checkup', 'tun'],
+]);
+
+export function stemsOf(text: string): Set<string> {
   return new Set(
-    keywordsOf(text).map(word =>
-      word.replace(/(?<=.{3})(ing|ed|es|e|s)$/, '').replace(/or$/, 'er'),
-    ),
+    keywordsOf(text).map(word => {
+      const stem = word
+        .replace(/(?<=.{3})(ing|ed|es|e|s)$/, '')
+        .replace(/or$/, 'er')
+        .replace(/([^aeiouls\d])\1$/, '$1');
+      return SAME_AS.get(stem) ?? stem;
+    }),
   );
 }
 

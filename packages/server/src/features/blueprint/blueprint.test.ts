@@ -1,4 +1,5 @@
 import {
+  findParts,
   getBlueprint,
   getLoadedFits,
   loadFits,
@@ -39,6 +40,14 @@ test("only the operator loads fits, and they reach the model's blueprint", async
   expect(parts.filter(part => part.partNumber)).toMatchObject([
     { slot: 'igniter', partNumber: 'IG-1', fit: 'exact', origin: 'catalog' },
     { slot: 'flame-sensor', partNumber: 'FS-2', fit: 'likely' },
+  ]);
+
+  const found = async query =>
+    (await user.call(findParts, { params: { id: asset.propertyId }, query }))
+      .parts;
+  expect(await found({})).toHaveLength(2);
+  expect(await found({ number: 'fs2' })).toMatchObject([
+    { assetId: asset.id, partNumber: 'FS-2', isStored: false },
   ]);
 
   await request(server.url, loadFits, {

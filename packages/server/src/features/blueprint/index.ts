@@ -1,4 +1,5 @@
 import {
+  findParts,
   getBlueprint,
   getLoadedFits,
   getManualFindings,
@@ -6,7 +7,11 @@ import {
 } from '@home-equipment/data/api/blueprint';
 import { scanPartLabel } from '@home-equipment/data/api/scans';
 import { Refusal } from '@home-equipment/data/refusal';
-import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+import {
+  type BlueprintPart,
+  isIdentified,
+  partKey,
+} from '@home-equipment/data/rules/blueprint';
 
 import type { Api } from '../../http/api';
 import { getReadable, listReadable, loadAccess } from '../../records/access';
@@ -15,6 +20,7 @@ import { requireOperator } from '../operator/key';
 import { runScan } from '../scans/run-scan';
 import { loadPages } from '../search/pages';
 
+import { loadBlueprints } from './blueprints';
 import { findLoadedFits, storeFits } from './loaded-fits';
 import { catalogFits } from './tables';
 
@@ -29,10 +35,24 @@ export function addBlueprint(api: Api, services: Services): void {
     const stored = await listReadable(db, access, 'part', {
       assetId: asset.id,
     });
+    return { parts: (await loadBlueprints(db, [asset], stored))(asset) };
+  });
+
+  api.route(findParts, async ({ userId, params, query }) => {
+    const access = await loadAccess(db, userId);
+    await getReadable(db, access, 'property', params.id);
+    const filter = { propertyId: params.id };
+    const assets = await listReadable(db, access, 'asset', filter);
+    const stored = await listReadable(db, access, 'part', filter);
+    const wanted = partKey(query.number);
+    const hasNumber = (part: BlueprintPart): boolean =>
+      isIdentified(part) &&
+      [part.partNumber, part.size, ...(part.listing?.replaces ?? [])].some(
+        number => partKey(number).includes(wanted),
+      );
+    const blueprintOf = await loadBlueprints(db, assets, stored);
     return {
-      parts: blueprintOf(asset, stored, {
-        loadedFits: await findLoadedFits(db, asset),
-      }),
+      parts: assets.flatMap(asset => blueprintOf(asset).filter(hasNumber)),
     };
   });
 
@@ -72,7 +92,7 @@ export function addBlueprint(api: Api, services: Services): void {
   });
 
   api.route(getLoadedFits, async ({ query }) => ({
-    fits: await findLoadedFits(db, query),
+    fits: (await findLoadedFits(db, [query]))(query),
   }));
 
   api.route(

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { CatalogRow } from '@home-equipment/data/api/blueprint';
 import type { ListedFit } from '@home-equipment/data/rules/blueprint';
@@ -10,6 +10,7 @@ import {
 
 import type { Database } from '../../database/open';
 import { asJson } from '../../database/sql';
+import { groupBy } from '../../group-by';
 
 import { catalogFits } from './tables';
 
@@ -37,29 +38,40 @@ export async function storeFits(
     on conflict do nothing`);
 }
 
+interface Model {
+  brand: string;
+  model: string;
+}
+
+const familyOf = ({ brand, model }: Model): [string, string] => [
+  brandKey(brand),
+  modelStem(model),
+];
+
+/** Gives the fits of any of these models, from one query. */
 export async function findLoadedFits(
   db: Database,
-  { brand, model }: { brand: string; model: string },
-): Promise<ListedFit[]> {
-  if (!brandKey(brand) || !modelKey(model)) return [];
+  models: Model[],
+): Promise<(one: Model) => ListedFit[]> {
+  const families = models.map(familyOf).filter(keys => keys.every(Boolean));
   const rows = await db
     .select()
     .from(catalogFits)
     .where(
-      and(
-        eq(catalogFits.brandKey, brandKey(brand)),
-        eq(catalogFits.modelStem, modelStem(model)),
-      ),
+      sql`(${catalogFits.brandKey}, ${catalogFits.modelStem}) in
+        (select family->>0, family->>1 from jsonb_array_elements(${asJson(families)}) as family)`,
     )
     .orderBy(catalogFits.modelKey, catalogFits.slot, catalogFits.partNumber);
-  return rows.map(row => ({
-    slot: row.slot,
-    maker: row.maker,
-    partNumber: row.partNumber,
-    size: row.size,
-    fit: row.modelKey === modelKey(model) ? 'exact' : 'likely',
-    listedModel: row.listedModel,
-    replaces: [],
-    source: { title: row.source },
-  }));
+  const rowsOf = groupBy(rows, row => [row.brandKey, row.modelStem].join());
+  return one =>
+    rowsOf(familyOf(one).join()).map(row => ({
+      slot: row.slot,
+      maker: row.maker,
+      partNumber: row.partNumber,
+      size: row.size,
+      fit: row.modelKey === modelKey(one.model) ? 'exact' : 'likely',
+      listedModel: row.listedModel,
+      replaces: [],
+      source: { title: row.source },
+    }));
 }

@@ -9,10 +9,11 @@ import type { Recall } from '@home-equipment/data/entities/recall';
 import { type Age, ageOf } from '@home-equipment/data/rules/age';
 import { dueAt } from '@home-equipment/data/rules/due';
 
+import { groupBy } from '../../group-by';
 import type { Services } from '../../services';
 import { lastRecallCheck } from '../recalls/status';
 
-import { groupBy, type Scope } from './scope';
+import type { Scope } from './scope';
 
 export interface DossierEntry {
   asset: Asset;

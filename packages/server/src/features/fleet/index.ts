@@ -8,6 +8,7 @@ import { exportAssets } from '@home-equipment/data/csv/export-assets';
 import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
+import { groupBy } from '../../group-by';
 import type { Api } from '../../http/api';
 import { sendDownload } from '../../http/downloads';
 import { getPropertyAccess } from '../../records/access';
@@ -19,7 +20,7 @@ import { warnAll } from '../recalls/warnings';
 
 import { loadDossier } from './dossier';
 import { dossierCsv, dossierPdf } from './dossier-files';
-import { groupBy, openScope } from './scope';
+import { openScope } from './scope';
 
 const CSV = 'text/csv; charset=utf-8';
 // Room for 500 rows with the longest notes.

@@ -65,16 +65,3 @@ export async function openScope(
     name: isAll ? 'All properties' : property.name,
   };
 }
-
-export function groupBy<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-): (key: string) => Item[] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return key => groups.get(key) ?? [];
-}

@@ -9,6 +9,7 @@ import {
 import type { Api } from '../../http/api';
 import { listReadable } from '../../records/access';
 import type { Services } from '../../services';
+import { loadBlueprints } from '../blueprint/blueprints';
 import { runScan } from '../scans/run-scan';
 
 import { removeImagesOfDeletedReceipts } from './images';
@@ -38,20 +39,18 @@ export function addReceipts(api: Api, services: Services): void {
         }
         const filter = { propertyId: property.id };
         const parts = await listReadable(db, access, 'part', filter);
-        const assets = (await listReadable(db, access, 'asset', filter)).map(
-          ({ id, systemType, model, serial }) => ({
-            id,
-            systemType,
-            codes: parts
-              .filter(part => part.assetId === id)
-              .map(part => part.partNumber)
-              .concat(model, serial),
-          }),
-        );
+        const assets = await listReadable(db, access, 'asset', filter);
+        const blueprintOf = await loadBlueprints(db, assets, parts);
+        const clues = assets.map(asset => ({
+          ...asset,
+          codes: blueprintOf(asset)
+            .map(part => part.partNumber)
+            .concat(asset.model, asset.serial),
+        }));
         return {
           fields,
           suggested: {
-            assetId: suggestAsset(text, assets),
+            assetId: suggestAsset(text, clues),
             taxCategory: suggestCategory(text),
           },
         };

@@ -14,10 +14,9 @@ import {
   originLabel,
 } from '@home-equipment/data/rules/blueprint';
 import { costOf, spendingOf } from '@home-equipment/data/rules/costs';
-import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import type { Services } from '../../services';
-import { findLoadedFits } from '../blueprint/loaded-fits';
+import { loadBlueprints } from '../blueprint/blueprints';
 
 import { type Holdings, partsUsedIn } from './load';
 import type { Report } from './pdf';
@@ -65,8 +64,8 @@ async function addParts(
   asset: Asset,
   { parts }: Holdings,
 ): Promise<void> {
-  const loadedFits = await findLoadedFits(db, asset);
-  const known = blueprintOf(asset, parts, { loadedFits }).filter(isIdentified);
+  const blueprintOf = await loadBlueprints(db, [asset], parts);
+  const known = blueprintOf(asset).filter(isIdentified);
   if (!known.length) return;
   report.heading('Parts');
   await report.table(

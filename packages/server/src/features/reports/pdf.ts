@@ -39,11 +39,16 @@ function fontPath(name: string): string {
   );
 }
 
+/** The library's time to wrap one word grows with the square of its length, so long ones get invisible breaks. */
+function wrappable(text: string): string {
+  return text.replace(/\t/g, ' ').replace(/\S{80}/gu, '$&\u200b');
+}
+
 function reportOn(pdf: PDFKit.PDFDocument): Report {
   const style = (font: 'plain' | 'bold', size: number, colour = INK) =>
     pdf.font(font).fontSize(size).fillColor(colour);
   const write = (text: string) =>
-    pdf.text(text, MARGIN, pdf.y, { width: WIDTH });
+    pdf.text(wrappable(text), MARGIN, pdf.y, { width: WIDTH });
   /** Turns the page unless this much fits on it. */
   function makeRoom(height: number): boolean {
     if (pdf.y + height <= pdf.page.maxY()) return false;
@@ -58,7 +63,7 @@ function reportOn(pdf: PDFKit.PDFDocument): Report {
       const x = right;
       right += share * unit;
       const options = { width: share * unit - GAP, align };
-      const text = (cells[index] ?? '').replace(/\t/g, ' ');
+      const text = wrappable(cells[index] ?? '');
       return { text, x, options, height: pdf.heightOfString(text, options) };
     });
   }

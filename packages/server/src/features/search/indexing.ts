@@ -65,7 +65,7 @@ export async function indexForATurn(
     .from(filePages)
     .where(eq(filePages.fileKey, fileKey));
 
-  return files.withPath(fileKey, async path => {
+  const reading = files.withPath(fileKey, async path => {
     const endsAt = performance.now() + TURN_MS;
     let from = (stored?.lastPage ?? 0) + 1;
     let chunk = CHUNK_PAGES.scanned;
@@ -81,5 +81,10 @@ export async function indexForATurn(
         : CHUNK_PAGES.typeset;
     }
     return { hasMore: true };
+  });
+  return reading.catch(async (error: unknown) => {
+    // A file that was deleted meanwhile is no failure.
+    if (await files.has(fileKey)) throw error;
+    return { hasMore: false };
   });
 }

@@ -7,7 +7,7 @@ import { about, type Finding, type Reply, type Topic } from '../reply';
 import { typeOf } from '../subject';
 
 import { warranty } from './details';
-import { spending } from './upkeep';
+import { totalSpending } from './upkeep';
 
 type RequestType = Reply['suggestedRequests'][number]['type'];
 
@@ -31,12 +31,15 @@ export async function offerRequest(
   );
 }
 
-export const request: Topic = ({ text, assets, home }) => {
+export const request: Topic = async ({ text, assets, home }) => {
+  const asksPrice = /how much|price|cost/.test(text);
   const quote = /\bnew\b|replac/.test(text) ? 'replacement' : 'quote';
-  const type = /quote|estimate|\bbid|how much|price/.test(text)
-    ? quote
-    : 'service';
-  return Promise.all(assets.map(asset => offerRequest(home, asset, type)));
+  const type =
+    asksPrice || /quote|estimate|\bbid/.test(text) ? quote : 'service';
+  const offers = await Promise.all(
+    assets.map(asset => offerRequest(home, asset, type)),
+  );
+  return asksPrice ? [{ text: "I don't know prices." }, ...offers] : offers;
 };
 
 function outlook(asset: Asset, home: Home): Finding {
@@ -66,7 +69,7 @@ export const repairOrReplace: Topic = async question => {
   return [
     ...outlooks,
     ...(await warranty(question)),
-    ...(await spending(question)),
+    ...(await totalSpending(question)),
     ...(offer.request ? [offer] : []),
   ];
 };

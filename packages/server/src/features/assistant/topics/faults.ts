@@ -1,37 +1,27 @@
+import { NUMBER_WORDS } from '@home-equipment/data/words';
 import { faultCodes, findFaultCode } from '@home-equipment/equipment-catalog';
 
 import { about, type Finding, type Question, type Topic } from '../reply';
-import { typeOf, withoutNames } from '../subject';
+import { askedIn, typeOf } from '../subject';
 
 import { quotePages } from './manuals';
 import { describePart, partsOf } from './parts';
 
-const NUMBERS = [
-  'one',
-  'two',
-  'three',
-  'four',
-  'five',
-  'six',
-  'seven',
-  'eight',
-  'nine',
-];
 const NOT_CODES =
   /^(ac|up|no|so|ok|am|as|led|red|off|now|out|but|not|hot|won|isn|don)$/;
 
 /** What may be a code, likeliest first: "e24", "3 flashes", "f8 e1", "oe". */
-function codesIn({ text, assets, namesAssets }: Question): string[] {
-  const counted = text
+function codesIn(question: Question): string[] {
+  const counted = question.text
     .replace(/\bonce\b/, '1')
     .replace(/\btwice\b/, '2')
-    .replace(new RegExp(`\\b(${NUMBERS.join('|')})\\b`, 'g'), word =>
-      String(NUMBERS.indexOf(word) + 1),
+    .replace(new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g'), word =>
+      String(NUMBER_WORDS.indexOf(word) + 1),
     );
   const pairs =
     counted.match(/\b[a-z]\d+[ -]?[a-z]\d+\b|\b[ef][ :-]\d+\b/g) ?? [];
   if (pairs.length) return pairs;
-  const words = withoutNames(counted, namesAssets ? assets : []).split(' ');
+  const words = askedIn({ ...question, text: counted }).split(' ');
   const withDigits = [
     ...words.filter(word => /^(?=.*\d)\w{2,5}$/.test(word)),
     ...(counted.match(/\b\d\b/g) ?? []),

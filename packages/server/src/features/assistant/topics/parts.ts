@@ -4,10 +4,9 @@ import {
   FIT_LABELS,
   isIdentified,
 } from '@home-equipment/data/rules/blueprint';
-import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import { about, type Finding, type Question, type Topic } from '../reply';
-import { withoutNames } from '../subject';
+import { askedIn } from '../subject';
 import { closest } from '../words';
 
 export interface UnitPart {
@@ -16,14 +15,9 @@ export interface UnitPart {
 }
 
 export async function partsOf({ assets, home }: Question): Promise<UnitPart[]> {
-  const stored = await home.list('part');
-  const fits = await Promise.all(assets.map(home.loadedFitsOf));
+  const blueprints = await Promise.all(assets.map(home.blueprintOf));
   return assets.flatMap((asset, index) => {
-    const all = blueprintOf(
-      asset,
-      stored.filter(({ assetId }) => assetId === asset.id),
-      { loadedFits: fits[index] },
-    );
+    const all = blueprints[index] ?? [];
     const known = new Set(
       all.filter(isIdentified).map(part => part.description.toLowerCase()),
     );
@@ -58,33 +52,32 @@ export function describePart({ asset, part }: UnitPart): Finding {
 
 /** The parts that a question names. */
 export async function namedParts(question: Question): Promise<UnitPart[]> {
-  const { text, assets, namesAssets } = question;
-  const asked = withoutNames(text, namesAssets ? assets : []);
   return closest(
-    asked,
+    askedIn(question),
     await partsOf(question),
     ({ part }) => `${part.description} ${part.slot ?? ''} ${part.partNumber}`,
   );
 }
 
-/** Whether it names a part outright, by its last word: "filter", where "air" alone would not. */
-export function namesPart(
-  { text, assets, namesAssets }: Question,
+/** The part that it names outright, by its last word: "filter", where "air" alone would not. */
+export function partNamedIn(
+  question: Question,
   candidates: UnitPart[],
-): boolean {
-  const asked = withoutNames(text, namesAssets ? assets : []);
-  return (
-    closest(
-      asked,
-      candidates,
-      ({ part }) => part.description.split(' ').at(-1) ?? '',
-    ).length > 0
-  );
+): string | undefined {
+  const lastWord = ({ part }: UnitPart): string =>
+    part.description.split(' ').at(-1) ?? '';
+  const [named] = closest(askedIn(question), candidates, lastWord);
+  return named?.part.description.toLowerCase();
 }
 
 export const parts: Topic = async question => {
   const named = await namedParts(question);
-  const found = named.length ? named : await partsOf(question);
+  const wantsFilter = /filter|cartridge/.test(question.text);
+  const found = named.length
+    ? named
+    : (await partsOf(question)).filter(
+        ({ part }) => !wantsFilter || part.kind === 'filter',
+      );
   if (!found.length)
     return [
       {
