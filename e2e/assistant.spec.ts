@@ -1,10 +1,5 @@
 import { expect, test } from './fixtures';
-
-const openAssistant = page =>
-  page
-    .getByRole('tab', { name: /Assistant/ })
-    .or(page.getByRole('link', { name: /Assistant/ }))
-    .click();
+import { openTab } from './steps';
 
 test('acceptance 4: on day 31 the assistant is locked, with an upgrade button', async ({
   page,
@@ -15,7 +10,7 @@ test('acceptance 4: on day 31 the assistant is locked, with an upgrade button', 
   await user.newProperty();
   server.setDaysAhead(31);
   await signIn(user);
-  await openAssistant(page);
+  await openTab(page, 'Assistant');
   await expect(page.getByText('The assistant is locked')).toBeVisible();
   await page.getByRole('button', { name: 'Upgrade', exact: true }).click();
   await expect(page.getByText(/operator sets your plan/)).toBeVisible();
@@ -48,7 +43,7 @@ test('the assistant answers, keeps its history, and gives safety steps offline',
     size: '16x25x1',
   });
   await signIn(user);
-  await openAssistant(page);
+  await openTab(page, 'Assistant');
   const question = page.getByRole('textbox', { name: 'Question' });
   const ask = async text => {
     await question.fill(text);
@@ -62,7 +57,7 @@ test('the assistant answers, keeps its history, and gives safety steps offline',
   await expect(page.getByText('Request replacement quote')).toBeInViewport();
 
   await page.reload();
-  await openAssistant(page);
+  await openTab(page, 'Assistant');
   await expect(page.getByText(/typically lasts/)).toBeVisible();
 
   await context.setOffline(true);

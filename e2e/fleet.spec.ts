@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './fixtures';
+import { press, see } from './steps';
 
 const CSV = `Brand,Model,Module,Serial,Installed
 Carrier,59SC5A,HVAC,0419A12345,04/05/2019
@@ -10,13 +11,10 @@ Square D,QO130,Electrical,,
 Whirlpool,WRF555,Appliances,K0012345,
 `;
 
-const button = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last();
-
 async function importCsv(page) {
-  await button(page, 'Import a CSV file').click();
+  await press(page, /^Import a CSV file/);
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await press(page, 'Choose a file');
   await (
     await chooser
   ).setFiles({
@@ -28,7 +26,7 @@ async function importCsv(page) {
 
 async function download(page, name) {
   const started = page.waitForEvent('download');
-  await button(page, name).click();
+  await press(page, name);
   return readFileSync(await (await started).path(), 'utf8');
 }
 
@@ -44,11 +42,11 @@ test('acceptance 8: a 5-row CSV with one missing model makes 4 assets and lists 
   signIn,
 }) => {
   await signIn(owner);
-  await button(page, 'Batch add').click();
+  await press(page, 'Batch add');
   await importCsv(page);
   await page.getByLabel('Date order').selectOption('day-first');
   expect(await owner.list('asset')).toEqual([]);
-  await button(page, 'Import 4').click();
+  await press(page, 'Import 4');
   await expect(page.getByText('4 assets added')).toBeVisible();
   await expect(page.getByText('Row 4', { exact: true })).toBeVisible();
   await expect(page.getByText('Model: Enter the model.')).toBeVisible();
@@ -58,9 +56,25 @@ test('acceptance 8: a 5-row CSV with one missing model makes 4 assets and lists 
     '2019-05-04',
   );
 
-  await button(page, 'Done').click();
+  await press(page, 'Done');
   await importCsv(page);
   await expect(page.getByText('Not added: 4 duplicates')).toBeVisible();
+});
+
+test('an import that arrived is shown as done, also when the sync after it fails', async ({
+  page,
+  signIn,
+}) => {
+  await signIn(owner);
+  await press(page, 'Batch add');
+  await importCsv(page);
+  await page.route('**/api/fleet/import', async route => {
+    await page.route('**/api/sync', sync => sync.abort());
+    await route.continue();
+  });
+  await press(page, 'Import 4');
+  await see(page, '4 assets added');
+  expect(await owner.list('asset')).toHaveLength(4);
 });
 
 test('the grid adds its valid rows and keeps the others to fix', async ({
@@ -68,17 +82,17 @@ test('the grid adds its valid rows and keeps the others to fix', async ({
   signIn,
 }) => {
   await signIn(owner);
-  await button(page, 'Batch add').click();
-  await button(page, 'Type in a grid').click();
+  await press(page, 'Batch add');
+  await press(page, /^Type in a grid/);
   await page.getByLabel('Default module').selectOption('hvac');
   await page.getByLabel('Brand, row 1').fill('Trane');
   await page.getByLabel('Model, row 1').fill('XR14');
   await page.getByLabel('Brand, row 2').fill('Lennox');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByLabel('Brand, row 1')).toHaveValue('Lennox');
   await expect(page.getByText('Model: Enter the model.')).toBeVisible();
   await page.getByLabel('Model, row 1').fill('ML180');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByLabel('Brand, row 1')).toBeHidden();
   expect(await owner.list('asset')).toHaveLength(2);
 });
@@ -101,9 +115,9 @@ test('the ledger shows and exports a year', async ({ page, signIn }) => {
     isImprovement: true,
   });
   await signIn(owner);
-  await button(page, 'Tax ledger').click();
+  await press(page, 'Tax ledger');
   await expect(page.getByText('Improvements: $9,000.00')).toBeAttached();
-  expect(await download(page, 'Export CSV')).toContain(
+  expect(await download(page, /^Export CSV/)).toContain(
     'Total expenses,,,,,,,,,120.50',
   );
 });
@@ -111,6 +125,6 @@ test('the ledger shows and exports a year', async ({ page, signIn }) => {
 test('the dossier downloads as a PDF', async ({ page, signIn }) => {
   await owner.newAsset(home);
   await signIn(owner);
-  await button(page, 'Insurance dossier').click();
+  await press(page, 'Insurance dossier');
   expect(await download(page, 'Export PDF')).toMatch(/^%PDF-/);
 });

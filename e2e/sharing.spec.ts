@@ -5,11 +5,7 @@ import {
 } from '@home-equipment/data/api/sharing';
 
 import { expect, test } from './fixtures';
-
-const button = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last();
-const openSettings = page =>
-  page.getByRole('tab', { name: 'Settings' }).click();
+import { openTab, press, see } from './steps';
 
 test('an owner invites an employee to one property, then removes them', async ({
   page,
@@ -21,15 +17,15 @@ test('an owner invites an employee to one property, then removes them', async ({
   await owner.newProperty();
   await owner.newProperty({ name: 'Oak Avenue' });
   await signIn(owner);
-  await openSettings(page);
-  await button(page, 'Team').click();
-  await button(page, 'Name your company').click();
+  await openTab(page, 'Settings');
+  await press(page, 'Team');
+  await press(page, 'Name your company');
   await page.getByLabel('Company name').fill('Maple Rentals');
-  await button(page, 'Save').click();
-  await button(page, 'Invite by e-mail').click();
+  await press(page, 'Save');
+  await press(page, 'Invite by e-mail');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(employee.email);
   await page.getByRole('checkbox', { name: 'Oak Avenue' }).click();
-  await button(page, 'Send').click();
+  await press(page, 'Send');
   await expect(page.getByText(/^Open until/)).toBeVisible();
 
   const { invitations } = await employee.call(listInvitations);
@@ -39,11 +35,11 @@ test('an owner invites an employee to one property, then removes them', async ({
   ]);
 
   await page.goto('/');
-  await openSettings(page);
-  await button(page, 'Team').click();
-  await button(page, employee.email).click();
-  await button(page, 'Remove access').click();
-  await button(page, /^Remove$/).click();
+  await openTab(page, 'Settings');
+  await press(page, 'Team');
+  await press(page, `${employee.email}, 1 property`);
+  await press(page, 'Remove access');
+  await press(page, /^Remove$/);
   await expect.poll(() => employee.list('property')).toEqual([]);
 });
 
@@ -60,10 +56,14 @@ test('someone with no property accepts an invitation, then leaves', async ({
   });
   await signIn(guest);
   await expect(page.getByText('Invitation to Maple Street')).toBeVisible();
-  await button(page, 'Accept').click();
-  await openSettings(page);
+  await press(page, 'Accept');
+  await openTab(page, 'Settings');
   expect(await guest.list('property')).toHaveLength(1);
-  await button(page, /^Leave .*Maple Street/).click();
-  await button(page, /^Leave$/).click();
+  await see(page, 'Service partners');
+  await expect(
+    page.getByRole('button', { name: /^(Plan|Household|Team)/ }),
+  ).toHaveCount(0);
+  await press(page, /^Leave .*Maple Street/);
+  await press(page, /^Leave$/);
   await expect.poll(() => guest.list('property')).toEqual([]);
 });

@@ -1,18 +1,11 @@
 import { expect, test } from './fixtures';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first();
+import { openTab, press, see, shown } from './steps';
 
 async function askForMail(page, email) {
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(email);
-  await button(page, 'Send sign-in link').click();
-  await expect(shown(page, "Look at the server's console")).toBeVisible();
-}
-
-async function openSettings(page) {
-  await page.getByLabel('Settings', { exact: true }).click();
+  await press(page, 'Send sign-in link');
+  await see(page, "Look at the server's console");
 }
 
 test('acceptance 1: locking the home base starts a 30-day trial', async ({
@@ -21,17 +14,17 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
 }) => {
   await askForMail(page, 'first@example.com');
   await page.getByLabel('Code', { exact: true }).fill('12');
-  await button(page, 'Sign in').click();
-  await expect(shown(page, 'Enter the six digits')).toBeVisible();
+  await press(page, 'Sign in');
+  await see(page, 'Enter the six digits');
   await page
     .getByLabel('Code', { exact: true })
     .fill(/code: (\d{6})/.exec(server.printed.at(-1))[1]);
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
 
   await page.getByLabel('Name', { exact: true }).fill('Maple Street');
-  await button(page, 'Lock home base').click();
-  await expect(shown(page, 'Location found')).toBeVisible();
-  await button(page, 'Create property').click();
+  await press(page, 'Lock home base');
+  await see(page, 'Location found');
+  await press(page, 'Create property');
 
   for (const text of [
     'Scan your first nameplate',
@@ -39,15 +32,15 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
     '0/3',
     '0/10',
   ])
-    await expect(shown(page, text)).toBeVisible();
+    await see(page, text);
   await page.reload();
   await shown(page, 'Property details').click();
-  await button(page, 'Re-lock home base').click();
-  await expect(shown(page, 'Move the home base here?')).toBeVisible();
-  await button(page, 'Cancel').click();
-  await button(page, 'Delete property').click();
-  await button(page, 'Delete').click();
-  await expect(button(page, 'Create property')).toBeVisible();
+  await press(page, 'Re-lock home base');
+  await see(page, 'Move the home base here?');
+  await press(page, 'Cancel');
+  await press(page, 'Delete property');
+  await press(page, 'Delete');
+  await see(page, 'Create property');
 });
 
 test('acceptance 7: a second property on PRO asks for Fleet', async ({
@@ -58,13 +51,11 @@ test('acceptance 7: a second property on PRO asks for Fleet', async ({
   const user = await server.newUser({ plan: 'pro' });
   await user.newProperty();
   await signIn(user);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^Properties/ }).click();
-  await button(page, 'Add property').click();
-  await expect(
-    shown(page, 'A second property needs the Fleet plan.'),
-  ).toBeVisible();
-  await expect(button(page, 'See plans')).toBeVisible();
+  await press(page, 'Add property');
+  await see(page, 'A second property needs the Fleet plan.');
+  await see(page, 'See plans');
   expect(await user.list('property')).toHaveLength(1);
 });
 
@@ -79,14 +70,14 @@ test.describe('with location denied', () => {
     const user = await server.newUser();
     await signIn(user);
     await page.getByLabel('Name', { exact: true }).fill('Maple Street');
-    await button(page, 'Lock home base').click();
-    await expect(shown(page, 'Location access is off')).toBeVisible();
-    await button(page, 'Create property').click();
-    await expect(shown(page, 'AI features wait for the lock')).toBeVisible();
+    await press(page, 'Lock home base');
+    await see(page, 'Location access is off');
+    await press(page, 'Create property');
+    await see(page, 'AI features wait for the lock');
     await expect
       .poll(() => user.list('property'))
       .toMatchObject([{ lockedAt: null, lat: null }]);
-    await expect(shown(page, 'Not started')).toBeVisible();
+    await see(page, 'Not started');
   });
 });
 
@@ -100,14 +91,14 @@ test('the link signs in both the tab that it opens and the one that asked', asyn
   await second.goto(/http\S+#token=\S+/.exec(server.printed.at(-1))[0]);
   await second.getByLabel('Name', { exact: true }).fill('Lake House');
   expect(second.url()).toBe(`${server.url}/`);
-  await button(second, 'Create property').click();
+  await press(second, 'Create property');
   await page.bringToFront();
-  await expect(shown(page, 'Scan your first nameplate')).toBeVisible();
+  await see(page, 'Scan your first nameplate');
 
-  await openSettings(page);
-  await button(page, 'Sign out').click();
-  await shown(page, 'On this device').click();
-  await expect(button(second, 'Send sign-in link')).toBeVisible();
+  await openTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await press(page, 'On this device');
+  await see(second, 'Send sign-in link');
 });
 
 test('a landlord switches and edits properties, and another link leaves them signed in', async ({
@@ -122,15 +113,15 @@ test('a landlord switches and edits properties, and another link leaves them sig
     { name: 'Attic furnace' },
   );
   await signIn(user);
-  await button(page, 'Switch property').click();
-  await shown(page, 'Oak Duplex').click();
-  await expect(shown(page, 'Attic furnace')).toBeVisible();
+  await press(page, 'Switch property');
+  await page.getByRole('radio', { name: /^Oak Duplex/ }).click();
+  await see(page, 'Attic furnace');
 
   await shown(page, 'Property details').click();
-  await button(page, 'Make primary').click();
-  await button(page, 'Edit').click();
+  await press(page, 'Make primary');
+  await press(page, 'Edit');
   await page.getByLabel('Address', { exact: true }).fill('12 Oak Lane');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect
     .poll(() => user.list('property'))
     .toContainEqual(
@@ -138,7 +129,7 @@ test('a landlord switches and edits properties, and another link leaves them sig
     );
 
   await signIn(await server.newUser());
-  await expect(shown(page, `Already signed in as ${user.email}`)).toBeVisible();
+  await see(page, `Already signed in as ${user.email}`);
   expect(page.url()).toBe(`${server.url}/`);
 });
 
@@ -150,16 +141,16 @@ test('a user takes their data and deletes the account', async ({
   const user = await server.newUser();
   await user.newProperty();
   await signIn(user);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const download = page.waitForEvent('download');
   await shown(page, 'Export my data').click();
   expect((await download).suggestedFilename()).toBe(
     'home-equipment-export.zip',
   );
 
-  await button(page, 'Delete account').click();
+  await press(page, 'Delete account');
   await page.getByLabel('Your e-mail address').fill(user.email);
-  await button(page, 'Delete my account').click();
-  await expect(button(page, 'Send sign-in link')).toBeVisible();
+  await press(page, 'Delete my account');
+  await see(page, 'Send sign-in link');
   await expect(user.list('property')).rejects.toThrow('401');
 });

@@ -9,12 +9,9 @@ import { createMailer } from '../packages/server/src/mail';
 import { startMailbox } from '../packages/server/test/mailbox';
 
 import { expect, test } from './fixtures';
+import { press, see, shown } from './steps';
 
 test.use({ timezoneId: 'UTC' });
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const press = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).first().click();
 
 test('acceptance 5: Done logs the service and moves the due date on', async ({
   page,
@@ -34,8 +31,12 @@ test('acceptance 5: Done logs the service and moves the due date on', async ({
   });
   await signIn(user);
   await page.getByRole('tab', { name: 'Reminders' }).click();
-  await expect(shown(page, /Due Apr 1, 2025 · \d+ days overdue/)).toBeVisible();
+  await see(page, /Due Apr 1, 2025 · \d+ days overdue/);
 
+  // A Done that is taken back must not swallow the next one's log entry.
+  await press(page, 'Mark done: Change the filter');
+  await press(page, 'Undo');
+  await see(page, /Due Apr 1, 2025/);
   await press(page, 'Mark done: Change the filter');
   const today = todayIn('UTC', new Date());
   await expect(
@@ -47,12 +48,18 @@ test('acceptance 5: Done logs the service and moves the due date on', async ({
       { assetId: asset.id, date: today, description: 'Change the filter' },
     ]);
 
-  await press(page, /Acme Water heater/);
+  await page
+    .getByRole('button', { name: /Acme Water heater/ })
+    .first()
+    .click();
   await expect(shown(page, 'Typical life').first()).toBeVisible();
   await press(page, /When was it last done/);
+  await page.getByLabel('Last done', { exact: true }).fill(addDays(today, 1));
+  await press(page, 'Save');
+  await see(page, 'Enter today or an earlier day');
   await page.getByLabel('Last done', { exact: true }).fill('2025-02-03');
   await press(page, 'Save');
-  await expect(shown(page, /Last done Feb 3, 2025/)).toBeVisible();
+  await see(page, /Last done Feb 3, 2025/);
 });
 
 test('acceptance 6: a quote request is sent, and with no network fails with Retry', async ({
@@ -74,7 +81,7 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
   });
   await signIn(user);
   await press(page, /Basement furnace/);
-  await expect(shown(page, 'Serviced by Lakeside Heating')).toBeVisible();
+  await see(page, 'Serviced by Lakeside Heating');
 
   // Sign-in needs the printed link, so mail goes out by SMTP only from here on.
   const mailbox = await startMailbox();
@@ -91,11 +98,11 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
     await context.setOffline(true);
     await press(page, 'Request service');
     await press(page, 'Send request');
-    await expect(shown(page, /^Failed$/)).toBeVisible();
+    await see(page, /^Failed$/);
     await context.setOffline(false);
     await page.reload();
     await press(page, /Basement furnace/);
-    await expect(shown(page, /^Failed$/)).toBeVisible();
+    await see(page, /^Failed$/);
     expect(mailbox.received).toHaveLength(1);
 
     await press(page, 'Retry');
@@ -103,7 +110,7 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
     expect(mailbox.received).toHaveLength(2);
     await press(page, /Quote request/);
     await shown(page, 'Mark acknowledged').click();
-    await expect(shown(page, /^Acknowledged$/)).toBeVisible();
+    await see(page, /^Acknowledged$/);
   } finally {
     server.services.mailer = printing;
     await mailbox.close();
@@ -127,13 +134,12 @@ test('acceptance 10: the daily check puts a recall banner on Home and the card',
   );
 
   await signIn(user);
+
   const banner = shown(page, 'Basement furnace may be affected by a recall');
   await expect(banner).toBeVisible();
   await press(page, 'What to do');
-  await expect(shown(page, /Remedy: Stop using the furnace/)).toBeVisible();
-  await expect(
-    shown(page, /Check the serial number against the notice/),
-  ).toBeVisible();
+  await see(page, /Remedy: Stop using the furnace/);
+  await see(page, /Check the serial number against the notice/);
   await expect(banner).toBeVisible();
   await press(page, 'Dismiss');
   await expect(banner).toHaveCount(0);
@@ -143,5 +149,5 @@ test('acceptance 10: the daily check puts a recall banner on Home and the card',
 
   await press(page, 'Back');
   await press(page, 'Property details');
-  await expect(shown(page, /Recalls last checked/)).toBeVisible();
+  await see(page, /Recalls last checked/);
 });

@@ -19,6 +19,8 @@ interface Props {
   loading?: boolean;
   action?: Action;
   secondaryAction?: Action;
+  /** 1 where no page title stands above it. */
+  headingLevel?: 1 | 2;
 }
 
 /** Fills a page that is empty, locked, loading or failed, and says what to do. */
@@ -30,6 +32,7 @@ export default function EmptyState({
   loading,
   action,
   secondaryAction,
+  headingLevel = 2,
 }: Props): ReactElement {
   return (
     <View style={styles.state}>
@@ -40,7 +43,12 @@ export default function EmptyState({
           icon && <IconSquare icon={icon} iconColor={iconColor} size={64} />
         )}
       </View>
-      <AppText role="heading" aria-level={2} variant="title" centered>
+      <AppText
+        role="heading"
+        aria-level={headingLevel}
+        variant="title"
+        centered
+      >
         {title}
       </AppText>
       {!!message && (

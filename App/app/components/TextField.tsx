@@ -111,6 +111,7 @@ export default function TextField<Values extends FieldValues, Output>({
         aria-invalid={!!error}
         mono={kind === 'code' && text !== ''}
         readOnly={disabled}
+        placeholder={disabled ? undefined : input.placeholder}
         value={text}
         onChangeText={edit}
         onFocus={event => {

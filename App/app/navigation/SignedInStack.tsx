@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useProperties, useSession, useSyncStatus } from '@app/data';
+import { useClaimPurchases } from '@app/features/plans';
 import { FirstProperty } from '@app/features/properties';
 
 import { Stack, stackScreen } from './stack';
@@ -8,6 +9,7 @@ import StatusScreen from './StatusScreen';
 import Tabs, { INNER_SCREENS } from './Tabs';
 
 export default function SignedInStack(): ReactElement {
+  useClaimPurchases();
   const { signOut } = useSession();
   const hasProperty = useProperties().length > 0;
   const { lastSyncedAt, isOffline } = useSyncStatus();

@@ -8,8 +8,8 @@ export default function StatusScreen(
   props: ComponentProps<typeof EmptyState>,
 ): ReactElement {
   return (
-    <View style={styles.screen}>
-      <EmptyState {...props} />
+    <View role="main" testID="screen-Status" style={styles.screen}>
+      <EmptyState {...props} headingLevel={1} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ const TAB_ICONS: Record<string, IconName> = {
 export const INNER_SCREENS = SCREENS.filter(({ name }) => !(name in TAB_ICONS));
 
 // Phones do this unasked. Without it, a browser's Tab key walks through the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 

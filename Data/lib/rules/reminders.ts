@@ -44,9 +44,12 @@ export function dueTasks(tasks: LifecycleTask[], assets: Asset[]): DueTask[] {
     );
 }
 
-/** Two people who mark one due date done make one log entry. */
+/**
+ * Two people who mark one due date done make one log entry. A Done that was taken back changed the task, so the
+ * next one gets a new id: the old one belongs to a deleted entry, and the server would drop it.
+ */
 export function doneEntryId({ task, due }: DueTask): string {
-  return derivedId(task.id, `done:${due}`);
+  return derivedId(task.id, `done:${due}:${task.updatedAt}`);
 }
 
 export function describeDue(due: CalendarDate, today: CalendarDate): string {

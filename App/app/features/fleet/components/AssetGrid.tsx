@@ -13,17 +13,17 @@ import Input from '@app/components/Input';
 import useTheme from '@app/hooks/useTheme';
 import { METRICS } from '@app/theme';
 
-/** The grid's columns, with the example that the first row shows. */
-const EXAMPLES = {
-  brand: 'Carrier',
-  model: '59SC5A',
-  systemType: 'Furnace',
-  serial: 'Optional',
-  module: 'HVAC',
-  place: 'Attic',
-  installDate: '2019-04-25',
+/** The grid's columns, with the hint that the first row shows. */
+const HINTS = {
+  brand: 'Required',
+  model: 'Required',
+  systemType: 'Furnace…',
+  serial: undefined,
+  module: 'HVAC…',
+  place: 'Attic…',
+  installDate: 'YYYY-MM-DD',
 } satisfies AssetCells;
-const COLUMNS = Object.keys(EXAMPLES) as (keyof typeof EXAMPLES)[];
+const COLUMNS = Object.keys(HINTS) as (keyof typeof HINTS)[];
 
 interface Props {
   rows: AssetCells[];
@@ -79,7 +79,7 @@ export default function AssetGrid({
                   autoCorrect={false}
                   autoCapitalize={isCode ? 'characters' : 'words'}
                   mono={isCode && Boolean(cells[column])}
-                  placeholder={index === 0 ? EXAMPLES[column] : undefined}
+                  placeholder={index === 0 ? HINTS[column] : undefined}
                   value={cells[column] ?? ''}
                   onChangeText={text =>
                     onChange(index, { ...cells, [column]: text })

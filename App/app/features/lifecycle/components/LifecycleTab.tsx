@@ -11,9 +11,9 @@ import { usePropertyAccess } from '@app/data';
 
 import { useDueTasks } from '../hooks/useDueTasks';
 
+import DueTaskRow from './DueTaskRow';
 import LifeGroup from './LifeGroup';
 import SuggestedTasks from './SuggestedTasks';
-import TaskRow from './TaskRow';
 
 const BASIS = { oem: " (maker's interval)", typical: ' (typical)', user: '' };
 
@@ -53,7 +53,7 @@ export default function LifecycleTab({
         }
       >
         {items?.map(item => (
-          <TaskRow
+          <DueTaskRow
             key={item.task.id}
             item={item}
             note={noteOf(item.task)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -40,10 +40,15 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
   const today = useToday();
   const confirm = useConfirm();
   const leave = useLeave();
-  // As it was when the form opened, so that saving undoes nothing that synced in since.
-  const [opened] = useState(task);
+
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(taskForm),
+    // A browser lets a date be typed past the field's limit.
+    resolver: zodResolver(
+      taskForm.refine(({ lastDoneAt }) => !lastDoneAt || lastDoneAt <= today, {
+        path: ['lastDoneAt'],
+        error: 'Enter today or an earlier day',
+      }),
+    ),
     defaultValues: {
       title: task?.title ?? '',
       intervalDays: task?.intervalDays,
@@ -56,11 +61,11 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
   const due = timing && dueAt({ createdAt: today, ...task, ...timing }, asset);
 
   const save = handleSubmit(async values => {
-    if (opened) {
-      const changes = changedFields('lifecycleTask', opened, values);
+    if (task) {
+      const changes = changedFields('lifecycleTask', task, values);
       // A changed interval is no longer the maker's or the trade's.
       if ('intervalDays' in changes) changes.source = 'user';
-      await device.update('lifecycleTask', opened.id, changes);
+      await device.update('lifecycleTask', task.id, changes);
     } else {
       await device.create('lifecycleTask', {
         ...values,

@@ -20,16 +20,33 @@ async function partsUsed(device: Device, { task }: DueTask): Promise<string[]> {
 export function useMarkDone(): (item: DueTask) => Promise<void> {
   const device = useDevice();
   const toast = useToast();
+  const report = (error: Error): void =>
+    toast(error.message, { tone: 'danger' });
+
   return async item => {
-    const { id, propertyId, assetId, title, intervalDays } = item.task;
+    const { id, propertyId, assetId, title, intervalDays, lastDoneAt } =
+      item.task;
     const date = today(device.now());
+    const entryId = doneEntryId(item);
+    const undo = (): Promise<unknown> =>
+      device
+        .write([
+          { action: 'delete', type: 'serviceEntry', id: entryId },
+          {
+            action: 'update',
+            type: 'lifecycleTask',
+            id,
+            fields: { lastDoneAt },
+          },
+        ])
+        .catch(report);
     try {
       const partIds = await partsUsed(device, item);
       await device.write([
         {
           action: 'create',
           type: 'serviceEntry',
-          id: doneEntryId(item),
+          id: entryId,
           fields: { propertyId, assetId, date, description: title, partIds },
         },
         {
@@ -41,9 +58,10 @@ export function useMarkDone(): (item: DueTask) => Promise<void> {
       ]);
       toast(`Logged. Next due ${formatDate(addDays(date, intervalDays))}.`, {
         tone: 'success',
+        action: { label: 'Undo', onPress: undo },
       });
     } catch (error) {
-      toast((error as Error).message, { tone: 'danger' });
+      report(error as Error);
     }
   };
 }

@@ -9,8 +9,8 @@ import EmptyState from '@app/components/EmptyState';
 import ListPage, { type ListSection } from '@app/components/ListPage';
 import { listDueTasks, usePages, useProperties, useToday } from '@app/data';
 
+import DueTaskRow from '../components/DueTaskRow';
 import NotificationPrompt from '../components/NotificationPrompt';
-import TaskRow from '../components/TaskRow';
 import { DUE_TOPICS } from '../hooks/useDueTasks';
 
 const SOON_DAYS = 30;
@@ -53,7 +53,7 @@ export default function RemindersScreen(): ReactElement {
     const property =
       properties.length > 1 &&
       properties.find(one => one.id === asset.propertyId)?.name;
-    return [assetTitle(asset), asset.place, property]
+    return [...new Set([assetTitle(asset), asset.place, property])]
       .filter(Boolean)
       .join(' · ');
   }
@@ -67,7 +67,7 @@ export default function RemindersScreen(): ReactElement {
       keyOf={item => item.task.id}
       before={items.length > 0 && <NotificationPrompt />}
       renderRow={item => (
-        <TaskRow
+        <DueTaskRow
           item={item}
           note={whereIs(item)}
           onPress={() =>

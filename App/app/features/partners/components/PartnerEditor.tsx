@@ -100,7 +100,15 @@ export default function PartnerEditor({
       onSave={refusal ? undefined : save}
       error={remove.error}
     >
-      {refusal && <Banner message={refusal.message} />}
+      {refusal && (
+        <Banner
+          message={
+            refusal.reason === 'role'
+              ? "Only the property's owner can change this partner."
+              : refusal.message
+          }
+        />
+      )}
       <Group footer="Service and quote requests go to this e-mail address.">
         <TextField
           {...field}

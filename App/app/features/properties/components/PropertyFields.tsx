@@ -47,7 +47,7 @@ export default function PropertyFields({
           name="name"
           kind="name"
           label="Name"
-          placeholder="Maple Street"
+          placeholder="Such as Home or Unit 4"
         />
         <TextField
           control={control}

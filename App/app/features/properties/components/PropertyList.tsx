@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import type { Property } from '@home-equipment/data/entities/property';
 import { countOf } from '@home-equipment/data/words';
 
-import type { BadgeProps } from '@app/components/Badge';
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
@@ -19,6 +19,11 @@ interface Props {
 }
 
 const SEARCH_FROM = 6;
+const GROUPS = [
+  { key: 'recalled', header: 'With a recall warning', headerTone: 'danger' },
+  { key: 'own' },
+  { key: 'shared', header: 'Shared with you' },
+] as const;
 
 export default function PropertyList({
   title,
@@ -37,10 +42,10 @@ export default function PropertyList({
   const found = all.filter(({ name, address }) =>
     words.every(word => `${name} ${address}`.toLowerCase().includes(word)),
   );
-  function badgeOf(id: string, isOwnPrimary: boolean): BadgeProps | undefined {
-    if (recalls?.[id]) return { label: 'Recall', tone: 'danger' };
-    return isOwnPrimary && all.length > 1 ? { label: 'Primary' } : undefined;
-  }
+  const groupOf = ({ id, ownerId }: Property): string => {
+    if (recalls?.[id]) return 'recalled';
+    return ownerId === user.id ? 'own' : 'shared';
+  };
 
   return (
     <ListPage
@@ -51,14 +56,10 @@ export default function PropertyList({
           : undefined
       }
       actions={[{ label: 'Add property', icon: 'plus', onPress: addProperty }]}
-      sections={[
-        { key: 'own', items: found.filter(one => one.ownerId === user.id) },
-        {
-          key: 'shared',
-          header: 'Shared with you',
-          items: found.filter(one => one.ownerId !== user.id),
-        },
-      ]}
+      sections={GROUPS.map(group => ({
+        ...group,
+        items: found.filter(one => groupOf(one) === group.key),
+      }))}
       keyOf={property => property.id}
       renderRow={({ id, name, address, kind, isPrimary, ownerId }) => (
         <Row
@@ -67,7 +68,11 @@ export default function PropertyList({
           subtitle={[address, countOf(counts?.[id] ?? 0, 'asset')]
             .filter(Boolean)
             .join(' · ')}
-          badge={badgeOf(id, isPrimary && ownerId === user.id)}
+          badge={
+            isPrimary && ownerId === user.id && all.length > 1
+              ? { label: 'Primary' }
+              : undefined
+          }
           checked={checkedId ? id === checkedId : undefined}
           onPress={() => onPress(id)}
         />

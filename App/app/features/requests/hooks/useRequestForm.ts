@@ -4,6 +4,7 @@ import { type Control, useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
+import { today } from '@home-equipment/data/dates';
 import {
   MAX_PREFERRED_DATES,
   requestDetails,
@@ -15,7 +16,11 @@ import { newId } from '@home-equipment/data/ids';
 import { useRequests } from './useRequests';
 
 const requestForm = requestDetails.extend({
-  preferredDates: z.array(calendarDate.nullable()),
+  preferredDates: z.array(
+    calendarDate
+      .refine(date => date >= today(), 'Enter today or a later day')
+      .nullable(),
+  ),
 });
 
 export type RequestControl = Control<z.infer<typeof requestForm>>;

@@ -20,6 +20,9 @@ export default function SettingsScreen(): ReactElement {
   const { user } = useAccount();
   const properties = useProperties();
   const sync = useSyncStatus();
+  // A guest in someone else's property runs on its owner's plan, and has nothing to buy.
+  const hasBilling =
+    user.plan !== 'free' || properties.some(one => one.ownerId === user.id);
   return (
     <Page title="Settings" largeTitle>
       <Group>
@@ -31,13 +34,15 @@ export default function SettingsScreen(): ReactElement {
         />
       </Group>
       <Group>
-        <Row
-          title="Plan"
-          detail={PLAN_NAMES[user.plan]}
-          icon="star"
-          iconColor="purple"
-          onPress={() => navigation.navigate('Plans')}
-        />
+        {hasBilling && (
+          <Row
+            title="Plan"
+            detail={PLAN_NAMES[user.plan]}
+            icon="star"
+            iconColor="purple"
+            onPress={() => navigation.navigate('Plans')}
+          />
+        )}
         <Row
           title="Properties"
           detail={String(properties.length)}

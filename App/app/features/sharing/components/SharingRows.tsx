@@ -17,20 +17,25 @@ export default function SharingRows(): ReactElement {
   const { user, owners } = useAccount();
   const properties = useProperties();
 
+  const ownsOne = properties.some(one => one.ownerId === user.id);
   return (
     <Group header="Sharing">
-      <Row
-        title="Household"
-        icon="account-multiple"
-        iconColor="blue"
-        onPress={() => navigation.navigate('People', { role: 'member' })}
-      />
-      <Row
-        title="Team"
-        icon="account-hard-hat"
-        iconColor="teal"
-        onPress={() => navigation.navigate('People', { role: 'employee' })}
-      />
+      {ownsOne && (
+        <>
+          <Row
+            title="Household"
+            icon="account-multiple"
+            iconColor="blue"
+            onPress={() => navigation.navigate('People', { role: 'member' })}
+          />
+          <Row
+            title="Team"
+            icon="account-hard-hat"
+            iconColor="teal"
+            onPress={() => navigation.navigate('People', { role: 'employee' })}
+          />
+        </>
+      )}
       {owners
         .filter(owner => owner.id !== user.id)
         .map(({ id, name }) => (

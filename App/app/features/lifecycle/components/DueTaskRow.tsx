@@ -18,7 +18,11 @@ interface Props {
   onPress?: () => void;
 }
 
-export default function TaskRow({ item, note, onPress }: Props): ReactElement {
+export default function DueTaskRow({
+  item,
+  note,
+  onPress,
+}: Props): ReactElement {
   const { task, due } = item;
   const today = useToday();
   const access = usePropertyAccess(task.propertyId);
