@@ -7,6 +7,8 @@ import { type BlueprintPart, isIdentified, partKey } from './blueprint';
 export interface PartSuggestion {
   key: string;
   page?: number;
+  /** Neither a filter, a wear part nor a critical one, such as a handle. */
+  isAccessory?: boolean;
   /** The empty place that it fills. Without one it becomes a part of its own. */
   target: BlueprintPart | undefined;
   name: Pick<PartFields, 'description' | 'kind'>;
@@ -67,6 +69,7 @@ export function manualSuggestions(
       .filter(({ partNumber }) => lacks(blueprint, 'partNumber', partNumber))
       .map(({ partNumber, description, kind, page }): PartSuggestion => ({
         key: `part:${partNumber}`,
+        isAccessory: kind === 'accessory',
         page,
         target: open.find(
           part => !part.partNumber && endsWithName(description, part),

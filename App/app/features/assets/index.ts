@@ -5,15 +5,13 @@ import type { FeatureScreen } from '@app/utils/screens';
 import AssetScreen from './screens/AssetScreen';
 import EditAssetScreen from './screens/EditAssetScreen';
 import ModuleScreen from './screens/ModuleScreen';
-import NameplatePhotoScreen from './screens/NameplatePhotoScreen';
 
 export { default as AssetCard } from './components/AssetCard';
 export { default as AssetForm } from './components/AssetForm';
-export { default as useNameplateUri } from './hooks/useNameplateUri';
+export { serialDates } from './hooks/useAssetForm';
 
 export const screens: FeatureScreen[] = [
   { name: 'Asset', component: AssetScreen },
   { name: 'Module', component: ModuleScreen },
   { name: 'EditAsset', component: EditAssetScreen, isModal: true },
-  { name: 'NameplatePhoto', component: NameplatePhotoScreen },
 ];

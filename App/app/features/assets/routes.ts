@@ -6,7 +6,6 @@ declare global {
       // The scanner registers these two.
       ScannedAsset: { assetId: string };
       ReadPhoto: { assetId: string };
-      NameplatePhoto: { documentId: string };
     }
   }
 }

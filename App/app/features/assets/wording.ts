@@ -2,6 +2,7 @@ import {
   type CalendarDate,
   daysBetween,
   formatDate,
+  type PartialDate,
 } from '@home-equipment/data/dates';
 import type { RecordType } from '@home-equipment/data/records';
 import type { DeletionPlan } from '@home-equipment/data/rules/deletion';
@@ -44,17 +45,28 @@ export function warrantyBadge(
   };
 }
 
+function listed(items: string[], conjunction: string): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)]
+    .filter(Boolean)
+    .join(` ${conjunction} `);
+}
+
+/** `candidates` are the dates that the serial can stand for. */
+export function unknownAgeHint(candidates: PartialDate[]): string {
+  return candidates.length > 1
+    ? `The serial fits ${listed(candidates.map(formatDate), 'or')}.`
+    : 'A manufacture or install date gives the age.';
+}
+
 export function deletionMessage({ deleted, changed }: DeletionPlan): string {
   const counts = DELETED_WITH_ASSET.flatMap(([type, singular, plural]) => {
     const count = deleted.filter(one => one.type === type).length;
     return count ? [countOf(count, singular, plural)] : [];
   });
-  const listed = [counts.slice(0, -1).join(', '), ...counts.slice(-1)]
-    .filter(Boolean)
-    .join(' and ');
+
   const kept = changed.filter(one => one.type === 'receipt').length;
   return [
-    listed && `This also deletes ${listed}.`,
+    counts.length && `This also deletes ${listed(counts, 'and')}.`,
     kept &&
       `${countOf(kept, 'receipt')} will stay in this rental's tax ledger.`,
     'This cannot be undone.',

@@ -10,6 +10,13 @@ import ShopScreen from './screens/ShopScreen';
 
 export { default as BlueprintTab } from './components/BlueprintTab';
 export { default as BuyRow } from './components/BuyRow';
+export {
+  type Blueprint,
+  readBlueprint,
+  default as useBlueprint,
+} from './hooks/useBlueprint';
+export { codeOf } from './wording';
+export { markReplaced } from './writes';
 
 export const screens: FeatureScreen[] = [
   { name: 'Part', component: PartScreen },

@@ -39,6 +39,29 @@ export function acceptSuggestion(
   ];
 }
 
+/** Stores a part, so that a log entry can name it, and counts its tasks from `date`. A corrected entry gives its `formerDate`. */
+export function markReplaced(
+  part: BlueprintPart,
+  tasks: LifecycleTask[],
+  date: CalendarDate,
+  formerDate?: CalendarDate,
+): Write[] {
+  return [
+    ...changePart(part, {}),
+    ...tasksOfPart(part, tasks)
+      .filter(
+        ({ lastDoneAt }) =>
+          !lastDoneAt || lastDoneAt < date || lastDoneAt === formerDate,
+      )
+      .map((task): Write => ({
+        action: 'update',
+        type: 'lifecycleTask',
+        id: task.id,
+        fields: { lastDoneAt: date },
+      })),
+  ];
+}
+
 export function replacePart(
   part: BlueprintPart,
   tasks: LifecycleTask[],
@@ -47,7 +70,7 @@ export function replacePart(
   const { id, propertyId, assetId, description, partNumber, size } = part;
   const code = partNumber || size;
   return [
-    ...changePart(part, {}),
+    ...markReplaced(part, tasks, date),
     {
       action: 'create',
       type: 'serviceEntry',
@@ -59,11 +82,5 @@ export function replacePart(
         partIds: [id],
       },
     },
-    ...tasksOfPart(part, tasks).map((task): Write => ({
-      action: 'update',
-      type: 'lifecycleTask',
-      id: task.id,
-      fields: { lastDoneAt: date },
-    })),
   ];
 }

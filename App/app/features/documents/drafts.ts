@@ -1,28 +1,33 @@
+import { z } from 'zod';
+
 import { MAX_PHOTOS_PER_DOCUMENT } from '@home-equipment/data/api/files';
-import type { Document } from '@home-equipment/data/entities/document';
+import { document } from '@home-equipment/data/entities/document';
 
 import type { PickedFile } from '@app/modules/pickedFile.types';
 
 /** A picked file that is not saved yet. */
-export interface Draft {
-  file: PickedFile;
-  title: string;
-  kind: Document['kind'];
-}
+export const draftSchema = document.input
+  .pick({ title: true, kind: true })
+  .extend({ file: z.custom<PickedFile>() });
+export type Draft = z.input<typeof draftSchema>;
 
 const MAX_SUGGESTED_TITLE = 100;
+/** What cameras and photo pickers call a picture, which makes no title. */
+const MACHINE_NAME =
+  /^(img|dsc|pxl|image|photo)[\d_.-]|[\da-f]{8}-[\da-f]{4}-/i;
 
 export function isPhoto({ mime }: PickedFile): boolean {
   return mime.startsWith('image/');
 }
 
 export function draftOf(file: PickedFile): Draft {
+  const title = file.name
+    .replace(/\.\w{3,4}$/, '')
+    .replaceAll('_', ' ')
+    .slice(0, MAX_SUGGESTED_TITLE);
   return {
     file,
-    title: file.name
-      .replace(/\.\w{3,4}$/, '')
-      .replaceAll('_', ' ')
-      .slice(0, MAX_SUGGESTED_TITLE),
+    title: isPhoto(file) && MACHINE_NAME.test(file.name) ? '' : title,
     kind: isPhoto(file) ? 'photo' : 'manual',
   };
 }

@@ -3,8 +3,14 @@ import type { FeatureScreen } from '@app/utils/screens';
 import AddDocumentsScreen from './screens/AddDocumentsScreen';
 import DocumentScreen from './screens/DocumentScreen';
 import EditDocumentScreen from './screens/EditDocumentScreen';
+import PhotoScreen from './screens/PhotoScreen';
 
+export { default as AttachedPhoto } from './components/AttachedPhoto';
+export { default as AttachmentThumbnail } from './components/AttachmentThumbnail';
+export { default as AttachRows } from './components/AttachRows';
 export { default as DocumentsTab } from './components/DocumentsTab';
+export { default as useAssetOptions } from './hooks/useAssetOptions';
+export { default as usePhotoUri } from './hooks/usePhotoUri';
 export { KINDS as DOCUMENT_LOOKS, titleOf as documentTitle } from './wording';
 
 declare global {
@@ -12,12 +18,14 @@ declare global {
     interface RootParamList {
       AddDocuments: { assetId: string };
       EditDocument: { documentId: string };
+      Photo: { documentId: string; title: string };
     }
   }
 }
 
 export const screens: FeatureScreen[] = [
   { name: 'Document', component: DocumentScreen },
+  { name: 'Photo', component: PhotoScreen },
   { name: 'AddDocuments', component: AddDocumentsScreen, isModal: true },
   { name: 'EditDocument', component: EditDocumentScreen, isModal: true },
 ];

@@ -5,6 +5,7 @@ import {
 import { countOf } from '@home-equipment/data/words';
 
 import type { IconLook } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 
 export const KINDS: Record<Document['kind'], IconLook & { label: string }> = {
   manual: { label: 'Manual', icon: 'book-open-variant', iconColor: 'blue' },
@@ -39,11 +40,9 @@ export function formatSize(bytes: number): string {
 
 /** "Manual · 48 pages · 2.1 MB". */
 export function factsOf({ kind, mime, pageCount, size }: Document): string {
-  return [
+  return dotted(
     KINDS[kind].label,
     mime === 'application/pdf' && pageCount && countOf(pageCount, 'page'),
     size && formatSize(size),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -3,8 +3,8 @@ import type { FeatureScreen } from '@app/utils/screens';
 import EditReceiptScreen from './screens/EditReceiptScreen';
 import ReceiptsScreen from './screens/ReceiptsScreen';
 
+export { default as AddReceiptRow } from './components/AddReceiptRow';
 export { default as AssetReceipts } from './components/AssetReceipts';
-export { default as AttachmentThumbnail } from './components/AttachmentThumbnail';
 export { default as ReceiptRow } from './components/ReceiptRow';
 
 export const screens: FeatureScreen[] = [

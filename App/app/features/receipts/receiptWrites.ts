@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { formatDate } from '@home-equipment/data/dates';
 import { changedFields } from '@home-equipment/data/edits';
+import type { Document } from '@home-equipment/data/entities/document';
 import type { Receipt, receipt } from '@home-equipment/data/entities/receipt';
 
 import type { Write } from '@app/data';
@@ -13,11 +14,12 @@ function titleOf({ vendor, date }: ReceiptValues): string {
   return `${[...vendor].slice(0, 80).join('')}, ${formatDate(date)}`;
 }
 
-/** Saves a receipt, and keeps its document beside it. */
+/** Saves a receipt, and keeps its document beside it. `file` is the saved receipt's document as it is now. */
 export function writesToSave(
   id: string,
   values: ReceiptValues,
   before: Receipt | null,
+  file: Document | null,
 ): Write[] {
   const { propertyId, assetId, documentId } = values;
   const hasMoved = !!before && before.assetId !== assetId;
@@ -31,12 +33,16 @@ export function writesToSave(
       id: documentId,
       fields: { propertyId, assetId, kind: 'receipt', title: titleOf(values) },
     });
-  } else if (documentId && hasMoved) {
+  } else if (before && file?.id === documentId) {
+    const isRenamed = file.title !== titleOf(before);
     writes.push({
       action: 'update',
       type: 'document',
-      id: documentId,
-      fields: { assetId },
+      id: file.id,
+      fields: {
+        ...(hasMoved && { assetId }),
+        ...(!isRenamed && { title: titleOf(values) }),
+      },
     });
   }
   writes.push(

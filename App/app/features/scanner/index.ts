@@ -5,6 +5,8 @@ import ReviewScreen from './screens/ReviewScreen';
 import ScannedAssetScreen from './screens/ScannedAssetScreen';
 import ScannerScreen from './screens/ScannerScreen';
 
+export { default as ScanUsage } from './components/ScanUsage';
+
 export const screens: FeatureScreen[] = [
   { name: 'Scan', component: ScannerScreen },
   { name: 'Scanner', component: ScannerScreen },

@@ -12,6 +12,7 @@ import { id } from '@home-equipment/data/fields';
 import { newId } from '@home-equipment/data/ids';
 
 import type { Device, Write } from '@app/data';
+import { type Blueprint, markReplaced } from '@app/features/blueprint';
 
 export const entryForm = serviceEntry.input.extend({
   photoIds: id.array(),
@@ -23,6 +24,7 @@ export interface EntryStart {
   assetId: string;
   entryId?: string;
   description?: string;
+  partId?: string;
   receiptId?: string;
 }
 
@@ -37,7 +39,7 @@ export interface EntryDraft {
 
 export async function loadDraft(
   device: Device,
-  { assetId, entryId, description, receiptId }: EntryStart,
+  { assetId, entryId, description, partId, receiptId }: EntryStart,
 ): Promise<EntryDraft | null> {
   const asset = await device.get('asset', assetId);
   const saved = entryId ? await device.get('serviceEntry', entryId) : null;
@@ -61,7 +63,7 @@ export async function loadDraft(
     // With no cost of its own, an entry follows its receipts.
     costCents: null,
     partnerId: vendor?.id ?? null,
-    partIds: [],
+    partIds: partId ? [partId] : [],
   };
   return {
     id: draftId,
@@ -78,14 +80,24 @@ export async function loadDraft(
   };
 }
 
-/** `receipts` are the asset's as they are now. */
+/** `receipts` and the blueprint are the asset's as they are now. */
 export function writesToSave(
-  { id: entryId, saved, photos }: EntryDraft,
+  { id: entryId, saved, photos, receipts: receiptsBefore }: EntryDraft,
   { photoIds, receiptIds, ...fields }: EntryValues,
   receipts: Receipt[],
+  { parts, tasks }: Pick<Blueprint, 'parts' | 'tasks'>,
 ): Write[] {
   const { propertyId, assetId } = fields;
+  const replaced = parts.flatMap(part => {
+    const formerDate = saved?.partIds.includes(part.id)
+      ? saved.date
+      : undefined;
+    return fields.partIds.includes(part.id) && formerDate !== fields.date
+      ? markReplaced(part, tasks, fields.date, formerDate)
+      : [];
+  });
   const writes: Write[] = [
+    ...replaced,
     saved
       ? {
           action: 'update',
@@ -116,7 +128,11 @@ export function writesToSave(
   }
   for (const receipt of receipts) {
     const isChosen = receiptIds.includes(receipt.id);
-    if (isChosen === (receipt.serviceEntryId === entryId)) continue;
+    // Only what changed here, so that a receipt attached on another device meanwhile stays.
+    const wasChosen = receiptsBefore.some(
+      one => one.id === receipt.id && one.serviceEntryId === entryId,
+    );
+    if (isChosen === wasChosen) continue;
     writes.push({
       action: 'update',
       type: 'receipt',

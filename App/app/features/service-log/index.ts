@@ -11,6 +11,7 @@ declare global {
       NewServiceEntry: {
         assetId: string;
         description?: string;
+        partId?: string;
         receiptId?: string;
       };
     }

@@ -3,15 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import { assetTitle } from '@home-equipment/data/entities/asset';
 
-import EmptyState from '@app/components/EmptyState';
-import Group from '@app/components/Group';
+import Banner from '@app/components/Banner';
+import Gone from '@app/components/Gone';
 import Page from '@app/components/Page';
-import Row from '@app/components/Row';
 import SegmentedTabs from '@app/components/SegmentedTabs';
 import type { Action, Option } from '@app/components/types';
 import { useDevice, usePropertyAccess, useRecord } from '@app/data';
 import { BlueprintTab } from '@app/features/blueprint';
-import { DocumentsTab } from '@app/features/documents';
+import { AttachedPhoto, DocumentsTab } from '@app/features/documents';
 import { LifecycleTab } from '@app/features/lifecycle';
 import { RecallBanners } from '@app/features/recalls';
 import { AssetReceipts } from '@app/features/receipts';
@@ -20,10 +19,8 @@ import { PartnerPanel } from '@app/features/requests';
 import { ServiceLogTab } from '@app/features/service-log';
 import type { AssetTab } from '@app/navigation/routes';
 
-import useDeleteAsset from '../hooks/useDeleteAsset';
-
 import AssetFacts from './AssetFacts';
-import NameplatePhoto from './NameplatePhoto';
+import DeleteAsset from './DeleteAsset';
 import ReadPhotoOffer from './ReadPhotoOffer';
 
 const TABS: Option<AssetTab>[] = [
@@ -47,7 +44,7 @@ export default function AssetCard({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const device = useDevice();
-  const deleteAsset = useDeleteAsset();
+
   const { data: asset, isPending } = useRecord('asset', assetId);
   const access = usePropertyAccess(asset?.propertyId);
   const [tab, setTab] = useState(openTab);
@@ -56,11 +53,7 @@ export default function AssetCard({
   if (!asset) {
     return (
       <Page title="Asset" loading={isPending}>
-        <EmptyState
-          icon="archive-off-outline"
-          title="This asset is gone"
-          message="It was deleted, or is no longer shared with you."
-        />
+        <Gone what="asset" />
       </Page>
     );
   }
@@ -73,11 +66,8 @@ export default function AssetCard({
     },
   ];
   const canEdit = access?.can('update', 'asset', asset);
-  if (canEdit)
-    actions.push({
-      label: 'Edit',
-      onPress: () => navigation.navigate('EditAsset', { assetId }),
-    });
+  const edit = (): void => navigation.navigate('EditAsset', { assetId });
+  if (canEdit) actions.push({ label: 'Edit', onPress: edit });
 
   return (
     <Page
@@ -86,12 +76,17 @@ export default function AssetCard({
       onRefresh={() => device.syncNow()}
     >
       {banner}
+      {access?.readOnly && <Banner message={access.readOnly.message} />}
       <RecallBanners propertyId={asset.propertyId} assetId={assetId} />
       {asset.nameplatePhotoId && (
-        <NameplatePhoto documentId={asset.nameplatePhotoId} />
+        <AttachedPhoto
+          documentId={asset.nameplatePhotoId}
+          label="Nameplate photo"
+          aspectRatio={2.4}
+        />
       )}
       {canEdit && <ReadPhotoOffer asset={asset} />}
-      <AssetFacts asset={asset} />
+      <AssetFacts asset={asset} onEdit={canEdit ? edit : undefined} />
       <PartnerPanel asset={asset} />
       <SegmentedTabs
         label="Asset sections"
@@ -109,18 +104,7 @@ export default function AssetCard({
       {tab === 'documents' && <DocumentsTab asset={asset} />}
       {tab === 'lifecycle' && <LifecycleTab asset={asset} />}
       <ShareAssetRecord asset={asset} />
-      {access?.can('delete', 'asset', asset) && (
-        <Group>
-          <Row
-            title="Delete asset"
-            icon="trash-can-outline"
-            destructive
-            onPress={async () => {
-              if (await deleteAsset(asset)) navigation.goBack();
-            }}
-          />
-        </Group>
-      )}
+      <DeleteAsset asset={asset} onDeleted={() => navigation.goBack()} />
     </Page>
   );
 }

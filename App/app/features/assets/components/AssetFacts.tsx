@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { formatDate } from '@home-equipment/data/dates';
-import type { Asset } from '@home-equipment/data/entities/asset';
+import { type Asset, UNKNOWN } from '@home-equipment/data/entities/asset';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 import {
   AGE_SOURCE_NAMES,
@@ -18,26 +18,38 @@ import Group from '@app/components/Group';
 import IconSquare from '@app/components/IconSquare';
 import { useToday } from '@app/data';
 import { METRICS, MODULE_LOOKS } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 
-import { warrantyBadge } from '../wording';
+import { serialDates } from '../hooks/useAssetForm';
+import { unknownAgeHint, warrantyBadge } from '../wording';
 
-export default function AssetFacts({ asset }: { asset: Asset }): ReactElement {
+interface Props {
+  asset: Asset;
+  /** Left out where the user may not edit. */
+  onEdit?: () => void;
+}
+
+export default function AssetFacts({ asset, onEdit }: Props): ReactElement {
   const today = useToday();
   const age = ageOf(asset, today);
-  const summary = [
-    asset.systemType || MODULE_NAMES[asset.module],
+  const type = asset.systemType || MODULE_NAMES[asset.module];
+  const hasBrand = asset.brand !== UNKNOWN;
+  const summary = dotted(
+    hasBrand ? type : 'Brand unknown',
     asset.capacity,
     asset.place,
-  ];
+  );
   return (
     <Group>
       <CustomRow>
         <View style={styles.identity}>
           <IconSquare {...MODULE_LOOKS[asset.module]} size={44} />
           <View style={styles.words}>
-            <AppText variant="headline">{asset.brand}</AppText>
+            <AppText variant="headline">
+              {hasBrand ? asset.brand : type}
+            </AppText>
             <AppText variant="subhead" tone="neutral">
-              {summary.filter(Boolean).join(' · ')}
+              {summary}
             </AppText>
             {asset.warrantyEndDate && (
               <Badge {...warrantyBadge(asset.warrantyEndDate, today)} />
@@ -45,7 +57,12 @@ export default function AssetFacts({ asset }: { asset: Asset }): ReactElement {
           </View>
         </View>
       </CustomRow>
-      <DetailRow label="Model" value={asset.model} mono />
+      <DetailRow
+        label="Model"
+        value={asset.model === UNKNOWN ? null : asset.model}
+        placeholder={UNKNOWN}
+        mono
+      />
       <DetailRow label="Serial" value={asset.serial} mono />
       <DetailRow
         label="Age"
@@ -53,8 +70,9 @@ export default function AssetFacts({ asset }: { asset: Asset }): ReactElement {
         hint={
           age
             ? `${formatDate(age.since)}, from ${AGE_SOURCE_NAMES[age.source]}`
-            : 'A manufacture or install date gives the age.'
+            : unknownAgeHint(serialDates(asset, today))
         }
+        onPress={age ? undefined : onEdit}
       />
       <DetailRow
         label="Installed"

@@ -9,11 +9,7 @@ import {
   needsReview,
 } from '@home-equipment/data/readings';
 import { AGE_SOURCE_NAMES } from '@home-equipment/data/rules/age';
-import {
-  BRANDS,
-  EQUIPMENT_TYPES,
-  findEquipmentType,
-} from '@home-equipment/equipment-catalog';
+import { BRANDS, EQUIPMENT_TYPES } from '@home-equipment/equipment-catalog';
 
 import Chips from '@app/components/Chips';
 import ChoiceField from '@app/components/ChoiceField';
@@ -22,7 +18,11 @@ import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
 import { useToday } from '@app/data';
 
-import { type AssetFormState, serialDates } from '../hooks/useAssetForm';
+import {
+  type AssetFormState,
+  readTypedDate,
+  serialDates,
+} from '../hooks/useAssetForm';
 
 import PlateStrip from './PlateStrip';
 
@@ -85,22 +85,22 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
     };
   }
 
-  function followType(text: string): void {
-    const module = findEquipmentType(text)?.module;
-    if (module && !form.getValues('module'))
-      setValue('module', module, { shouldValidate: true });
-  }
-
   const date = plateField('mfgDate');
   const isModuleDoubtful =
     reading?.module.value &&
     values.module === reading.module.value &&
     needsReview(reading.module) &&
     !getFieldState('module', formState).isDirty;
-  const sourceHint =
-    values.mfgDate && values.mfgDateSource
-      ? `From ${AGE_SOURCE_NAMES[values.mfgDateSource]}`
-      : undefined;
+  function dateHint(): string | undefined {
+    const { mfgDate, mfgDateSource } = values;
+    if (!mfgDate)
+      return isAmbiguous
+        ? 'This serial’s date code repeats. Pick the date that fits.'
+        : undefined;
+    if (mfgDateSource) return `From ${AGE_SOURCE_NAMES[mfgDateSource]}`;
+    const read = readTypedDate(mfgDate, today);
+    return read === mfgDate.trim() ? undefined : formatDate(read);
+  }
   return (
     <>
       <Group header="Nameplate">
@@ -129,12 +129,8 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
           suggestions={
             reading?.mfgDate.source === 'printed' ? date.suggestions : []
           }
-          placeholder="YYYY or YYYY-MM"
-          hint={
-            isAmbiguous && !values.mfgDate
-              ? 'This serial’s date code repeats. Pick the date that fits.'
-              : sourceHint
-          }
+          placeholder="Such as 2019 or 03/2019"
+          hint={dateHint()}
           onEdit={text =>
             setValue(
               'mfgDateSource',
@@ -173,7 +169,6 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
             completions(TYPE_NAMES, values.systemType),
           )}
           placeholder="Such as gas furnace"
-          onEdit={followType}
         />
         <ChoiceField
           control={control}

@@ -1,12 +1,14 @@
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 
+import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { newId } from '@home-equipment/data/ids';
 import type { NameplateReading } from '@home-equipment/data/readings';
 
 import FormModal from '@app/components/FormModal';
 import { useDevice, type Write } from '@app/data';
+import { AttachedPhoto } from '@app/features/documents';
 import { useAddAssets } from '@app/features/lifecycle';
 import useLeave from '@app/hooks/useLeave';
 import { successFeedback } from '@app/modules/haptics';
@@ -17,8 +19,8 @@ import useAssetForm, {
 } from '../hooks/useAssetForm';
 
 import AssetFields from './AssetFields';
+import DeleteAsset from './DeleteAsset';
 import DuplicateBanner from './DuplicateBanner';
-import NameplatePhoto from './NameplatePhoto';
 
 interface Props {
   title: string;
@@ -58,11 +60,8 @@ export default function AssetForm({
   async function save(values: AssetValues): Promise<void> {
     if (original) {
       // Only what changed here, so that another person's edit in the meantime stands.
-      const changes = Object.entries(values).filter(
-        ([name, value]) => value !== original[name as keyof AssetValues],
-      );
       await device.update('asset', id, {
-        ...Object.fromEntries(changes),
+        ...changedFields('asset', original, values),
         ...scanned,
       });
     } else {
@@ -95,6 +94,13 @@ export default function AssetForm({
     if (!original) container?.navigate(cardRoute, { assetId: id });
   }
 
+  function leaveCard(): void {
+    leave();
+    const below: { assetId?: string } | undefined =
+      container?.getCurrentRoute()?.params;
+    if (below?.assetId === id) container?.goBack();
+  }
+
   return (
     <FormModal
       title={title}
@@ -103,8 +109,11 @@ export default function AssetForm({
     >
       {banner}
       <DuplicateBanner form={form} propertyId={propertyId} assetId={id} />
-      {shownPhotoId && <NameplatePhoto documentId={shownPhotoId} />}
+      {shownPhotoId && (
+        <AttachedPhoto documentId={shownPhotoId} label="Nameplate photo" />
+      )}
       <AssetFields form={form} reading={scan?.fields} />
+      {asset && !scan && <DeleteAsset asset={asset} onDeleted={leaveCard} />}
     </FormModal>
   );
 }

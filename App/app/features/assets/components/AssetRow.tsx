@@ -9,9 +9,9 @@ import { dueAt } from '@home-equipment/data/rules/due';
 import AppText from '@app/components/AppText';
 import Row from '@app/components/Row';
 import { useRecords, useToday } from '@app/data';
+import { usePhotoUri } from '@app/features/documents';
 import { MODULE_LOOKS } from '@app/theme';
-
-import useNameplateUri from '../hooks/useNameplateUri';
+import { dotted } from '@app/utils/dotted';
 
 export default function AssetRow({ asset }: { asset: Asset }): ReactElement {
   const navigation = useNavigation();
@@ -24,19 +24,24 @@ export default function AssetRow({ asset }: { asset: Asset }): ReactElement {
     .map(task => ({ title: task.title, date: dueAt(task, asset) }))
     .sort((a, b) => a.date.localeCompare(b.date));
   const isOverdue = next && next.date < today;
+  const title = assetTitle(asset);
+  const subtitle = dotted(age ? formatAge(age) : 'Age unknown', asset.place);
+  const due =
+    next &&
+    `${next.title}: ${isOverdue ? 'overdue since' : 'due'} ${formatDate(next.date)}`;
+
   return (
     <Row
       {...MODULE_LOOKS[asset.module]}
-      thumbnail={useNameplateUri(asset.nameplatePhotoId, 'thumbnail')}
-      title={assetTitle(asset)}
-      subtitle={[age ? formatAge(age) : 'Age unknown', asset.place]
-        .filter(Boolean)
-        .join(' · ')}
+      thumbnail={usePhotoUri(asset.nameplatePhotoId, 'thumbnail')}
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={[title, subtitle, due].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Asset', { assetId: asset.id })}
     >
-      {next && (
+      {!!due && (
         <AppText variant="footnote" tone={isOverdue ? 'danger' : 'neutral'}>
-          {`${next.title}: ${isOverdue ? 'overdue since' : 'due'} ${formatDate(next.date)}`}
+          {due}
         </AppText>
       )}
     </Row>

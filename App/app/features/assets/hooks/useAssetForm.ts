@@ -2,23 +2,51 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { readDate } from '@home-equipment/data/csv/read-date';
 import type { CalendarDate } from '@home-equipment/data/dates';
 import { asset } from '@home-equipment/data/entities/asset';
-import { decodeSerial } from '@home-equipment/equipment-catalog';
+import { orNull, partialDate } from '@home-equipment/data/fields';
+import {
+  decodeSerial,
+  findEquipmentType,
+} from '@home-equipment/equipment-catalog';
 
 import { useToday } from '@app/data';
 
-const schema = asset.input.omit({
+const fields = asset.input.omit({
   propertyId: true,
   partnerId: true,
   nameplatePhotoId: true,
   scanId: true,
 });
+const IN_FUTURE = 'This date is in the future';
 
-export type AssetDraft = z.input<typeof schema>;
-export type AssetValues = z.output<typeof schema>;
+/** A date as a plate prints it, such as 03/2019 or Mar 2019. Anything else is left for validation. */
+export function readTypedDate(text: string, today: CalendarDate): string {
+  // Bare digits are a year or a slip, never a spreadsheet's day number.
+  const date =
+    /\D/.test(text.trim()) &&
+    readDate(text, 'month-first', parseInt(today, 10));
+  return date || text.trim();
+}
+
+function schemaOn(today: CalendarDate): z.ZodType<AssetValues, AssetDraft> {
+  const isPast = (date: string | null): boolean => !date || date <= today;
+  return fields.extend({
+    mfgDate: orNull(
+      z
+        .string()
+        .transform(text => readTypedDate(text, today))
+        .pipe(partialDate),
+    ).refine(isPast, IN_FUTURE),
+    installDate: fields.shape.installDate.refine(isPast, IN_FUTURE),
+  });
+}
+
+export type AssetDraft = z.input<typeof fields>;
+export type AssetValues = z.output<typeof fields>;
 export type AssetFormState = UseFormReturn<AssetDraft, unknown, AssetValues>;
 
 const BLANK: Omit<AssetValues, 'module'> = {
@@ -48,13 +76,13 @@ export function serialDates(
   );
 }
 
-/** The manufacture date follows the serial, unless it was printed or typed. */
+/** The manufacture date follows the serial unless it was printed or typed, and the module follows the type unless it was chosen. */
 export default function useAssetForm(
   start: Partial<AssetDraft>,
 ): AssetFormState {
   const today = useToday();
   const form = useForm<AssetDraft, unknown, AssetValues>({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schemaOn(today)),
     defaultValues: { ...BLANK, ...start },
   });
   useEffect(() => {
@@ -71,5 +99,19 @@ export default function useAssetForm(
     });
     return unsubscribe;
   }, [form, today]);
+  useEffect(() => {
+    let implied = findEquipmentType(form.getValues('systemType') ?? '')?.module;
+    const { unsubscribe } = form.watch(
+      ({ systemType = '', module }, { name }) => {
+        const next =
+          name === 'systemType' && findEquipmentType(systemType)?.module;
+        if (!next || (module && module !== implied)) return;
+        implied = next;
+        form.setValue('module', next, { shouldValidate: true });
+      },
+    );
+    return unsubscribe;
+  }, [form]);
+
   return form;
 }

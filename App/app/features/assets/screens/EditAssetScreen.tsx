@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import EmptyState from '@app/components/EmptyState';
 import FormModal from '@app/components/FormModal';
+import Gone from '@app/components/Gone';
 import { useCurrentProperty, useRecords } from '@app/data';
 import type { ScreenProps } from '@app/utils/screens';
 
@@ -23,10 +24,11 @@ export default function EditAssetScreen({
   if (!propertyId) {
     return (
       <FormModal title={title} loading={isLoading}>
-        <EmptyState
-          icon="archive-off-outline"
-          title={assetId ? 'This asset is gone' : 'Add a property first'}
-        />
+        {assetId ? (
+          <Gone what="asset" />
+        ) : (
+          <EmptyState icon="home" title="Add a property first" />
+        )}
       </FormModal>
     );
   }

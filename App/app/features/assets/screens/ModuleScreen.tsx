@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { assetTitle } from '@home-equipment/data/entities/asset';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 
 import EmptyState from '@app/components/EmptyState';
@@ -9,8 +8,8 @@ import ListPage from '@app/components/ListPage';
 import {
   useCurrentProperty,
   useDevice,
+  usePages,
   usePropertyAccess,
-  useRecords,
 } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import { MODULE_LOOKS } from '@app/theme';
@@ -27,9 +26,15 @@ export default function ModuleScreen({
   const choose = useActionMenu();
   const propertyId = useCurrentProperty()?.id;
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
-  const { data: assets = [], isLoading } = useRecords(
-    'asset',
-    { where: { propertyId, module } },
+  const { items, isLoading, loadMore } = usePages(
+    ['module', propertyId, module],
+    ['asset'],
+    (_, limit) =>
+      device.list('asset', {
+        where: { propertyId, module },
+        orderBy: 'assetTitle',
+        limit,
+      }),
     { enabled: !!propertyId },
   );
   const scan = {
@@ -57,14 +62,8 @@ export default function ModuleScreen({
       }
       onRefresh={() => device.syncNow()}
       loading={isLoading}
-      sections={[
-        {
-          key: module,
-          items: [...assets].sort((a, b) =>
-            assetTitle(a).localeCompare(assetTitle(b)),
-          ),
-        },
-      ]}
+      sections={[{ key: module, items }]}
+      onEndReached={loadMore}
       keyOf={asset => asset.id}
       renderRow={asset => <AssetRow asset={asset} />}
       empty={

@@ -26,7 +26,7 @@ export default function BlueprintTab({
 }): ReactElement {
   const navigation = useNavigation();
   const [showsDismissed, setShowsDismissed] = useState(false);
-  const canEdit = usePropertyAccess(asset.propertyId)?.can('create', 'part');
+  const canEdit = !!usePropertyAccess(asset.propertyId)?.can('create', 'part');
   const { data: blueprint, error } = useBlueprint(asset.id);
   const { data: manuals = [] } = useRecords('document', {
     where: { assetId: asset.id, kind: 'manual' },
@@ -37,7 +37,7 @@ export default function BlueprintTab({
   const parts = blueprint.parts.filter(part => !part.dismissed);
   const dismissed = blueprint.parts.filter(part => part.dismissed);
   const advice = parts.length
-    ? 'Attach the manual under Documents, and its part numbers are offered here.'
+    ? 'A manual’s part numbers are offered here once it is added.'
     : 'No parts yet. Set the equipment type to see its usual parts, or add one.';
   return (
     <>
@@ -62,13 +62,14 @@ export default function BlueprintTab({
               <PartRow
                 key={part.id}
                 part={part}
+                canEdit={canEdit}
                 due={partDueAt(part, asset, blueprint.tasks)}
               />
             ))}
           </Group>
         );
       })}
-      <Group footer={manuals.length ? undefined : advice}>
+      <Group footer={canEdit && !manuals.length ? advice : undefined}>
         {canEdit && (
           <Row
             button
@@ -76,6 +77,16 @@ export default function BlueprintTab({
             title="Add a part"
             onPress={() =>
               navigation.navigate('EditPart', { assetId: asset.id })
+            }
+          />
+        )}
+        {canEdit && !manuals.length && (
+          <Row
+            button
+            icon="book-plus-outline"
+            title="Add the manual"
+            onPress={() =>
+              navigation.navigate('AddDocuments', { assetId: asset.id })
             }
           />
         )}
@@ -94,7 +105,9 @@ export default function BlueprintTab({
           />
         )}
         {showsDismissed &&
-          dismissed.map(part => <PartRow key={part.id} part={part} />)}
+          dismissed.map(part => (
+            <PartRow key={part.id} part={part} canEdit={canEdit} />
+          ))}
       </Group>
     </>
   );

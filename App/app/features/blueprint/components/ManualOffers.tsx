@@ -1,100 +1,114 @@
-import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Document } from '@home-equipment/data/entities/document';
+import { KIND_TITLES } from '@home-equipment/data/rules/blueprint';
 
-import ActionButton from '@app/components/ActionButton';
-import AppText from '@app/components/AppText';
-import Button from '@app/components/Button';
+import Banner from '@app/components/Banner';
 import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
+import useToast from '@app/hooks/useToast';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useManualOffers from '../hooks/useManualOffers';
 import useSave from '../hooks/useSave';
+import type { ManualOffer } from '../manualOffers';
+
+import OfferRow, { type Verdict } from './OfferRow';
+
+const SECTIONS: Record<ManualOffer['section'], string> = {
+  ...KIND_TITLES,
+  task: 'Maintenance',
+  accessory: 'Other parts',
+};
+
+interface Props {
+  blueprint: Blueprint;
+  manual: Document;
+}
 
 export default function ManualOffers({
   blueprint,
   manual,
-}: {
-  blueprint: Blueprint;
-  manual: Document;
-}): ReactElement {
-  const navigation = useNavigation();
+}: Props): ReactElement {
   const save = useSave();
-  const { waiting, open, rejectedCount, reject, restoreRejected } =
-    useManualOffers(blueprint, manual);
+  const toast = useToast();
+  const { waiting, open, rejected, setRejected } = useManualOffers(
+    blueprint,
+    manual,
+  );
+  const [search, setSearch] = useState('');
+  // A decided row keeps its place, so that a double tap cannot land on the next one.
+  const [decided, setDecided] = useState<
+    Record<string, { offer: ManualOffer; verdict?: Verdict }>
+  >({});
+  const report = (error: Error): void =>
+    toast(error.message, { tone: 'danger' });
+
+  async function decide(offer: ManualOffer, verdict?: Verdict): Promise<void> {
+    if (verdict !== 'accepted') await setRejected([offer.key], !!verdict);
+    else if (
+      !(await save(
+        offer.writes,
+        offer.section === 'task' ? 'Reminder set' : 'Added to the blueprint',
+      ))
+    )
+      return;
+    setDecided(before => ({ ...before, [offer.key]: { offer, verdict } }));
+  }
+
+  const wanted = search.trim().toLowerCase();
+  const offers = new Map(
+    [...Object.values(decided).map(one => one.offer), ...open].map(offer => [
+      offer.key,
+      offer,
+    ]),
+  );
+  const shown = [...offers.values()]
+    .filter(({ title, value }) =>
+      `${title} ${value}`.toLowerCase().includes(wanted),
+    )
+    .sort(
+      (a, b) => a.title.localeCompare(b.title) || a.key.localeCompare(b.key),
+    );
+  const hidden = rejected.map(offer => offer.key).filter(key => !decided[key]);
+
   return (
     <ListPage
       title="From the manual"
-      sections={[
-        {
-          key: 'parts',
-          header: 'Parts and sizes',
-          items: open.filter(offer => !offer.isTask),
-          footer: `A manual can cover several models. Open the page to check that a part is for the ${blueprint.asset.model}.`,
-        },
-        {
-          key: 'tasks',
-          header: 'Maintenance',
-          items: open.filter(offer => offer.isTask),
-        },
-      ]}
+      search={
+        offers.size
+          ? { value: search, onChange: setSearch, placeholder: 'Find a part' }
+          : undefined
+      }
+      before={
+        shown.length > 0 && (
+          <Banner message="A manual can cover several models. Tap a row to check on its page that it is for yours." />
+        )
+      }
+      sections={Object.entries(SECTIONS).map(([key, header]) => ({
+        key,
+        header,
+        items: shown.filter(offer => offer.section === key),
+      }))}
       keyOf={offer => offer.key}
       renderRow={offer => (
-        <Row
-          title={offer.title}
-          accessibilityLabel={`${offer.title}, ${offer.value}, page ${offer.page}`}
-          onPress={() =>
-            navigation.navigate('Document', {
-              documentId: manual.id,
-              page: offer.page,
-            })
-          }
-          trailing={
-            <View style={styles.choices}>
-              <Button
-                small
-                variant="secondary"
-                label="Accept"
-                accessibilityLabel={`Accept ${offer.title}, ${offer.value}`}
-                onPress={() =>
-                  save(
-                    offer.writes,
-                    offer.isTask ? 'Reminder set' : 'Added to the blueprint',
-                  )
-                }
-              />
-              <ActionButton
-                icon="close"
-                tone="neutral"
-                label={`Reject ${offer.title}, ${offer.value}`}
-                onPress={() => reject(offer)}
-              />
-            </View>
-          }
-        >
-          <AppText mono={!offer.isTask}>{offer.value}</AppText>
-          {!!offer.quote && (
-            <AppText
-              variant="footnote"
-              tone="neutral"
-              numberOfLines={3}
-            >{`“${offer.quote}”`}</AppText>
-          )}
-          <AppText
-            variant="footnote"
-            tone="accent"
-          >{`Page ${offer.page}`}</AppText>
-        </Row>
+        <OfferRow
+          offer={offer}
+          manualId={manual.id}
+          verdict={decided[offer.key]?.verdict}
+          onDecide={verdict => decide(offer, verdict).catch(report)}
+        />
       )}
       empty={
         <EmptyState
           icon="book-open-variant"
-          title={waiting ? 'Not read yet' : 'Nothing to review'}
+          title={
+            waiting
+              ? 'Not read yet'
+              : `Nothing ${wanted ? 'found' : 'to review'}`
+          }
           message={
             waiting ??
             'You can still add a part by photographing or typing its number.'
@@ -102,12 +116,12 @@ export default function ManualOffers({
         />
       }
       after={
-        rejectedCount > 0 && (
+        hidden.length > 0 && (
           <Group>
             <Row
               button
-              title={`Bring back ${rejectedCount} rejected`}
-              onPress={restoreRejected}
+              title={`Bring back ${hidden.length} rejected`}
+              onPress={() => setRejected(hidden, false).catch(report)}
             />
           </Group>
         )
@@ -115,7 +129,3 @@ export default function ManualOffers({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', alignItems: 'center' },
-});

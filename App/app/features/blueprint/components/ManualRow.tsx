@@ -5,6 +5,7 @@ import type { Document } from '@home-equipment/data/entities/document';
 import { countOf } from '@home-equipment/data/words';
 
 import Row from '@app/components/Row';
+import { DOCUMENT_LOOKS, documentTitle } from '@app/features/documents';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useManualOffers from '../hooks/useManualOffers';
@@ -19,12 +20,13 @@ export default function ManualRow({ blueprint, manual }: Props): ReactElement {
   const { waiting, open } = useManualOffers(blueprint, manual);
   const found = open.length
     ? `${countOf(open.length, 'suggestion')} to review`
-    : 'Nothing new in it';
+    : 'Nothing left to review';
   return (
     <Row
-      icon="book-open-variant"
-      iconColor="orange"
-      title={manual.title || 'Manual'}
+      icon={DOCUMENT_LOOKS.manual.icon}
+      iconColor={DOCUMENT_LOOKS.manual.iconColor}
+      lines={2}
+      title={documentTitle(manual)}
       subtitle={waiting ?? found}
       tone={open.length ? 'accent' : 'neutral'}
       onPress={() =>

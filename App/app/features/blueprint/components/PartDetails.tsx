@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { formatDate } from '@home-equipment/data/dates';
+import { assetTitle } from '@home-equipment/data/entities/asset';
 import {
   type BlueprintPart,
   fieldsOfFit,
@@ -15,17 +16,17 @@ import DetailRow from '@app/components/DetailRow';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
-import { usePropertyAccess, useRecords, useToday } from '@app/data';
+import { usePropertyAccess, useRecord, useRecords, useToday } from '@app/data';
+import { AttachedPhoto } from '@app/features/documents';
 import useConfirm from '@app/hooks/useConfirm';
+import { dotted } from '@app/utils/dotted';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useSave from '../hooks/useSave';
-import { dotted } from '../wording';
 import { changePart, replacePart } from '../writes';
 
 import BuyRow from './BuyRow';
 import PartFacts from './PartFacts';
-import PartPhoto from './PartPhoto';
 
 export default function PartDetails({
   part,
@@ -38,7 +39,12 @@ export default function PartDetails({
   const today = useToday();
   const { id, assetId, description, partNumber, maker, size, origin, photoId } =
     part;
-  const canEdit = usePropertyAccess(asset.propertyId)?.can('update', 'part');
+  const access = usePropertyAccess(asset.propertyId);
+  const canEdit = access?.can('update', 'part');
+  const { data: stored } = useRecord('part', id);
+  const canRemove = part.slot
+    ? canEdit
+    : stored && access?.can('delete', 'part', stored);
   const { data: entries } = useRecords('serviceEntry', {
     where: { assetId },
     orderBy: '-date',
@@ -132,6 +138,11 @@ export default function PartDetails({
       )}
       <Group>
         <DetailRow
+          label="Part of"
+          value={dotted(assetTitle(asset), asset.place)}
+          onPress={() => navigation.navigate('Asset', { assetId })}
+        />
+        <DetailRow
           label="Last replaced"
           value={replacedOn && formatDate(replacedOn)}
           placeholder="Not logged"
@@ -153,11 +164,10 @@ export default function PartDetails({
         )}
       </Group>
       {!!photoId && (
-        <PartPhoto
-          id={photoId}
-          onPress={() =>
-            navigation.navigate('Document', { documentId: photoId })
-          }
+        <AttachedPhoto
+          documentId={photoId}
+          label="Photo of the part"
+          aspectRatio={2}
         />
       )}
       {part.alternatives.length > 0 && (
@@ -179,7 +189,7 @@ export default function PartDetails({
           ))}
         </Group>
       )}
-      {canEdit && (
+      {canRemove && (
         <Group>
           {part.dismissed ? (
             <Row

@@ -10,8 +10,9 @@ import {
 
 import DetailRow from '@app/components/DetailRow';
 import Group from '@app/components/Group';
+import { dotted } from '@app/utils/dotted';
 
-import { dotted, FIT_TONES } from '../wording';
+import { FIT_TONES } from '../wording';
 
 /** A part's number, and what vouches for it. */
 export default function PartFacts({

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { z } from 'zod';
 
+import { changedFields, type Fields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import {
   part as partEntity,
@@ -13,6 +14,7 @@ import {
   needsReview,
   type PartLabelReading,
 } from '@home-equipment/data/readings';
+import type { AnyRecord } from '@home-equipment/data/records';
 import {
   type BlueprintPart,
   KIND_TITLES,
@@ -27,13 +29,11 @@ import NumberField from '@app/components/NumberField';
 import Row from '@app/components/Row';
 import TextField from '@app/components/TextField';
 import { useDevice, type Write } from '@app/data';
+import { AttachedPhoto, AttachRows } from '@app/features/documents';
 import useLeave from '@app/hooks/useLeave';
-import { pickPhotos, takePhoto } from '@app/modules/camera';
 
 import useLabelPhoto from '../hooks/useLabelPhoto';
 import { acceptSuggestion } from '../writes';
-
-import PartPhoto from './PartPhoto';
 
 const schema = partEntity.input.pick({
   description: true,
@@ -53,6 +53,8 @@ const NEW_PART = {
   qty: 1,
   origin: null,
 } as const;
+/** A barcode can also hold a web address, which is no part number. */
+const PART_CODE = /^[\w./-]{3,40}$/;
 const LABEL_FIELDS = ['partNumber', 'maker', 'size'] as const;
 
 function valuesOnLabel({
@@ -85,21 +87,24 @@ export default function PartForm({
     resolver: zodResolver(schema),
     defaultValues: before,
   });
+  // What the form or the last photo put there gives way to a new photo; what was typed does not.
+  const filled = useRef<Partial<ReturnType<typeof valuesOnLabel>>>({});
   const photo = useLabelPhoto(asset.propertyId, read => {
     for (const name of LABEL_FIELDS) {
-      const value = valuesOnLabel(read)[name];
-      const isUntouched = !getValues(name) || getValues(name) === before[name];
-      if (value && isUntouched) setValue(name, value, { shouldDirty: true });
+      const value = valuesOnLabel(read)[name] || before[name];
+      if (!['', before[name], filled.current[name]].includes(getValues(name)))
+        continue;
+      filled.current[name] = value;
+      setValue(name, value, { shouldDirty: true });
     }
   });
   const { reading } = photo;
   const photoId = photo.id ?? part?.photoId;
-  const otherCodes = reading
-    ? [
-        ...(reading.partNumber.alternatives ?? []),
-        ...(reading.barcode.value ? [reading.barcode.value] : []),
-      ]
-    : [];
+  const barcode = reading?.barcode.value?.match(PART_CODE)?.[0];
+  const otherCodes = [
+    ...(reading?.partNumber.alternatives ?? []),
+    ...(barcode ? [barcode] : []),
+  ];
   const doubt = (name: 'partNumber' | 'size'): string | undefined =>
     reading?.[name].value && needsReview(reading[name])
       ? 'Check this against the label.'
@@ -112,8 +117,12 @@ export default function PartForm({
       : [];
     const name = { description, kind };
     const fields = {
-      ...name,
-      qty,
+      ...(part
+        ? changedFields('part', { ...before } as Fields as AnyRecord, {
+            ...name,
+            qty,
+          })
+        : { qty }),
       ...identityChanges(before, values, photographed),
       ...(photo.id && { photoId: photo.id }),
     };
@@ -145,41 +154,38 @@ export default function PartForm({
       dirty={formState.isDirty || Boolean(photo.id)}
       onSave={handleSubmit(save)}
     >
-      {photo.error && (
-        <Banner
-          tone="warning"
-          title={
-            photo.id
-              ? 'The photo is kept, but was not read'
-              : 'No photo was added'
-          }
-          message={photo.error.message}
-        />
-      )}
       <Group
+        header="The old part’s label"
         footer={
           photo.canRead
             ? 'Its number and size are read from the photo. That counts as one scan.'
             : undefined
         }
       >
-        <Row
-          button
-          icon="camera-outline"
-          title="Photograph the old part"
-          busy={photo.isBusy}
-          onPress={() => photo.add(takePhoto)}
-        />
-        <Row
-          button
-          icon="image-outline"
-          title="Choose a photo"
-          disabled={photo.isBusy}
-          onPress={() => photo.add(pickPhotos)}
-        />
+        <AttachRows disabled={photo.isReading} onPick={photo.add} />
+        {photo.isReading && <Row busy title="Reading the label…" />}
       </Group>
-      {!!photoId && <PartPhoto id={photoId} />}
-      <Group footer={part?.template?.whereToFind}>
+      {photo.error && (
+        <Banner
+          tone="warning"
+          title="The photo is kept, but was not read"
+          message={photo.error.message}
+        />
+      )}
+      {!!photoId && (
+        <AttachedPhoto
+          documentId={photoId}
+          label="Photo of the part"
+          aspectRatio={2}
+        />
+      )}
+      <Group
+        footer={
+          part?.template
+            ? `Where to find it: ${part.template.whereToFind}`
+            : undefined
+        }
+      >
         <TextField
           control={control}
           name="description"
@@ -192,17 +198,14 @@ export default function PartForm({
           label="Part number"
           kind="code"
           suggestions={otherCodes}
-          hint={
-            reading?.barcode.value
-              ? `Barcode: ${reading.barcode.value}`
-              : undefined
-          }
+          hint={barcode && `Barcode: ${barcode}`}
           warning={doubt('partNumber')}
         />
         <TextField
           control={control}
           name="size"
           label="Size"
+          placeholder="Such as 16x25x1"
           warning={doubt('size')}
         />
         <TextField control={control} name="maker" label="Maker" kind="name" />

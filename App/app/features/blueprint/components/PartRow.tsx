@@ -14,32 +14,35 @@ import AppText from '@app/components/AppText';
 import Row from '@app/components/Row';
 import { useToday } from '@app/data';
 import useCopy from '@app/hooks/useCopy';
+import { dotted } from '@app/utils/dotted';
 
-import { codeOf, dotted, FIT_TONES } from '../wording';
+import { codeOf, FIT_TONES } from '../wording';
 
 import BuyButton from './BuyButton';
 
 interface Props {
   part: BlueprintPart;
   due?: CalendarDate;
+  canEdit: boolean;
 }
 
-export default function PartRow({ part, due }: Props): ReactElement {
+export default function PartRow({ part, due, canEdit }: Props): ReactElement {
   const navigation = useNavigation();
   const copy = useCopy();
   const today = useToday();
   const { id, assetId, description, partNumber, size, qty, fit } = part;
   const isKnown = isIdentified(part);
-  const missing = part.template?.boughtBySize
-    ? 'Add its size'
-    : 'Add its number';
+  const lacking = part.template?.boughtBySize ? 'size' : 'number';
+  const missing = canEdit ? `Add its ${lacking}` : `No ${lacking} yet`;
+  const timeLeft =
+    due && `${due < today ? '' : 'Due '}${formatTimeLeft(due, today)}`;
   const provenance = dotted(fit && FIT_LABELS[fit], originLabel(part));
   const title = qty > 1 ? `${description} × ${qty}` : description;
   return (
     <Row
       title={title}
       subtitle={isKnown ? undefined : missing}
-      accessibilityLabel={[title, codeOf(part) || missing, provenance]
+      accessibilityLabel={[title, codeOf(part) || missing, provenance, timeLeft]
         .filter(Boolean)
         .join(', ')}
       trailing={isKnown ? <BuyButton purchase={part} /> : undefined}
@@ -60,7 +63,7 @@ export default function PartRow({ part, due }: Props): ReactElement {
       )}
       {!!due && (
         <AppText variant="footnote" tone={due < today ? 'danger' : 'neutral'}>
-          {`${due < today ? '' : 'Due '}${formatTimeLeft(due, today)}`}
+          {timeLeft}
         </AppText>
       )}
     </Row>

@@ -5,11 +5,10 @@ import { twinSuggestions } from '@home-equipment/data/rules/part-suggestions';
 import Button from '@app/components/Button';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { useDeviceQuery } from '@app/data';
+import { listTwinIds, modelName, useDeviceQuery } from '@app/data';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useSave from '../hooks/useSave';
-import { modelName } from '../notes';
 import { codeOf } from '../wording';
 import { acceptSuggestion } from '../writes';
 
@@ -24,9 +23,7 @@ export default function TwinParts({
     ['twinParts', asset.id, model],
     ['asset', 'part'],
     async device => {
-      const assetId = (await device.list('asset'))
-        .filter(other => other.id !== asset.id && modelName(other) === model)
-        .map(other => other.id);
+      const assetId = await listTwinIds(device.sql, asset);
       return assetId.length
         ? device.list('part', { where: { assetId }, orderBy: '-updatedAt' })
         : [];

@@ -1,21 +1,19 @@
-import {
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
-import type {
-  BlueprintPart,
-  ListedFit,
-} from '@home-equipment/data/rules/blueprint';
+import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
-import { type Device, useDevice, useDeviceQuery } from '@app/data';
-
-import { keepNotes, modelName, readNotes } from '../notes';
+import {
+  type Device,
+  fitsNote,
+  modelName,
+  readLoadedFits,
+  useDevice,
+  useDeviceQuery,
+} from '@app/data';
 
 export interface Blueprint {
   asset: Asset;
@@ -24,24 +22,48 @@ export interface Blueprint {
   tasks: LifecycleTask[];
 }
 
-export const BLUEPRINT_TOPICS = ['asset', 'part', 'lifecycleTask'] as const;
+export const BLUEPRINT_TOPICS = [
+  'asset',
+  'part',
+  'lifecycleTask',
+  'notes',
+] as const;
+
+function byAsset<Item extends { assetId: string }>(
+  items: Item[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items)
+    groups.set(item.assetId, [...(groups.get(item.assetId) ?? []), item]);
+  return groups;
+}
+
+export async function readBlueprints(
+  device: Device,
+  assetIds: string[],
+): Promise<Blueprint[]> {
+  const where = { assetId: assetIds };
+  const [assets, stored, tasks, loaded] = await Promise.all([
+    device.list('asset', { where: { id: assetIds } }),
+    device.list('part', { where }).then(byAsset),
+    device.list('lifecycleTask', { where }).then(byAsset),
+    readLoadedFits(device.sql),
+  ]);
+  return assets.map(asset => ({
+    asset,
+    tasks: tasks.get(asset.id) ?? [],
+    parts: blueprintOf(asset, stored.get(asset.id) ?? [], {
+      loadedFits: loaded.get(modelName(asset)),
+      withDismissed: true,
+    }),
+  }));
+}
 
 export async function readBlueprint(
   device: Device,
   assetId: string,
 ): Promise<Blueprint | null> {
-  const asset = await device.get('asset', assetId);
-  if (!asset) return null;
-  const [stored, tasks, loadedFits] = await Promise.all([
-    device.list('part', { where: { assetId } }),
-    device.list('lifecycleTask', { where: { assetId } }),
-    readNotes<ListedFit>(device, `fits:${modelName(asset)}`),
-  ]);
-  return {
-    asset,
-    tasks,
-    parts: blueprintOf(asset, stored, { loadedFits, withDismissed: true }),
-  };
+  return (await readBlueprints(device, [assetId]))[0] ?? null;
 }
 
 export default function useBlueprint(
@@ -55,7 +77,6 @@ export default function useBlueprint(
 /** Fetches the operator's fits for a model, and keeps them for use offline. */
 export function useLoadedFits({ brand, model }: Asset): void {
   const device = useDevice();
-  const queries = useQueryClient();
   const name = modelName({ brand, model });
   useQuery({
     queryKey: ['loadedFits', name],
@@ -65,8 +86,7 @@ export function useLoadedFits({ brand, model }: Asset): void {
       const { fits } = await device.callApi(getLoadedFits, {
         query: { brand, model },
       });
-      await keepNotes(device, `fits:${name}`, fits);
-      await queries.invalidateQueries({ queryKey: ['device', 'blueprint'] });
+      await device.keepNote(fitsNote({ brand, model }), fits);
       return fits;
     },
   });

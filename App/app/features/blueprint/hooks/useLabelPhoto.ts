@@ -8,16 +8,15 @@ import type { PartLabelReading } from '@home-equipment/data/readings';
 import { useDevice, usePropertyAccess } from '@app/data';
 import type { PickedFile } from '@app/modules/pickedFile.types';
 
-type Pick = () => Promise<PickedFile[]>;
-
 interface LabelPhoto {
   /** A kept upload that has no document yet. */
   id: string | undefined;
   reading: PartLabelReading | undefined;
   canRead: boolean;
-  isBusy: boolean;
+  isReading: boolean;
+  /** Why the kept photo was not read. */
   error: Error | null;
-  add(pick: Pick): void;
+  add(files: PickedFile[]): Promise<void>;
 }
 
 /** Keeps a photo of a part, even offline, and has the server read it where the plan allows. */
@@ -28,29 +27,25 @@ export default function useLabelPhoto(
   const device = useDevice();
   const canRead = Boolean(usePropertyAccess(propertyId)?.has('scanning'));
   const [id, setId] = useState<string>();
-  const [reading, setReading] = useState<PartLabelReading>();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, data, isPending, error } = useMutation({
     networkMode: 'always',
-    async mutationFn(picking: ReturnType<Pick>) {
-      const files = await picking;
-      if (!files.length) return;
-      const documentId = await device.uploads.keep(propertyId, files);
-      setId(documentId);
-      if (!canRead) return;
+    async mutationFn(documentId: string) {
       await device.uploads.sendNow(documentId);
       const { fields } = await device.callApi(scanPartLabel, {
         body: { documentId },
       });
-      setReading(fields);
-      onRead(fields);
+      // Brings the new count of scans.
+      device.syncNow().catch(() => undefined);
+      return fields;
     },
+    onSuccess: onRead,
   });
-  return {
-    id,
-    reading,
-    canRead,
-    isBusy: isPending,
-    error,
-    add: pick => mutate(pick()),
-  };
+
+  async function add(files: PickedFile[]): Promise<void> {
+    const documentId = await device.uploads.keep(propertyId, files);
+    setId(documentId);
+    if (canRead) mutate(documentId);
+  }
+
+  return { id, reading: data, canRead, isReading: isPending, error, add };
 }

@@ -1,106 +1,45 @@
 import { useQuery } from '@tanstack/react-query';
 
-import {
-  getManualFindings,
-  type ManualFindings,
-} from '@home-equipment/data/api/blueprint';
-import type { CalendarDate } from '@home-equipment/data/dates';
+import { getManualFindings } from '@home-equipment/data/api/blueprint';
 import type { Document } from '@home-equipment/data/entities/document';
-import { tasksOfPart } from '@home-equipment/data/rules/buying';
-import { formatInterval } from '@home-equipment/data/rules/due';
-import {
-  endsWithName,
-  manualSuggestions,
-} from '@home-equipment/data/rules/part-suggestions';
 
 import {
   useDevice,
   useDeviceQuery,
   usePropertyAccess,
+  useSyncStatus,
   useToday,
-  type Write,
 } from '@app/data';
 
-import { keepNotes, readNotes } from '../notes';
-import { acceptSuggestion } from '../writes';
+import { type ManualOffer, partOffers, taskOffers } from '../manualOffers';
 
 import type { Blueprint } from './useBlueprint';
-
-export interface ManualOffer {
-  key: string;
-  isTask: boolean;
-  title: string;
-  value: string;
-  quote?: string;
-  page: number;
-  writes: Write[];
-}
 
 interface ManualOffers {
   /** Why there is nothing to show yet. */
   waiting: string | null;
   open: ManualOffer[];
-  rejectedCount: number;
-  reject(offer: ManualOffer): Promise<void>;
-  restoreRejected(): Promise<void>;
+  rejected: ManualOffer[];
+  setRejected(keys: string[], isRejected: boolean): Promise<void>;
 }
 
 const POLL_MS = 3000;
-
-/** The maker's interval for replacing a part takes the place of a typical one. */
-function taskOffers(
-  { asset, parts, tasks }: Blueprint,
-  { intervals }: ManualFindings,
-  today: CalendarDate,
-): ManualOffer[] {
-  return intervals.flatMap(({ title, intervalDays, page, quote }) => {
-    const part = /^(replace|change)\b/i.test(title)
-      ? parts.find(one => one.slot && endsWithName(title, one))
-      : undefined;
-    const alike = [
-      ...tasks.filter(task => task.title === title),
-      ...(part ? tasksOfPart(part, tasks) : []),
-    ];
-    if (alike.some(task => task.source !== 'typical')) return [];
-    const fields = { intervalDays, source: 'oem' } as const;
-    const write: Write = alike[0]
-      ? { action: 'update', type: 'lifecycleTask', id: alike[0].id, fields }
-      : {
-          action: 'create',
-          type: 'lifecycleTask',
-          fields: {
-            ...fields,
-            propertyId: asset.propertyId,
-            assetId: asset.id,
-            title,
-            partSlot: part?.slot,
-            trackedFrom: today,
-          },
-        };
-    const value = formatInterval(intervalDays);
-    return {
-      key: `task:${title}`,
-      isTask: true,
-      title,
-      value,
-      quote,
-      page,
-      writes: [write],
-    };
-  });
-}
 
 export default function useManualOffers(
   blueprint: Blueprint,
   manual: Document,
 ): ManualOffers {
-  const { asset, parts } = blueprint;
+  const { asset } = blueprint;
   const device = useDevice();
   const today = useToday();
-  const hasTasks = usePropertyAccess(asset.propertyId)?.has('automaticTasks');
-  const note = `rejected:${manual.id}`;
-  const { data: rejected = [], refetch } = useDeviceQuery([note], [], () =>
-    readNotes<string>(device, note),
+  const access = usePropertyAccess(asset.propertyId);
+  const { isOffline } = useSyncStatus();
+  // Rejections sync with the manual. Those of a user who may not change it stay on the device.
+  const note = `blueprint:rejected:${manual.id}` as const;
+  const { data: rejectedHere = [] } = useDeviceQuery(
+    [note],
+    ['notes'],
+    async () => (await device.readNote<string[]>(note)) ?? [],
   );
   const { data: findings, error } = useQuery({
     queryKey: ['manualFindings', manual.id, manual.fileKey, asset.model],
@@ -116,24 +55,40 @@ export default function useManualOffers(
     },
   });
 
-  const offers: ManualOffer[] = findings
+  const offers = findings
     ? [
-        ...manualSuggestions(parts, manual.id, findings).map(suggestion => ({
-          key: suggestion.key,
-          isTask: false,
-          title: suggestion.name.description,
-          value: suggestion.fields.partNumber ?? suggestion.fields.size ?? '',
-          page: suggestion.page ?? 1,
-          writes: acceptSuggestion(asset, suggestion),
-        })),
-        ...(hasTasks ? taskOffers(blueprint, findings, today) : []),
+        ...partOffers(blueprint, manual.id, findings),
+        ...(access?.has('automaticTasks')
+          ? taskOffers(blueprint, findings, today)
+          : []),
       ]
     : [];
-  const open = offers.filter(offer => !rejected.includes(offer.key));
+  const rejectedKeys = new Set([
+    ...rejectedHere,
+    ...(manual.rejectedOffers ?? []),
+  ]);
 
-  async function keepRejected(keys: string[]): Promise<void> {
-    await keepNotes(device, note, keys);
-    await refetch();
+  async function setRejected(
+    keys: string[],
+    isRejected: boolean,
+  ): Promise<void> {
+    const apply = (
+      before: string[] | null | undefined,
+      isAdding: boolean,
+    ): string[] => [
+      ...(before ?? []).filter(key => !keys.includes(key)),
+      ...(isAdding ? keys : []),
+    ];
+    const isShared = !!access?.can('update', 'document', manual);
+    await device.keepNote(
+      note,
+      apply(await device.readNote<string[]>(note), isRejected && !isShared),
+    );
+    if (!isShared) return;
+    const latest = await device.get('document', manual.id);
+    await device.update('document', manual.id, {
+      rejectedOffers: apply(latest?.rejectedOffers, isRejected),
+    });
   }
 
   function whyWaiting(): string | null {
@@ -141,14 +96,14 @@ export default function useManualOffers(
     if (manual.problem)
       return `It cannot be read: the file is ${manual.problem}.`;
     if (!manual.fileKey) return 'It will be read once it has been uploaded.';
+    if (isOffline) return 'Its part numbers need a connection.';
     return error?.message ?? 'Reading it for part numbers…';
   }
 
   return {
     waiting: whyWaiting(),
-    open,
-    rejectedCount: offers.length - open.length,
-    reject: offer => keepRejected([...rejected, offer.key]),
-    restoreRejected: () => keepRejected([]),
+    open: offers.filter(offer => !rejectedKeys.has(offer.key)),
+    rejected: offers.filter(offer => rejectedKeys.has(offer.key)),
+    setRejected,
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import EmptyState from '@app/components/EmptyState';
 import FormModal from '@app/components/FormModal';
+import Gone from '@app/components/Gone';
 import type { ScreenProps } from '@app/utils/screens';
 
 import PartForm from '../components/PartForm';
@@ -16,10 +16,7 @@ export default function EditPartScreen({
     return <PartForm asset={blueprint.asset} part={part} />;
   return (
     <FormModal title="Part" loading={isPending}>
-      <EmptyState
-        title="Part not found"
-        message="It was deleted, or is no longer shared with you."
-      />
+      <Gone what="part" />
     </FormModal>
   );
 }

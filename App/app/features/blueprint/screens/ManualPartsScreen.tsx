@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import Gone from '@app/components/Gone';
+import Page from '@app/components/Page';
 import { useRecord } from '@app/data';
 import type { ScreenProps } from '@app/utils/screens';
 
-import GonePage from '../components/GonePage';
 import ManualOffers from '../components/ManualOffers';
 import useBlueprint from '../hooks/useBlueprint';
 
@@ -14,10 +15,9 @@ export default function ManualPartsScreen({
   const manual = useRecord('document', params.documentId);
   if (!blueprint.data || !manual.data)
     return (
-      <GonePage
-        what="Manual"
-        loading={blueprint.isPending || manual.isPending}
-      />
+      <Page title="Manual" loading={blueprint.isPending || manual.isPending}>
+        <Gone what="manual" />
+      </Page>
     );
   return <ManualOffers blueprint={blueprint.data} manual={manual.data} />;
 }

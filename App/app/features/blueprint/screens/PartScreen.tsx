@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import Gone from '@app/components/Gone';
+import Page from '@app/components/Page';
 import type { ScreenProps } from '@app/utils/screens';
 
-import GonePage from '../components/GonePage';
 import PartDetails from '../components/PartDetails';
 import useBlueprint from '../hooks/useBlueprint';
 
@@ -11,6 +12,11 @@ export default function PartScreen({
 }: ScreenProps<'Part'>): ReactElement {
   const { data: blueprint, isPending } = useBlueprint(params.assetId);
   const part = blueprint?.parts.find(one => one.id === params.partId);
-  if (!blueprint || !part) return <GonePage what="Part" loading={isPending} />;
+  if (!blueprint || !part)
+    return (
+      <Page title="Part" loading={isPending}>
+        <Gone what="part" />
+      </Page>
+    );
   return <PartDetails {...blueprint} part={part} />;
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { addDays } from '@home-equipment/data/dates';
+import { addDays, type CalendarDate } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import { FIT_LABELS, isIdentified } from '@home-equipment/data/rules/blueprint';
 import {
@@ -20,16 +20,18 @@ import Row from '@app/components/Row';
 import SegmentedTabs from '@app/components/SegmentedTabs';
 import {
   type Device,
+  listDueTasks,
   useDeviceQuery,
   useProperties,
   useToday,
 } from '@app/data';
 import usePending from '@app/hooks/usePending';
 import { shareText } from '@app/modules/share';
+import { dotted } from '@app/utils/dotted';
 
 import BuyButton from '../components/BuyButton';
-import { BLUEPRINT_TOPICS, readBlueprint } from '../hooks/useBlueprint';
-import { codeOf, dotted } from '../wording';
+import { BLUEPRINT_TOPICS, readBlueprints } from '../hooks/useBlueprint';
+import { codeOf } from '../wording';
 
 const TITLE = 'Shopping list';
 const HORIZONS = [
@@ -38,23 +40,23 @@ const HORIZONS = [
   { value: '365', label: '1 year' },
 ];
 
-async function readScheduledParts(device: Device): Promise<DuePart[]> {
-  const partTasks = (await device.list('lifecycleTask')).filter(
-    task => task.partId || task.partSlot,
+/** A fleet can need one filter in a thousand places. */
+const MOST_NEEDS_SHOWN = 5;
+
+async function readDueParts(
+  device: Device,
+  until: CalendarDate,
+): Promise<DuePart[]> {
+  const assetIds = (await listDueTasks(device.sql, { until }))
+    .filter(({ task }) => task.partId || task.partSlot)
+    .map(({ asset }) => asset.id);
+  const blueprints = await readBlueprints(device, [...new Set(assetIds)]);
+  return blueprints.flatMap(({ asset, parts, tasks }) =>
+    parts.flatMap(part => {
+      const due = partDueAt(part, asset, tasks);
+      return due && due <= until && !part.dismissed ? { part, asset, due } : [];
+    }),
   );
-  const blueprints = await Promise.all(
-    [...new Set(partTasks.map(task => task.assetId))].map(id =>
-      readBlueprint(device, id),
-    ),
-  );
-  return blueprints
-    .filter(blueprint => blueprint !== null)
-    .flatMap(({ asset, parts, tasks }) =>
-      parts.flatMap(part => {
-        const due = partDueAt(part, asset, tasks);
-        return due && !part.dismissed ? { part, asset, due } : [];
-      }),
-    );
 }
 
 export default function ShoppingListScreen(): ReactElement {
@@ -62,13 +64,13 @@ export default function ShoppingListScreen(): ReactElement {
   const today = useToday();
   const properties = useProperties();
   const [days, setDays] = useState('30');
-  const { data = [], isPending } = useDeviceQuery(
-    ['blueprint', 'scheduled'],
-    BLUEPRINT_TOPICS,
-    readScheduledParts,
-  );
   const until = addDays(today, Number(days));
-  const lines = shoppingList(data.filter(({ due }) => due <= until));
+  const { data = [], isPending } = useDeviceQuery(
+    ['blueprint', 'due', until],
+    BLUEPRINT_TOPICS,
+    device => readDueParts(device, until),
+  );
+  const lines = shoppingList(data);
   const share = usePending(() => shareText(shoppingText(lines), TITLE));
   const placeOf = ({ asset }: DuePart): string | undefined =>
     properties.length > 1
@@ -121,7 +123,7 @@ export default function ShoppingListScreen(): ReactElement {
           }
         >
           {isIdentified(line) && <AppText mono>{codeOf(line)}</AppText>}
-          {line.needs.map(need => (
+          {line.needs.slice(0, MOST_NEEDS_SHOWN).map(need => (
             <AppText
               key={need.part.id}
               variant="footnote"
@@ -135,6 +137,11 @@ export default function ShoppingListScreen(): ReactElement {
               )}
             </AppText>
           ))}
+          {line.needs.length > MOST_NEEDS_SHOWN && (
+            <AppText variant="footnote" tone="neutral">
+              {`and ${line.needs.length - MOST_NEEDS_SHOWN} more`}
+            </AppText>
+          )}
         </Row>
       )}
       empty={

@@ -11,6 +11,7 @@ import useConfirm from '@app/hooks/useConfirm';
 import useToast from '@app/hooks/useToast';
 import { shareFile } from '@app/modules/share';
 
+import { roleOf } from '../roleOf';
 import { titleOf } from '../wording';
 
 interface DocumentMenu {
@@ -40,9 +41,10 @@ export default function useDocumentMenu(
   }
 
   async function remove(document: Document): Promise<void> {
+    const role = await roleOf(device, document);
     const isSure = await confirm({
       title: `Delete “${titleOf(document)}”?`,
-      message: 'Its file is deleted for everyone. This cannot be undone.',
+      message: `${role ? `This is ${role}. ` : ''}It is deleted for everyone. This cannot be undone.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

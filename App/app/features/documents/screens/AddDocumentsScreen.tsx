@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
 import { countOf } from '@home-equipment/data/words';
 
 import ActionButton from '@app/components/ActionButton';
@@ -13,19 +16,13 @@ import TextField from '@app/components/TextField';
 import { useDevice, useRecord, type Write } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
-import { pickPhotos, takePhoto } from '@app/modules/camera';
-import { pickDocuments } from '@app/modules/filePicker';
-import type { PickedFile } from '@app/modules/pickedFile.types';
 import type { ScreenProps } from '@app/utils/screens';
 
-import { canCombine, type Draft, draftOf, isPhoto } from '../drafts';
+import AttachRows from '../components/AttachRows';
+import { canCombine, draftOf, draftSchema, isPhoto } from '../drafts';
 import { formatSize, KIND_OPTIONS } from '../wording';
 
-const SOURCES = [
-  { title: 'Take a photo', icon: 'camera-outline', pick: takePhoto },
-  { title: 'Choose photos', icon: 'image-multiple-outline', pick: pickPhotos },
-  { title: 'Choose files', icon: 'folder-outline', pick: pickDocuments },
-] as const;
+const schema = z.object({ drafts: draftSchema.array(), asOne: z.boolean() });
 
 export default function AddDocumentsScreen({
   route,
@@ -35,24 +32,20 @@ export default function AddDocumentsScreen({
   const toast = useToast();
   const { data: asset } = useRecord('asset', route.params.assetId);
   const { control, handleSubmit } = useForm({
-    defaultValues: { drafts: [] as Draft[], asOne: false },
+    resolver: zodResolver(schema),
+    defaultValues: { drafts: [], asOne: false },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'drafts' });
   const isOne = useWatch({ control, name: 'asOne' }) && canCombine(fields);
 
-  function add(picking: Promise<PickedFile[]>): void {
-    picking.then(
-      files => append(files.map(draftOf), { shouldFocus: false }),
-      (error: Error) => toast(error.message, { tone: 'danger' }),
-    );
-  }
+  const drafts = useWatch({ control, name: 'drafts' });
 
-  const save = handleSubmit(async ({ drafts }) => {
+  const save = handleSubmit(async ({ drafts: valid }) => {
     if (!asset) throw new Error('This asset has been deleted.');
     const { id: assetId, propertyId } = asset;
     const writes: Write[] = [];
-    for (const { file, title, kind } of isOne ? drafts.slice(0, 1) : drafts) {
-      const files = isOne ? drafts.map(draft => draft.file) : [file];
+    for (const { file, title, kind } of isOne ? valid.slice(0, 1) : valid) {
+      const files = isOne ? valid.map(draft => draft.file) : [file];
       writes.push({
         action: 'create',
         type: 'document',
@@ -92,15 +85,11 @@ export default function AddDocumentsScreen({
       onSave={save}
     >
       <Group footer="PDF, JPEG, PNG, WebP or HEIC. With no signal, files wait on this device and are sent later.">
-        {SOURCES.map(({ title, icon, pick }) => (
-          <Row
-            key={title}
-            button
-            title={title}
-            icon={icon}
-            onPress={() => add(pick({ multiple: true }))}
-          />
-        ))}
+        <AttachRows
+          takesFiles
+          multiple
+          onPick={files => append(files.map(draftOf), { shouldFocus: false })}
+        />
       </Group>
       {canCombine(fields) && (
         <Group>
@@ -118,12 +107,18 @@ export default function AddDocumentsScreen({
             control={control}
             name={`drafts.${index}.title`}
             label="Title"
+            placeholder="Optional"
           />
           <ChoiceField
             control={control}
             name={`drafts.${index}.kind`}
             label="Kind"
             options={KIND_OPTIONS}
+            hint={
+              drafts[index]?.kind === 'receipt'
+                ? 'This keeps the file only. To count its cost, use Add receipt under Service.'
+                : undefined
+            }
           />
         </Group>
       ))}

@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { Document } from '@home-equipment/data/entities/document';
 
 import EmptyState from '@app/components/EmptyState';
+import Gone from '@app/components/Gone';
 import Page from '@app/components/Page';
 import ZoomablePhoto from '@app/components/ZoomablePhoto';
 import { OfflineError, useDocumentFile, useRecord } from '@app/data';
 import PdfView from '@app/modules/PdfView';
 import type { ScreenProps } from '@app/utils/screens';
 
-import DocumentGone from '../components/DocumentGone';
 import PageBar from '../components/PageBar';
 import useDocumentMenu from '../hooks/useDocumentMenu';
 import { titleOf } from '../wording';
@@ -29,7 +29,7 @@ export default function DocumentScreen({
     );
   return (
     <Page title="Document" largeTitle={false} loading={isPending}>
-      <DocumentGone />
+      <Gone what="document" />
     </Page>
   );
 }

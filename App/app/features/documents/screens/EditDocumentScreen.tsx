@@ -1,76 +1,87 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { assetTitle } from '@home-equipment/data/entities/asset';
-import type { Document } from '@home-equipment/data/entities/document';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { changedFields } from '@home-equipment/data/edits';
+import {
+  type Document,
+  document as documentEntity,
+} from '@home-equipment/data/entities/document';
 
 import ChoiceField from '@app/components/ChoiceField';
+import FormLoader from '@app/components/FormLoader';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
-import { useCount, useDevice, useRecord, useRecords } from '@app/data';
+import { useDevice } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import type { ScreenProps } from '@app/utils/screens';
 
-import DocumentGone from '../components/DocumentGone';
+import useAssetOptions from '../hooks/useAssetOptions';
+import { roleOf } from '../roleOf';
 import { KIND_OPTIONS } from '../wording';
 
 const TITLE = 'Edit document';
+const schema = documentEntity.input.pick({
+  title: true,
+  kind: true,
+  assetId: true,
+});
+
+interface Edited {
+  document: Document;
+  /** Moved away from what it belongs to, it would be deleted with the wrong asset. */
+  role: string | null;
+}
 
 export default function EditDocumentScreen({
   route,
 }: ScreenProps<'EditDocument'>): ReactElement {
-  const { data, isPending } = useRecord('document', route.params.documentId);
-  if (data) return <DocumentForm document={data} />;
+  const device = useDevice();
+
+  async function load(): Promise<Edited | null> {
+    const document = await device.get('document', route.params.documentId);
+    return document && { document, role: await roleOf(device, document) };
+  }
+
   return (
-    <FormModal title={TITLE} loading={isPending} saveDisabled>
-      <DocumentGone />
-    </FormModal>
+    <FormLoader title={TITLE} load={load}>
+      {edited => <DocumentForm {...edited} />}
+    </FormLoader>
   );
 }
 
-function DocumentForm({ document }: { document: Document }): ReactElement {
-  const { id, propertyId, title, kind, assetId } = document;
+function DocumentForm({ document, role }: Edited): ReactElement {
   const device = useDevice();
   const leave = useLeave();
-  const { data: assets = [] } = useRecords('asset', { where: { propertyId } });
-  const isOfReceipt = !!useCount('receipt', { documentId: id }).data;
+  const assetOptions = useAssetOptions(document.propertyId);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { title, kind, assetId },
+    resolver: zodResolver(schema),
+    defaultValues: document,
   });
-  const { isDirty, dirtyFields } = formState;
 
   const save = handleSubmit(async values => {
-    await device.update('document', id, {
-      ...(dirtyFields.title && { title: values.title }),
-      ...(dirtyFields.kind && { kind: values.kind }),
+    const changes = changedFields('document', document, values);
+    await device.update('document', document.id, {
+      ...changes,
       // Its service entry stays with the asset that it leaves.
-      ...(dirtyFields.assetId && {
-        assetId: values.assetId,
-        serviceEntryId: null,
-      }),
+      ...('assetId' in changes && { serviceEntryId: null }),
     });
     leave();
   });
 
-  const assetOptions = assets
-    .map(asset => ({
-      value: asset.id,
-      label: [assetTitle(asset), asset.place].filter(Boolean).join(' · '),
-    }))
-    .sort((one, other) => one.label.localeCompare(other.label));
-
   return (
-    <FormModal title={TITLE} dirty={isDirty} onSave={save}>
+    <FormModal title={TITLE} dirty={formState.isDirty} onSave={save}>
       <Group
         footer={
-          isOfReceipt
-            ? 'This file belongs to a receipt. To move it, edit the receipt.'
+          role
+            ? `This is ${role}, so it stays with it.`
             : 'Choose another asset to move the document there.'
         }
       >
         <TextField control={control} name="title" label="Title" />
-        {!isOfReceipt && (
+        {!role && (
           <>
             <ChoiceField
               control={control}

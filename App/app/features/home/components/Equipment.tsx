@@ -43,7 +43,7 @@ export default function Equipment({ propertyId, canAdd }: Props): ReactElement {
             onPress={() => navigation.navigate('Scanner')}
           />
           <Button
-            label="Add by hand"
+            label="Enter manually"
             variant="secondary"
             onPress={() => navigation.navigate('EditAsset')}
           />

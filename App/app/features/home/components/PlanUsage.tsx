@@ -2,17 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Owner } from '@home-equipment/data/entities/account';
-import {
-  PLAN_LIMITS,
-  PLAN_NAMES,
-  trialDaysLeft,
-} from '@home-equipment/data/rules/plans';
+import { PLAN_NAMES, trialDaysLeft } from '@home-equipment/data/rules/plans';
 import { countOf } from '@home-equipment/data/words';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import UsageMeter from '@app/components/UsageMeter';
 import { type Access, useNow } from '@app/data';
+import { ScanUsage } from '@app/features/scanner';
 
 function standingOf(
   owner: Owner,
@@ -34,7 +30,7 @@ export default function PlanUsage({
 }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const limits = PLAN_LIMITS[owner.plan];
+
   const isOwner = role === 'owner';
   return (
     <Group
@@ -45,17 +41,7 @@ export default function PlanUsage({
         {...standingOf(owner, now)}
         onPress={isOwner ? () => navigation.navigate('Plans') : undefined}
       />
-      <UsageMeter
-        label="AI assets"
-        used={owner.usage.aiAssets}
-        limit={limits.aiAssets}
-      />
-      <UsageMeter
-        label="Scans"
-        used={owner.usage.scans}
-        limit={limits.scans}
-        hint={owner.plan === 'free' ? undefined : 'Renews on the 1st'}
-      />
+      <ScanUsage owner={owner} />
     </Group>
   );
 }

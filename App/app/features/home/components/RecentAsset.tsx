@@ -8,19 +8,20 @@ import {
 } from '@home-equipment/data/entities/asset';
 
 import Row from '@app/components/Row';
+import { usePhotoUri } from '@app/features/documents';
 import { MODULE_LOOKS } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 
 export default function RecentAsset({ asset }: { asset: Asset }): ReactElement {
   const navigation = useNavigation();
-  const facts = [asset.model, asset.place].filter(
-    fact => fact && fact !== UNKNOWN,
-  );
+
   return (
     <Row
       {...MODULE_LOOKS[asset.module]}
       title={assetTitle(asset)}
-      subtitle={facts.join(' · ')}
-      lines={1}
+      subtitle={dotted(asset.model !== UNKNOWN && asset.model, asset.place)}
+      lines={2}
+      thumbnail={usePhotoUri(asset.nameplatePhotoId, 'thumbnail')}
       onPress={() => navigation.navigate('Asset', { assetId: asset.id })}
     />
   );

@@ -6,14 +6,13 @@ import type { Action } from '@app/components/types';
 import { useCurrentProperty, useDevice, useProperties } from '@app/data';
 import { useDeclineSignInLinks } from '@app/features/auth';
 import { SearchResults } from '@app/features/search';
-import useToast from '@app/hooks/useToast';
 
 import Overview from '../components/Overview';
 
 export default function HomeScreen(): ReactElement | null {
   const navigation = useNavigation();
   const device = useDevice();
-  const toast = useToast();
+
   const property = useCurrentProperty();
   const hasSeveral = useProperties().length > 1;
   const [query, setQuery] = useState('');
@@ -35,11 +34,7 @@ export default function HomeScreen(): ReactElement | null {
         placeholder: 'Search equipment, parts, manuals',
       }}
       actions={hasSeveral ? [switcher] : []}
-      onRefresh={() =>
-        device
-          .syncNow()
-          .catch((error: Error) => toast(error.message, { tone: 'danger' }))
-      }
+      onRefresh={() => device.syncNow()}
     >
       {query.trim() ? (
         <SearchResults query={query} propertyId={property.id} />

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 
@@ -7,6 +6,7 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecords } from '@app/data';
 
+import AddReceiptRow from './AddReceiptRow';
 import ReceiptRow from './ReceiptRow';
 
 const STEP = 10;
@@ -16,12 +16,11 @@ export default function AssetReceipts({
 }: {
   asset: Asset;
 }): ReactElement {
-  const navigation = useNavigation();
   const [shown, setShown] = useState(STEP);
   const access = usePropertyAccess(propertyId);
   const { data: receipts = [], isPending } = useRecords(
     'receipt',
-    { where: { assetId }, orderBy: '-date', limit: shown + 1 },
+    { where: { assetId }, orderBy: ['-date', '-createdAt'], limit: shown + 1 },
     { keepPrevious: true },
   );
   return (
@@ -37,14 +36,7 @@ export default function AssetReceipts({
         />
       )}
       {access?.can('create', 'receipt') && (
-        <Row
-          button
-          icon="plus"
-          title="Add receipt"
-          onPress={() =>
-            navigation.navigate('EditReceipt', { propertyId, assetId })
-          }
-        />
+        <AddReceiptRow propertyId={propertyId} assetId={assetId} />
       )}
     </Group>
   );

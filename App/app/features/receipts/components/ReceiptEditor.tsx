@@ -5,7 +5,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 
 import { formatDate } from '@home-equipment/data/dates';
-import { assetTitle } from '@home-equipment/data/entities/asset';
 import {
   type Receipt,
   receipt,
@@ -23,7 +22,8 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import SwitchField from '@app/components/SwitchField';
 import TextField from '@app/components/TextField';
-import { useDevice, usePropertyAccess, useRecords, useToday } from '@app/data';
+import { useDevice, usePropertyAccess, useToday } from '@app/data';
+import { useAssetOptions } from '@app/features/documents';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
@@ -61,7 +61,7 @@ export default function ReceiptEditor({
   const today = useToday();
   const access = usePropertyAccess(propertyId);
   const [id] = useState(() => saved?.id ?? newId());
-  const { data: assets = [] } = useRecords('asset', { where: { propertyId } });
+  const assetOptions = useAssetOptions(propertyId);
   const form = useForm({
     resolver: zodResolver(receipt.input),
     defaultValues: saved ?? {
@@ -108,7 +108,10 @@ export default function ReceiptEditor({
   const saveThen = (next?: () => void) =>
     form.handleSubmit(async values => {
       if (!(await isWanted(values))) return;
-      await device.write(writesToSave(id, values, saved));
+      const file = saved?.documentId
+        ? await device.get('document', saved.documentId)
+        : null;
+      await device.write(writesToSave(id, values, saved, file));
       leave(next);
     });
   const startEntry = usePending(
@@ -171,12 +174,7 @@ export default function ReceiptEditor({
           name="assetId"
           label="For"
           noneLabel={saved?.formerAssetName ?? 'The property'}
-          options={assets
-            .map(one => ({
-              value: one.id,
-              label: [assetTitle(one), one.place].filter(Boolean).join(', '),
-            }))
-            .sort((a, b) => a.label.localeCompare(b.label))}
+          options={assetOptions}
           disabled={disabled}
         />
         <ChoiceField

@@ -4,23 +4,16 @@ import type { ReactElement } from 'react';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { useDevice, useUploadStatus } from '@app/data';
-import useToast from '@app/hooks/useToast';
-import { pickPhotos, takePhoto } from '@app/modules/camera';
-import { pickDocuments } from '@app/modules/filePicker';
-import type { PickedFile } from '@app/modules/pickedFile.types';
-
-import AttachmentThumbnail from './AttachmentThumbnail';
-
-const SOURCES = [
-  { title: 'Take photo', icon: 'camera', pick: takePhoto },
-  { title: 'Choose photo', icon: 'image', pick: pickPhotos },
-  { title: 'Choose file', icon: 'file-pdf-box', pick: pickDocuments },
-] as const;
+import {
+  AttachedPhoto,
+  AttachRows,
+  usePhotoUri,
+} from '@app/features/documents';
 
 interface Props {
   propertyId: string;
   documentId: string | null;
-  /** Only a saved document can be opened. */
+  /** Only a saved document opens in the viewer, which also shows PDFs. */
   isSaved: boolean;
   isReading: boolean;
   disabled: boolean;
@@ -39,42 +32,49 @@ export default function ReceiptFile({
 }: Props): ReactElement | null {
   const navigation = useNavigation();
   const device = useDevice();
-  const toast = useToast();
+  const hasPicture = !!usePhotoUri(documentId, 'display');
   const upload = useUploadStatus(documentId);
-
-  async function attach(pick: () => Promise<PickedFile[]>): Promise<void> {
-    try {
-      const files = await pick();
-      if (files.length) onChange(await device.uploads.keep(propertyId, files));
-    } catch (error) {
-      toast((error as Error).message, { tone: 'danger' });
-    }
-  }
 
   if (!documentId) {
     return disabled ? null : (
       <Group footer={footer}>
-        {SOURCES.map(({ pick, ...row }) => (
-          <Row key={row.title} button {...row} onPress={() => attach(pick)} />
-        ))}
+        <AttachRows
+          takesFiles
+          onPick={async files =>
+            onChange(await device.uploads.keep(propertyId, files))
+          }
+        />
       </Group>
     );
   }
-  const open = () => navigation.navigate('Document', { documentId });
-  const unsavedTitle = isReading ? 'Reading the receipt…' : 'Receipt attached';
+  const open = isSaved
+    ? () => navigation.navigate('Document', { documentId })
+    : undefined;
+  const refusal = upload?.state === 'refused' ? upload.message : undefined;
   return (
-    <Group>
-      <Row
-        title={isSaved ? 'View receipt' : unsavedTitle}
-        subtitle={upload?.state === 'refused' ? upload.message : undefined}
-        tone="danger"
-        busy={isReading}
-        leading={<AttachmentThumbnail documentId={documentId} />}
-        onPress={isSaved ? open : undefined}
-      />
-      {!disabled && (
-        <Row button title="Remove file" onPress={() => onChange(null)} />
+    <>
+      {hasPicture && (
+        <AttachedPhoto
+          documentId={documentId}
+          label="Receipt photo"
+          onPress={open}
+        />
       )}
-    </Group>
+      <Group>
+        {(!hasPicture || isReading || !!refusal) && (
+          <Row
+            icon="file-document"
+            title={isReading ? 'Reading the receipt…' : 'Receipt attached'}
+            subtitle={refusal}
+            tone="danger"
+            busy={isReading}
+            onPress={open}
+          />
+        )}
+        {!disabled && (
+          <Row button title="Remove file" onPress={() => onChange(null)} />
+        )}
+      </Group>
+    </>
   );
 }

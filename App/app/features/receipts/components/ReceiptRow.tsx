@@ -6,8 +6,8 @@ import type { Receipt } from '@home-equipment/data/entities/receipt';
 import { formatCents } from '@home-equipment/data/money';
 
 import Row, { type RowProps } from '@app/components/Row';
-
-import AttachmentThumbnail from './AttachmentThumbnail';
+import { AttachmentThumbnail } from '@app/features/documents';
+import { dotted } from '@app/utils/dotted';
 
 interface Props extends Partial<RowProps> {
   receipt: Receipt;
@@ -20,16 +20,17 @@ export default function ReceiptRow({
   ...row
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const facts = [
-    formatDate(receipt.date),
-    assetName,
-    receipt.totalCents < 0 && 'Refund',
-    receipt.isImprovement && 'Improvement',
-  ];
+
   return (
     <Row
       title={receipt.vendor}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      lines={2}
+      subtitle={dotted(
+        formatDate(receipt.date),
+        assetName,
+        receipt.totalCents < 0 && 'Refund',
+        receipt.isImprovement && 'Improvement',
+      )}
       detail={formatCents(receipt.totalCents)}
       leading={<AttachmentThumbnail documentId={receipt.documentId} />}
       onPress={() =>

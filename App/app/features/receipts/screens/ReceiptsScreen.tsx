@@ -20,9 +20,15 @@ export default function ReceiptsScreen({
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const access = usePropertyAccess(propertyId);
-  const where = { propertyId };
-  const { data: all } = useRecords('receipt', { where, orderBy: '-date' });
-  const { data: assets = [] } = useRecords('asset', { where });
+  const { data: all } = useRecords('receipt', {
+    where: { propertyId },
+    orderBy: ['-date', '-createdAt'],
+  });
+  const { data: assets = [] } = useRecords(
+    'asset',
+    { where: { id: [...new Set(all?.flatMap(one => one.assetId ?? []))] } },
+    { keepPrevious: true },
+  );
 
   const names = new Map(assets.map(one => [one.id, assetTitle(one)]));
   const assetNameOf = (receipt: Receipt) =>
@@ -34,6 +40,7 @@ export default function ReceiptsScreen({
       .toLowerCase()
       .includes(wanted),
   );
+  const canAdd = access?.can('create', 'receipt');
   const add = {
     label: 'Add receipt',
     icon: 'plus',
@@ -45,7 +52,7 @@ export default function ReceiptsScreen({
       title="Receipts"
       loading={!all}
       search={{ value: search, onChange: setSearch }}
-      actions={access?.can('create', 'receipt') ? [add] : []}
+      actions={canAdd ? [add] : []}
       sections={spendingOf([], receipts).byYear.map(({ year, cents }) => ({
         key: year,
         header: `${year} · ${formatCents(cents)}`,
@@ -62,8 +69,9 @@ export default function ReceiptsScreen({
           message={
             wanted
               ? 'Try a vendor, an asset or an amount.'
-              : 'Tap + to keep a receipt or an invoice for this property.'
+              : 'Receipts and invoices for this property are kept here.'
           }
+          action={canAdd && !wanted ? add : undefined}
         />
       }
     />

@@ -17,7 +17,7 @@ const TITLES: Record<Obstacle['kind'], string> = {
 };
 
 const MESSAGES: Partial<Record<Obstacle['kind'], string>> = {
-  offline: 'A photo can be read later, from its asset’s card.',
+  offline: 'The photo can be read later, from the asset’s card.',
   noPlate:
     'Move closer, so that the label fills the picture. No scan was used.',
 };

@@ -2,8 +2,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import Banner from '@app/components/Banner';
 import FormModal from '@app/components/FormModal';
+import Gone from '@app/components/Gone';
 import { useDevice, useProperties, useRecord } from '@app/data';
-import { AssetForm, useNameplateUri } from '@app/features/assets';
+import { AssetForm } from '@app/features/assets';
+import { usePhotoUri } from '@app/features/documents';
 import type { ScreenProps } from '@app/utils/screens';
 
 import ObstacleBanner from '../components/ObstacleBanner';
@@ -13,15 +15,17 @@ import useReadPlate from '../hooks/useReadPlate';
 import { proposalFrom } from '../proposal';
 import type { Outcome } from '../types';
 
+const TITLE = 'Read this photo';
+
 /** Reads the photo of an asset that was typed in, and proposes what is missing. */
 export default function ReadPhotoScreen({
   route,
 }: ScreenProps<'ReadPhoto'>): ReactElement {
   const device = useDevice();
-  const { data: asset } = useRecord('asset', route.params.assetId);
+  const { data: asset, isPending } = useRecord('asset', route.params.assetId);
   const property = useProperties().find(one => one.id === asset?.propertyId);
   const photoId = asset?.nameplatePhotoId;
-  const uri = useNameplateUri(photoId, 'display');
+  const uri = usePhotoUri(photoId, 'display');
   const { step, read } = useReadPlate();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const hasStarted = useRef(false);
@@ -50,13 +54,20 @@ export default function ReadPhotoScreen({
         scan={outcome.scan}
         proposed={proposalFrom(outcome.scan.fields, asset)}
         banner={
-          <Banner message="Empty fields are filled in from the photo. Where it differs from what you typed, tap its reading to take it." />
+          <Banner message="Empty fields are filled in from the photo. What you typed stays, with the photo’s reading under it." />
         }
       />
     );
   }
+  if (!photoId) {
+    return (
+      <FormModal title={TITLE} loading={isPending}>
+        <Gone what={asset ? 'photo' : 'asset'} />
+      </FormModal>
+    );
+  }
   return (
-    <FormModal title="Read this photo">
+    <FormModal title={TITLE}>
       <Viewfinder uri={uri} isReading={!!step} />
       {step && <ReadingProgress step={step} photoId={photoId} />}
       {property && outcome?.obstacle && (

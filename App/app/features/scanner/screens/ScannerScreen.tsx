@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Property } from '@home-equipment/data/entities/property';
-import { PLAN_LIMITS, scanRefusal } from '@home-equipment/data/rules/plans';
+import { scanRefusal } from '@home-equipment/data/rules/plans';
 
 import AppText from '@app/components/AppText';
 import Block from '@app/components/Block';
@@ -11,7 +11,6 @@ import ButtonBar from '@app/components/ButtonBar';
 import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
-import UsageMeter from '@app/components/UsageMeter';
 import {
   OfflineError,
   useCurrentProperty,
@@ -26,6 +25,7 @@ import type { ScreenProps } from '@app/utils/screens';
 
 import ObstacleBanner from '../components/ObstacleBanner';
 import ReadingProgress from '../components/ReadingProgress';
+import ScanUsage from '../components/ScanUsage';
 import Viewfinder from '../components/Viewfinder';
 import useReadPlate from '../hooks/useReadPlate';
 import { obstacleOf, opensManualForm } from '../obstacles';
@@ -52,6 +52,7 @@ export default function ScannerScreen({
   const { step, read, cancel } = useReadPlate();
   const [photo, setPhoto] = useState<KeptPhoto>();
   const [failure, setFailure] = useState<Obstacle>();
+  const isPicking = useRef(false);
 
   const forbidden = access?.whyNot('create', 'asset');
   if (!property || !access || forbidden) {
@@ -65,7 +66,7 @@ export default function ScannerScreen({
       </Page>
     );
   }
-  const { plan, usage } = access.owner;
+
   const refusal = scanRefusal(access.owner, property, 'nameplate', now);
   const standing = refusal ?? (isOffline ? new OfflineError() : null);
 
@@ -98,8 +99,12 @@ export default function ScannerScreen({
   }
 
   const capture = async (pick: () => Promise<PickedFile[]>): Promise<void> => {
+    if (isPicking.current) return;
+    isPicking.current = true;
     try {
-      const [file] = await pick();
+      const [file] = await pick().finally(() => {
+        isPicking.current = false;
+      });
       if (!file) return;
       const kept = {
         id: await device.uploads.keep(property.id, [file]),
@@ -146,8 +151,15 @@ export default function ScannerScreen({
           actions={retry}
         />
       )}
+      {standing && !failure && (
+        <ObstacleBanner
+          obstacle={obstacleOf(standing)}
+          propertyId={property.id}
+          next="You can still take a photo and type in the details."
+        />
+      )}
       <Block>
-        {!failure && (
+        {!failure && !standing && (
           <AppText tone="neutral" variant="subhead" centered>
             Find the label with the model and serial numbers, and fill the
             picture with it.
@@ -165,24 +177,9 @@ export default function ScannerScreen({
           ]}
         />
       </Block>
-      {standing && !failure && (
-        <ObstacleBanner
-          obstacle={obstacleOf(standing)}
-          propertyId={property.id}
-          next="You can still take a photo and type in the details."
-        />
-      )}
+
       <Group header={`Adding to ${property.name}`}>
-        <UsageMeter
-          label="AI assets"
-          used={usage.aiAssets}
-          limit={PLAN_LIMITS[plan].aiAssets}
-        />
-        <UsageMeter
-          label="Scans"
-          used={usage.scans}
-          limit={PLAN_LIMITS[plan].scans}
-        />
+        <ScanUsage owner={access.owner} />
       </Group>
     </Page>
   );

@@ -11,6 +11,7 @@ import Group from '@app/components/Group';
 import { useRecords, useSearch } from '@app/data';
 import { DOCUMENT_LOOKS, documentTitle } from '@app/features/documents';
 import { MODULE_LOOKS } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 
 import usePageMatches from '../hooks/usePageMatches';
 
@@ -23,10 +24,6 @@ interface Props {
   assetId?: string;
 }
 
-function joined(...facts: (string | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 export default function SearchResults({
   query,
   propertyId,
@@ -35,10 +32,23 @@ export default function SearchResults({
   const navigation = useNavigation();
   const { data: found } = useSearch(query, { propertyId, assetId });
   const pages = usePageMatches(query, propertyId, assetId);
+  const {
+    part: parts = [],
+    serviceEntry: entries = [],
+    receipt: receipts = [],
+    document: documents = [],
+  } = found ?? {};
+  const assetIds = [
+    ...parts,
+    ...entries,
+    ...receipts,
+    ...documents,
+    ...pages.matches,
+  ].flatMap(one => one.assetId ?? []);
   const { data: assets } = useRecords(
     'asset',
-    { where: { propertyId } },
-    { enabled: !assetId },
+    { where: { id: [...new Set(assetIds)] } },
+    { enabled: !assetId, keepPrevious: true },
   );
   if (!found) return <Group loading />;
 
@@ -57,32 +67,32 @@ export default function SearchResults({
         results={found.asset.map(asset => ({
           id: asset.id,
           title: assetTitle(asset),
-          subtitle: joined(asset.model, asset.serial, asset.place),
+          subtitle: dotted(asset.model, asset.serial, asset.place),
           ...MODULE_LOOKS[asset.module],
           onPress: () => navigation.navigate('Asset', { assetId: asset.id }),
         }))}
       />
       <ResultGroup
         header="Parts"
-        results={found.part.map(part => ({
+        results={parts.map(part => ({
           id: part.id,
           title: part.description,
-          subtitle: joined(part.partNumber, part.size, nameOf(part.assetId)),
+          subtitle: dotted(part.partNumber, part.size, nameOf(part.assetId)),
           icon: 'cog',
           iconColor: 'purple',
           onPress: () =>
-            navigation.navigate('Asset', {
+            navigation.navigate('Part', {
               assetId: part.assetId,
-              tab: 'blueprint',
+              partId: part.id,
             }),
         }))}
       />
       <ResultGroup
         header="Service log"
-        results={found.serviceEntry.map(entry => ({
+        results={entries.map(entry => ({
           id: entry.id,
           title: entry.description,
-          subtitle: joined(formatDate(entry.date), nameOf(entry.assetId)),
+          subtitle: dotted(formatDate(entry.date), nameOf(entry.assetId)),
           icon: 'wrench',
           iconColor: 'teal',
           onPress: () =>
@@ -94,11 +104,11 @@ export default function SearchResults({
       />
       <ResultGroup
         header="Receipts"
-        results={found.receipt.map(receipt => ({
+        results={receipts.map(receipt => ({
           ...DOCUMENT_LOOKS.receipt,
           id: receipt.id,
           title: receipt.vendor,
-          subtitle: joined(formatDate(receipt.date), nameOf(receipt.assetId)),
+          subtitle: dotted(formatDate(receipt.date), nameOf(receipt.assetId)),
           detail: formatCents(receipt.totalCents),
           onPress: () =>
             navigation.navigate('EditReceipt', {
@@ -109,20 +119,22 @@ export default function SearchResults({
       />
       <ResultGroup
         header="Documents"
-        results={found.document.map(({ id, ...document }) => ({
-          ...DOCUMENT_LOOKS[document.kind],
-          id,
-          title: documentTitle(document),
-          subtitle: nameOf(document.assetId),
-          onPress: () => navigation.navigate('Document', { documentId: id }),
-        }))}
+        results={documents
+          .filter(({ id }) => !receipts.some(one => one.documentId === id))
+          .map(({ id, ...document }) => ({
+            ...DOCUMENT_LOOKS[document.kind],
+            id,
+            title: documentTitle(document),
+            subtitle: nameOf(document.assetId),
+            onPress: () => navigation.navigate('Document', { documentId: id }),
+          }))}
       />
       <ResultGroup
         header="Inside documents"
         results={pages.matches.map(({ documentId, page, ...match }) => ({
           id: `${documentId}/${page}`,
           title: documentTitle({ title: match.title, kind: 'other' }),
-          subtitle: joined(`Page ${page}`, nameOf(match.assetId)),
+          subtitle: dotted(`Page ${page}`, nameOf(match.assetId)),
           children: <Snippet text={match.snippet} query={query} />,
           onPress: () => navigation.navigate('Document', { documentId, page }),
         }))}

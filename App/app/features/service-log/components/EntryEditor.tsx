@@ -15,6 +15,7 @@ import MoneyField from '@app/components/MoneyField';
 import Row from '@app/components/Row';
 import TextField from '@app/components/TextField';
 import { useDevice, usePropertyAccess, useRecords, useToday } from '@app/data';
+import { readBlueprint, useBlueprint } from '@app/features/blueprint';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
@@ -22,6 +23,7 @@ import toggled from '@app/utils/toggled';
 
 import { type EntryDraft, entryForm, writesToSave } from '../entryDraft';
 
+import EntryParts from './EntryParts';
 import EntryPhotos from './EntryPhotos';
 import EntryReceipts from './EntryReceipts';
 
@@ -37,10 +39,10 @@ export default function EntryEditor({
   const leave = useLeave();
   const today = useToday();
   const access = usePropertyAccess(propertyId);
-  const where = { assetId };
-  const { data: allParts = [] } = useRecords('part', { where });
+
+  const { data: blueprint } = useBlueprint(assetId);
   const { data: receipts = draft.receipts } = useRecords('receipt', {
-    where,
+    where: { assetId },
     orderBy: '-date',
   });
   const { data: partners = [] } = useRecords('partner', {
@@ -67,12 +69,11 @@ export default function EntryEditor({
     : access?.whyNot('create', 'serviceEntry');
   const disabled = !!refusal;
   const attached = receipts.filter(one => receiptIds.includes(one.id));
-  const parts = allParts.filter(
-    part => partIds.includes(part.id) || !(part.dismissed || disabled),
-  );
 
   const save = form.handleSubmit(async values => {
-    await device.write(writesToSave(draft, values, receipts));
+    const current = await readBlueprint(device, assetId);
+    if (!current) throw new Error('This asset has been deleted.');
+    await device.write(writesToSave(draft, values, receipts, current));
     leave();
   });
   const remove = usePending(async () => {
@@ -116,7 +117,9 @@ export default function EntryEditor({
           control={control}
           name="costCents"
           label="Cost"
-          placeholder={formatCents(totalOf(attached))}
+          placeholder={
+            attached.length ? formatCents(totalOf(attached)) : 'Optional'
+          }
           hint={
             attached.length
               ? "Leave empty to use the receipts' total."
@@ -146,20 +149,12 @@ export default function EntryEditor({
         disabled={disabled}
         onToggle={id => toggle('photoIds', id)}
       />
-      <Group header="Parts used">
-        {parts.map(part => (
-          <Row
-            key={part.id}
-            title={part.description}
-            subtitle={part.partNumber || part.size}
-            mono="subtitle"
-            multiple
-            checked={partIds.includes(part.id)}
-            disabled={disabled}
-            onPress={() => toggle('partIds', part.id)}
-          />
-        ))}
-      </Group>
+      <EntryParts
+        parts={blueprint?.parts ?? []}
+        partIds={partIds}
+        disabled={disabled}
+        onToggle={id => toggle('partIds', id)}
+      />
       {saved && access?.can('delete', 'serviceEntry', saved) && (
         <Group>
           <Row button destructive title="Delete entry" onPress={remove.run} />

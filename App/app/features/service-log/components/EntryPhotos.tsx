@@ -5,9 +5,7 @@ import Button from '@app/components/Button';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { useDevice } from '@app/data';
-import { AttachmentThumbnail } from '@app/features/receipts';
-import useToast from '@app/hooks/useToast';
-import { pickPhotos, takePhoto } from '@app/modules/camera';
+import { AttachmentThumbnail, AttachRows } from '@app/features/documents';
 import type { PickedFile } from '@app/modules/pickedFile.types';
 
 import type { EntryDraft } from '../entryDraft';
@@ -27,15 +25,10 @@ export default function EntryPhotos({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const device = useDevice();
-  const toast = useToast();
 
-  async function attach(pick: () => Promise<PickedFile[]>): Promise<void> {
-    try {
-      for (const file of await pick())
-        onToggle(await device.uploads.keep(draft.values.propertyId, [file]));
-    } catch (error) {
-      toast((error as Error).message, { tone: 'danger' });
-    }
+  async function attach(files: PickedFile[]): Promise<void> {
+    for (const file of files)
+      onToggle(await device.uploads.keep(draft.values.propertyId, [file]));
   }
 
   return (
@@ -46,10 +39,11 @@ export default function EntryPhotos({
           title={`Photo ${index + 1}`}
           leading={<AttachmentThumbnail documentId={documentId} />}
           chevron={false}
-          onPress={
-            draft.values.photoIds.includes(documentId)
-              ? () => navigation.navigate('Document', { documentId })
-              : undefined
+          onPress={() =>
+            navigation.navigate('Photo', {
+              documentId,
+              title: `Photo ${index + 1}`,
+            })
           }
           trailing={
             !disabled && (
@@ -64,22 +58,7 @@ export default function EntryPhotos({
           }
         />
       ))}
-      {!disabled && (
-        <Row
-          button
-          icon="camera"
-          title="Take photo"
-          onPress={() => attach(takePhoto)}
-        />
-      )}
-      {!disabled && (
-        <Row
-          button
-          icon="image"
-          title="Choose photos"
-          onPress={() => attach(() => pickPhotos({ multiple: true }))}
-        />
-      )}
+      {!disabled && <AttachRows multiple onPick={attach} />}
     </Group>
   );
 }

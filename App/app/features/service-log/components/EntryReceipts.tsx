@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 
@@ -7,7 +6,7 @@ import Button from '@app/components/Button';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { useAccount } from '@app/data';
-import { ReceiptRow } from '@app/features/receipts';
+import { AddReceiptRow, ReceiptRow } from '@app/features/receipts';
 
 import type { EntryDraft } from '../entryDraft';
 
@@ -28,7 +27,7 @@ export default function EntryReceipts({
   onToggle,
 }: Props): ReactElement {
   const { propertyId, assetId } = draft.values;
-  const navigation = useNavigation();
+
   const userId = useAccount().user.id;
   const [isChoosing, setChoosing] = useState(false);
   const isFree = (one: Receipt) =>
@@ -78,16 +77,7 @@ export default function EntryReceipts({
           onPress={() => setChoosing(true)}
         />
       )}
-      {!disabled && (
-        <Row
-          button
-          icon="plus"
-          title="Add receipt"
-          onPress={() =>
-            navigation.navigate('EditReceipt', { propertyId, assetId })
-          }
-        />
-      )}
+      {!disabled && <AddReceiptRow propertyId={propertyId} assetId={assetId} />}
     </Group>
   );
 }

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { formatDate } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
-import type { Part } from '@home-equipment/data/entities/part';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 import { formatCents } from '@home-equipment/data/money';
 import { spendingOf } from '@home-equipment/data/rules/costs';
@@ -13,13 +12,15 @@ import CustomRow from '@app/components/CustomRow';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecords } from '@app/data';
+import { useBlueprint } from '@app/features/blueprint';
 
 import Timeline from './Timeline';
 
 const LONGEST_CHIP = 28;
+const FILTER_JOB = 'Replaced filter';
 
 /** The jobs that recur on this asset, then those that suit any. */
-function commonJobs(entries: ServiceEntry[], parts: Part[]): string[] {
+function commonJobs(entries: ServiceEntry[], hasFilter: boolean): string[] {
   const counts = new Map<string, number>();
   for (const { description } of entries)
     counts.set(description, (counts.get(description) ?? 0) + 1);
@@ -27,9 +28,9 @@ function commonJobs(entries: ServiceEntry[], parts: Part[]): string[] {
     .filter(([job, count]) => count > 1 && job.length <= LONGEST_CHIP)
     .sort((a, b) => b[1] - a[1])
     .map(([job]) => job);
-  const hasFilter = parts.some(one => one.kind === 'filter' && !one.dismissed);
+
   const usual = ['Inspected', 'Cleaned', 'Repaired'];
-  if (hasFilter) usual.unshift('Replaced filter');
+  if (hasFilter) usual.unshift(FILTER_JOB);
   return [...new Set([...recurring, ...usual])].slice(0, 4);
 }
 
@@ -44,13 +45,15 @@ export default function ServiceLogTab({
   const where = { assetId };
   const { data: entries } = useRecords('serviceEntry', {
     where,
-    orderBy: '-date',
+    orderBy: ['-date', '-createdAt'],
   });
   const { data: receipts } = useRecords('receipt', { where });
-  const { data: parts = [] } = useRecords('part', { where });
+  const parts = useBlueprint(assetId).data?.parts ?? [];
   if (!entries || !receipts) return <Group loading />;
 
   const [latest] = entries;
+  const filters = parts.filter(one => one.kind === 'filter' && !one.dismissed);
+  const onlyFilter = filters.length === 1 ? filters[0] : undefined;
   const { totalCents, byYear } = spendingOf(entries, receipts);
   return (
     <>
@@ -74,12 +77,17 @@ export default function ServiceLogTab({
           <CustomRow>
             <Chips
               label="Common entries"
-              options={commonJobs(entries, parts).map(job => ({
+              options={commonJobs(entries, filters.length > 0).map(job => ({
                 value: job,
                 label: job,
               }))}
               onChange={description =>
-                navigation.navigate('NewServiceEntry', { assetId, description })
+                navigation.navigate('NewServiceEntry', {
+                  assetId,
+                  description,
+                  partId:
+                    description === FILTER_JOB ? onlyFilter?.id : undefined,
+                })
               }
             />
           </CustomRow>

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatDate } from '@home-equipment/data/dates';
-import type { Part } from '@home-equipment/data/entities/part';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 import { formatCents } from '@home-equipment/data/money';
+import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 import { costOf } from '@home-equipment/data/rules/costs';
 import { countOf } from '@home-equipment/data/words';
 
@@ -13,6 +13,7 @@ import AppText from '@app/components/AppText';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { useCountsBy, useRecords } from '@app/data';
+import { dotted } from '@app/utils/dotted';
 
 const STEP = 15;
 
@@ -21,7 +22,7 @@ interface Props {
   /** Latest first. */
   entries: ServiceEntry[];
   receipts: Receipt[];
-  parts: Part[];
+  parts: BlueprintPart[];
 }
 
 export default function Timeline({
@@ -44,20 +45,19 @@ export default function Timeline({
     const linked = receipts.filter(one => one.serviceEntryId === entry.id);
     const photos = photoCounts[entry.id];
     const partner = partners.find(one => one.id === entry.partnerId);
-    const extras = [
+    const extras = dotted(
       ...parts
         .filter(part => entry.partIds.includes(part.id))
-        .map(part => part.partNumber || part.description),
+        .map(part => part.partNumber || part.description)
+        .filter(name => !entry.description.includes(name)),
       linked.length && countOf(linked.length, 'receipt'),
       photos && countOf(photos, 'photo'),
-    ].filter(Boolean);
+    );
     return (
       <Row
         key={entry.id}
         title={entry.description}
-        subtitle={[formatDate(entry.date), partner?.name]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={dotted(formatDate(entry.date), partner?.name)}
         detail={cost === null ? undefined : formatCents(cost)}
         lines={3}
         onPress={() =>
@@ -67,9 +67,9 @@ export default function Timeline({
           })
         }
       >
-        {extras.length > 0 && (
+        {!!extras && (
           <AppText variant="footnote" tone="neutral">
-            {extras.join(' · ')}
+            {extras}
           </AppText>
         )}
       </Row>

@@ -5,16 +5,17 @@ import Page from '@app/components/Page';
 import ZoomablePhoto from '@app/components/ZoomablePhoto';
 import type { ScreenProps } from '@app/utils/screens';
 
-import useNameplateUri from '../hooks/useNameplateUri';
+import usePhotoUri from '../hooks/usePhotoUri';
 
-export default function NameplatePhotoScreen({
-  route,
-}: ScreenProps<'NameplatePhoto'>): ReactElement {
-  const uri = useNameplateUri(route.params.documentId, 'display');
+/** Zooms into a photo that belongs to a card or a form, saved or not. */
+export default function PhotoScreen({
+  route: { params },
+}: ScreenProps<'Photo'>): ReactElement {
+  const uri = usePhotoUri(params.documentId, 'display');
   return (
-    <Page title="Nameplate" largeTitle={false} scroll={false}>
+    <Page title={params.title} largeTitle={false} scroll={false}>
       {uri ? (
-        <ZoomablePhoto uri={uri} label="Nameplate photo" />
+        <ZoomablePhoto uri={uri} label={params.title} />
       ) : (
         <EmptyState
           icon="image-outline"

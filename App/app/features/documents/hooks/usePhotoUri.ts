@@ -2,8 +2,8 @@ import type { FileVariant } from '@home-equipment/data/entities/document';
 
 import { useDocumentFile, useRecords } from '@app/data';
 
-/** Also finds a photo that is kept on the device but not saved yet. */
-export default function useNameplateUri(
+/** A document's picture, also while its file is kept on the device and the document is not saved yet. */
+export default function usePhotoUri(
   documentId: string | null | undefined,
   variant: FileVariant,
 ): string | null {
@@ -13,5 +13,6 @@ export default function useNameplateUri(
     { enabled: !!documentId },
   );
   const document = documentId && data ? (data[0] ?? { id: documentId }) : null;
-  return useDocumentFile(document, variant).data?.uri ?? null;
+  const { data: file } = useDocumentFile(document, variant);
+  return file?.mime.startsWith('image/') ? file.uri : null;
 }

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import Row from '@app/components/Row';
+
+export default function AddReceiptRow({
+  propertyId,
+  assetId,
+}: {
+  propertyId: string;
+  assetId: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row
+      button
+      icon="plus"
+      title="Add receipt"
+      onPress={() =>
+        navigation.navigate('EditReceipt', { propertyId, assetId })
+      }
+    />
+  );
+}
