@@ -1,7 +1,11 @@
 // Tasks in the order that they fall due, without reading them all. A test holds this SQL to the `dueAt` rule.
 import type { CalendarDate } from '@home-equipment/data/dates';
 import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
-import { type DueTask, dueTasks } from '@home-equipment/data/rules/reminders';
+import {
+  type DueDay,
+  type DueTask,
+  dueTasks,
+} from '@home-equipment/data/rules/reminders';
 
 import type { Sql } from '../../db/connection';
 
@@ -50,7 +54,7 @@ export async function listDueDays(
     days,
     tasksPerDay,
   }: { after: CalendarDate; days: number; tasksPerDay: number },
-): Promise<{ due: CalendarDate; count: number; items: DueTask[] }[]> {
+): Promise<DueDay[]> {
   const found = await selectJson<[CalendarDate, number, string[]]>(
     sql,
     `WITH by_asset AS MATERIALIZED (${DATED_BY_ASSET} AND due > ?1),

@@ -1,0 +1,92 @@
+// The app's own sync engine against a real server that goes back to a backup.
+import path from 'node:path';
+
+import { getAccount } from '@home-equipment/data/api/auth';
+import { newId } from '@home-equipment/data/ids';
+
+import { createApi } from '../../../App/app/data/api/client';
+import { Device } from '../../../App/app/data/engine/device';
+import { openDatabase } from '../../../App/app/db/database';
+import { connectInMemory } from '../../../App/test/data/sqlite';
+import { openBackup, restoreBackup } from '../src/features/backup/restore';
+
+import { startTestServer } from './harness';
+import { runCommand } from './server-process';
+
+let original, restored;
+beforeAll(async () => {
+  original = await startTestServer();
+  restored = await startTestServer();
+});
+afterAll(() => Promise.all([original.stop(), restored.stop()]));
+
+test('what devices changed after the backup comes back, and undoes nothing later', async () => {
+  const user = await original.newUser();
+  const home = await user.newProperty();
+  const [furnace, scrapped] = [
+    await user.newAsset(home),
+    await user.newAsset(home),
+  ];
+  const api = createApi({ serverUrl: original.url, token: user.token });
+  const openDevice = async () =>
+    Device.open({
+      database: await openDatabase(connectInMemory(newId())),
+      api,
+      account: await user.call(getAccount),
+      clock: () => Date.now(),
+    });
+  const [phone, tablet] = [await openDevice(), await openDevice()];
+  async function change(device, id, fields) {
+    await device.syncNow();
+    await device.update('asset', id, fields);
+    await device.syncNow();
+  }
+
+  await change(phone, furnace.id, { name: 'Before the backup' });
+  const file = path.join(original.dataFolder, 'backup.tar');
+  await runCommand({ dataFolder: original.dataFolder }, 'backup', file);
+  await tablet.syncNow();
+  const addedId = await tablet.create('asset', {
+    propertyId: home.id,
+    module: 'solar',
+    brand: 'Acme',
+    model: 'PV-1',
+  });
+  await change(tablet, furnace.id, {
+    serial: 'Misread',
+    notes: 'Old',
+    capacity: '3 tons',
+  });
+  await phone.syncNow();
+  await phone.delete('asset', scrapped.id);
+  await change(phone, furnace.id, { serial: 'Corrected', place: 'Attic' });
+  await change(phone, addedId, { place: 'Roof' });
+
+  await restoreBackup(restored.services, await openBackup(file));
+  await restored.restart();
+  Object.assign(api, createApi({ serverUrl: restored.url, token: user.token }));
+  await change(await openDevice(), furnace.id, { notes: 'After the restore' });
+  // The tablet has seen none of the phone's changes, and reaches the server both before and after it.
+  for (const device of [tablet, phone, tablet]) await device.syncNow();
+
+  const newcomer = await openDevice();
+  await newcomer.syncNow();
+  const stored = await newcomer.list('asset');
+  expect(stored).toMatchObject(
+    [
+      {
+        id: furnace.id,
+        name: 'Before the backup',
+        serial: 'Corrected',
+        place: 'Attic',
+        capacity: '3 tons',
+        notes: 'After the restore',
+      },
+      { id: addedId, place: 'Roof' },
+    ].sort((one, other) => (one.id < other.id ? -1 : 1)),
+  );
+  for (const device of [phone, tablet]) {
+    expect(await device.list('asset')).toEqual(stored);
+    expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+  }
+});
