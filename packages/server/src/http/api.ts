@@ -1,4 +1,9 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteShorthandOptions,
+} from 'fastify';
 import { z } from 'zod';
 
 import type {
@@ -17,7 +22,7 @@ export interface Api {
   route<Route extends Endpoint>(
     endpoint: Route,
     handle: (call: Call<Route>) => Promise<ResponseOf<Route>>,
-    options?: { bodyLimit?: number },
+    options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'compress'>,
   ): void;
   /** Every route so far. */
   endpoints: Endpoint[];

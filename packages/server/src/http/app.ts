@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -54,6 +55,7 @@ export async function createHttpApp(
     setSafetyHeaders(request.raw, reply.raw, error => done(error as Error));
   });
 
+  await app.register(compress, { global: false, encodings: ['gzip'] });
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {

@@ -15,7 +15,7 @@ import { memberships, records } from '../database/tables';
 
 import {
   field,
-  findRows,
+  findRow,
   listRows,
   type LiveRow,
   type RecordFilter,
@@ -135,7 +135,7 @@ export async function getReadable<Type extends RecordType>(
   type: Type,
   id: string,
 ): Promise<LiveRow<Type>> {
-  const [row] = await findRows(db, [id]);
+  const [row] = await findRow(db, id);
   if (row?.type !== type || !isReadable(access, row)) throw notFound();
   return row as LiveRow<Type>;
 }

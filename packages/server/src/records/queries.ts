@@ -7,6 +7,7 @@ import type {
   RecordType,
 } from '@home-equipment/data/records';
 
+import { batched } from '../database/batched';
 import type { Database } from '../database/open';
 import { isAnyKey, prepareSelect } from '../database/prepared';
 import { records } from '../database/tables';
@@ -41,6 +42,9 @@ const selectRows = prepareSelect(query =>
 export function field(name: string): SQL<string> {
   return sql`${records.record}->>${sql.raw(`'${name}'`)}`;
 }
+
+/** The row of one id, or none. Other requests may be given the same object, so it must not be changed. */
+export const findRow = batched(selectRows, row => row.id);
 
 export async function findRows(
   db: Database,

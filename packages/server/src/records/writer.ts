@@ -42,6 +42,9 @@ export function changesTo<Type extends RecordType>(
   ) as unknown as RecordChange<Type>[];
 }
 
+// The embedded database never gives back the memory that a larger statement took.
+const ROWS_PER_STATEMENT = 2000;
+
 const saveRows = prepareSql(sql`
   insert into records (id, type, owner_id, property_id, asset_id, partner_id, change, record, stamps)
   select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, change, record, stamps
@@ -203,7 +206,10 @@ export class RecordWriter {
       return { ...row, change: owner.lastChange };
     });
     this.unsaved.clear();
-    await saveRows(this.tx, { rows: JSON.stringify(values) });
+    for (let first = 0; first < values.length; first += ROWS_PER_STATEMENT) {
+      const rows = values.slice(first, first + ROWS_PER_STATEMENT);
+      await saveRows(this.tx, { rows: JSON.stringify(rows) });
+    }
     for (const owner of owners) await saveLastChange(this.tx, owner);
   }
 

@@ -15,13 +15,29 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** A session ends this long after its last use. */
 const IDLE_LIFE_MS = 90 * DAY_MS;
 
-// Waiting for the event loop's turn gathers every request that has arrived, and their later reads stay together too.
+const MOST_GATHERING_TURNS = 200;
+let lookups = 0;
+
+/**
+ * Waits for a turn of the event loop that brings no further request, so that all that have arrived are read together.
+ * One turn would not do: Node accepts a single new connection in each.
+ */
+function afterArrivals(run: () => void): void {
+  let seen = 0;
+  let turns = 0;
+  setImmediate(function check() {
+    if (lookups === seen || ++turns > MOST_GATHERING_TURNS) return run();
+    seen = lookups;
+    setImmediate(check);
+  });
+}
+
 const findSessions = batched(
   prepareSelect(query =>
     query.select().from(sessions).where(isAnyKey(sessions.tokenHash, 'text')),
   ),
   session => session.tokenHash,
-  setImmediate,
+  afterArrivals,
 );
 
 export async function openSession(
@@ -51,6 +67,7 @@ export async function userOfSession(
   token: string,
 ): Promise<string | undefined> {
   const tokenHash = hashOf(token);
+  lookups += 1;
   const [session] = await findSessions(db, tokenHash);
   if (!session || session.expiresAt <= now()) return undefined;
   const renewed = now().getTime() + IDLE_LIFE_MS;

@@ -13,6 +13,8 @@ import { pushEdits } from './push';
 
 // Holds a full batch of edits that each carry the longest notes.
 const BODY_LIMIT = 40 * 1024 * 1024;
+// Records repeat their field names, so the quickest level already does most of the shrinking.
+const COMPRESSION = { threshold: 16 * 1024, zlibOptions: { level: 1 } };
 const REMEMBER_EDITS_MS = 365 * 24 * 60 * 60 * 1000;
 
 export async function addSync(api: Api, services: Services): Promise<void> {
@@ -45,7 +47,7 @@ export async function addSync(api: Api, services: Services): Promise<void> {
         account,
       };
     },
-    { bodyLimit: BODY_LIMIT },
+    { bodyLimit: BODY_LIMIT, compress: COMPRESSION },
   );
 
   await services.jobs.define(

@@ -1,20 +1,58 @@
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Change, Cursor } from '@home-equipment/data/api/sync';
 
 import type { Database } from '../../database/open';
-import { isAnyId } from '../../database/sql';
+import {
+  isAnyKey,
+  type Prepared,
+  prepareSelect,
+} from '../../database/prepared';
 import { records } from '../../database/tables';
 import { type Access, isReadable } from '../../records/access';
+import type { RecordRow } from '../../records/queries';
 import { hashOf } from '../../secrets';
 
 const PAGE_SIZE = 5000;
+
+type SelectChanges = Prepared<
+  (Omit<RecordRow, 'stamps'> & { change: number })[]
+>;
+
+function changesWhere(holds: SQL): SelectChanges {
+  const { id, type, ownerId, propertyId, record, change } = records;
+  return prepareSelect(query =>
+    query
+      .select({ id, type, ownerId, propertyId, record, change })
+      .from(records)
+      .where(
+        and(
+          holds,
+          gt(change, sql.placeholder('from')),
+          lte(change, sql.placeholder('end')),
+        ),
+      )
+      .orderBy(change)
+      .limit(sql.placeholder('room')),
+  );
+}
+
+const OF_ACCOUNT = changesWhere(
+  eq(records.ownerId, sql.placeholder('ownerId')),
+);
+const OF_PROPERTY = changesWhere(
+  eq(records.propertyId, sql.placeholder('propertyId')),
+);
+const OF_RECORDS = changesWhere(isAnyKey(records.id, 'uuid'));
 
 /** A set of one owner's records. Its name changes with what it holds, so new access pulls a whole history. */
 interface Feed {
   name: string;
   ownerId: string;
-  holds: SQL;
+  /** Takes the feed's other fields as its values. */
+  select: SelectChanges;
+  propertyId?: string;
+  keys?: string[];
 }
 
 function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
@@ -25,17 +63,19 @@ function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
     return {
       name: `partners:${hashOf(ids.join())}`,
       ownerId,
-      holds: isAnyId(records.id, ids),
+      select: OF_RECORDS,
+      keys: ids,
     };
   });
   return [
     // First, because a renamed one must be refilled in the page that drops the old.
     ...partnerFeeds,
-    { name: 'account', ownerId: userId, holds: eq(records.ownerId, userId) },
+    { name: 'account', ownerId: userId, select: OF_ACCOUNT },
     ...[...memberships.values()].map(({ propertyId, ownerId, role }) => ({
       name: `property:${propertyId}:${role}`,
       ownerId,
-      holds: eq(records.propertyId, propertyId),
+      select: OF_PROPERTY,
+      propertyId,
     })),
   ];
 }
@@ -47,7 +87,6 @@ export async function pullChanges(
   positions: Cursor['feeds'],
   lastChanges: Map<string, number>,
 ): Promise<{ changes: Change[]; feeds: Cursor['feeds']; hasMore: boolean }> {
-  const { id, type, ownerId, propertyId, record, change } = records;
   const changes: Change[] = [];
   const feeds: Cursor['feeds'] = {};
   let room = PAGE_SIZE;
@@ -58,12 +97,7 @@ export async function pullChanges(
     feeds[feed.name] = from;
     if (from >= end || !room) continue;
 
-    const rows = await db
-      .select({ id, type, ownerId, propertyId, record, change })
-      .from(records)
-      .where(and(feed.holds, gt(change, from), lte(change, end)))
-      .orderBy(change)
-      .limit(room);
+    const rows = await feed.select(db, { ...feed, from, end, room });
     feeds[feed.name] = rows[room - 1]?.change ?? end;
     room -= rows.length;
     for (const row of rows) {

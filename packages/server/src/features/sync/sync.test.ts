@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getAccount } from '@home-equipment/data/api/auth';
+import { getAccount, signOut } from '@home-equipment/data/api/auth';
 import { sync } from '@home-equipment/data/api/sync';
 
 import { startTestServer } from '../../../test/harness';
@@ -217,4 +217,63 @@ test('after a downgrade an extra property can be read and deleted, not changed',
   );
   expect((await user.update('asset', asset.id, { name: 'x' })).name).toBe('x');
   await user.remove('asset', extra.id);
+});
+
+test('a refused edit applies when it is sent again after its cause is gone', async () => {
+  const user = await server.newUser();
+  const edits = ['First', 'Second', 'Third'].map(name =>
+    edit('create', 'property', randomUUID(), { name }),
+  );
+  const { refused } = await push(user, ...edits);
+  expect(refused.map(one => one.editId)).toEqual([edits[1].id, edits[2].id]);
+
+  await user.setPlan('fleet');
+  expect((await push(user, ...edits)).refused).toEqual([]);
+  const properties = await user.list('property');
+  expect(properties).toHaveLength(3);
+  expect(properties.filter(one => one.isPrimary)).toMatchObject([
+    { name: 'First' },
+  ]);
+});
+
+test('a property can be replaced in one batch without Fleet', async () => {
+  const { user, property } = await furnishedHome('free');
+  const { refused } = await push(
+    user,
+    edit('delete', 'property', property.id),
+    edit('create', 'property', randomUUID(), { name: 'New home' }),
+  );
+  expect(refused).toEqual([]);
+  expect(await user.list('property')).toMatchObject([
+    { name: 'New home', isPrimary: true },
+  ]);
+});
+
+test('accounts that sync at one moment each get only their own, and a signed-out one nothing', async () => {
+  const homes = await Promise.all([1, 2, 3, 4].map(() => furnishedHome()));
+  await homes[0].user.call(signOut, { body: {} });
+  const [signedOut, ...answers] = await Promise.all(
+    homes.map(({ user }) => user.send(sync, { body: {} })),
+  );
+  expect(signedOut.status).toBe(401);
+  expect(
+    answers.map(({ body }) => [
+      body.account.user.id,
+      body.changes.map(change => change.id),
+    ]),
+  ).toEqual(
+    homes
+      .slice(1)
+      .map(({ user, property, asset }) => [user.id, [property.id, asset.id]]),
+  );
+});
+
+test('a large answer is compressed', async () => {
+  const { user, asset } = await furnishedHome();
+  const notes = 'A long note. '.repeat(700).trim();
+  await user.update('asset', asset.id, { notes });
+  await user.newAsset({ id: asset.propertyId }, { notes });
+  const { headers, body } = await user.send(sync, { body: {} });
+  expect(headers.get('content-encoding')).toBe('gzip');
+  expect(body.changes.at(-1).record.notes).toBe(notes);
 });
