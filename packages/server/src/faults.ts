@@ -1,5 +1,5 @@
 // What went wrong beneath a failure: the disk, the database, or something else.
-export type Fault = Error & { code?: string };
+type Fault = Error & { code?: string };
 
 // Node's codes and PostgreSQL's. The image library and the database driver give some faults no code.
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100) |No space left on device/;
@@ -25,12 +25,15 @@ export const isUnreachable = (error: unknown): boolean =>
 
 /** One line for the operator. */
 export function describeFault(error: unknown): string {
-  const { code, message } = rootCause(error);
-  const detail = message || code;
-  if (isDiskFull(error)) return `The disk is full (${detail}).`;
-  if (isUnreachable(error))
-    return `The database or file store cannot be reached (${detail}).`;
-  return message;
+  const root = rootCause(error);
+  const detail = root.message || root.code;
+  if (isDiskFull(root)) return `The disk is full (${detail}).`;
+  // Any wrapper but a failed query knows better what went wrong, as the recall feed's does.
+  if (root !== error && !('query' in (error as Error)))
+    return (error as Error).message;
+  return isUnreachable(root)
+    ? `The database or file store cannot be reached (${detail}).`
+    : root.message;
 }
 
 export function noSpace(message: string): Fault {
