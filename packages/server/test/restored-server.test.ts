@@ -67,7 +67,10 @@ test('what devices changed after the backup comes back, and undoes nothing later
   Object.assign(api, createApi({ serverUrl: restored.url, token: user.token }));
   await change(await openDevice(), furnace.id, { notes: 'After the restore' });
   // The tablet has seen none of the phone's changes, and reaches the server both before and after it.
-  for (const device of [tablet, phone, tablet]) await device.syncNow();
+  for (const device of [tablet, phone]) await device.syncNow();
+  expect(phone.backlog.get().refused).toBe(1);
+  await phone.retryRefused();
+  for (const device of [phone, tablet]) await device.syncNow();
 
   const newcomer = await openDevice();
   await newcomer.syncNow();

@@ -220,20 +220,14 @@ test('a restored server gets back the records and files that it lost', async () 
   expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
 });
 
-test('a restored server gets back the updates and deletes that it had acknowledged', async () => {
-  const { server, device, assetId, unit } = await setUp();
-  const goneId = server.add('asset', unit).id;
-  await device.syncNow();
+test('a restored server gets back the updates that it had acknowledged', async () => {
+  const { server, device, assetId } = await setUp();
   const backup = server.backUp();
   await device.update('asset', assetId, { place: 'Attic', serial: 'Mine' });
-  await device.delete('asset', goneId);
   await device.syncNow();
   server.change(assetId, { serial: 'Theirs, later' });
   await device.syncNow();
-  const acknowledged = pushed(server).map(({ id, updatedAt }) => ({
-    id,
-    updatedAt,
-  }));
+  const [{ id, updatedAt }] = pushed(server);
 
   for (let restores = 0; restores < 2; restores++) {
     server.restore(backup);
@@ -241,10 +235,46 @@ test('a restored server gets back the updates and deletes that it had acknowledg
     expect(server.all('asset')).toMatchObject([
       { place: 'Attic', serial: 'Theirs, later' },
     ]);
-    expect(pushed(server).slice(-2)).toMatchObject(acknowledged);
+    expect(pushed(server).at(-1)).toMatchObject({ id, updatedAt });
     expect(await device.list('asset')).toEqual(server.all('asset'));
     expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
   }
+});
+
+test('what a restore brings back is deleted again only if the user says so', async () => {
+  const { server, device, assetId, unit } = await setUp();
+  const [earlierId, wantedId, editedId] = [0, 1, 2].map(
+    () => server.add('asset', unit).id,
+  );
+  await device.syncNow();
+  await device.delete('asset', earlierId);
+  await device.syncNow();
+  const backup = server.backUp();
+  const laterIds = [assetId, wantedId, editedId];
+  for (const id of laterIds) await device.delete('asset', id);
+  await device.syncNow();
+
+  server.restore(backup);
+  await device.syncNow();
+  const offers = await listRefused(device.sql);
+  expect(offers).toMatchObject(
+    laterIds.map(id => ({
+      action: 'delete',
+      reason: 'restored',
+      record: { id },
+    })),
+  );
+  expect(server.all('asset')).toHaveLength(3);
+  await device.update('asset', editedId, { place: 'Attic' });
+  await device.retryRefused(offers[0].id);
+  await device.discardRefused(offers[1].id);
+  await device.syncNow();
+  expect(server.all('asset')).toMatchObject([
+    { id: wantedId },
+    { id: editedId },
+  ]);
+  expect(device.backlog.get().refused).toBe(0);
+  expect(await device.list('asset')).toEqual(server.all('asset'));
 });
 
 test('an edit made during a pull of several pages is sent once, and no page is missed', async () => {

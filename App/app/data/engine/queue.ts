@@ -12,6 +12,13 @@ export interface Reason {
   message: string;
 }
 
+/** Such a delete is only on offer: its record shows until the user sends it again. */
+export const BROUGHT_BACK: Reason = {
+  reason: 'restored',
+  message:
+    'You deleted this, and the server was then restored from a backup that has it. Try again to delete it, or discard this change to keep it.',
+};
+
 /** An `accepted` edit stays until the pull has caught up with it, so that its record never flickers. */
 export interface QueuedEdit {
   position: number;
@@ -81,7 +88,9 @@ export async function replayQueue(
   sql: Sql,
   userId: string,
 ): Promise<Set<RecordType>> {
-  const edits = (await readQueue(sql)).map(queued => queued.edit);
+  const edits = (await readQueue(sql))
+    .filter(queued => queued.refusal?.reason !== BROUGHT_BACK.reason)
+    .map(queued => queued.edit);
   const overlay = new Overlay(sql, userId);
   await overlay.preload(edits);
   for (const edit of edits) await overlay.apply(edit);

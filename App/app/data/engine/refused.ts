@@ -116,6 +116,11 @@ export async function discardRefused(
 
 /** Saving a record fixes what was refused of it: the refused edits go out again with the new values in them. */
 export async function fixRefused(sql: Sql, update: Edit): Promise<void> {
+  // Whoever edits a record means to keep it.
+  await sql(
+    "DELETE FROM edits WHERE record_id = ? AND state = 'refused' AND data ->> 'action' = 'delete'",
+    [update.recordId],
+  );
   const edits = await refusedEdits(sql);
   const again = edits
     .filter(edit => edit.recordId === update.recordId)

@@ -12,7 +12,7 @@ import {
 import type { Sql } from '../../db/connection';
 
 import { IN_LIST, selectJson } from './lists';
-import { enqueue } from './queue';
+import { BROUGHT_BACK, enqueue } from './queue';
 import { postponeForwardLinks } from './references';
 import { selectTyped } from './rows';
 
@@ -54,31 +54,53 @@ export async function retireAccepted(
   await sql("DELETE FROM edits WHERE state = 'accepted'");
 }
 
+async function takeTraces(sql: Sql, condition: string): Promise<Trace[]> {
+  const traces = await selectJson<Trace>(
+    sql,
+    `SELECT data FROM acknowledged WHERE ${condition} ORDER BY position`,
+  );
+  await sql(`DELETE FROM acknowledged WHERE ${condition}`);
+  return traces;
+}
+
 /**
  * They keep their ids and stamps, so the server skips those that the backup holds, and later edits still win.
  * The values are the last that the server sent, so none that was overwritten comes back.
  */
-async function requeueAcknowledged(sql: Sql): Promise<void> {
-  const traces = await selectJson<Trace>(
-    sql,
-    'SELECT data FROM acknowledged ORDER BY position',
-  );
+async function requeueUpdates(sql: Sql): Promise<void> {
+  const traces = await takeTraces(sql, "data ->> 'action' = 'update'");
   const known = await selectTyped(sql, `id ${IN_LIST}`, [
     JSON.stringify(traces.map(trace => trace.recordId)),
   ]);
   const records = new Map(known.map(({ record }) => [record.id, record]));
   const edits = traces.flatMap(({ names, ...edit }): Edit | [] => {
     const record = records.get(edit.recordId);
-    if (edit.action === 'delete') return { ...edit, fields: {} };
     return record ? { ...edit, fields: valuesOf(record, names) } : [];
   });
   await enqueue(sql, edits, 'front');
-  await sql('DELETE FROM acknowledged');
+}
+
+/** The backup may have been restored to undo these very deletes, so each waits for the user. */
+async function holdDeletes(sql: Sql): Promise<void> {
+  const traces = await takeTraces(
+    sql,
+    `data ->> 'action' = 'delete' AND EXISTS (
+       SELECT 1 FROM records WHERE id = acknowledged.data ->> 'recordId')`,
+  );
+  const edits = traces.map(({ names: _, ...edit }) => ({
+    ...edit,
+    fields: {},
+  }));
+  await enqueue(sql, edits);
+  await sql(
+    `UPDATE edits SET state = 'refused', refusal = ? WHERE id ${IN_LIST}`,
+    [JSON.stringify(BROUGHT_BACK), JSON.stringify(edits.map(edit => edit.id))],
+  );
 }
 
 /** At the start of the fresh pull, with the queued edits lifted off the records. */
 export async function doubtAllRecords(sql: Sql): Promise<void> {
-  await requeueAcknowledged(sql);
+  await requeueUpdates(sql);
   await sql('UPDATE records SET feed = ?', [UNCONFIRMED]);
   await sql("UPDATE edits SET state = 'pending' WHERE state = 'accepted'");
 }
@@ -129,4 +151,5 @@ export async function resendUnconfirmed(
     [UNCONFIRMED],
   );
   await sql('DELETE FROM records WHERE feed = ?', [UNCONFIRMED]);
+  await holdDeletes(sql);
 }
