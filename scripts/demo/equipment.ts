@@ -69,8 +69,8 @@ const waterHeater = (serial: string): Unit['fields'] => ({
 const refrigerator = (serial: string): Unit['fields'] => ({
   module: 'appliances',
   systemType: 'Refrigerator',
-  brand: 'Samsung',
-  model: 'RF265BEAESG',
+  brand: 'Kenmore',
+  model: '106.72002013',
   serial,
   place: 'Kitchen',
 });
@@ -126,7 +126,7 @@ export const HOME: Unit[] = [
     visits: [hardware(400, 'Flushed the tank; new drain valve', 1848)],
   },
   {
-    fields: { ...refrigerator('0AB34BBM312345X'), mfgDate: '2019-03' },
+    fields: { ...refrigerator('K31234567'), mfgDate: '2013-03' },
     visits: [hardware(170, 'Changed the water filter', 5299)],
   },
   {
@@ -164,7 +164,7 @@ export function rentalUnits(index: number): Unit[] {
       },
       visits: [hardware(1 + index * 90, 'Replaced the relief valve', 2650)],
     },
-    { fields: refrigerator(`0AB34BBK51234${index}X`) },
+    { fields: refrigerator(`K3223456${index}`) },
   ];
 }
 

@@ -3,10 +3,16 @@ import open from 'open';
 import { DEMO_EMAIL, startDemo } from './start-demo';
 
 console.log('Furnishing a home and three rentals…');
-const demo = await startDemo(console.log);
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => void demo.stop().finally(() => process.exit()));
-}
+const starting = startDemo(console.log);
+// Ctrl+C may come while it starts, and reaches this process more than once.
+void new Promise(resolve => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.on(signal, resolve);
+})
+  .then(async () => (await starting).stop())
+  .finally(() => process.exit());
+
+const demo = await starting;
 console.log(`
 Open ${demo.signInLink}
 
