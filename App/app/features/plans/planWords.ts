@@ -13,25 +13,25 @@ function featuresThatNeed(needs: 'trial' | Plan): string[] {
     .map(feature => feature.name);
 }
 
-function allowance(plan: Plan): string {
+function allowance(plan: Plan, period: string): string {
   const { aiAssets, scans } = PLAN_LIMITS[plan];
-  return `${aiAssets} AI assets and ${scans} scans`;
+  return `${aiAssets} AI assets; ${scans} scans ${period}`;
 }
 
 export const PLAN_CONTENTS: Record<Plan, string[]> = {
   free: [
     'One property, with unlimited typed assets',
     'Documents, receipts, service logs and parts',
-    `A ${TRIAL_DAYS}-day AI trial with ${allowance('free')}`,
+    `A ${TRIAL_DAYS}-day AI trial: ${allowance('free', 'in all')}`,
   ],
   pro: [
-    `${allowance('pro')} a month`,
+    allowance('pro', 'a month'),
     ...featuresThatNeed('trial'),
     ...featuresThatNeed('pro'),
   ],
   fleet: [
     'Everything in PRO',
-    `${allowance('fleet')} a month`,
+    allowance('fleet', 'a month'),
     ...featuresThatNeed('fleet').map(name =>
       name === FEATURES.manyProperties.name ? 'Unlimited properties' : name,
     ),

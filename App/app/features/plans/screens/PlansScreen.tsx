@@ -14,7 +14,8 @@ import useToast from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/utils/screens';
 
 import { BillingContext } from '../billing';
-import { PLAN_CONTENTS, trialStatus } from '../planWords';
+import PlanContents from '../components/PlanContents';
+import { trialStatus } from '../planWords';
 import { createStoreBilling } from '../storeBilling';
 
 const ANY_NETWORK = { networkMode: 'always', retry: false } as const;
@@ -98,7 +99,7 @@ export default function PlansScreen({
       <Group>
         <Row title="Your plan" detail={PLAN_NAMES[plan]} />
         {plan === 'free' && (
-          <Row title="AI trial" detail={trialStatus(user, now)} />
+          <Row title="AI trial" subtitle={trialStatus(user, now)} />
         )}
       </Group>
       {offer.data === null && (
@@ -129,9 +130,7 @@ export default function PlansScreen({
             : 'Switch';
         return (
           <Group key={one} title={PLAN_NAMES[one]}>
-            {PLAN_CONTENTS[one].map(line => (
-              <Row key={line} title={line} />
-            ))}
+            <PlanContents plan={one} />
             {price ? action(one, `${verb} to ${PLAN_NAMES[one]}`, price) : null}
           </Group>
         );
