@@ -79,7 +79,9 @@ export interface ShoppingLine extends Purchase {
 /** Sums what is due by part number and size. A part with neither has a line of its own. */
 export function shoppingList(dueParts: DuePart[]): ShoppingLine[] {
   const lines = new Map<string, ShoppingLine>();
-  for (const need of [...dueParts].sort((a, b) => a.due.localeCompare(b.due))) {
+  for (const need of [...dueParts].sort(
+    (a, b) => Number(a.due > b.due) - Number(a.due < b.due),
+  )) {
     const { id, description, maker, partNumber, size, qty } = need.part;
     // Two makers can use one number, and two kinds of part one size.
     const key = isIdentified(need.part)

@@ -26,7 +26,11 @@ export default function DuplicateBanner({
   const serial = plainCode(
     useWatch({ control: form.control, name: 'serial' }) ?? '',
   );
-  const { data: assets = [] } = useRecords('asset', { where: { propertyId } });
+  const { data: assets = [] } = useRecords(
+    'asset',
+    { where: { propertyId } },
+    { enabled: !!serial },
+  );
   const twin =
     serial &&
     assets.find(one => one.id !== assetId && plainCode(one.serial) === serial);

@@ -13,6 +13,7 @@ import {
 } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import { MODULE_LOOKS } from '@app/theme';
+import { byAsset } from '@app/utils/byAsset';
 import type { ScreenProps } from '@app/utils/screens';
 
 import AssetRow from '../components/AssetRow';
@@ -28,13 +29,20 @@ export default function ModuleScreen({
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
   const { items, isLoading, loadMore } = usePages(
     ['module', propertyId, module],
-    ['asset'],
-    (_, limit) =>
-      device.list('asset', {
+    ['asset', 'lifecycleTask'],
+    async (_, limit) => {
+      const assets = await device.list('asset', {
         where: { propertyId, module },
         orderBy: 'assetTitle',
         limit,
-      }),
+      });
+      const tasks = byAsset(
+        await device.list('lifecycleTask', {
+          where: { assetId: assets.map(asset => asset.id) },
+        }),
+      );
+      return assets.map(asset => ({ asset, tasks: tasks.get(asset.id) ?? [] }));
+    },
     { enabled: !!propertyId },
   );
   const scan = {
@@ -64,8 +72,8 @@ export default function ModuleScreen({
       loading={isLoading}
       sections={[{ key: module, items }]}
       onEndReached={loadMore}
-      keyOf={asset => asset.id}
-      renderRow={asset => <AssetRow asset={asset} />}
+      keyOf={({ asset }) => asset.id}
+      renderRow={item => <AssetRow {...item} />}
       empty={
         <EmptyState
           {...MODULE_LOOKS[module]}

@@ -9,6 +9,7 @@ import Group from '@app/components/Group';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
 import useToast from '@app/hooks/useToast';
+import { compareText } from '@app/utils/compareText';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useManualOffers from '../hooks/useManualOffers';
@@ -69,9 +70,7 @@ export default function ManualOffers({
     .filter(({ title, value }) =>
       `${title} ${value}`.toLowerCase().includes(wanted),
     )
-    .sort(
-      (a, b) => a.title.localeCompare(b.title) || a.key.localeCompare(b.key),
-    );
+    .sort((a, b) => compareText(a.title, b.title) || compareText(a.key, b.key));
   const hidden = rejected.map(offer => offer.key).filter(key => !decided[key]);
 
   return (

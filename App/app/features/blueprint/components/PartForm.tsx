@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { z } from 'zod';
 
-import { changedFields, type Fields } from '@home-equipment/data/edits';
+import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import {
   part as partEntity,
@@ -14,7 +14,6 @@ import {
   needsReview,
   type PartLabelReading,
 } from '@home-equipment/data/readings';
-import type { AnyRecord } from '@home-equipment/data/records';
 import {
   type BlueprintPart,
   KIND_TITLES,
@@ -118,10 +117,14 @@ export default function PartForm({
     const name = { description, kind };
     const fields = {
       ...(part
-        ? changedFields('part', { ...before } as Fields as AnyRecord, {
-            ...name,
-            qty,
-          })
+        ? changedFields(
+            'part',
+            { ...before },
+            {
+              ...name,
+              qty,
+            },
+          )
         : { qty }),
       ...identityChanges(before, values, photographed),
       ...(photo.id && { photoId: photo.id }),

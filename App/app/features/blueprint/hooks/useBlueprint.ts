@@ -14,6 +14,7 @@ import {
   useDevice,
   useDeviceQuery,
 } from '@app/data';
+import { byAsset } from '@app/utils/byAsset';
 
 export interface Blueprint {
   asset: Asset;
@@ -28,15 +29,6 @@ export const BLUEPRINT_TOPICS = [
   'lifecycleTask',
   'notes',
 ] as const;
-
-function byAsset<Item extends { assetId: string }>(
-  items: Item[],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items)
-    groups.set(item.assetId, [...(groups.get(item.assetId) ?? []), item]);
-  return groups;
-}
 
 export async function readBlueprints(
   device: Device,

@@ -4,6 +4,7 @@ import { assetTitle } from '@home-equipment/data/entities/asset';
 
 import type { Option } from '@app/components/types';
 import { useRecords } from '@app/data';
+import { compareText } from '@app/utils/compareText';
 import { dotted } from '@app/utils/dotted';
 
 /** The assets that a document or a receipt can be filed under. */
@@ -16,7 +17,7 @@ export default function useAssetOptions(propertyId: string): Option<string>[] {
           value: asset.id,
           label: dotted(assetTitle(asset), asset.place),
         }))
-        .sort((one, other) => one.label.localeCompare(other.label)),
+        .sort((one, other) => compareText(one.label, other.label)),
     [assets],
   );
 }

@@ -10,7 +10,7 @@ import Row from '@app/components/Row';
 import { usePropertyAccess, useSyncStatus } from '@app/data';
 import { FleetTools } from '@app/features/fleet';
 import { PropertyBanners } from '@app/features/properties';
-import { RecallBanners } from '@app/features/recalls';
+import { LastRecallCheck, RecallBanners } from '@app/features/recalls';
 import { PendingInvitations } from '@app/features/sharing';
 
 import Equipment from './Equipment';
@@ -65,6 +65,7 @@ export default function Overview({
       </Group>
       <FleetTools property={property} />
       {access && <PlanUsage access={access} />}
+      <LastRecallCheck propertyId={propertyId} />
     </>
   );
 }

@@ -21,7 +21,12 @@ export default function SearchScreen({
   return (
     <Page
       title="Search"
-      search={{ value: query, onChange: setQuery, placeholder: 'Search' }}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: 'Search',
+        autoFocus: true,
+      }}
     >
       {propertyId && query.trim() ? (
         <SearchResults
