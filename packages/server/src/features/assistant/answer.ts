@@ -8,7 +8,7 @@ import { offerRequest, repairOrReplace } from './topics/advice';
 import { age, identity, size } from './topics/details';
 import { fault } from './topics/faults';
 import { quotePages } from './topics/manuals';
-import { namedParts, partNamedIn, parts } from './topics/parts';
+import { namedParts, parts } from './topics/parts';
 import { due, history } from './topics/upkeep';
 
 const HOW_TO = /\bhow (do|can|should|would|to)\b|\bwhy\b|manual|instructions/;
@@ -62,9 +62,7 @@ export async function findAnswer(question: Question): Promise<Finding[]> {
   // A water filter or a thermostat can be a unit or a part of one.
   if (
     absent &&
-    !mentioned.some(({ part }) =>
-      findEquipmentTypes(part.description).includes(absent),
-    )
+    !mentioned.some(name => findEquipmentTypes(name).includes(absent))
   )
     return [
       {
@@ -72,14 +70,16 @@ export async function findAnswer(question: Question): Promise<Finding[]> {
       },
     ];
 
-  const partName = partNamedIn(question, mentioned);
+  const [partName] = mentioned;
   const intents = intentsOf({ ...question, partName });
   const topics = new Set(
     intents.map(({ topic }) => (partName && FOR_A_PART.get(topic)) || topic),
   );
-  const findings: Finding[] = [];
-  for (const topic of topics)
-    findings.push(...(await topic({ ...question, partName })));
+  const findings = (
+    await Promise.all(
+      [...topics].map(topic => topic({ ...question, partName })),
+    )
+  ).flat();
   const isSure =
     (topics.has(fault) || !HOW_TO.test(text)) &&
     intents.every(intent => isAccountedFor(intent, question, findings));

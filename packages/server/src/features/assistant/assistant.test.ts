@@ -146,6 +146,7 @@ test.each([
   ['When was the anode rod changed?', /^No service is logged/],
   ['How much does a furnace filter cost?', /^I don't know[^]*FILXXCAR0016/],
   ['Is it time to replace the air filter?', /overdue/],
+  ['What is SP11526C?', /^Rheem.*Anode rod/],
 ])(
   'answers "%s" about the part, not its unit',
   async (text, expected) => {

@@ -1,6 +1,6 @@
 import { NUMBER_WORDS } from '@home-equipment/data/words';
 
-import type { Finding, Question } from './reply';
+import { type Finding, type Question, replyOf } from './reply';
 import { askedIn } from './subject';
 import { FAULT, HARMLESS, PARTS, type Wording, WORDINGS } from './wordings';
 import { stemsOf } from './words';
@@ -51,9 +51,7 @@ export function isAccountedFor(
   // A person or a place is what was asked for, and this topic gives neither.
   if (/\b(who|where)\b/.test(rest)) return false;
   const asked = stemsOf(askedIn(question));
-  const answered = stemsOf(
-    [...findings.map(({ text }) => text), ...NUMBER_WORDS].join(' '),
-  );
+  const answered = stemsOf([replyOf(findings).text, ...NUMBER_WORDS].join(' '));
   return [...stemsOf(rest)].every(
     stem =>
       !asked.has(stem) ||

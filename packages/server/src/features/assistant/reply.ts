@@ -36,18 +36,28 @@ export type Topic = (question: Question) => Finding[] | Promise<Finding[]>;
 
 const MOST_LINES = 12;
 
+function labelOf(asset: Asset): string {
+  return `${assetTitle(asset)}${asset.place && ` (${asset.place})`}: `;
+}
+
 export function about(
   asset: Asset,
   text: string,
   extras?: Partial<Finding>,
 ): Finding {
-  const place = asset.place && ` (${asset.place})`;
-  return { text: `${assetTitle(asset)}${place}: ${text}`, asset, ...extras };
+  return { text: labelOf(asset) + text, asset, ...extras };
+}
+
+/** A unit is named once for a run of lines about it. */
+function lineOf({ text, asset }: Finding, earlier?: Finding): string {
+  const label = asset && asset === earlier?.asset ? labelOf(asset) : '';
+  if (!label || !text.startsWith(label)) return text;
+  return text.slice(label.length).replace(/^./, first => first.toUpperCase());
 }
 
 export function replyOf(findings: Finding[]): Reply {
   const shown = findings.slice(0, MOST_LINES);
-  const lines = shown.map(({ text }) => text);
+  const lines = shown.map((finding, at) => lineOf(finding, shown[at - 1]));
   if (findings.length > shown.length)
     lines.push(
       `And ${findings.length - shown.length} more. Name a unit or a part to narrow it down.`,

@@ -7,17 +7,20 @@ import {
 } from '@home-equipment/equipment-catalog';
 
 import type { Question } from './reply';
-import { bestOf, keywordsOf } from './words';
+import { bestOf, keywordsOf, remembering } from './words';
 
-export function typeOf(asset: Asset): EquipmentType | undefined {
-  return findEquipmentType(asset.systemType) ?? findEquipmentType(asset.name);
+export function typeOf(
+  asset: Asset,
+  findType: (text: string) => EquipmentType | undefined = findEquipmentType,
+): EquipmentType | undefined {
+  return findType(asset.systemType) ?? findType(asset.name);
 }
 
 /** The assets that a text names by type, name, brand, model or serial. A place tells like units apart. */
 export function namedAssets(text: string, assets: Asset[]): Asset[] {
   const words = new Set(keywordsOf(text));
   const digits: string[] = text.match(/\b\d\b/g) ?? [];
-  const says = (phrase: string): boolean => {
+  const says = remembering(phrase => {
     const wanted = phrase === UNKNOWN ? [] : keywordsOf(phrase);
     const numbers: string[] = phrase.match(/\b\d\b/g) ?? [];
     return (
@@ -25,10 +28,11 @@ export function namedAssets(text: string, assets: Asset[]): Asset[] {
       wanted.every(word => words.has(word)) &&
       numbers.every(one => digits.includes(one))
     );
-  };
+  });
   const types = findEquipmentTypes(text);
+  const findType = remembering(findEquipmentType);
   return bestOf(assets, asset => {
-    const lineage = typeLineage(typeOf(asset));
+    const lineage = typeLineage(typeOf(asset, findType));
     const isType =
       types.some(({ id }) => lineage.includes(id)) || says(asset.systemType);
     const clues = [

@@ -32,6 +32,17 @@ export function stemsOf(text: string): Set<string> {
   );
 }
 
+/** For one pass over records, in which the same few strings come up again and again. */
+export function remembering<Result>(
+  work: (text: string) => Result,
+): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return text => {
+    if (!results.has(text)) results.set(text, work(text));
+    return results.get(text) as Result;
+  };
+}
+
 /** The items that share the most words with the text. None if no item shares one. */
 export function closest<Item>(
   text: string,
@@ -39,10 +50,10 @@ export function closest<Item>(
   wordsOf: (item: Item) => string,
 ): Item[] {
   const asked = stemsOf(text);
-  return bestOf(
-    items,
-    item => [...stemsOf(wordsOf(item))].filter(stem => asked.has(stem)).length,
+  const sharedWith = remembering(
+    words => [...stemsOf(words)].filter(stem => asked.has(stem)).length,
   );
+  return bestOf(items, item => sharedWith(wordsOf(item)));
 }
 
 export function bestOf<Item>(

@@ -70,6 +70,13 @@ function writeSummary(
   report.title('Insurance dossier', `${name}, as of ${formatDate(date)}`);
   report.fields([
     ['Properties', String(sections.length)],
+    [
+      'With no assets recorded',
+      sections
+        .filter(section => !section.entries.length)
+        .map(({ property }) => property.name)
+        .join(', '),
+    ],
     ['Assets', String(entries.length)],
     [
       'Last recall check',

@@ -3,6 +3,7 @@ import { derivedId } from '@home-equipment/data/ids';
 import { hasFeature } from '@home-equipment/data/rules/plans';
 import type { RecallMatcher } from '@home-equipment/integration-cpsc';
 
+import { groupBy } from '../../group-by';
 import {
   listRecords,
   listRows,
@@ -20,6 +21,9 @@ import type { MatcherOf } from './feed-copy';
 
 const PAGE_SIZE = 2000;
 
+const warningId = (assetId: string, recallNumber: string): string =>
+  derivedId(assetId, `recall:${recallNumber}`);
+
 /** Adds an asset's missing warnings and renews those whose notice was revised. A dismissed one stays dismissed. */
 async function warn(
   writer: RecordWriter,
@@ -30,7 +34,7 @@ async function warn(
   if (!hasFeature(writer.owner(ownerId), 'recalls', writer.now)) return;
   const stamp = writer.now.toISOString();
   for (const { number, title, date, hazard, remedy, url } of match(asset)) {
-    const id = derivedId(asset.id, `recall:${number}`);
+    const id = warningId(asset.id, number);
     const wording = { title, date, hazard, remedy, url };
     await writer.load([id]);
     const known = writer.get('recall', id);
@@ -90,13 +94,21 @@ export async function warnAll(
       after,
       limit: PAGE_SIZE,
     });
-    for (const { id, ownerId } of rows.filter(
-      row => match(row.record).length,
-    )) {
+    const matching = rows.filter(row => match(row.record).length);
+    const rowsOf = groupBy(matching, row => row.ownerId);
+    for (const ownerId of new Set(matching.map(row => row.ownerId))) {
+      const owned = rowsOf(ownerId);
       await writeForOwner(services, ownerId, async writer => {
-        await writer.load([id]);
-        const asset = writer.get('asset', id);
-        if (asset) await warn(writer, ownerId, asset, match);
+        await writer.load(
+          owned.flatMap(({ id, record }) => [
+            id,
+            ...match(record).map(({ number }) => warningId(id, number)),
+          ]),
+        );
+        for (const { id } of owned) {
+          const asset = writer.get('asset', id);
+          if (asset) await warn(writer, ownerId, asset, match);
+        }
       });
     }
     after = rows[PAGE_SIZE - 1]?.id;

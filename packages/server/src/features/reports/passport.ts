@@ -52,12 +52,12 @@ export async function addPassport(
   await addCosts(report, all);
 
   for (const asset of inOrder) {
-    report.newPage();
+    report.newSection();
     await addAssetRecord(report, services, asset, heldBy(all, asset.id));
   }
   const unassigned = heldBy(all, null);
   if (!unassigned.receipts.length) return;
-  report.newPage();
+  report.newSection();
   report.title('The property', subtitleOf(all));
   await addReceiptPages(report, services, unassigned);
 }

@@ -22,7 +22,8 @@ export interface Report {
   table(columns: Column[], rows: string[][]): Promise<void>;
   /** A JPEG or PNG, no taller than `height` points. */
   image(bytes: Buffer, options?: { caption?: string; height?: number }): void;
-  newPage(): void;
+  /** Starts a new page, unless over half of this one is free. */
+  newSection(): void;
 }
 
 const MARGIN = 54;
@@ -128,7 +129,9 @@ function reportOn(pdf: PDFKit.PDFDocument): Report {
       pdf.image(bytes, MARGIN, top, { fit: [WIDTH, height] });
       pdf.y = top + height + GAP;
     },
-    newPage: () => void pdf.addPage(),
+    newSection() {
+      if (!makeRoom(pdf.page.height / 2)) pdf.y += 36;
+    },
   };
 }
 

@@ -33,7 +33,6 @@ function codesIn(question: Question): string[] {
 
 export const fault: Topic = async question => {
   const codes = codesIn(question);
-  const unitParts = await partsOf(question);
   const findings: Finding[] = [];
   let [code] = codes;
   for (const asset of question.assets) {
@@ -53,8 +52,8 @@ export const fault: Topic = async question => {
         asset,
         `code ${known.code}. ${known.meaning} Source: ${known.source.title}. The unit's own label or manual outranks this.`,
       ),
-      ...unitParts
-        .filter(one => one.asset === asset && one.part.slot === known.slot)
+      ...(await partsOf({ ...question, assets: [asset] }))
+        .filter(({ part }) => part.slot === known.slot)
         .map(describePart),
     );
   }

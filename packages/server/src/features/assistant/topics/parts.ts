@@ -1,4 +1,5 @@
 import type { Asset } from '@home-equipment/data/entities/asset';
+import type { PartFields } from '@home-equipment/data/entities/part';
 import {
   type BlueprintPart,
   FIT_LABELS,
@@ -50,34 +51,39 @@ export function describePart({ asset, part }: UnitPart): Finding {
   );
 }
 
-/** The parts that a question names. */
-export async function namedParts(question: Question): Promise<UnitPart[]> {
-  return closest(
-    askedIn(question),
-    await partsOf(question),
-    ({ part }) => `${part.description} ${part.slot ?? ''} ${part.partNumber}`,
+const wordsFor = ({ description, slot, partNumber }: PartFields): string =>
+  `${description} ${slot ?? ''} ${partNumber}`;
+
+/** The parts that a question names by their last word or number: "filter", where "air" alone would not. */
+export async function namedParts(question: Question): Promise<string[]> {
+  const { assets, home } = question;
+  const ids = new Set(assets.map(({ id }) => id));
+  // Units of one type have the same kinds of part, and a blueprint is slow to make.
+  const oneOfEachType = new Map(assets.map(one => [one.systemType, one]));
+  const blueprints = await Promise.all(
+    [...oneOfEachType.values()].map(home.blueprintOf),
+  );
+  const stored = (await home.list('part')).filter(part =>
+    ids.has(part.assetId),
+  );
+  const asked = askedIn(question);
+  const named = closest(
+    asked,
+    [...stored, ...blueprints.flat()],
+    part => `${part.description.split(' ').at(-1)} ${part.partNumber}`,
+  );
+  return closest(asked, named, wordsFor).map(part =>
+    part.description.toLowerCase(),
   );
 }
 
-/** The part that it names outright, by its last word: "filter", where "air" alone would not. */
-export function partNamedIn(
-  question: Question,
-  candidates: UnitPart[],
-): string | undefined {
-  const lastWord = ({ part }: UnitPart): string =>
-    part.description.split(' ').at(-1) ?? '';
-  const [named] = closest(askedIn(question), candidates, lastWord);
-  return named?.part.description.toLowerCase();
-}
-
 export const parts: Topic = async question => {
-  const named = await namedParts(question);
+  const all = await partsOf(question);
+  const named = closest(askedIn(question), all, ({ part }) => wordsFor(part));
   const wantsFilter = /filter|cartridge/.test(question.text);
   const found = named.length
     ? named
-    : (await partsOf(question)).filter(
-        ({ part }) => !wantsFilter || part.kind === 'filter',
-      );
+    : all.filter(({ part }) => !wantsFilter || part.kind === 'filter');
   if (!found.length)
     return [
       {
