@@ -91,6 +91,7 @@ export const records = pgTable(
     index().on(table.ownerId, table.change),
     index().on(table.propertyId, table.change),
     index().on(table.ownerId, table.type, table.id),
+    index().on(table.propertyId, table.type, table.id),
     index()
       .on(table.assetId)
       .where(sql`asset_id is not null`),

@@ -1,5 +1,5 @@
 // The one access check. What a user has no role in does not exist, as far as they can tell.
-import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Membership, User } from '@home-equipment/data/entities/account';
 import type { Property } from '@home-equipment/data/entities/property';
@@ -43,6 +43,26 @@ const findShares = batched(
   share => share.userId,
 );
 
+/** Takes the owners as `keys`. It looks up each partner, as they are far fewer than the records that name them. */
+const selectSharedPartners = prepareSelect(query =>
+  query
+    .select({ id: records.id, ownerId: records.ownerId })
+    .from(records)
+    .where(
+      and(
+        isAnyKey(records.ownerId, 'uuid'),
+        sql`${records.type} = 'partner'`,
+        or(
+          eq(field('byUserId'), sql.placeholder('userId')),
+          // The order keeps the search on the index of these two columns.
+          sql`(select true from records as naming
+            where naming.partner_id = records.id and naming.property_id = any(${sql.placeholder('propertyIds')}::uuid[])
+            order by naming.property_id, naming.partner_id limit 1)`,
+        ),
+      ),
+    ),
+);
+
 export async function loadAccess(
   db: Database,
   userId: string,
@@ -55,32 +75,13 @@ export async function loadAccess(
   };
   if (!shares.length) return access;
 
-  const partners = await db
-    .select({ id: records.partnerId, ownerId: records.ownerId })
-    .from(records)
-    .where(
-      and(
-        isAnyId(records.propertyId, access.memberships.keys()),
-        isNotNull(records.partnerId),
-      ),
-    )
-    .union(
-      db
-        .select({ id: records.id, ownerId: records.ownerId })
-        .from(records)
-        .where(
-          and(
-            isAnyId(
-              records.ownerId,
-              new Set(shares.map(share => share.ownerId)),
-            ),
-            eq(records.type, 'partner'),
-            eq(field('byUserId'), userId),
-          ),
-        ),
-    );
+  const partners = await selectSharedPartners(db, {
+    userId,
+    keys: [...new Set(shares.map(share => share.ownerId))],
+    propertyIds: [...access.memberships.keys()],
+  });
   for (const { id, ownerId } of partners)
-    access.sharedPartners.set(id as string, ownerId);
+    access.sharedPartners.set(id, ownerId);
   return access;
 }
 

@@ -1,0 +1,1 @@
+CREATE INDEX "records_property_id_type_id_index" ON "records" USING btree ("property_id","type","id");
