@@ -163,3 +163,10 @@ test('a variant inherits its life, and a code depends on the brand', () => {
     'pressure-switch',
   );
 });
+
+test("a part that lists a model fits it under each of the model's brands", () => {
+  const numbersFor = brand =>
+    findFits({ brand, model: '106.72002013' }).map(fit => fit.partNumber);
+  expect(numbersFor('Kenmore')).toContain('EDR4RXD1');
+  expect(numbersFor('Samsung')).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { findBrand } from './brands';
 import type { ModelQuery } from './capacity';
 import { typeLineage } from './equipment-types';
 import { FIT_FACTS } from './facts/fits';
@@ -46,8 +47,13 @@ function toPart(fact: FitFact): CatalogPart {
   };
 }
 
+interface Listing {
+  fact: FitFact;
+  model: string;
+}
+
 const listingsByStem = lazy(() => {
-  const index = new Map<string, { fact: FitFact; model: string }[]>();
+  const index = new Map<string, Listing[]>();
   for (const fact of FIT_FACTS) {
     for (const model of fact.models?.split(' ') ?? []) {
       const stem = modelStem(model);
@@ -59,25 +65,39 @@ const listingsByStem = lazy(() => {
   return index;
 });
 
-function isSoldFor(fact: FitFact, brand: string): boolean {
-  return [fact.maker, ...(fact.soldFor?.split(', ') ?? [])].some(
-    name => brandKey(name) === brand,
+/** Kenmore's own numbering, whoever made the unit. */
+const KENMORE_MODEL = /^\d{8}/;
+
+const makerKey = (brand: string): string =>
+  brandKey(findBrand(brand)?.maker ?? brand);
+
+function isSoldFor({ fact, model }: Listing, brand: string): boolean {
+  return (
+    makerKey(fact.maker) === makerKey(brand) ||
+    [
+      ...(fact.soldFor?.split(', ') ?? []),
+      ...(KENMORE_MODEL.test(model) ? ['Kenmore'] : []),
+    ].some(name => brandKey(name) === brandKey(brand))
   );
 }
 
 /** The catalogue's parts for a unit, exact fits first. A slot can have several, such as two doors' gaskets. */
 export function findFits({ brand, model, type }: ModelQuery): Fit[] {
-  const [wantedBrand, wantedModel] = [brandKey(brand), modelKey(model)];
-  if (!wantedBrand || !wantedModel) return [];
+  const wantedModel = modelKey(model);
+  if (!brand || !brandKey(brand) || !wantedModel) return [];
   const types = typeLineage(type);
+  const listings = listingsByStem().get(modelStem(model)) ?? [];
+  // A part names only its main brands. If one of a maker's parts is for this unit, the model is that maker's.
+  const makers = new Set(
+    listings
+      .filter(listing => isSoldFor(listing, brand))
+      .map(({ fact }) => fact.maker),
+  );
 
   const fits = new Map<FitFact, Fit>();
-  for (const { fact, model: listedModel } of listingsByStem().get(
-    modelStem(model),
-  ) ?? []) {
+  for (const { fact, model: listedModel } of listings) {
     if (types.length > 0 && !types.includes(fact.type)) continue;
-    if (!isSoldFor(fact, wantedBrand) || fits.get(fact)?.fit === 'exact')
-      continue;
+    if (!makers.has(fact.maker) || fits.get(fact)?.fit === 'exact') continue;
     const isExact = !fact.unconfirmed && modelKey(listedModel) === wantedModel;
     fits.set(fact, {
       ...toPart(fact),

@@ -15,20 +15,13 @@ export interface ModelFamily {
 /** The families whose numbering a model follows, the closest match first. They are hints, not proof. */
 export function findModelFamilies(model: string): ModelFamily[] {
   const key = plainKey(model);
-  return MODEL_FAMILY_FACTS.flatMap(
-    ([pattern, typeId, brands, source = 'general']) => {
-      const match = pattern.exec(key);
-      const type = match && findEquipmentType(typeId);
+  return MODEL_FAMILY_FACTS.filter(([pattern]) => pattern.test(key))
+    .flatMap(([pattern, typeId, brands, source = 'general']) => {
+      const type = findEquipmentType(typeId);
+      const matchedLength = pattern.exec(key)![0].length;
       return type
-        ? [
-            {
-              brands,
-              type,
-              matchedLength: match[0].length,
-              source: sourceOf(source),
-            },
-          ]
+        ? { brands, type, matchedLength, source: sourceOf(source) }
         : [];
-    },
-  ).sort((a, b) => b.matchedLength - a.matchedLength);
+    })
+    .sort((a, b) => b.matchedLength - a.matchedLength);
 }

@@ -19,7 +19,7 @@ const OTHER_CUE =
   /^(?:serials?|s\/n|upcs?|dates?|lots?|batch|call|phone|part|p\/n|pnc)$/i;
 const PREFIX_CUE = /^(?:begin(?:s|ning)?|start(?:s|ing)?|prefix(?:es)?)$/i;
 const LIST_WORD =
-  /^(?:numbers?|nos?|names?|and|or|and\/or|are|is|with|include[sd]?|including|in|the|this|recall(?:ed)?|that|following|of|letters|through|thru|to|s)$/;
+  /^(?:numbers?|nos?|names?|designations?|and|or|and\/or|are|is|with|include[sd]?|including|in|the|this|recall(?:ed)?|that|following|of|letters|through|thru|to|s)$/;
 const ABBREVIATION = /^(?:nos?|inc|co|corp|cu|ft|[a-z]|(?:[a-z]\.)+[a-z])$/i;
 
 // Reaches back only to a capitalised word, since a flattened table has no full stop after it.

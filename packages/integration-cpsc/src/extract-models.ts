@@ -86,8 +86,16 @@ class PassageReader {
       topic === 'model' &&
       listed &&
       (text.includes('-') || !/^\d/.test(this.near(1))) &&
-      literal(code).length >= (prefix ? 2 : 3);
+      literal(code).length >= (prefix || this.isInShortList() ? 2 : 3);
     if (isListed || continuesList) this.add(text, prefix && code.length > 2);
+  }
+
+  /** Two letters alone could be anything, but "models FA, FH and FY" is a list. */
+  private isInShortList(): boolean {
+    return [-2, -1, 1, 2].some(offset => {
+      const other = this.near(offset);
+      return /^[A-Z]{2}$/.test(other) && other[0] === this.near(0)[0];
+    });
   }
 
   private readCode(word: Word): void {
@@ -113,7 +121,7 @@ class PassageReader {
     )
       return;
 
-    if (this.followsSeriesName(word))
+    if (this.followsSeriesName(word) || this.sizesOneName(word))
       this.add(this.near(-1) + text, word.prefix);
     if (/^[\d./-]+$/.test(text)) this.readNumber(word);
     else for (const spelling of spellings(text)) this.readMixed(word, spelling);
@@ -161,6 +169,20 @@ class PassageReader {
       topic !== 'other' &&
       !ACRONYM.test(previous) &&
       (CAPITALS.test(previous) || (listed && /^[A-Z]\D+$/.test(previous)))
+    );
+  }
+
+  /** "Ultra 80, Ultra 105" are models, though nothing calls them so. */
+  private sizesOneName({ text, topic }: Word): boolean {
+    const name = this.near(-1);
+    const isSize = (size: string): boolean => /^\d{2,3}$/.test(size);
+    return (
+      topic === 'unstated' &&
+      isSize(text) &&
+      /^[A-Z][a-z]{3,}$/.test(name) &&
+      [-3, -2, 2, 3].some(
+        offset => this.near(offset - 1) === name && isSize(this.near(offset)),
+      )
     );
   }
 

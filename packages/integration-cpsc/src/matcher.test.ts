@@ -52,6 +52,18 @@ test.each([
     ['8000', '80K12'],
   ],
   [
+    'a list of two-letter models',
+    'It involves models KA, KH and KY.',
+    ['KA36020', 'KY-14'],
+    ['KAL36020', 'KB36020'],
+  ],
+  [
+    'sizes of one name',
+    'It involves Summit 80, Summit 105 and Summit 155 boilers.',
+    ['Summit 105', 'SUMMIT-80'],
+    ['Summit 230', '80'],
+  ],
+  [
     'a market suffix',
     'Model Numbers WZ51A55AV/US',
     ['WZ51A55AV', 'WZ51A55AV/AA'],

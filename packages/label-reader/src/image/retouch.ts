@@ -17,11 +17,17 @@ export function stretchContrast({ data, width, height }: Raster): Raster {
   };
   const [dark, light] = [levelAt(CLIPPED_SHARE), levelAt(1 - CLIPPED_SHARE)];
   const gain = 215 / Math.max(MIN_RANGE, light - dark);
-  const stretched = new Uint8ClampedArray(data.length);
-  for (let i = 0; i < stretched.length; i++) {
-    stretched[i] = 20 + (grey[(i / 3) | 0]! - dark) * gain;
+  const levels = new Uint8ClampedArray(256).map(
+    (_, level) => 20 + (level - dark) * gain,
+  );
+  const stretched = new Uint8Array(data.length);
+  for (let i = 0; i < grey.length; i++) {
+    stretched[i * 3] =
+      stretched[i * 3 + 1] =
+      stretched[i * 3 + 2] =
+        levels[grey[i]!]!;
   }
-  return { data: new Uint8Array(stretched.buffer), width, height };
+  return { data: stretched, width, height };
 }
 
 /** Joins up grainy or dot-matrix print. */

@@ -31,6 +31,15 @@ test.each([
   ['in German', [`Typ    ${M}`, `Serien-Nr. ${S}`]],
   ['under misread labels', [`Hode1 No:${M}`, `Seria1 No:${S}`]],
   ['under rare labels', [`CAT. NO. ${M}`, `S/No. : ${S}`]],
+  ['under cut-off labels', [`ODEL    ${M}`, `RIAL NO.  ${S}`]],
+  [
+    'beside a paired unit',
+    [
+      'APPLICABLE INDOOR UNIT MODEL QD12B455',
+      `MODEL     ${M}`,
+      `SERIAL    ${S}`,
+    ],
+  ],
   ['before ratings', [`MODEL ${M} 120V 60HZ`, `SERIAL ${S} 15 AMPS`]],
   [
     'among decoys',

@@ -28,6 +28,8 @@ interface Measure {
   sizes: RegExp;
 }
 
+const TANK = '(?!.*tankless).*(?:water-heater|tank|hot-tub)';
+
 /** In order of preference, where a plate gives several. */
 const MEASURES: Measure[] = [
   {
@@ -35,7 +37,7 @@ const MEASURES: Measure[] = [
     printed: '\\(? ?(?:U\\.? ?S\\.? ?)?GAL(?:LONS?|S)?(?![A-Z]| ?/| PER)',
     heading: /CAPACITY|U\.? ?S\.? ?GAL\w*/g,
     range: [2, 1000],
-    sizes: /^(?!.*tankless).*(?:water-heater|tank|hot-tub)/,
+    sizes: new RegExp(`^${TANK}`),
   },
   { unit: 'tons', printed: '-? ?TONS?\\b', range: [1, 25], sizes: /hvac/ },
   {
@@ -43,7 +45,7 @@ const MEASURES: Measure[] = [
     printed: 'BTU',
     heading: /INPUT|BTU ?\/? ?HR?|COOLING CAPACITY/g,
     range: [5000, 999_000],
-    sizes: /hvac|heater/,
+    sizes: new RegExp(`^(?!${TANK}).*(?:hvac|heater)`),
   },
   {
     unit: 'cu ft',
@@ -56,7 +58,7 @@ const MEASURES: Measure[] = [
   {
     unit: 'HP',
     printed: 'T?H\\.? ?P\\b',
-    heading: /\bT?H\.?P\b/g,
+    heading: /\bT?H\.?P(?![A-Z])/g,
     range: [0.1, 500],
     sizes: /pump|motor|disposal|opener|compressor|^$/,
   },
@@ -82,9 +84,13 @@ const MEASURES: Measure[] = [
   },
 ];
 const FIGURE =
-  '(?<![\\d.,/-])(\\d{1,3}[,. ]\\d{3}|[1-3]/[2-4]|\\d+(?:[.,]\\d{1,2})?)(?![\\d/])';
-const PREFERRED = /INPUT|CAP|NOM|RATED|MAIN|TOTAL/;
-const SECONDARY = /OUTPUT|MIN|FIRST|RECOVERY|WEIGHT|CHARGE|LOW/;
+  '(?<![\\d,/-]|(?<![A-Z])\\.)(\\d{1,3}[,. ]\\d{3}|[1-4]/(?:10|[2-8])|\\d+(?:[.,]\\d{1,2})?)(?![\\d/])';
+const PREFERRED = /NPUT|ENTREE|CAP|NOM|RATED|MAIN|TOTAL|COOLING/;
+const SECONDARY = /MIN|FIRST|RECOVERY|WEIGHT|CHARGE|LOW/;
+/** What a burner gives out, where its size is what it takes in. */
+const HEAT_OUTPUT = /OUTPUT|SORTIE|HEATING ?CAP|\bNET/;
+const CAPTION = /NPUT|OUTPUT|CAPACITY|COOLING|RECOVERY/g;
+const FOR_REVIEW = 0.55;
 
 function amountOf(figure: string): number {
   const [whole = '', parts = '1'] = figure
@@ -94,57 +100,90 @@ function amountOf(figure: string): number {
   return Number(whole) / Number(parts);
 }
 
+/** The words that say what a figure is: those before it on its line, or else the heading that it stands by. */
+function captionOf(figure: Span, lines: TextLine[]): string {
+  const own = wordsAround(figure);
+  if ([PREFERRED, SECONDARY, HEAT_OUTPUT].some(words => words.test(own)))
+    return own;
+  const fit = (heading: Span) => placement(heading, figure, lines);
+  const heading = bestOf(
+    lines.flatMap(line => spansMatching(line, CAPTION)),
+    fit,
+  );
+  return heading && fit(heading) > 0.5 ? wordsAround(heading) : own;
+}
+
+/** A line can hold several ratings, so this stops at the figures on either side. */
+function wordsAround({ line: { text }, start, end }: Span): string {
+  const before = text.slice(0, start).split(/\d/).at(-1)!;
+  const after = text.slice(end);
+  return before + text.slice(start, end) + (/\d/.test(after) ? '' : after);
+}
+
 function printedIn(
   lines: TextLine[],
   { unit, printed, heading, range }: Measure,
 ): Finding | undefined {
   const figures = (suffix: string) => {
     const pattern = new RegExp(FIGURE + suffix, 'g');
-    return lines.flatMap(line => spansMatching(line, pattern));
+    return lines
+      .flatMap(line => spansMatching(line, pattern))
+      .map(span => ({ span, amount: amountOf(span.match[1]!) }))
+      .filter(({ amount }) => amount >= range[0] && amount <= range[1]);
   };
   const headings = heading
     ? lines.flatMap(line => spansMatching(line, heading))
     : [];
-  const wording = ({ line }: Span) =>
-    PREFERRED.test(line.text) ? 1 : SECONDARY.test(line.text) ? 0.6 : 0.85;
+  // A wide space puts a figure and its unit in boxes of their own.
+  const loneUnit = new RegExp(`^(?:${printed})\\D{0,4}$`, 'g');
+  const units = lines.flatMap(line => spansMatching(line, loneUnit));
+  const isNextTo = (figure: Span, span: Span) =>
+    unit.length > 1 && placement(figure, span, lines) > 0.9;
+  const isHeat = unit === 'BTU/h';
+  const wording = (caption: string) => {
+    if (SECONDARY.test(caption) || (isHeat && HEAT_OUTPUT.test(caption)))
+      return 0.6;
+    return PREFERRED.test(caption) ? 1 : 0.85;
+  };
   const found = [
-    ...figures(` ?(?:${printed})`).map(span => ({
-      span,
-      score: 0.92 * wording(span),
-    })),
-    ...figures('(?! ?[A-Z])').map(span => ({
-      span,
-      score:
-        0.8 *
-        Math.max(
-          0,
-          ...headings.map(
-            label => placement(label, span, lines) * wording(label),
+    ...figures(` ?(?:${printed})`).map(figure => ({ ...figure, fit: 0.92 })),
+    ...figures('(?! ?[A-Z])').map(figure => ({
+      ...figure,
+      fit: units.some(span => isNextTo(figure.span, span))
+        ? 0.92
+        : 0.8 *
+          Math.max(
+            0,
+            ...headings.map(label => placement(label, figure.span, lines)),
           ),
-        ),
     })),
   ]
-    .map(({ span, score }) => ({
-      span,
-      score,
-      amount: amountOf(span.match[1]!),
-    }))
-    .filter(
-      ({ score, amount }) =>
-        score >= 0.4 && amount >= range[0] && amount <= range[1],
-    );
+    .filter(({ fit }) => fit >= 0.4)
+    .map(figure => {
+      const weight = wording(captionOf(figure.span, lines));
+      return { ...figure, weight, score: figure.fit * weight };
+    })
+    .filter(({ score }) => score >= 0.4);
   // Of equals the largest wins: input over output, high fire over low.
   const best = bestOf(
     found,
     ({ score, amount }) => score + amount / range[1] / 100,
   );
-  return (
-    best && {
-      value: `${best.amount.toLocaleString('en-US', { maximumFractionDigits: 2 })} ${unit}`,
-      confidence: best.score * Math.sqrt(weakestChar(best.span)),
-      patch: patchOf(best.span),
-    }
-  );
+  if (!best) return undefined;
+  const shown = ({ amount }: typeof best) =>
+    `${amount.toLocaleString('en-US', { maximumFractionDigits: 2 })} ${unit}`;
+  // A burner's plate has several heat ratings, and the one that was read may be any of them.
+  const isOpen = isHeat && best.weight < 1;
+  const others = found.filter(({ amount }) => isOpen && amount !== best.amount);
+  return {
+    value: shown(best),
+    confidence: Math.min(
+      isOpen ? FOR_REVIEW : 1,
+      best.score * Math.sqrt(weakestChar(best.span)),
+    ),
+    alternatives: [...new Set(others.map(shown))].slice(0, 3),
+    patch: patchOf(best.span),
+  };
 }
 
 /** The size that matters for this kind of equipment, as printed or as coded in the model. */

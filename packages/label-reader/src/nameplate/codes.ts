@@ -1,5 +1,6 @@
 import type { TextLine } from '../ocr/read-text';
 
+import type { Label } from './labels';
 import { gapBetween, type Span, spansMatching, textOf } from './plate-line';
 
 const UNIT =
@@ -7,6 +8,7 @@ const UNIT =
 const RATING = new RegExp(
   `^(?:AC)?[.,/]*(?:[\\d-][\\d.,/-]{0,10}${UNIT}[~.,/]*)+$`,
 );
+const UNIT_FIRST = /^(?:AMPS|VOLTS?|WATTS|HZ|RPM|PSIG?)[\d.,/-]+$/;
 const STARTS_WITH_UNIT = new RegExp(`^ ?(?=[A-Z]{2})${UNIT}(?![A-Z\\d])`);
 /** Phone numbers, addresses, standards, refrigerants and dates. */
 const NEVER_A_CODE =
@@ -22,6 +24,7 @@ function isNoise(word: Span): boolean {
   const text = textOf(word);
   return (
     RATING.test(text) ||
+    UNIT_FIRST.test(text) ||
     NEVER_A_CODE.test(text) ||
     PLAIN_WORD.test(text) ||
     /^[A-Z./-]{6,}$/.test(text) ||
@@ -43,7 +46,7 @@ function continues(code: Span, next: Span): boolean {
 }
 
 /** The runs of a line that could be a model or serial number. */
-export function findCodes(line: TextLine, labels: Span[]): Span[] {
+export function findCodes(line: TextLine, labels: Label[]): Span[] {
   const unlabelled = labels.reduce(
     (text, { start, end }) =>
       text.slice(0, start) + '\0'.repeat(end - start) + text.slice(end),
@@ -62,7 +65,17 @@ export function findCodes(line: TextLine, labels: Span[]): Span[] {
       lengthOf(textOf(code)) < 6 &&
       /^\d+[AVW]$/.test(textOf(word)) &&
       word.end === line.text.length;
-    if (isNoise(word) && !completesStem) continue;
+    // So is "8500W", straight after the label of a model.
+    const isAnnounced =
+      /^[\d-]{3,}[AW]$/.test(textOf(word)) &&
+      labels.some(
+        ({ kind, strength, end }) =>
+          kind === 'model' &&
+          strength >= 0.8 &&
+          /^\W*$/.test(line.text.slice(end, word.start)) &&
+          end <= word.start,
+      );
+    if (isNoise(word) && !completesStem && !isAnnounced) continue;
     if (code && continues(code, word)) code.end = word.end;
     else codes.push(word);
   }

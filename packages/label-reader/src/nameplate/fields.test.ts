@@ -6,7 +6,7 @@ import { layOut } from './candidates';
 import { readCapacity } from './capacity';
 import { readEquipmentType } from './equipment-type';
 import { readMadeDate } from './made-date';
-import { NOT_FOUND } from './plate-line';
+import { NOT_FOUND, textOf } from './plate-line';
 import { weighSpellings } from './spelling';
 
 const context = { brand: null, type: null, today: '2026-06-01' };
@@ -63,6 +63,9 @@ test.each([
     ['INPUT 40,000 BTUH', 'CAP. U.S. GALS.', '   50'],
     '50 gal',
   ],
+  ['Gas water heater', ['CAP.50(GAL.)', 'INPUT 40,000 BTUH'], '50 gal'],
+  ['Gas water heater', ['INPUT 40,000 BTUH'], null],
+  ['Pool pump', ['HP3'], '3 HP'],
   ['Refrigerator', ['21.4 CU. FT.', '115V 6.5A'], '21.4 cu ft'],
   ['Pool pump', ['1.5 HP 230V'], '1.5 HP'],
   ['Electrical panel', ['MAINS RATING 200 A', '22,000 A'], '200 A'],
@@ -71,6 +74,42 @@ test.each([
   expect(readCapacity(typedLines(...rows), null, NOT_FOUND, type).value).toBe(
     value,
   );
+});
+
+describe("a burner's size", () => {
+  const sizeOn = (...rows) =>
+    readCapacity(typedLines(...rows), null, NOT_FOUND, 'Furnace');
+
+  test.each([
+    [['OUTPUT 76,000 BTU/HR INPUT 80,000 BTU/HR']],
+    [['INPUT      OUTPUT CAPACITY', '80,000     76,000']],
+    [['MAX INPUT       MIN INPUT', '80,000 BTU/H    40,000 BTU/H']],
+  ])('is its highest input in %j', rows => {
+    const { value, confidence } = sizeOn(...rows);
+    expect(value).toBe('80,000 BTU/h');
+    expect(confidence).toBeGreaterThan(0.6);
+  });
+
+  test.each([
+    [['OUTPUT CAPACITY 76,000 BTUH']],
+    [['OUTPUT', '76,000 BTUH']],
+    [['76,000 BTUH']],
+  ])('is for review in %j, which shows no input', rows => {
+    expect(sizeOn(...rows).confidence).toBeLessThan(0.6);
+  });
+
+  test('may stand apart from its unit', () => {
+    expect(sizeOn('19,000 BTUH    28,000  BTUH')).toMatchObject({
+      value: '28,000 BTU/h',
+      alternatives: ['19,000 BTU/h'],
+    });
+  });
+});
+
+test('a model may end like a rating', () => {
+  const { codes } = layOut(typedLines('MODEL 8500W', 'LAMP 100W'));
+  expect(codes.map(textOf)).toContain('8500W');
+  expect(codes.map(textOf)).not.toContain('100W');
 });
 
 describe('the brand', () => {

@@ -74,6 +74,9 @@ const LABELS = (
     ['model', 0.75, `${MODEL}${GAP}CODE${MODEL_TAIL}`],
     ['model', 1, `${NUMBER_OF}${MODEL}${MODEL_TAIL}`],
     ['serial', 1, `${NUMBER_OF}${SERIAL}${SERIAL_TAIL}`],
+    // The photo's edge can cut off a label's first letters.
+    ['model', 0.8, `^ODEL${END}${MODEL_TAIL}`],
+    ['serial', 0.8, `^E?RIAL${GAP}${NUMBER}`],
     [
       'model',
       0.9,
@@ -92,13 +95,13 @@ const LABELS = (
     [
       'other',
       1,
-      `${START}(?:(?:PRODUCT|PROD)${GAP}CODE|CODE ?(?:DE|DU) ?PRODUIT|FCC(?: ?ID)?|ITEM ?ID|ARTIKEL[A-Z]*|(?:FILE|PATENTS?|PAT|LOT|ORDER|DWG|DRAWING|LABEL|FORM|CONTROL|LISTING|ISSUE|REG|PHONE|TEL|KIT|BOARD)${GAP}${NUMBER}|(?:ANSI?|CSA|CGA|STD|FRAME|REFRIGERANT|IC|PNC|MAC|UPC|SKU|D/N|REV)(?![A-Z]))`,
+      `${START}(?:(?:PRODUCT|PROD)${GAP}CODE|CODE ?(?:DE|DU) ?PRODUIT|FCC(?: ?ID)?|ITEM ?ID|ARTIKEL[A-Z]*|(?:FILE|PATENTS?|PAT|LOT|ORDER|DWG|DRAWING|LABEL|FORM|CONTROL|LISTING|ISSUE|REG|PHONE|TEL|KIT|BOARD)${GAP}${NUMBER}|(?:ANSI?|CSA|CGA(?!-[A-Z\\d-]+(?: |$))|STD|FRAME|REFRIGERANT|IC|PNC|MAC|UPC|SKU|D/N|REV)(?![A-Z]))`,
     ],
     ['model', 0.5, `${START}(?:PRODUCT(?:${GAP}${NUMBER})?|TYP)(?![A-Z])`],
     [
       'model',
       0.35,
-      `${START}(?:TYPE(?![A-Z])|(?:PART|ITEM|STYLE)${GAP}${NUMBER}|P ?[/I]? ?N[O0]?${END})`,
+      `${START}(?:TYPE(?![A-Z])|(?:PART|ITEM|STYLE)${GAP}${NUMBER}|P ?[/I]? ?N(?:[O0]?${END}|(?=\\d{4})))`,
     ],
     ['serial', 0.5, `(?:${START}N[OR]${END}|NO)(?=[.:])|^NO$`],
   ] satisfies [LabelKind, number, string][]
@@ -111,12 +114,14 @@ const LABELS = (
 /** What stands before the label of a component or accessory. */
 const OTHER_THING =
   /(?:BU[RA]?NE?R?|MOTOR|COMPRESSOR|COMP|KIT|VALVE|CONTROL|BLOWER|FAN|FILTER|WITH|BASE|MODULE|WI-?FI|ADAPTER|BATTERY|FOR|USE)\W*$/;
+/** As in "Applicable indoor unit model". */
+const PAIRED_UNIT = /LICABLE|COMPATIBLE|MATCH|USE ?WITH/;
 /** What may stand before the equipment's own label. */
 const OWN_THING =
-  /(?:^|\d\S*|[^A-Z\d ]|^.|UNIT|ENGINE|PRODUCT|APPLIANCE|HEATER|PUMP|SPA|FURNACE|OUTDOOR|INDOOR)\W*$/;
+  /(?:^|\d\S*|[^A-Z\d ]|^.|UNIT|ENGINE|PRODUCT|APPLIANCE|HEATER|PUMP|SPA|FURNACE|BOILER|OUTDOOR|INDOOR)\W*$/;
 
 function standing(before: string): number {
-  if (OTHER_THING.test(before)) return 0.17;
+  if (OTHER_THING.test(before) || PAIRED_UNIT.test(before)) return 0.17;
   const prose = /[A-Z ,.]*$/.exec(
     before.replace(/(?<=[A-Z])[01](?=[A-Z])/g, 'O'),
   )![0];

@@ -51,16 +51,17 @@ export function tidyLine(line: TextLine): TextLine {
   );
 }
 
+/** The pattern is global, and matches no empty text. */
 export function spansMatching(
   line: TextLine,
   pattern: RegExp,
 ): (Span & { match: RegExpExecArray })[] {
-  return [...line.text.matchAll(pattern)].map(match => ({
-    line,
-    start: match.index,
-    end: match.index + match[0].length,
-    match,
-  }));
+  // `matchAll` would copy the pattern, which costs more than the search.
+  const spans = [];
+  pattern.lastIndex = 0;
+  for (let match; (match = pattern.exec(line.text));)
+    spans.push({ line, start: match.index, end: pattern.lastIndex, match });
+  return spans;
 }
 
 /** Remembers a result for each line, since a plate is laid out again as more of it is read. */

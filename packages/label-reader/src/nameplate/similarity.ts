@@ -6,21 +6,15 @@ export function editDistance(
   text: string,
   anywhere = false,
 ): number {
-  let row = Array.from({ length: text.length + 1 }, (_, i) =>
-    anywhere ? 0 : i,
-  );
+  const row = new Int32Array(text.length + 1).map((_, i) => (anywhere ? 0 : i));
   for (let i = 0; i < word.length; i++) {
-    const next = [i + 1];
+    let diagonal = row[0]!;
+    row[0] = i + 1;
     for (let j = 0; j < text.length; j++) {
-      next.push(
-        Math.min(
-          next[j]! + 1,
-          row[j + 1]! + 1,
-          row[j]! + Number(word[i] !== text[j]),
-        ),
-      );
+      const swapped = diagonal + Number(word[i] !== text[j]);
+      diagonal = row[j + 1]!;
+      row[j + 1] = Math.min(row[j]! + 1, diagonal + 1, swapped);
     }
-    row = next;
   }
   return anywhere ? Math.min(...row) : row.at(-1)!;
 }

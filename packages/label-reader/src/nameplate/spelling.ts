@@ -44,9 +44,11 @@ const BEAM = 24;
 /** The network keeps a little doubt about every character, which would add up over a long code. */
 const SHARPNESS = 1.3;
 
-/** Makers avoid O and I among digits, and seldom put a zero among a code's opening letters. */
+/** Makers avoid O and I among digits, and seldom put a zero among a code's opening letters or in a group of letters. */
 function habit(char: string, before: string, after: string): number {
-  const amongLetters = !/[1-9]/.test(before) && /^[A-NP-Z]/.test(after);
+  const amongLetters =
+    (!/[1-9]/.test(before) && /^[A-NP-Z]/.test(after)) ||
+    (/[ -][A-NP-Z]+$/.test(before) && /^[A-NP-Z]{2,}(?:[ -]|$)/.test(after));
   if (char === '0') return amongLetters && before !== '' ? 0.05 : 1;
   if (
     (char !== 'O' && char !== 'I') ||

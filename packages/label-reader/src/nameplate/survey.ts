@@ -6,16 +6,15 @@ import {
   usualThickness,
 } from '../image/patch';
 import { openRaster, type Raster, toRaster } from '../image/raster';
-import { stretchContrast } from '../image/retouch';
 import { detectLines } from '../ocr/detect';
 import { findReadingAngle } from '../ocr/orient';
-import { MIN_LINE_CONFIDENCE, readLine, type TextLine } from '../ocr/read-text';
-import type { Treatment } from '../ocr/recognise';
+import { MIN_LINE_CONFIDENCE, type TextLine } from '../ocr/read-text';
 
 import { readBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
 import { readEquipmentType } from './equipment-type';
 import { textOf, tidyLine } from './plate-line';
+import { costOf, type LineReader, skimmer, study } from './skim';
 
 export interface Survey {
   lines: TextLine[];
@@ -28,24 +27,15 @@ const CLOSE_PIXELS = 900_000;
 /** Lines are found best at about this thickness, in pixels. */
 const BEST_THICKNESS = 30;
 const MAX_ENLARGEMENT = 2.5;
-const SKIMMING: Treatment = {
-  height: 32,
-  stretch: 1,
-  retouch: stretchContrast,
-};
-const STUDYING: Treatment = { stretch: 0.9, retouch: stretchContrast };
 /** Lines at least this thick on the detector's copy, in pixels, would be found no better on a larger one. */
 const WELL_SEEN = 19;
-/** Reading costs a line's length over its thickness. Once the plate is identified, no more than this is spent. */
+/** In the units of `costOf`. Once the plate is identified, no more than this is spent. */
 const ENOUGH = 90;
 const AT_MOST = 520;
 const CHECK_EVERY = 25;
 const SURE = 0.7;
 /** In line thicknesses: enough to take in a value's label. */
 const MARGIN = 6;
-
-const costOf = ({ length, thickness }: Patch) =>
-  Math.max(1.5, length / thickness);
 
 /** The part of the photo around some lines, and where that part starts. With no lines, the whole. */
 export async function viewAround(
@@ -110,7 +100,7 @@ function isNamed(lines: TextLine[], model: string): boolean {
 async function readPatches(
   image: Raster,
   patches: Patch[],
-  treatment: Treatment,
+  read: LineReader,
   knownAngle?: number,
 ): Promise<Survey> {
   const angle = knownAngle ?? (await findReadingAngle(image, patches));
@@ -138,13 +128,13 @@ async function readPatches(
       spent < until && unread.length > 0;
     ) {
       const patch = unread.pop()!;
-      const line = await readLine(image, patch, angle, treatment);
+      const { line, cost } = await read(image, patch, angle);
       // A long line that gives only a letter or two was not really read.
       const isLegible =
         line.confidence >= MIN_LINE_CONFIDENCE &&
         line.text.length >= costOf(patch) / 2;
       if (isLegible) lines.push(tidyLine(line));
-      spent += costOf(patch);
+      spent += cost;
     }
   }
   return { lines, angle };
@@ -155,7 +145,7 @@ export async function glance(image: Raster): Promise<Survey> {
   return readPatches(
     image,
     await detectWithin(image, undefined, GLANCE_PIXELS),
-    SKIMMING,
+    skimmer(),
   );
 }
 
@@ -191,12 +181,12 @@ export async function lookCloser(
         ) <
         2.5 * value.thickness,
     ) ?? true;
-  const treatment = values || patches.length < 20 ? STUDYING : SKIMMING;
+  const read = values || patches.length < 20 ? study : skimmer();
   return (
     await readPatches(
       image,
       patches.filter(isNear),
-      treatment,
+      read,
       region && first.angle,
     )
   ).lines;

@@ -42,30 +42,38 @@ function findBlobs(map: Float32Array, width: number): number[][] {
 
 /** The strip that best fits some pixels: along their main axis, bent as they are, and of the same area. */
 function fitStrip(points: Point[], pixelArea: number): Patch {
-  const mean = (of: (point: Point) => number, all = points) =>
-    all.reduce((sum, point) => sum + of(point), 0) / all.length;
-  const [x, y] = [mean(p => p.x), mean(p => p.y)];
-  const angle =
-    Math.atan2(
-      2 * mean(p => (p.x - x) * (p.y - y)),
-      mean(p => (p.x - x) ** 2 - (p.y - y) ** 2),
-    ) / 2;
+  const count = points.length;
+  let [x, y] = [0, 0];
+  for (const p of points) {
+    x += p.x;
+    y += p.y;
+  }
+  [x, y] = [x / count, y / count];
+  let [shear, flatness] = [0, 0];
+  for (const p of points) {
+    shear += (p.x - x) * (p.y - y);
+    flatness += (p.x - x) ** 2 - (p.y - y) ** 2;
+  }
+  const angle = Math.atan2(2 * shear, flatness) / 2;
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const local = points.map(p => ({
-    x: (p.x - x) * cos + (p.y - y) * sin,
-    y: (p.y - y) * cos - (p.x - x) * sin,
-  }));
-  const first = local.reduce((least, p) => Math.min(least, p.x), 0);
-  const last = local.reduce((most, p) => Math.max(most, p.x), 0);
+  const along = (p: Point) => (p.x - x) * cos + (p.y - y) * sin;
+  let [first, last, variance] = [0, 0, 0];
+  for (const p of points) {
+    first = Math.min(first, along(p));
+    last = Math.max(last, along(p));
+    variance += along(p) ** 2 / count;
+  }
   const length = last - first + Math.sqrt(pixelArea);
-  const thickness = (points.length * pixelArea) / length;
+  const thickness = (count * pixelArea) / length;
   const middle = (first + last) / 2;
-  const spread = mean(p => (p.x - middle) ** 2, local);
-  const bow = (p: Point) => (p.x - middle) ** 2 - spread;
-  const bend =
-    length > BENDS_FROM * thickness
-      ? mean(p => p.y * bow(p), local) / mean(p => bow(p) ** 2, local)
-      : 0;
+  const spread = variance + middle ** 2;
+  let [sag, bows] = [0, 0];
+  for (const p of points) {
+    const bow = (along(p) - middle) ** 2 - spread;
+    sag += ((p.y - y) * cos - (p.x - x) * sin) * bow;
+    bows += bow ** 2;
+  }
+  const bend = length > BENDS_FROM * thickness ? sag / bows : 0;
   const centre = turn({ x: middle, y: -bend * spread }, angle);
   return { x: x + centre.x, y: y + centre.y, length, thickness, angle, bend };
 }

@@ -92,7 +92,12 @@ function toDate(
   return date > EARLIEST && addDays(date, 0) === date ? date : null;
 }
 
-function datesIn(text: string): Printed[] {
+const hasTime = (runs: ReadRun[]): boolean =>
+  runs.some(({ text }) => /\d:\d\d/.test(text));
+
+function datesIn(line: string): Printed[] {
+  // A till's narrow M is often read as H or N.
+  const text = line.replace(/\b[HN](?=A[RY] ?\d)/gi, 'M');
   return FORMS.flatMap(([form, read]) =>
     [...text.matchAll(form)].map(match => ({
       printed: match[0],
@@ -140,7 +145,7 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
               ? -4
               : /date/i.test(label)
                 ? 2
-                : 0) + (/\d:\d\d/.test(rowText(row)) ? 2 : 0);
+                : 0) + (hasTime(row) ? 2 : 0);
         // A reading against the receipt's own order is a sign of a misread digit.
         const isOpen =
           dayFirst === null ? dates.length > 1 : dates[0] !== ordered[0];
@@ -163,7 +168,9 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
   const isOpen = printings(value).every(printing => printing.isOpen);
   const isDoubtful =
     isOpen ||
-    best.score < 0 ||
+    // A till prints the day of sale by the time; a bare date elsewhere may be a coupon's.
+    best.score <
+      (hasTime(rows.flat()) && printings(value).length < 2 ? 1 : 0) ||
     (rival !== undefined && weight(rival) === weight(best));
   return {
     value,

@@ -124,6 +124,18 @@ test('a chain is known by its web address, but not on a contractor’s invoice',
   ).toBe('Reyes Plumbing');
 });
 
+test('a bare date away from the time of sale is marked', () => {
+  const rows = rowsOf('Dayton, OH 45402|3:19 PM|$4 off|05/18/2026');
+  expect(findDate(rows, today).confidence).toBeLessThan(0.6);
+});
+
+test('a closing thank-you completes a name that the logo gave in part', () => {
+  const rows = rowsOf(
+    `uellers Tool|${'1.00|'.repeat(9)}Thank you for shopping at Muellers Tools!`,
+  );
+  expect(findVendor(rows).value).toBe('Muellers Tools');
+});
+
 test('a chain’s logo may have a letter misread', () => {
   expect(findVendor(rowsOf('MENARDE|12 Elm St')).value).toBe('Menards');
 });

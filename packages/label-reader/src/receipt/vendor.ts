@@ -1,13 +1,13 @@
 import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { editDistance } from '../nameplate/similarity';
+import { editDistance, similarity } from '../nameplate/similarity';
 import {
   type Found,
   legibility,
   NOT_FOUND,
   type ReadRun,
 } from '../pdf/scanned-text';
-import { rowText } from '../pdf/text-run';
+import { overlap, rowText } from '../pdf/text-run';
 
 /** Chains whose name is a logo that reads badly, known also by their address on the web. */
 const CHAINS: [string, RegExp][] = [
@@ -26,14 +26,15 @@ const CHAINS: [string, RegExp][] = [
 const GREETING =
   /^\W*(?:welcome\s*to|thank\s*you\s*for\s*(?:shopping|choosing|visiting|dining)\s*(?:at|with)?|sold\s*by:?|from:)\s*/i;
 const NOT_A_NAME =
-  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|\byour?\b|copy\W*$|details\W*$|rewards|\?|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b|\b[A-Z]{2},? ?\d{5}/i;
+  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|\byour?\b|copy\W*$|details\W*$|rewards|\?|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|\b[A-Z]{2},? ?\d{5}|\bqty\b|^(?:back|help)$/i;
 const COMPANY = /(?:\b(?:inc|llc|ltd|corp|co)|sdn\W*bhd|s\/b)\b/i;
 const TRADE =
   /hardware|supply|plumbing|heating|cooling|hvac|electric|appliance|roofing|lumber|services|mechanical|trading|enterprise|market|restaurant/i;
 const CUSTOMER =
   /^(?:bill(?:ed)?|ship|sold) ?to\b|^(?:customer|service address)/i;
 const LEGAL_FORM = /[\s,.]*(?:\b(?:inc|llc|ltd)\b|s[dio]n\W*bh\w?).*$/i;
-const SIGN_OFF = /thank|www\.|\.com\b/i;
+const STREET =
+  /^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b/i;
 const TRADE_WORDS = TRADE.source.split('|').filter(word => word.length > 6);
 const HEAD_ROWS = 9;
 
@@ -60,6 +61,19 @@ function chainCalled(name: string): string | undefined {
     const key = plainKey(chain);
     return editDistance(key, read) <= (key.length > 5 ? 1 : 0);
   });
+}
+
+/** The name in a closing "Thank you for shopping at…", if it is the one read above. Plain print reads better than a logo. */
+function signOffName(name: string, foot: ReadRun[][]): string | undefined {
+  return foot
+    .map(rowText)
+    .filter(text => GREETING.test(text))
+    .map(text => text.replace(GREETING, '').replace(/[!. ]+$/, ''))
+    .find(
+      text =>
+        similarity(text, name) === 1 ||
+        (text.length > name.length && similarity(text, name) >= 0.7),
+    );
 }
 
 export function findVendor(rows: ReadRun[][]): Found {
@@ -99,7 +113,12 @@ export function findVendor(rows: ReadRun[][]): Found {
         0.7 * index +
         (COMPANY.test(value) ? 2.5 : 0) +
         (TRADE.test(value) ? 1.5 : 0) +
-        (GREETING.test(run.text) ? 2 : 0) -
+        (GREETING.test(run.text) ? 2 : 0) +
+        (rows[index + 1]?.some(
+          below => STREET.test(below.text) && overlap(below, run) > 0,
+        )
+          ? 0.7
+          : 0) -
         // A name's second line starts with its trade or legal form.
         (value.search(TRADE) === 0 || value.search(COMPANY) === 0 ? 4 : 0) -
         (/\d{3}/.test(value) ? 2.5 : 0) -
@@ -112,7 +131,8 @@ export function findVendor(rows: ReadRun[][]): Found {
       ({ value }) =>
         /\p{L}{3}/u.test(value) &&
         value.length <= 60 &&
-        !NOT_A_NAME.test(value),
+        !NOT_A_NAME.test(value) &&
+        !STREET.test(value),
     )
     .sort((a, b) => b.score - a.score);
   // A logo gives a fragment of the name, which plain print below it often gives whole.
@@ -135,27 +155,25 @@ export function findVendor(rows: ReadRun[][]): Found {
     if (run) return { value, confidence: 0.9, run };
   }
   if (!best) return NOT_FOUND;
-  const value = best.value.replace(LEGAL_FORM, '') || best.value;
-  const chain = chainCalled(value);
-  const key = plainKey(value);
-  // A name that is printed again, in a web address or a thank-you, was picked and read right.
-  const isRepeated =
-    key.length > 5 &&
-    best.score > 0 &&
-    rows
-      .slice(HEAD_ROWS)
-      .map(rowText)
-      .some(text => SIGN_OFF.test(text) && plainKey(text).includes(key));
-  const isSure = best.score > 1.5 && best.score - (others[0]?.score ?? 0) > 0.5;
+  const read = best.value.replace(LEGAL_FORM, '') || best.value;
+  const confirmed =
+    chainCalled(read) ?? signOffName(read, rows.slice(HEAD_ROWS));
+  // A logo of several lines, or a name that wraps, is more than the line that was picked.
+  const isFragment = others.some(
+    ({ run }) =>
+      Math.min(run.height, best.run.height) > 1.4 * usualHeight &&
+      run.y < best.run.y &&
+      best.run.y - run.y < 1.5 * run.height,
+  );
+  const isSure =
+    !isFragment &&
+    best.score > 1.5 &&
+    best.score - (others[0]?.score ?? 0) > 0.5;
   return {
-    value: chain ?? value,
-    confidence:
-      isRepeated || chain
-        ? 0.9
-        : Math.min(
-            isSure ? 0.9 : 0.5,
-            legibility(best.run, best.run.text) ** 2,
-          ),
+    value: confirmed ?? read,
+    confidence: confirmed
+      ? 0.9
+      : Math.min(isSure ? 0.9 : 0.5, legibility(best.run, best.run.text) ** 2),
     alternatives: others.slice(0, 2).map(({ value }) => value),
     run: best.run,
   };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { copyFile, rm, stat, writeFile } from 'node:fs/promises';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import {
@@ -12,6 +12,7 @@ import {
 import { ReaderError } from '../pool/reader-error';
 
 import { type CleanPhoto, cleanPhoto } from './clean-photo';
+import { blankPhotoLocations } from './pdf-locations';
 
 interface Content {
   mime: CleanPhoto['mime'] | 'application/pdf';
@@ -65,7 +66,7 @@ async function keepFile(path: string, outPath: string): Promise<Content> {
     problem => ({ ...PDF, pageCount: null, problem }),
   );
   checkPageCount(content.pageCount ?? 0);
-  await copyFile(path, outPath);
+  await writeFile(outPath, blankPhotoLocations(await readFile(path)));
   return content;
 }
 
