@@ -25,6 +25,7 @@ const rowSchema = asset.input.omit({
 /** `propertyId` is null only where the caller named no target property. */
 export type ImportedAsset = z.infer<typeof rowSchema> & {
   propertyId: string | null;
+  mfgDateSource?: 'serial';
 };
 
 export interface CellProblem {
@@ -36,6 +37,8 @@ export interface RowOptions {
   today: CalendarDate;
   /** From the catalogue: the module of "Water heater" or "Unit 2 range". */
   moduleOfEquipment: (text: string) => HomeModule | undefined;
+  /** From the catalogue: fills in what a row's other cells imply. */
+  complete?: (fields: ImportedAsset, today: CalendarDate) => ImportedAsset;
   /** For rows that give no module and no known kind of equipment. */
   defaultModule?: HomeModule;
   /** Where rows go that name no property. */
@@ -178,7 +181,7 @@ export function readRow(
     options,
     reporter('property'),
   );
-  return result.success && !problems.length
-    ? { fields: { ...result.data, propertyId } }
-    : { problems };
+  if (!result.success || problems.length) return { problems };
+  const fields = { ...result.data, propertyId };
+  return { fields: options.complete?.(fields, options.today) ?? fields };
 }

@@ -18,8 +18,8 @@ async function checkCsv(file: string, options: Options): Promise<void> {
   const { MAX_CSV_BYTES, readTable } =
     await import('@home-equipment/data/csv/read-table');
   const { formatDate, today } = await import('@home-equipment/data/dates');
-  const { findEquipmentType } =
-    await import('@home-equipment/equipment-catalog/equipment-types');
+  const { CATALOG_IMPORT_OPTIONS } =
+    await import('@home-equipment/equipment-catalog/import-options');
 
   // `end` is inclusive: one byte past the limit is enough to refuse a file of any size.
   const table = readTable(
@@ -36,7 +36,7 @@ async function checkCsv(file: string, options: Options): Promise<void> {
     today: today(),
     dateOrder: options.dates,
     defaultModule: options.module,
-    moduleOfEquipment: text => findEquipmentType(text)?.module,
+    ...CATALOG_IMPORT_OPTIONS,
   });
   if (dates.basis === 'ambiguous' && dates.example) {
     const {

@@ -8,7 +8,7 @@ import type {
 import type { DateOrder } from '@home-equipment/data/csv/read-date';
 import { derivedId, newId } from '@home-equipment/data/ids';
 import type { HomeModule } from '@home-equipment/data/modules';
-import { findEquipmentType } from '@home-equipment/equipment-catalog/equipment-types';
+import { CATALOG_IMPORT_OPTIONS } from '@home-equipment/equipment-catalog/import-options';
 
 import { useRecords, useToday } from '@app/data';
 import useServerChange from '@app/hooks/useServerChange';
@@ -45,7 +45,7 @@ export default function useBatch(firstPropertyId: string): Batch {
       today,
       existing,
       properties,
-      moduleOfEquipment: (text: string) => findEquipmentType(text)?.module,
+      ...CATALOG_IMPORT_OPTIONS,
     }),
     [choices, today, existing, properties],
   );
