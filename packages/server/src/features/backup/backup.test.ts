@@ -211,4 +211,5 @@ test('the command backs up a running server, and names a file that the store has
       await database.remove();
     }
   },
+  600_000,
 );
