@@ -89,7 +89,7 @@ test("a photographed label gives a part its number, and stays as the number's so
     },
   }));
   phone.willPickPhotos({ mime: 'image/jpg', content: 'label' });
-  await press('Photograph the old part');
+  await press('Take photo');
   await filled('FS-220');
   fireEvent.changeText(screen.getByLabelText('Part'), 'Flame sensor');
   await save();

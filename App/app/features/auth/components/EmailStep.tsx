@@ -44,9 +44,7 @@ export default function EmailStep({ email, onSent }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { control, handleSubmit, trigger, getValues } = useForm({
     resolver: zodResolver(schema),
-    // A link can change the server while this shows.
-    values: { email, server: serverUrl },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: { email, server: serverUrl },
   });
   const send = usePending(
     handleSubmit(async ({ server, ...body }) => {
