@@ -63,16 +63,20 @@ const selectSharedPartners = prepareSelect(query =>
     ),
 );
 
+export function accessWith(userId: string, shares: Membership[]): Access {
+  return {
+    userId,
+    memberships: new Map(shares.map(share => [share.propertyId, share])),
+    sharedPartners: new Map(),
+  };
+}
+
 export async function loadAccess(
   db: Database,
   userId: string,
 ): Promise<Access> {
   const shares = await findShares(db, userId);
-  const access: Access = {
-    userId,
-    memberships: new Map(shares.map(share => [share.propertyId, share])),
-    sharedPartners: new Map(),
-  };
+  const access = accessWith(userId, shares);
   if (!shares.length) return access;
 
   const partners = await selectSharedPartners(db, {

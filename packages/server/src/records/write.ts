@@ -4,7 +4,7 @@ import { type Prepared, prepareSelect } from '../database/prepared';
 import { memberships, users } from '../database/tables';
 import type { Services } from '../services';
 
-import { type Access, loadAccess } from './access';
+import { type Access, accessWith, loadAccess } from './access';
 import type { UserRow } from './users';
 import { RecordWriter } from './writer';
 
@@ -31,12 +31,12 @@ async function writeLocking<Result>(
   services: Services,
   lock: Prepared<UserRow[]>,
   userId: string,
-  work: (writer: RecordWriter) => Promise<Result>,
+  work: (writer: RecordWriter, locked: UserRow[]) => Promise<Result>,
 ): Promise<Result> {
   const [result, afterCommit] = await services.db.transaction(async tx => {
     const locked = await lock(tx, { userId });
     const writer = new RecordWriter(tx, locked, services.now());
-    const value = await work(writer);
+    const value = await work(writer, locked);
     await writer.finish(services.writeHooks);
     return [value, writer.afterCommit] as const;
   });
@@ -62,7 +62,18 @@ export function writeAsUser<Result>(
   userId: string,
   work: (writer: RecordWriter, access: Access) => Promise<Result>,
 ): Promise<Result> {
-  return writeLocking(services, lockUserAndOwners, userId, async writer =>
-    work(writer, await loadAccess(writer.tx, userId)),
+  return writeLocking(
+    services,
+    lockUserAndOwners,
+    userId,
+    async (writer, locked) => {
+      const hasShares = locked.some(owner => owner.id !== userId);
+      return work(
+        writer,
+        hasShares
+          ? await loadAccess(writer.tx, userId)
+          : accessWith(userId, []),
+      );
+    },
   );
 }
