@@ -8,7 +8,6 @@ import { signInWithLink } from '@home-equipment/data/api/auth';
 
 import InterfaceProvider from '@app/components/InterfaceProvider';
 import { answerQuestion } from '@app/components/test/prompts';
-import { serverUrlChanged } from '@app/redux/preferencesSlice';
 
 import {
   FakeServer,
@@ -78,8 +77,8 @@ test('a link to another server is followed only if the user agrees', async () =>
 });
 
 test("Apple's button signs in, and passes on what revokes that later", async () => {
-  const { server, store, signedIn } = await openSignIn();
-  await act(async () => store.dispatch(serverUrlChanged(OTHER)));
+  const { server, signedIn } = await openSignIn();
+  fireEvent.changeText(screen.getByLabelText('Server address'), OTHER);
   phone.appleAccount = { identityToken: 'jwt' };
   await fireEvent.press(screen.getByLabelText('Sign in with Apple'));
   await signedIn();
