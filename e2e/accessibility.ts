@@ -67,6 +67,13 @@ async function settle(page) {
   });
 }
 
+export async function faultsOf(page, runOnly?) {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(axe.source);
+  await settle(page);
+  return page.evaluate(findFaults, runOnly);
+}
+
 /** Grows the window until nothing in it scrolls. */
 async function saveScreenshot(page, size, name) {
   const hidden = await page.evaluate(() =>
@@ -86,7 +93,7 @@ async function saveScreenshot(page, size, name) {
 /**
  * Checks what is on screen, with any open dialog, in both themes at 320 px and at desktop width: axe's rules,
  * 44 px targets, and nothing cut off at the side. `screen` is the route's name, and must be a string literal:
- * screens.spec.ts looks for one call for each route. With SCREENSHOTS set to a folder, saves pictures there.
+ * accessibility.spec.ts looks for one call for each route. With SCREENSHOTS set to a folder, saves pictures there.
  */
 export async function expectAccessible(page, screen, state = '') {
   await expect(
@@ -94,8 +101,6 @@ export async function expectAccessible(page, screen, state = '') {
       .getByTestId(new RegExp(`^screen-${screen}(Start)?$`))
       .filter({ visible: true }),
   ).toBeVisible();
-  if (!(await page.evaluate(() => 'axe' in window)))
-    await page.evaluate(axe.source);
 
   const viewport = page.viewportSize();
   for (const { size, colorScheme, runOnly } of LOOKS) {
@@ -106,8 +111,7 @@ export async function expectAccessible(page, screen, state = '') {
     let faults;
     for (let tries = 0; tries < 3 && faults?.length !== 0; tries++) {
       await page.waitForTimeout(tries * 500);
-      await settle(page);
-      faults = await page.evaluate(findFaults, runOnly);
+      faults = await faultsOf(page, runOnly);
     }
     expect.soft(faults, look.join(', ')).toEqual([]);
     if (process.env.SCREENSHOTS)

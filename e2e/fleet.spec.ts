@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './fixtures';
-import { press, see } from './steps';
+import { chooseCsv, press, see } from './steps';
 
 const CSV = `Brand,Model,Module,Serial,Installed
 Carrier,59SC5A,HVAC,0419A12345,04/05/2019
@@ -13,15 +13,7 @@ Whirlpool,WRF555,Appliances,K0012345,
 
 async function importCsv(page) {
   await press(page, /^Import a CSV file/);
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'units.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(CSV),
-  });
+  await chooseCsv(page, CSV);
 }
 
 async function download(page, name) {

@@ -9,7 +9,7 @@ import { runRecallCheck } from '../packages/server/src/features/recalls/daily-ch
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { openTab, press, see } from './steps';
+import { chooseCsv, openTab, press, see } from './steps';
 
 test.describe.configure({ mode: 'parallel', timeout: 240_000 });
 
@@ -78,13 +78,12 @@ test('signing in, the first property and a free account', async ({
   await page
     .getByLabel('Code', { exact: true })
     .fill(/code: (\d{6})/.exec(server.printed.at(-1))[1]);
-  let release;
-  const held = new Promise(resolve => (release = resolve));
-  await page.route('**/api/sync', route => held.then(() => route.continue()));
+  await page.route('**/api/sync', route => route.abort());
   await press(page, 'Sign in');
-  await see(page, 'Fetching your records');
+  await see(page, 'Your records have not arrived');
   await expectAccessible(page, 'Status');
-  release();
+  await page.unroute('**/api/sync');
+  await page.reload();
 
   await press(page, 'Create property');
   await see(page, 'Enter a name');
@@ -271,17 +270,10 @@ test('the fleet tools', async ({ page, server, signIn }) => {
   await press(page, 'Discard');
 
   await press(page, /^Import a CSV file/);
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'units.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(
-      'Brand,Model,Module,Installed,Cost\nCarrier,59SC5A060E141112,HVAC,04/05/2019,1\nBosch,,Appliances,,2\n',
-    ),
-  });
+  await chooseCsv(
+    page,
+    'Brand,Model,Module,Installed,Cost\nCarrier,59SC5A060E141112,HVAC,04/05/2019,1\nBosch,,Appliances,,2\n',
+  );
   await see(page, '1 asset to add');
   await expectAccessible(page, 'ImportCsv');
 });

@@ -12,3 +12,15 @@ export const shown = (page, text) =>
 
 export const see = (page, text) =>
   expect(shown(page, text).first()).toBeVisible();
+
+export async function chooseCsv(page, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'units.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
+}

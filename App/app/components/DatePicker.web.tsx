@@ -9,9 +9,8 @@ export default function DatePicker({
   label,
   value,
   onChange,
-  min,
   max,
-  disabled,
+  ...input
 }: DatePickerProps): ReactElement {
   const { dark, colors } = useTheme();
   return (
@@ -19,10 +18,9 @@ export default function DatePicker({
       type="date"
       aria-label={label}
       value={value ?? ''}
-      min={min}
+      {...input}
       // Without a limit the browser accepts six-digit years.
       max={max ?? '9999-12-31'}
-      disabled={disabled}
       onChange={event => onChange(event.target.value || null)}
       style={{
         height: METRICS.target,

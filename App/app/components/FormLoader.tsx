@@ -2,8 +2,8 @@ import { type ReactElement, useId } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
-import EmptyState from './EmptyState';
 import FormModal from './FormModal';
+import Gone from './Gone';
 
 interface Props<Data> {
   title: string;
@@ -28,13 +28,7 @@ export default function FormLoader<Data>({
   if (data) return children(data);
   return (
     <FormModal title={title} loading={isPending} error={error?.message}>
-      {!error && (
-        <EmptyState
-          icon="delete-outline"
-          title="No longer here"
-          message="It was deleted, or is no longer shared with you."
-        />
-      )}
+      {!error && <Gone what="record" />}
     </FormModal>
   );
 }

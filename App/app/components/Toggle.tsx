@@ -7,17 +7,15 @@ import type { ToggleProps } from './types';
 
 export default function Toggle({
   label,
-  value,
   onChange,
-  disabled,
+  ...state
 }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Switch
       aria-label={label}
-      value={value}
+      {...state}
       onValueChange={onChange}
-      disabled={disabled}
       trackColor={{ true: colors.switchOn }}
       thumbColor={colors.onSolid}
       style={{ alignSelf: 'center' }}

@@ -9,6 +9,8 @@ import {
 } from '../entities/receipt';
 import type { ServiceEntry } from '../entities/service-entry';
 
+import { ascending } from './order';
+
 /** From Schedule E (Form 1040), 2025, Part I. */
 export const SCHEDULE_E_LINES: Record<TaxCategory, number> = {
   cleaning_maintenance: 7,
@@ -37,7 +39,7 @@ function subtotal<Item extends { date: string }>(
   centsOf: (item: Item) => number,
 ): Subtotal<Item> {
   return {
-    items: [...items].sort((a, b) => a.date.localeCompare(b.date)),
+    items: [...items].sort((a, b) => ascending(a.date, b.date)),
     cents: items.reduce((sum, item) => sum + centsOf(item), 0),
   };
 }

@@ -5,6 +5,7 @@ import { derivedId } from '../ids';
 import { countOf } from '../words';
 
 import { dueAt, formatTimeLeft } from './due';
+import { ascending } from './order';
 
 export const REMINDER_LEAD_DAYS = [14, 1];
 
@@ -38,10 +39,7 @@ export function dueTasks(tasks: LifecycleTask[], assets: Asset[]): DueTask[] {
       const asset = byId.get(task.assetId);
       return asset ? { task, asset, due: dueAt(task, asset) } : [];
     })
-    .sort(
-      (a, b) =>
-        a.due.localeCompare(b.due) || a.task.id.localeCompare(b.task.id),
-    );
+    .sort((a, b) => ascending(a.due, b.due) || ascending(a.task.id, b.task.id));
 }
 
 /**
@@ -70,7 +68,7 @@ export function remindersByDay(
     }
   }
   return [...days]
-    .sort(([a], [b]) => a.localeCompare(b))
+    .sort(([a], [b]) => ascending(a, b))
     .map(([day, onDay]) => {
       const count = onDay.reduce((sum, one) => sum + one.count, 0);
       const lines = onDay

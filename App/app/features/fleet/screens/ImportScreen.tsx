@@ -28,6 +28,7 @@ import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
 import { pickCsv, readPickedFile } from '@app/modules/filePicker';
 import { MODULE_LOOKS } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 import type { ScreenProps } from '@app/utils/screens';
 
 import BatchChoices from '../components/BatchChoices';
@@ -92,7 +93,7 @@ export default function ImportScreen({
         key={row}
         {...MODULE_LOOKS[fields.module]}
         title={assetTitle(fields)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={dotted(...facts)}
         detail={`Row ${row}`}
       />
     );

@@ -8,6 +8,7 @@ import type { DueTask } from '@home-equipment/data/rules/reminders';
 import EmptyState from '@app/components/EmptyState';
 import ListPage, { type ListSection } from '@app/components/ListPage';
 import { listDueTasks, usePages, useProperties, useToday } from '@app/data';
+import { dotted } from '@app/utils/dotted';
 
 import DueTaskRow from '../components/DueTaskRow';
 import NotificationPrompt from '../components/NotificationPrompt';
@@ -53,9 +54,7 @@ export default function RemindersScreen(): ReactElement {
     const property =
       properties.length > 1 &&
       properties.find(one => one.id === asset.propertyId)?.name;
-    return [...new Set([assetTitle(asset), asset.place, property])]
-      .filter(Boolean)
-      .join(' · ');
+    return dotted(...new Set([assetTitle(asset), asset.place, property]));
   }
 
   return (

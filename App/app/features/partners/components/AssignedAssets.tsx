@@ -13,6 +13,7 @@ import {
   useRecords,
 } from '@app/data';
 import { MODULE_LOOKS } from '@app/theme';
+import { dotted } from '@app/utils/dotted';
 
 interface Props {
   properties: Property[];
@@ -57,7 +58,7 @@ export default function AssignedAssets({
         key={asset.id}
         {...MODULE_LOOKS[asset.module]}
         title={assetTitle(asset)}
-        subtitle={[asset.place, note].filter(Boolean).join(' · ')}
+        subtitle={dotted(asset.place, note)}
         multiple
         checked={checked}
         disabled={disabled || !access?.can('update', 'asset', asset)}

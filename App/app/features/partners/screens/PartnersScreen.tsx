@@ -12,6 +12,7 @@ import {
   usePropertyAccess,
   useRecords,
 } from '@app/data';
+import { dotted } from '@app/utils/dotted';
 
 export default function PartnersScreen(): ReactElement {
   const navigation = useNavigation();
@@ -35,9 +36,7 @@ export default function PartnersScreen(): ReactElement {
       renderRow={({ id, name, trade }) => (
         <Row
           title={name}
-          subtitle={[trade, countOf(assetCounts[id] ?? 0, 'asset')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={dotted(trade, countOf(assetCounts[id] ?? 0, 'asset'))}
           icon="account-wrench"
           iconColor="orange"
           onPress={() => navigation.navigate('EditPartner', { partnerId: id })}

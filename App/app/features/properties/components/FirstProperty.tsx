@@ -11,6 +11,7 @@ import { useAccount, useDevice, useSession } from '@app/data';
 import { useDeclineSignInLinks } from '@app/features/auth';
 import { PendingInvitations } from '@app/features/sharing';
 import usePending from '@app/hooks/usePending';
+import useUnloadWarning from '@app/hooks/useUnloadWarning';
 
 import usePropertyForm from '../hooks/usePropertyForm';
 
@@ -23,6 +24,7 @@ export default function FirstProperty(): ReactElement {
   const { user } = useAccount();
   useDeclineSignInLinks();
   const form = usePropertyForm();
+  useUnloadWarning(form.formState.isDirty);
   const save = usePending(
     form.handleSubmit(values => device.create('property', values)),
   );

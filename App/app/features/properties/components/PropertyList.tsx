@@ -7,6 +7,7 @@ import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
 import { useAccount, useCountsBy, useProperties } from '@app/data';
+import { dotted } from '@app/utils/dotted';
 
 import useAddProperty from '../hooks/useAddProperty';
 import { KIND_LOOKS } from '../kinds';
@@ -65,9 +66,7 @@ export default function PropertyList({
         <Row
           {...KIND_LOOKS[kind]}
           title={name}
-          subtitle={[address, countOf(counts?.[id] ?? 0, 'asset')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={dotted(address, countOf(counts?.[id] ?? 0, 'asset'))}
           badge={
             isPrimary && ownerId === user.id && all.length > 1
               ? { label: 'Primary' }

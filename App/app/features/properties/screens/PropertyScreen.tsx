@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatDate, today } from '@home-equipment/data/dates';
 
 import DetailRow from '@app/components/DetailRow';
-import EmptyState from '@app/components/EmptyState';
+import Gone from '@app/components/Gone';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import { useProperties, usePropertyAccess } from '@app/data';
@@ -26,11 +26,7 @@ export default function PropertyScreen({
   if (!property || !access) {
     return (
       <Page title="Property">
-        <EmptyState
-          icon="home-off"
-          title="This property is gone"
-          message="It was deleted, or is no longer shared with you."
-        />
+        <Gone what="property" />
       </Page>
     );
   }

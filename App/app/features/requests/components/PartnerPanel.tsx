@@ -11,6 +11,7 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecord } from '@app/data';
 import useCall from '@app/hooks/useCall';
+import { dotted } from '@app/utils/dotted';
 
 import { useRequests } from '../hooks/useRequests';
 
@@ -42,10 +43,7 @@ export default function PartnerPanel({
             icon="account-wrench"
             iconColor="orange"
             title={`Serviced by ${partner.name}`}
-            subtitle={
-              [partner.trade, partner.phone].filter(Boolean).join(' · ') ||
-              undefined
-            }
+            subtitle={dotted(partner.trade, partner.phone)}
             trailing={
               partner.phone ? (
                 <Button

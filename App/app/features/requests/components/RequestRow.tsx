@@ -17,6 +17,7 @@ import type { MenuOption } from '@app/hooks/overlays';
 import useActionMenu from '@app/hooks/useActionMenu';
 import usePending from '@app/hooks/usePending';
 import useServerChange from '@app/hooks/useServerChange';
+import { dotted } from '@app/utils/dotted';
 
 import { type ListedRequest, useRequests } from '../hooks/useRequests';
 
@@ -83,9 +84,7 @@ export default function RequestRow({ asset, request }: Props): ReactElement {
   return (
     <Row
       title={REQUEST_NAMES[type]}
-      subtitle={[formatDate(today(new Date(createdAt))), message]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(formatDate(today(new Date(createdAt))), message)}
       lines={2}
       badge={badge}
       chevron={false}

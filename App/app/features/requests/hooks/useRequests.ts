@@ -4,6 +4,7 @@ import {
   type ServiceRequest,
   wasSent,
 } from '@home-equipment/data/entities/service-request';
+import { ascending } from '@home-equipment/data/rules/order';
 
 import { type Device, useDevice, useDeviceQuery } from '@app/data';
 import useToast from '@app/hooks/useToast';
@@ -40,7 +41,7 @@ async function listRequests(
     ...synced.filter(wasSent),
   ];
   return [...new Map(all.map(one => [one.id, one])).values()].sort((a, b) =>
-    b.createdAt.localeCompare(a.createdAt),
+    ascending(b.createdAt, a.createdAt),
   );
 }
 
