@@ -137,6 +137,27 @@ test("a manual's suggestions are accepted or rejected", async ({
   await expect(button(page, /^Accept Blower motor/)).toBeVisible();
 });
 
+test('a file that is no manual says why in the blueprint', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await signIn((await household(server, FURNACE)).user);
+  await button(page, /Basement furnace/).click();
+  await button(page, /^Add the manual/).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose files').click();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'notes.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('plain text'),
+  });
+  await button(page, 'Save').click();
+  await expect(button(page, /^notes, Not uploaded: .*PDF/)).toBeVisible();
+});
+
 test('empty slots are filled from the same model, by typing and by a photo', async ({
   page,
   server,

@@ -5,6 +5,7 @@ import { makeManual } from '../packages/label-reader/test/make-manual';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
+import { openTab, press } from './steps';
 
 const PLATE = {
   brand: 'Goodman',
@@ -21,9 +22,9 @@ function controlsOf(page) {
   const button = name => shown(page.getByRole('button', { name, exact: true }));
   return {
     button,
-    tap: name => button(name).click(),
+    tap: name => press(page, name),
     field: name => shown(page.getByLabel(name, { exact: true })),
-    openTab: name => shown(page.getByRole('tab', { name })).click(),
+    openTab: name => openTab(page, name),
     see: text =>
       expect(shown(page.getByText(text))).toBeVisible({ timeout: 60_000 }),
     async choose(name, buffer, mimeType = 'image/jpeg') {
@@ -117,7 +118,7 @@ test('the blueprint, documents and search', async ({
   await see('overdue since');
   await expectAccessible(page, 'Module');
   await tap(/^Refrigerator in/);
-  await tap('Add the manual');
+  await tap(/^Add the manual/);
   await choose('Choose files', await makeManual(), 'application/pdf');
   await see('Picked file');
   await expectAccessible(page, 'AddDocuments');

@@ -111,7 +111,8 @@ test('a search opens an added manual at the page with the words', async ({
 
   await button(page, /^Search$/).click();
   await page.getByRole('searchbox').last().fill('flashing pressure switch');
-  await button(page, /Owners guide.*Page 2/).click();
+  // The server reads the manual in the background.
+  await button(page, /Owners guide.*Page 2/).click({ timeout: 60_000 });
   await expect(page.getByRole('img', { name: 'Page 2 of 3' })).toBeInViewport();
   const pageNumber = page.getByLabel('Page number');
   await expect(pageNumber).toHaveValue('2');

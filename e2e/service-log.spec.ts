@@ -188,7 +188,10 @@ test('a partner is added, assigned, edited and deleted', async ({
   await button(page, /^Nordic Heating/).click();
   await field(page, 'Phone').fill('555 0100');
   await button(page, 'Save').click();
-  await button(page, /^Nordic Heating.*555 0100/).click();
+  await expect
+    .poll(() => user.list('partner'))
+    .toMatchObject([{ phone: '555 0100' }]);
+  await button(page, /^Nordic Heating/).click();
   await button(page, 'Delete partner').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No partners yet')).toBeVisible();

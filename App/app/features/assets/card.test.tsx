@@ -61,7 +61,10 @@ const pressSave = () =>
 
 async function save({ sync }) {
   await pressSave();
-  await waitFor(() => expect(screen.queryByText('Save')).toBeNull(), PATIENT);
+  await waitFor(
+    () => expect(screen.queryByText('Save')).not.toBeOnTheScreen(),
+    PATIENT,
+  );
   await sync();
 }
 
@@ -175,11 +178,12 @@ test("a second label photo replaces the first one's reading, and another device'
     await press('Take photo');
     await screen.findByDisplayValue(value, {}, PATIENT);
     await waitFor(
-      () => expect(screen.queryByText('Reading the label…')).toBeNull(),
+      () =>
+        expect(screen.queryByText('Reading the label…')).not.toBeOnTheScreen(),
       PATIENT,
     );
   }
-  expect(screen.queryByText(/example\.com/)).toBeNull();
+  expect(screen.queryByText(/example\.com/)).not.toBeOnTheScreen();
   server.change(part.id, { qty: 2 });
   await app.sync();
   await save(app);
@@ -208,7 +212,7 @@ test('a corrected receipt renames its file, which cannot be moved away from it',
   expect(server.all('document')).toMatchObject([{ title: 'Ace, May 1, 2024' }]);
   act(() => app.navigation.navigate('EditDocument', { documentId: file.id }));
   await find(/the receipt from Ace, so it stays/);
-  expect(screen.queryByText('Asset')).toBeNull();
+  expect(screen.queryByText('Asset')).not.toBeOnTheScreen();
 });
 
 test("a double tap opens one camera, and the camera's file name makes no title", async () => {

@@ -34,7 +34,7 @@ export function warrantyBadge(
     };
   if (days > WARRANTY_ENDING_DAYS)
     return {
-      label: `Under warranty until ${formatDate(end)}`,
+      label: `Warranty until ${formatDate(end)}`,
       tone: 'success',
       icon: 'shield-check',
     };

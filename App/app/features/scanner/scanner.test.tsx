@@ -86,7 +86,9 @@ test('a photo becomes an asset, with the second-best serial taken in one tap', a
   await photograph();
   await find('Check this against the plate');
   await press('X12845');
-  expect(screen.queryByText('Check this against the plate')).toBeNull();
+  expect(
+    screen.queryByText('Check this against the plate'),
+  ).not.toBeOnTheScreen();
   await save();
   await find('Scan another');
   await sync();
@@ -163,7 +165,9 @@ test('a photo taken offline is read later, and nothing typed is replaced', async
   await press('Read this photo');
   await find(/Empty fields are filled in/);
   await save();
-  await waitFor(() => expect(screen.queryByText('Read this photo')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Read this photo')).not.toBeOnTheScreen(),
+  );
   await sync();
   expect(server.all('asset')).toMatchObject([
     {

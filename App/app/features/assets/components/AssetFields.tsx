@@ -86,6 +86,10 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
   }
 
   const date = plateField('mfgDate');
+  const isCapacityDecoded =
+    !!reading?.capacity.strip &&
+    reading.capacity.strip === reading.model.strip &&
+    reading.capacity.value === values.capacity;
   const isModuleDoubtful =
     reading?.module.value &&
     values.module === reading.module.value &&
@@ -157,7 +161,7 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
                 }}
               />
             ) : (
-              date.accessory
+              reading?.mfgDate.source === 'printed' && date.accessory
             )
           }
         />
@@ -180,6 +184,10 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
         <TextField
           {...plateField('capacity')}
           placeholder="Tons, BTU/h or gallons"
+          {...(isCapacityDecoded && {
+            hint: 'From the model number',
+            accessory: undefined,
+          })}
         />
       </Group>
       <Group header="Optional">
@@ -187,13 +195,13 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
           control={control}
           name="name"
           label="Name"
-          placeholder="Upstairs furnace"
+          placeholder="Such as upstairs furnace"
         />
         <TextField
           control={control}
           name="place"
           label="Place"
-          placeholder="Unit 2, attic"
+          placeholder="Such as unit 2, attic"
         />
         <DateField
           control={control}

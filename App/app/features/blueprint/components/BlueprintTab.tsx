@@ -28,7 +28,7 @@ export default function BlueprintTab({
   const [showsDismissed, setShowsDismissed] = useState(false);
   const canEdit = !!usePropertyAccess(asset.propertyId)?.can('create', 'part');
   const { data: blueprint, error } = useBlueprint(asset.id);
-  const { data: manuals = [] } = useRecords('document', {
+  const { data: manuals } = useRecords('document', {
     where: { assetId: asset.id, kind: 'manual' },
   });
   useLoadedFits(asset);
@@ -36,12 +36,23 @@ export default function BlueprintTab({
 
   const parts = blueprint.parts.filter(part => !part.dismissed);
   const dismissed = blueprint.parts.filter(part => part.dismissed);
-  const advice = parts.length
-    ? 'A manual’s part numbers are offered here once it is added.'
-    : 'No parts yet. Set the equipment type to see its usual parts, or add one.';
+
   return (
     <>
-      {canEdit && manuals.length > 0 && (
+      {canEdit && manuals?.length === 0 && (
+        <Group>
+          <Row
+            button
+            icon="book-plus-outline"
+            title="Add the manual"
+            subtitle="Its part numbers are offered here"
+            onPress={() =>
+              navigation.navigate('AddDocuments', { assetId: asset.id })
+            }
+          />
+        </Group>
+      )}
+      {canEdit && !!manuals?.length && (
         <Group header="From the manual">
           {manuals.map(manual => (
             <ManualRow key={manual.id} blueprint={blueprint} manual={manual} />
@@ -69,7 +80,13 @@ export default function BlueprintTab({
           </Group>
         );
       })}
-      <Group footer={canEdit && !manuals.length ? advice : undefined}>
+      <Group
+        footer={
+          canEdit && !parts.length
+            ? 'No parts yet. Set the equipment type to see its usual parts, or add one.'
+            : undefined
+        }
+      >
         {canEdit && (
           <Row
             button
@@ -80,16 +97,7 @@ export default function BlueprintTab({
             }
           />
         )}
-        {canEdit && !manuals.length && (
-          <Row
-            button
-            icon="book-plus-outline"
-            title="Add the manual"
-            onPress={() =>
-              navigation.navigate('AddDocuments', { assetId: asset.id })
-            }
-          />
-        )}
+
         <Row
           button
           icon="cart-outline"

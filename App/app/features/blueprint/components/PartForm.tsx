@@ -193,7 +193,7 @@ export default function PartForm({
           control={control}
           name="description"
           label="Part"
-          placeholder="Water filter"
+          placeholder="Such as water filter"
         />
         <TextField
           control={control}

@@ -9,6 +9,7 @@ import {
   usePropertyAccess,
   useSyncStatus,
   useToday,
+  useUploadStatus,
 } from '@app/data';
 
 import { type ManualOffer, partOffers, taskOffers } from '../manualOffers';
@@ -34,6 +35,7 @@ export default function useManualOffers(
   const today = useToday();
   const access = usePropertyAccess(asset.propertyId);
   const { isOffline } = useSyncStatus();
+  const upload = useUploadStatus(manual.id);
   // Rejections sync with the manual. Those of a user who may not change it stay on the device.
   const note = `blueprint:rejected:${manual.id}` as const;
   const { data: rejectedHere = [] } = useDeviceQuery(
@@ -95,6 +97,7 @@ export default function useManualOffers(
     if (findings) return null;
     if (manual.problem)
       return `It cannot be read: the file is ${manual.problem}.`;
+    if (upload?.state === 'refused') return `Not uploaded: ${upload.message}`;
     if (!manual.fileKey) return 'It will be read once it has been uploaded.';
     if (isOffline) return 'Its part numbers need a connection.';
     return error?.message ?? 'Reading it for part numbers…';

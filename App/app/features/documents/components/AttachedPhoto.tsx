@@ -25,15 +25,17 @@ export default function AttachedPhoto({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const uri = usePhotoUri(documentId, 'display');
+  const small = usePhotoUri(documentId, 'thumbnail');
   const zoom = (): void =>
     navigation.navigate('Photo', { documentId, title: label });
   return (
     <Block>
       <View style={styles.frame}>
-        {!!uri && (
+        {!!small && (
           <Image
             aria-hidden
-            source={{ uri }}
+            source={{ uri: small }}
+            resizeMethod="resize"
             blurRadius={24}
             accessibilityIgnoresInvertColors
             style={styles.backdrop}
@@ -45,7 +47,7 @@ export default function AttachedPhoto({
           fit="contain"
           aspectRatio={aspectRatio}
           onPress={onPress ?? zoom}
-          style={!!uri && styles.clear}
+          style={!!small && styles.clear}
         />
       </View>
     </Block>

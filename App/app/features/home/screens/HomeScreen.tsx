@@ -31,7 +31,7 @@ export default function HomeScreen(): ReactElement | null {
       search={{
         value: query,
         onChange: setQuery,
-        placeholder: 'Search equipment, parts, manuals',
+        placeholder: 'Equipment, parts, manuals',
       }}
       actions={hasSeveral ? [switcher] : []}
       onRefresh={() => device.syncNow()}

@@ -57,6 +57,7 @@ export default function ReceiptFile({
         <AttachedPhoto
           documentId={documentId}
           label="Receipt photo"
+          aspectRatio={4 / 3}
           onPress={open}
         />
       )}

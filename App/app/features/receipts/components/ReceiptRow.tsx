@@ -21,17 +21,20 @@ export default function ReceiptRow({
 }: Props): ReactElement {
   const navigation = useNavigation();
 
+  // Beside a button, the amount would leave the vendor no room.
+  const total = formatCents(receipt.totalCents);
   return (
     <Row
       title={receipt.vendor}
       lines={2}
       subtitle={dotted(
+        !!row.trailing && total,
         formatDate(receipt.date),
         assetName,
         receipt.totalCents < 0 && 'Refund',
         receipt.isImprovement && 'Improvement',
       )}
-      detail={formatCents(receipt.totalCents)}
+      detail={row.trailing ? undefined : total}
       leading={<AttachmentThumbnail documentId={receipt.documentId} />}
       onPress={() =>
         navigation.navigate('EditReceipt', {

@@ -50,6 +50,10 @@ export default function ObstacleBanner({
       label: 'Lock home base',
       onPress: () => navigation.navigate('Property', { propertyId }),
     });
+  const sentences = [MESSAGES[kind] ?? message, next];
+  // The title has said why, so what to do now comes before what can be done later.
+  if (kind === 'offline') sentences.reverse();
+
   return (
     <Banner
       tone={kind === 'plan' || kind === 'offline' ? 'info' : 'warning'}
@@ -58,7 +62,7 @@ export default function ObstacleBanner({
           ? 'The plan’s limit is reached'
           : TITLES[kind]
       }
-      message={[MESSAGES[kind] ?? message, next].filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join(' ')}
       actions={[...remedies, ...actions]}
     />
   );
