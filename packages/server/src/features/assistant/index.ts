@@ -34,7 +34,7 @@ async function replyTo(
   if (steps)
     return replyOf([
       { text: steps },
-      ...findings.filter(({ asset }) => asset && question.namesAssets),
+      ...findings.filter(({ request }) => request && question.namesAssets),
     ]);
   const reply = replyOf(findings);
   return reword
