@@ -148,6 +148,5 @@ test('acceptance 10: the daily check puts a recall banner on Home and the card',
     .toMatchObject([{ dismissed: true }]);
 
   await press(page, 'Back');
-  await press(page, 'Property details');
   await see(page, /Recalls last checked/);
 });

@@ -8,7 +8,6 @@ import Gone from '@app/components/Gone';
 import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import { useProperties, usePropertyAccess } from '@app/data';
-import { LastRecallCheck } from '@app/features/recalls';
 import { SharePassport } from '@app/features/reports';
 import type { ScreenProps } from '@app/utils/screens';
 
@@ -63,7 +62,6 @@ export default function PropertyScreen({
           />
         )}
       </Group>
-      <LastRecallCheck propertyId={propertyId} />
       <SharePassport property={property} />
       <PropertyActions property={property} />
     </Page>
