@@ -109,8 +109,10 @@ export const loadFits = {
   isPublic: true,
   body: z.object({
     rows: z.array(catalogRow).max(CATALOG_BATCH_ROWS),
-    /** Empties the loaded catalogue first. */
+    /** Puts these rows in place of the loaded catalogue, in one step. */
     replace: z.boolean().default(false),
+    /** For a replacement of several batches: nothing changes until the last has come. */
+    batchOf: z.object({ id, isLast: z.boolean() }).optional(),
   }),
   response: z.object({}),
 } satisfies Endpoint;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Command } from 'commander';
@@ -13,11 +14,14 @@ async function loadCatalog(
   const { readCatalog } = await import('@home-equipment/data/csv/read-catalog');
   const { asOperator } = await import('./operator-call');
   const rows = readCatalog(await readFile(file));
+  const id = randomUUID();
   await asOperator(data, async call => {
     for (let start = 0; start < rows.length; start += CATALOG_BATCH_ROWS) {
+      const end = start + CATALOG_BATCH_ROWS;
       await call(loadFits, {
-        rows: rows.slice(start, start + CATALOG_BATCH_ROWS),
-        replace: replace && start === 0,
+        rows: rows.slice(start, end),
+        replace,
+        batchOf: { id, isLast: end >= rows.length },
       });
     }
   });
@@ -32,7 +36,10 @@ export function addPartsCommands(program: Command): void {
       '<file>',
       'columns: brand, model, part, part number, source; optionally maker, size',
     )
-    .option('--replace', 'remove the rows that were loaded before')
+    .option(
+      '--replace',
+      'take the place of the rows loaded before, all at once',
+    )
     .option(...DATA_OPTION)
     .action(loadCatalog);
 }

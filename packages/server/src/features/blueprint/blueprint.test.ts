@@ -68,3 +68,25 @@ test('a catalogue with a missing column or source is refused', () => {
     'Row 2: The source is empty',
   );
 });
+
+test('a replacement changes nothing until its last batch has come', async () => {
+  const user = await server.newUser();
+  const { secret: token } = await readOperatorKey(server.dataFolder);
+  const load = (number, options) =>
+    request(server.url, loadFits, {
+      token,
+      body: { rows: rowsOf(HEADER, `Acme,Z9,Fan,${number},List`), ...options },
+    });
+  const loaded = async () => {
+    const query = { brand: 'Acme', model: 'Z9' };
+    const { fits } = await user.call(getLoadedFits, { query });
+    return fits.map(fit => fit.partNumber);
+  };
+  const [id, abandoned] = [crypto.randomUUID(), crypto.randomUUID()];
+  await load('OLD');
+  await load('X', { replace: true, batchOf: { id: abandoned, isLast: false } });
+  await load('NEW-1', { replace: true, batchOf: { id, isLast: false } });
+  expect(await loaded()).toEqual(['OLD']);
+  await load('NEW-2', { replace: true, batchOf: { id, isLast: true } });
+  expect(await loaded()).toEqual(['NEW-1', 'NEW-2']);
+});

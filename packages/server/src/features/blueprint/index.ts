@@ -22,7 +22,7 @@ import { loadPages } from '../search/pages';
 
 import { loadBlueprints } from './blueprints';
 import { findLoadedFits, storeFits } from './loaded-fits';
-import { catalogFits } from './tables';
+import { replaceFits } from './replace-fits';
 
 const BATCH_BYTES = 16 * 1024 * 1024;
 
@@ -97,10 +97,10 @@ export function addBlueprint(api: Api, services: Services): void {
 
   api.route(
     loadFits,
-    async ({ body: { rows, replace }, request }) => {
+    async ({ body: { rows, replace, batchOf }, request }) => {
       await requireOperator(folder.path, request);
-      if (replace) await db.delete(catalogFits);
-      await storeFits(db, rows);
+      if (replace) await replaceFits(services, rows, batchOf);
+      else await storeFits(db, rows);
       return {};
     },
     { bodyLimit: BATCH_BYTES },
