@@ -13,6 +13,8 @@ export const lifecycleTask = declareEntity({
     title: requiredText('Say what needs doing'),
     intervalDays: z.number('Enter a number of days').int().min(1).max(36_500),
     lastDoneAt: orNull(calendarDate),
+    /** How often `lastDoneAt` was moved back, which brings an old due date round again. */
+    timesTakenBack: z.number().int().min(0).optional(),
     /** Stands in until `lastDoneAt` is known, so that an old unit's new task is not years overdue. */
     trackedFrom: orNull(calendarDate),
     /** `oem` where a manufacturer's interval backs it, `typical` for trade advice. */

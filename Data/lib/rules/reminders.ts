@@ -42,12 +42,19 @@ export function dueTasks(tasks: LifecycleTask[], assets: Asset[]): DueTask[] {
     .sort((a, b) => ascending(a.due, b.due) || ascending(a.task.id, b.task.id));
 }
 
-/**
- * Two people who mark one due date done make one log entry. A Done that was taken back changed the task, so the
- * next one gets a new id: the old one belongs to a deleted entry, and the server would drop it.
- */
+/** Two people who mark one due date done make one log entry. After a Done is taken back, the next makes a new one. */
 export function doneEntryId({ task, due }: DueTask): string {
-  return derivedId(task.id, `done:${due}:${task.updatedAt}`);
+  const round = task.timesTakenBack ? `:${task.timesTakenBack}` : '';
+  return derivedId(task.id, `done:${due}${round}`);
+}
+
+type LastDone = Pick<LifecycleTask, 'lastDoneAt' | 'timesTakenBack'>;
+
+/** The fields that set when a task was last done. */
+export function lastDoneOn(task: LastDone, day: CalendarDate | null): LastDone {
+  return (day ?? '') < (task.lastDoneAt ?? '')
+    ? { lastDoneAt: day, timesTakenBack: (task.timesTakenBack ?? 0) + 1 }
+    : { lastDoneAt: day };
 }
 
 export function describeDue(due: CalendarDate, today: CalendarDate): string {

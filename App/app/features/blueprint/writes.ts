@@ -8,6 +8,7 @@ import {
 } from '@home-equipment/data/rules/blueprint';
 import { tasksOfPart } from '@home-equipment/data/rules/buying';
 import type { PartSuggestion } from '@home-equipment/data/rules/part-suggestions';
+import { lastDoneOn } from '@home-equipment/data/rules/reminders';
 
 import type { Write } from '@app/data';
 
@@ -57,7 +58,7 @@ export function markReplaced(
         action: 'update',
         type: 'lifecycleTask',
         id: task.id,
-        fields: { lastDoneAt: date },
+        fields: lastDoneOn(task, date),
       })),
   ];
 }

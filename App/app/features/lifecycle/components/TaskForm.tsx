@@ -11,6 +11,7 @@ import {
   lifecycleTask,
 } from '@home-equipment/data/entities/lifecycle-task';
 import { dueAt } from '@home-equipment/data/rules/due';
+import { lastDoneOn } from '@home-equipment/data/rules/reminders';
 
 import DateField from '@app/components/DateField';
 import FormModal from '@app/components/FormModal';
@@ -62,7 +63,10 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
 
   const save = handleSubmit(async values => {
     if (task) {
-      const changes = changedFields('lifecycleTask', task, values);
+      const changes = changedFields('lifecycleTask', task, {
+        ...values,
+        ...lastDoneOn(task, values.lastDoneAt),
+      });
       // A changed interval is no longer the maker's or the trade's.
       if ('intervalDays' in changes) changes.source = 'user';
       await device.update('lifecycleTask', task.id, changes);

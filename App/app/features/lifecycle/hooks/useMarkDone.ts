@@ -2,6 +2,7 @@ import { addDays, formatDate, today } from '@home-equipment/data/dates';
 import {
   doneEntryId,
   type DueTask,
+  lastDoneOn,
 } from '@home-equipment/data/rules/reminders';
 
 import { type Device, useDevice } from '@app/data';
@@ -36,7 +37,7 @@ export function useMarkDone(): (item: DueTask) => Promise<void> {
             action: 'update',
             type: 'lifecycleTask',
             id,
-            fields: { lastDoneAt },
+            fields: lastDoneOn({ ...item.task, lastDoneAt: date }, lastDoneAt),
           },
         ])
         .catch(report);
