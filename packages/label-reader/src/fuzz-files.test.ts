@@ -100,7 +100,7 @@ test(
           ]);
         },
       ),
-      runs(4),
+      { ...runs(4), examples: [[1, 1, 'readReceipt']] },
     );
   },
   FUZZ_TIMEOUT,

@@ -84,7 +84,7 @@ export async function readReceipt(
   // Close-set lines merge when they are found on a small copy, so a doubt earns a closer look.
   const side = Math.min(
     CLOSER_SIDE,
-    MAX_ENLARGEMENT * Math.max(image.width, image.height),
+    Math.round(MAX_ENLARGEMENT * Math.max(image.width, image.height)),
   );
   const enlarged = await toRaster(
     openRaster(image).resize(side, side, { fit: 'inside' }),

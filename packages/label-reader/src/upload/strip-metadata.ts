@@ -114,6 +114,7 @@ export function stripWebp(webp: Buffer): Buffer | null {
     at = end;
   }
   const stripped = Buffer.concat(kept);
+  if (stripped.length <= WEBP_FLAGS_AT) return null;
   stripped.writeUInt32LE(stripped.length - 8, 4);
   if (stripped.toString('latin1', 12, 16) === 'VP8X') {
     stripped.writeUInt8(
