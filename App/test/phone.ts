@@ -24,7 +24,7 @@ interface Chosen {
   size: number;
 }
 
-export const volume = new Volume();
+const volume = new Volume();
 export const disk = createFsFromVolume(volume);
 
 const initialState = () => ({

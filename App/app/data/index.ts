@@ -9,11 +9,8 @@ export {
   readLoadedFits,
 } from './engine/blueprints';
 export type { Device } from './engine/device';
-export type { LocalFile } from './engine/downloads';
 export { listDueDays, listDueTasks } from './engine/dueTasks';
-export type { RecordQuery, Where } from './engine/queries';
 export type { RefusedChange } from './engine/refused';
-export type { SearchResults, SearchScope } from './engine/search';
 export type { Write } from './engine/writes';
 export * from './hooks/account';
 export * from './hooks/files';

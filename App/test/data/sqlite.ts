@@ -1,7 +1,7 @@
 // A real SQLite for Jest and Node: its WebAssembly build, in memory.
 let loading;
 
-export function loadSqlite() {
+function loadSqlite() {
   // Jest's own `require` cannot load an ES module that uses import.meta; Node's can.
   const nodeRequire = process
     .getBuiltinModule('node:module')
@@ -10,7 +10,7 @@ export function loadSqlite() {
 }
 
 /** By name. They outlive `close`, as files would. */
-export const databases = new Map();
+const databases = new Map();
 
 export async function runOn(name: string, statement: string, params = []) {
   const sqlite = await loadSqlite();

@@ -16,7 +16,7 @@ const SIZE = 26;
 const CHAR_WIDTH = 0.602 * SIZE;
 
 /** A JPEG of a till roll. The first row is the large heading; a pair is a label and its amount. */
-export function drawTillRoll([heading = '', ...rows]: (
+function drawTillRoll([heading = '', ...rows]: (
   string | [string, string]
 )[]): Promise<Buffer> {
   const height = 180 + rows.length * 42;

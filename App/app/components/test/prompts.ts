@@ -4,7 +4,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 // The system draws these on a phone, so tests answer them through spies.
 export const alerts = jest.spyOn(Alert, 'alert');
-export const menus = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions');
+const menus = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions');
 
 beforeEach(() => {
   alerts.mockReset().mockImplementation(() => {});

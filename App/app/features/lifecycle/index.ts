@@ -5,7 +5,7 @@ import RemindersScreen from './screens/RemindersScreen';
 
 export { default as LifecycleTab } from './components/LifecycleTab';
 export { default as ReminderScheduler } from './components/ReminderScheduler';
-export { type NewAsset, useAddAssets } from './hooks/useAddAssets';
+export { useAddAssets } from './hooks/useAddAssets';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
 
 export const screens: FeatureScreen[] = [

@@ -13,8 +13,12 @@ async function serve({
     ...(data && { DATA_DIR: data }),
   };
   const { services, stop } = await startServer({ env });
+  let isStopping = false;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void stop().finally(() => process.exit()));
+    process.once(signal, () => {
+      isStopping = true;
+      void stop().finally(() => process.exit());
+    });
   }
   const delivery = process.env.SMTP_URL
     ? 'arrive by e-mail'
@@ -24,9 +28,9 @@ async function serve({
     `To sign in, open it and enter your e-mail address. The link and code ${delivery}.`,
   );
   console.log(`Its data folder is ${services.folder.path}`);
-  await services.reader
-    .warmUp()
-    .catch((error: Error) => console.error(error.message));
+  await services.reader.warmUp().catch((error: Error) => {
+    if (!isStopping) console.error(error.message);
+  });
 }
 
 async function setPlan(
