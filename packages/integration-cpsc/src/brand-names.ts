@@ -1,4 +1,5 @@
 import {
+  BRANDS,
   findBrand,
   sisterBrands,
 } from '@home-equipment/equipment-catalog/brands';
@@ -7,6 +8,12 @@ const COMPANY_WORDS =
   /\b(?:inc|llc|ltd|co|corp|corporation|company|mfg|manufacturing|industries|electronics|appliances|usa|the|and)\b/g;
 const CAPITALISED_PHRASE =
   /(?<!\p{L})(?:\p{L}*\p{Lu}[\p{L}'’]*(?:(?:[ .+&/-]+| and )(?=\p{Lu}))?)+/gu;
+const JOINING_WORDS =
+  /\b(?:an?|and|as|at|by|for|from|in|of|on|or|the|to|with)\b/g;
+const LOWER_CASE_PHRASE = /(?<![^\s(/])\p{Ll}+(?: \p{Ll}+)*(?!\p{L})/gu;
+const LOWER_CASE_BRANDS = BRANDS.map(({ name }) => name).filter(
+  name => name === name.toLowerCase(),
+);
 
 /** "A. O. Smith Corp." -> ["a", "o", "smith"] */
 function nameWords(name: string): string[] {
@@ -20,14 +27,33 @@ function nameWords(name: string): string[] {
   );
 }
 
-/** Brands are not marked in the feed, so every capitalised phrase is kept as a possible one. */
-export function properNames(passages: string[]): string[] {
-  const prose = passages
+const plainName = (name: string): string => nameWords(name).join(' ');
+
+/**
+ * Brands are not marked in the feed, so these are kept as possible ones: every firm, every
+ * capitalised phrase, and the known brands that their makers write in lower case.
+ */
+export function properNames(firms: string[], passages: string[]): string[] {
+  const prose = [...firms, ...passages]
     .join(', ')
     .replace(/(?<![A-Z])[A-Z]*\d[A-Z\d-]*/g, ',');
-  const phrases = new Set(prose.match(CAPITALISED_PHRASE));
-  const names = [...phrases].map(phrase => nameWords(phrase).join(' '));
+  const phrases = new Set([
+    ...firms,
+    ...(prose.match(CAPITALISED_PHRASE) ?? []),
+    ...LOWER_CASE_BRANDS.filter(name => prose.includes(name)),
+  ]);
+  const names = [...phrases].map(plainName);
   return [...new Set(names)].filter(name => name.length > 1);
+}
+
+/** Titles capitalise all but joining words, so a lone word in lower case is a name that is written so. */
+export function lowerCaseNamesIn(title: string): string[] {
+  const phrases =
+    title.replace(JOINING_WORDS, ',').match(LOWER_CASE_PHRASE) ?? [];
+  return phrases
+    .filter(phrase => !phrase.includes(' '))
+    .map(plainName)
+    .filter(name => name.length > 1);
 }
 
 const LONGEST_BRAND_WORDS = 4;

@@ -119,6 +119,11 @@ test.each([
   ['Made by General Electric', 'GE', true],
   ['Made by Whirlpool', 'Maytag', true],
   ['Sold as Maytag', 'Whirlpool', true],
+  ['brightly Recalls Lamps', 'Brightly', true],
+  ['Lamps Recalled by brightly Due to Fire Hazard', 'brightly', true],
+  ['Polar Recalls brightly Lamps', 'BRIGHTLY', true],
+  ['Polar Recalls Lamps with Cords', 'With', false],
+  ['Polar Recalls Solid-state Relays', 'State', false],
   ['Made by Genie', 'GE', false],
   ['Sold in every state', 'State', false],
   ['Made by Whirlpool', 'Samsung', false],
@@ -142,6 +147,18 @@ test('reads the model and maker fields where they are filled', () => {
   });
   expect(match({ brand: 'Breezeway', model: '77120' })).toHaveLength(1);
   expect(match({ brand: 'York', model: '77120' })).toEqual([]);
+});
+
+test('finds a lower-case brand that only the text or a firm names', () => {
+  const match = matcherFor({
+    Description:
+      'It involves ecobee and other solid state units, model EB1234.',
+    Importers: [{ Name: 'little lamp co., of York, Pa.' }],
+  });
+  const brands = ['Ecobee', 'Little Lamp', 'State'];
+  expect(
+    brands.filter(brand => match({ brand, model: 'EB1234' }).length),
+  ).toEqual(['Ecobee', 'Little Lamp']);
 });
 
 test('gives each recall once, newest first', () => {

@@ -1,6 +1,6 @@
 import { UNKNOWN } from '@home-equipment/data/entities/asset';
 
-import { brandKeysIn, brandKeysOf } from './brand-names';
+import { brandKeysIn, brandKeysOf, lowerCaseNamesIn } from './brand-names';
 import { ModelIndex } from './model-pattern';
 import type { RecallNotice } from './notice';
 
@@ -40,7 +40,7 @@ export function createRecallMatcher(
     for (const pattern of notice.models) index.add(pattern, notice);
   }
   const brandsIn = remember((notice: RecallNotice) =>
-    brandKeysIn(notice.names),
+    brandKeysIn([...notice.names, ...lowerCaseNamesIn(notice.title)]),
   );
   const namesOf = remember(brandKeysOf);
 

@@ -18,7 +18,7 @@ export interface RecallNotice {
   remedy: string;
   /** Always http or https. */
   url: string | null;
-  /** The notice's capitalised phrases, among which its brands are. */
+  /** The notice's firms and proper names, among which its brands are. */
   names: string[];
   /** Patterns, in the notation of model-pattern.ts. */
   models: string[];
@@ -62,7 +62,7 @@ function toNotice(record: RecallRecord): RecallNotice {
     hazard: namesOf(record.Hazards).join(' '),
     remedy: namesOf(record.Remedies).join(' '),
     url: webAddress.safeParse(record.URL).data ?? null,
-    names: properNames([record.Title, ...firms, ...passages]),
+    names: properNames(firms, [record.Title, ...passages]),
     models: extractModels(record.Title, passages),
   };
 }
