@@ -22,6 +22,8 @@ import { type Holdings, partsUsedIn } from './load';
 import type { Report } from './pdf';
 import { addPicture } from './pictures';
 
+export const PLATE_HEIGHT = 200;
+
 function lines(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join('\n');
 }
@@ -152,7 +154,7 @@ export async function addReceiptPages(
     receipts.map(cellsOf),
   );
   for (const receipt of receipts) {
-    const file = documents.find(one => one.id === receipt.documentId);
+    const file = documents.get(receipt.documentId);
     await addPicture(report, services, file, {
       caption: cellsOf(receipt).join(' · '),
       height: 480,
@@ -167,10 +169,10 @@ export async function addAssetRecord(
   held: Holdings,
 ): Promise<void> {
   report.title(assetTitle(asset), subtitleOf(held));
-  const plate = held.documents.find(one => one.id === asset.nameplatePhotoId);
+  const plate = held.documents.get(asset.nameplatePhotoId);
   await addPicture(report, services, plate, {
     caption: 'Nameplate',
-    height: 200,
+    height: PLATE_HEIGHT,
   });
   addIdentity(report, asset, held);
   await addParts(report, services, asset, held);

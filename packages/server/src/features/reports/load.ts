@@ -6,6 +6,7 @@ import type { Property } from '@home-equipment/data/entities/property';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 
+import { groupBy } from '../../group-by';
 import {
   type Access,
   getPropertyAccess,
@@ -20,7 +21,7 @@ export interface Holdings {
   parts: Part[];
   entries: ServiceEntry[];
   receipts: Receipt[];
-  documents: Document[];
+  documents: Map<string | null, Document>;
   partnerNames: Map<string | null, string>;
 }
 
@@ -47,6 +48,7 @@ export async function loadHoldings(
   const partners = await listReadable(db, access, 'partner', {
     ownerId: owner.id,
   });
+  const documents = await listReadable(db, access, 'document', filter);
   return {
     property,
     today: todayIn(owner.timeZone, now()),
@@ -55,20 +57,25 @@ export async function loadHoldings(
       await listReadable(db, access, 'serviceEntry', filter),
     ),
     receipts: latestFirst(await listReadable(db, access, 'receipt', filter)),
-    documents: await listReadable(db, access, 'document', filter),
+    documents: new Map(documents.map(one => [one.id, one])),
     partnerNames: new Map(partners.map(one => [one.id, one.name])),
   };
 }
 
-/** Narrows to one asset's records; null gives those of the property itself. */
-export function heldBy(all: Holdings, assetId: Asset['id'] | null): Holdings {
-  const isOwn = (one: { assetId: string | null }) => one.assetId === assetId;
-  return {
+/** Gives a look-up of one asset's records; null gives those of the property itself. */
+export function byAsset(
+  all: Holdings,
+): (assetId: Asset['id'] | null) => Holdings {
+  const assetOf = (one: { assetId: string | null }) => one.assetId;
+  const partsOf = groupBy(all.parts, assetOf);
+  const entriesOf = groupBy(all.entries, assetOf);
+  const receiptsOf = groupBy(all.receipts, assetOf);
+  return assetId => ({
     ...all,
-    parts: all.parts.filter(isOwn),
-    entries: all.entries.filter(isOwn),
-    receipts: all.receipts.filter(isOwn),
-  };
+    parts: partsOf(assetId),
+    entries: entriesOf(assetId),
+    receipts: receiptsOf(assetId),
+  });
 }
 
 export function partsUsedIn(entry: ServiceEntry, parts: Part[]): string {

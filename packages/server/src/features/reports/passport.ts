@@ -9,9 +9,10 @@ import {
   addAssetRecord,
   addCosts,
   addReceiptPages,
+  PLATE_HEIGHT,
   subtitleOf,
 } from './asset-record';
-import { heldBy, type Holdings } from './load';
+import { byAsset, type Holdings } from './load';
 import type { Report } from './pdf';
 
 export async function addPassport(
@@ -25,6 +26,7 @@ export async function addPassport(
       HOME_MODULES.indexOf(a.module) - HOME_MODULES.indexOf(b.module) ||
       assetTitle(a).localeCompare(assetTitle(b)),
   );
+  const heldBy = byAsset(all);
   report.title('Home passport', subtitleOf(all));
   report.heading('Equipment');
   if (!assets.length) report.note('No equipment has been added.');
@@ -38,7 +40,7 @@ export async function addPassport(
         { title: 'Last service', width: 3.5 },
       ],
       inOrder.map(asset => {
-        const latest = all.entries.find(one => one.assetId === asset.id);
+        const [latest] = heldBy(asset.id).entries;
         return [
           MODULE_NAMES[asset.module],
           `${assetTitle(asset)}\n${asset.place}`.trim(),
@@ -52,10 +54,10 @@ export async function addPassport(
   await addCosts(report, all);
 
   for (const asset of inOrder) {
-    report.newSection();
-    await addAssetRecord(report, services, asset, heldBy(all, asset.id));
+    report.newSection(asset.nameplatePhotoId ? PLATE_HEIGHT : undefined);
+    await addAssetRecord(report, services, asset, heldBy(asset.id));
   }
-  const unassigned = heldBy(all, null);
+  const unassigned = heldBy(null);
   if (!unassigned.receipts.length) return;
   report.newSection();
   report.title('The property', subtitleOf(all));

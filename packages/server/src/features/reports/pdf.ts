@@ -11,7 +11,7 @@ export interface Column {
   align?: 'right';
 }
 
-/** Letter pages, written from top to bottom. */
+/** Numbered letter pages, written from top to bottom. */
 export interface Report {
   title(text: string, subtitle?: string): void;
   heading(text: string): void;
@@ -22,13 +22,16 @@ export interface Report {
   table(columns: Column[], rows: string[][]): Promise<void>;
   /** A JPEG or PNG, no taller than `height` points. */
   image(bytes: Buffer, options?: { caption?: string; height?: number }): void;
-  /** Starts a new page, unless over half of this one is free. */
-  newSection(): void;
+  /** Leaves a gap, or turns the page where a title and `height` points under it would not fit. */
+  newSection(height?: number): void;
 }
 
 const MARGIN = 54;
 const WIDTH = 612 - 2 * MARGIN;
 const GAP = 8;
+const SECTION_GAP = 36;
+// With its subtitle, and a caption under that.
+const TITLE_HEIGHT = 90;
 const INK = '#000000';
 const GREY = '#636368';
 const RULE = '#D1D1D6';
@@ -45,9 +48,28 @@ function wrappable(text: string): string {
   return text.replace(/\t/g, ' ').replace(/\S{80}/gu, '$&\u200b');
 }
 
+type Style = [font: 'plain' | 'bold', size: number, colour?: string];
+
 function reportOn(pdf: PDFKit.PDFDocument): Report {
-  const style = (font: 'plain' | 'bold', size: number, colour = INK) =>
+  let current: Style = ['plain', 9];
+  function style(...next: Style): void {
+    const [font, size, colour = INK] = (current = next);
     pdf.font(font).fontSize(size).fillColor(colour);
+  }
+
+  // A page can begin in the middle of a text, which must go on as it was.
+  let pages = 0;
+  pdf.on('pageAdded', () => {
+    const [{ x, y }, interrupted] = [pdf, current];
+    const label = `Page ${++pages}`;
+    style('plain', 8, GREY);
+    const left = MARGIN + WIDTH - pdf.widthOfString(label);
+    pdf.text(label, left, pdf.page.maxY() + 2 * GAP, { lineBreak: false });
+    style(...interrupted);
+    Object.assign(pdf, { x, y });
+  });
+  pdf.addPage();
+
   const write = (text: string) =>
     pdf.text(wrappable(text), MARGIN, pdf.y, { width: WIDTH });
   /** Turns the page unless this much fits on it. */
@@ -129,8 +151,8 @@ function reportOn(pdf: PDFKit.PDFDocument): Report {
       pdf.image(bytes, MARGIN, top, { fit: [WIDTH, height] });
       pdf.y = top + height + GAP;
     },
-    newSection() {
-      if (!makeRoom(pdf.page.height / 2)) pdf.y += 36;
+    newSection(height = 100) {
+      if (!makeRoom(SECTION_GAP + TITLE_HEIGHT + height)) pdf.y += SECTION_GAP;
     },
   };
 }
@@ -143,6 +165,7 @@ export function streamReport(
   const pdf = new PdfDocument({
     size: 'LETTER',
     margin: MARGIN,
+    autoFirstPage: false,
     info: { Title: title },
   });
   pdf.registerFont('plain', fontPath('DejaVuSans'));

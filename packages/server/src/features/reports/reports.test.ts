@@ -1,5 +1,6 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 
+import { downloadDossier } from '@home-equipment/data/api/fleet';
 import {
   assetRecordPdf,
   passportPdf,
@@ -12,14 +13,16 @@ import { startTestServer } from '../../../test/harness';
 
 let server, owner, home, furnace, photo;
 
-async function textOf(bytes) {
+async function pagesOf(bytes) {
   const library = await PDFiumLibrary.init();
   const pdf = await library.loadDocument(bytes);
-  const text = [...pdf.pages()].map(page => page.getText()).join('\n');
+  const pages = [...pdf.pages()].map(page => page.getText());
   pdf.destroy();
   library.destroy();
-  return text;
+  return pages;
 }
+
+const textOf = async bytes => (await pagesOf(bytes)).join('\n');
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -75,6 +78,35 @@ test('the record and the passport hold the history and the receipt', async () =>
     expect(text).toMatch(/Total\s+\$42\.50/);
     expect(bytes.includes('/DCTDecode')).toBe(true);
   }
+}, 120_000);
+
+test('pages are numbered, also inside a long note, and short records share one', async () => {
+  const house = await owner.newProperty();
+  const notes = `${'line\n'.repeat(90)}The end`;
+  for (const name of ['A', 'B', 'C', 'D', 'E', 'F'])
+    await owner.newAsset(house, { name, module: 'other', systemType: '' });
+  const long = await owner.newAsset(home, { notes });
+  const [passport, record] = await Promise.all(
+    [
+      [passportPdf, house],
+      [assetRecordPdf, long],
+    ].map(async ([endpoint, { id }]) =>
+      pagesOf((await owner.send(endpoint, { params: { id } })).bytes),
+    ),
+  );
+  for (const pages of [passport, record])
+    pages.forEach((text, index) => expect(text).toContain(`Page ${index + 1}`));
+  expect(passport.length).toBeLessThanOrEqual(3);
+  expect(passport.join()).not.toContain('Type');
+  expect(record.join().match(/line/g)).toHaveLength(90);
+  expect(record.at(-1)).toContain('The end');
+}, 120_000);
+
+test('the dossier names the properties that it counts but has no assets for', async () => {
+  await owner.newProperty({ name: 'Bare Lot' });
+  const query = { propertyId: home.id, scope: 'all', format: 'pdf' };
+  const { bytes } = await owner.send(downloadDossier, { query });
+  expect(await textOf(bytes)).toMatch(/With no assets recorded\s+Bare Lot/);
 }, 120_000);
 
 test("the log's text stays text in a spreadsheet", async () => {
