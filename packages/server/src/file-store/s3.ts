@@ -10,6 +10,7 @@ import {
   S3,
   S3ServiceException,
 } from '@aws-sdk/client-s3';
+import retry, { type Options } from 'p-retry';
 
 import { notFound, Refusal } from '@home-equipment/data/refusal';
 
@@ -20,6 +21,16 @@ import type { FileStore } from './file-store';
 
 // A download holds its connection for as long as its client takes, so a cap would let slow ones stall all others.
 const AGENT = { maxSockets: Infinity };
+
+// A busy store answers 500 or 503 and expects another try. The library makes none where the body is a stream.
+const PUT_RETRIES: Options = {
+  retries: 4,
+  minTimeout: 200,
+  randomize: true,
+  shouldRetry: ({ error }) =>
+    error instanceof S3ServiceException &&
+    Number(error.$metadata.httpStatusCode) >= 500,
+};
 
 export function s3Client(settings: Settings): S3 {
   const {
@@ -83,13 +94,13 @@ export function s3FileStore(settings: Settings, folder: DataFolder): FileStore {
     read,
     async put(Key, file) {
       const { size } = await stat(file);
-      const Body = createReadStream(file);
-      await s3
-        .putObject({ Bucket, Key, Body, ContentLength: size })
-        .catch((error: Error) => {
-          Body.destroy();
-          refuse(error);
-        });
+      const send = () => {
+        const Body = createReadStream(file);
+        return s3
+          .putObject({ Bucket, Key, Body, ContentLength: size })
+          .finally(() => Body.destroy());
+      };
+      await retry(send, PUT_RETRIES).catch(refuse);
     },
     has: Key =>
       s3.headObject({ Bucket, Key }).then(
