@@ -1,4 +1,4 @@
-// What release 0.1.0 left on a phone must open whole in every later one. Never make its files again.
+// What each release left on a phone must open whole in every later one. Never make its files again.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -12,7 +12,6 @@ import { fileStore } from '@app/modules/fileStore';
 import { createStore } from '@app/redux/store';
 
 import { FakeServer } from '../../test/data/fakeServer';
-import saved from '../../test/data/release-0.1.0/device.json';
 import { install } from '../../test/data/sqlite';
 import { phone } from '../../test/phone';
 
@@ -20,13 +19,17 @@ import { DataProvider, useDevice, useSession } from '.';
 import { listRefused } from './engine/refused';
 import { searchRecords } from './engine/search';
 
-const DATABASE = '../../test/data/release-0.1.0/records.sqlite';
-
-async function startOnSavedPhone() {
-  await install(
-    saved.databaseName,
-    readFileSync(path.join(__dirname, DATABASE)),
-  );
+/** Starts offline, beside the server as that phone last knew it. */
+async function startOnSavedPhone(release) {
+  const read = name =>
+    readFileSync(
+      path.join(__dirname, `../../test/data/release-${release}`, name),
+    );
+  const saved = JSON.parse(read('device.json'));
+  const server = new FakeServer(saved.server.account).install();
+  server.restore(saved.server.log, saved.server.epoch);
+  phone.setOnline(false);
+  await install(saved.databaseName, read('records.sqlite'));
   const storage = openKeyValueStore();
   for (const [key, value] of Object.entries(saved.storage))
     await storage.setItem(key, value);
@@ -48,16 +51,19 @@ async function startOnSavedPhone() {
     </DataProvider>,
   );
   await waitFor(() => expect(device).toBeDefined(), { timeout: 60_000 });
-  return { device, state: persisted.store.getState() };
+  return { saved, server, device, state: persisted.store.getState() };
 }
 
-test("the first release's data opens whole, and its queue is sent", async () => {
-  const server = new FakeServer(saved.server.account).install();
-  server.restore(saved.server.log, saved.server.epoch);
-  phone.setOnline(false);
-  const { device, state } = await startOnSavedPhone();
-  const [furnace, heater] = saved.shown.asset;
-  const [manual, photo] = saved.shown.document;
+const goOnline = device =>
+  act(async () => {
+    phone.setOnline(true);
+    await device.sync.everything();
+  });
+
+test.each(['0.1.0', '0.2.0'])('the data of %s opens whole', async release => {
+  const { saved, device, state } = await startOnSavedPhone(release);
+  const [furnace] = saved.shown.asset;
+  const [manual] = saved.shown.document;
 
   expect(state.preferences).toMatchObject({
     serverUrl: 'http://server.test',
@@ -78,12 +84,21 @@ test("the first release's data opens whole, and its queue is sent", async () => 
   expect(Buffer.from(await fileStore.read(key)).toString()).toBe(
     '%PDF the kept manual',
   );
+  expect(await listRefused(device.sql)).toMatchObject([
+    {
+      message: 'Only the owner can change this.',
+      fields: { phone: '555-0100' },
+    },
+  ]);
+});
+
+test('the queue of 0.1.0 is sent', async () => {
+  const { saved, server, device } = await startOnSavedPhone('0.1.0');
+  const [furnace, heater] = saved.shown.asset;
+  const [, photo] = saved.shown.document;
   expect(device.backlog.get()).toMatchObject({ pending: 6, refused: 1 });
 
-  await act(async () => {
-    phone.setOnline(true);
-    await device.sync.everything();
-  });
+  await goOnline(device);
   expect(server.callsTo(sync)[0].body.cursor).toEqual({
     epoch: saved.server.epoch,
     feeds: { account: saved.server.log.length },
@@ -100,4 +115,23 @@ test("the first release's data opens whole, and its queue is sent", async () => 
       fields: { phone: '555-0100' },
     },
   ]);
+});
+
+test('the queue of 0.2.0 is sent, and so is an edit that a restore undid', async () => {
+  const { saved, server, device } = await startOnSavedPhone('0.2.0');
+  const [furnace, heater] = saved.shown.asset;
+  const [, , invoice] = saved.shown.document;
+  expect(device.backlog.get()).toMatchObject({ pending: 3, refused: 1 });
+  server.restore(saved.server.log.slice(0, -1));
+  expect(server.all('asset')[0].notes).toBe('');
+
+  await goOnline(device);
+  expect(server.all('asset')).toMatchObject([
+    { id: furnace.id, notes: 'Noisy blower' },
+    { id: heater.id, place: 'Garage' },
+  ]);
+  expect(await server.files.get(invoice.id).text()).toBe(
+    'content of invoice.jpg',
+  );
+  expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 1 });
 });
