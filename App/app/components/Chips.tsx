@@ -15,6 +15,8 @@ interface Props<Value> {
   value?: Value | null;
   onChange: (value: Value) => void;
   mono?: boolean;
+  /** Leads the chips, where they do not explain themselves. */
+  caption?: string;
 }
 
 export default function Chips<Value extends string | number>({
@@ -23,6 +25,7 @@ export default function Chips<Value extends string | number>({
   value,
   onChange,
   mono,
+  caption,
 }: Props<Value>): ReactElement {
   const { colors, washes } = useTheme();
   const isChoice = value !== undefined;
@@ -32,6 +35,11 @@ export default function Chips<Value extends string | number>({
       aria-label={label}
       style={styles.chips}
     >
+      {!!caption && (
+        <AppText variant="footnote" tone="neutral" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
       {options.map(option => {
         const selected = option.value === value;
         return (
@@ -67,6 +75,7 @@ export default function Chips<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  caption: { alignSelf: 'center' },
   target: { maxWidth: '100%', paddingVertical: 4 },
   chip: { borderRadius: 17, paddingHorizontal: 13, paddingVertical: 7 },
 });

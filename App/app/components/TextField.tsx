@@ -45,6 +45,7 @@ interface Props<Values extends FieldValues, Output>
   nullable?: boolean;
   /** Offered as chips, as given: the caller narrows them to what is typed. */
   suggestions?: readonly string[];
+  suggestionsCaption?: string;
   /** Called after the user types or takes a suggestion. */
   onEdit?: (text: string) => void;
 }
@@ -61,6 +62,7 @@ export default function TextField<Values extends FieldValues, Output>({
   kind = 'text',
   nullable,
   suggestions = [],
+  suggestionsCaption,
   onEdit,
   onFocus,
   ...input
@@ -83,6 +85,7 @@ export default function TextField<Values extends FieldValues, Output>({
       label={`Suggestions for ${label}`}
       options={offered.map(value => ({ value, label: value }))}
       onChange={edit}
+      caption={suggestionsCaption}
       mono={kind === 'code'}
     />
   );

@@ -85,6 +85,7 @@ test('a photo becomes an asset, with the second-best serial taken in one tap', a
   const { sync } = await open('Scanner');
   await photograph();
   await find('Check this against the plate');
+  expect(screen.getAllByText('Could be')).toHaveLength(1);
   await press('X12845');
   expect(
     screen.queryByText('Check this against the plate'),

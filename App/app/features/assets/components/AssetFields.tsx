@@ -79,6 +79,7 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
       label,
       warning: isDoubtful ? 'Check this against the plate' : undefined,
       suggestions: [...readings, ...offers],
+      suggestionsCaption: readings.length ? 'Could be' : undefined,
       accessory: read?.strip ? (
         <PlateStrip uri={read.strip} label={label} />
       ) : undefined,

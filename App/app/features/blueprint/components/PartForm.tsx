@@ -201,6 +201,7 @@ export default function PartForm({
           label="Part number"
           kind="code"
           suggestions={otherCodes}
+          suggestionsCaption="Could be"
           hint={barcode && `Barcode: ${barcode}`}
           warning={doubt('partNumber')}
         />
