@@ -4,6 +4,7 @@ import { drawPartLabel } from '../packages/label-reader/test/draw-part-label';
 import { makeManual } from '../packages/label-reader/test/make-manual';
 
 import { expect, test } from './fixtures';
+import { button, chooseFiles, choosePhoto } from './steps';
 
 const FRIDGE = {
   name: 'Kitchen fridge',
@@ -24,9 +25,6 @@ const HEATER = {
   model: 'XG40T06',
   systemType: 'Gas water heater',
 };
-
-const button = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last();
 
 async function household(server, fields) {
   const user = await server.newUser({ plan: 'fleet' });
@@ -145,11 +143,7 @@ test('a file that is no manual says why in the blueprint', async ({
   await signIn((await household(server, FURNACE)).user);
   await button(page, /Basement furnace/).click();
   await button(page, /^Add the manual/).click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose files').click();
-  await (
-    await chooser
-  ).setFiles({
+  await chooseFiles(page, 'Choose files', {
     name: 'notes.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from('plain text'),
@@ -184,15 +178,11 @@ test('empty slots are filled from the same model, by typing and by a photo', asy
 
   await button(page, 'Add a part').click();
   await page.getByLabel('Part', { exact: true }).fill('Sediment filter');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photo').click();
   const buffer = await drawPartLabel({
     maker: 'Honeywell',
     partNumber: 'FC100A1029',
   });
-  await (
-    await chooser
-  ).setFiles({ name: 'label.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePhoto(page, 'Choose photo', buffer);
   await expect(page.getByLabel('Part number', { exact: true })).toHaveValue(
     'FC100A1029',
     { timeout: 60_000 },

@@ -5,7 +5,7 @@ import { makeManual } from '../packages/label-reader/test/make-manual';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { openTab, press } from './steps';
+import { chooseFiles, exactButton, field, openTab, press, see } from './steps';
 
 const PLATE = {
   brand: 'Goodman',
@@ -16,22 +16,15 @@ const PLATE = {
 const LONG_NAME =
   'Refrigerator in the downstairs mother-in-law apartment, behind the pantry';
 
-const shown = locator => locator.filter({ visible: true }).last();
-
 function controlsOf(page) {
-  const button = name => shown(page.getByRole('button', { name, exact: true }));
   return {
-    button,
+    button: name => exactButton(page, name),
     tap: name => press(page, name),
-    field: name => shown(page.getByLabel(name, { exact: true })),
+    field: name => field(page, name),
     openTab: name => openTab(page, name),
-    see: text =>
-      expect(shown(page.getByText(text))).toBeVisible({ timeout: 60_000 }),
-    async choose(name, buffer, mimeType = 'image/jpeg') {
-      const chooser = page.waitForEvent('filechooser');
-      await button(name).click();
-      await (await chooser).setFiles({ name: 'Picked file', mimeType, buffer });
-    },
+    see: text => see(page, text, { timeout: 60_000 }),
+    choose: (name, buffer, mimeType = 'image/jpeg') =>
+      chooseFiles(page, name, { name: 'Picked file', mimeType, buffer }),
   };
 }
 
@@ -151,7 +144,7 @@ test('the blueprint, documents and search', async ({
   await tap('Back');
 
   await tap('Search');
-  await shown(page.getByRole('searchbox')).fill('filter');
+  await page.getByRole('searchbox').last().fill('filter');
   await see('Page 2');
   await expectAccessible(page, 'Search');
   await tap(/^Water filter, LT1000P/);

@@ -9,11 +9,9 @@ import { makeManual } from '../packages/label-reader/test/make-manual';
 import { HOME } from '../packages/server/test/harness';
 
 import { expect, test } from './fixtures';
+import { button, chooseFiles } from './steps';
 
 const PLATE = { brand: 'Carrier', model: '59SC5A060', serial: '2319A40721' };
-
-const button = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last();
 
 async function newFurnace(server) {
   const user = await server.newUser({ plan: 'pro' });
@@ -25,12 +23,6 @@ async function newFurnace(server) {
 async function openDocuments(page) {
   await button(page, /^Furnace/).click();
   await page.getByRole('tab', { name: 'Documents' }).click();
-}
-
-async function choose(page, source, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (await chooser).setFiles(files);
 }
 
 async function pdf(name, ...content) {
@@ -101,7 +93,7 @@ test('a search opens an added manual at the page with the words', async ({
   await signIn((await newFurnace(server)).user);
   await openDocuments(page);
   await button(page, 'Add documents').click();
-  await choose(page, 'Choose files', [
+  await chooseFiles(page, 'Choose files', [
     await pdf('Owners_guide.pdf'),
     await pdf('Warranty.pdf', [['Terms']], { userPassword: 'secret' }),
   ]);
@@ -186,7 +178,7 @@ test('with no signal, a kept manual is found and opened, and photos wait to beco
 
   await context.setOffline(true);
   await button(page, 'Add documents').click();
-  await choose(page, 'Choose photos', [
+  await chooseFiles(page, 'Choose photos', [
     await photo('Permit.jpg', 1),
     await photo('Back.jpg', 2),
   ]);

@@ -11,9 +11,7 @@ import { drawPlate } from '../packages/label-reader/test/draw-plate';
 import { request } from '../packages/server/test/harness';
 
 import { expect, test } from './fixtures';
-
-const button = (page, name) =>
-  page.getByRole('button', { name }).filter({ visible: true }).last();
+import { button, choosePhoto } from './steps';
 
 /** Stands between the app and the server. While `fault` is set, it decides each API request's fate. */
 async function startRelay(serverUrl) {
@@ -107,11 +105,7 @@ test('edits and photos that were queued when the app was killed arrive later, on
     await button(page, 'Save').click();
     await page.getByRole('tab', { name: 'Documents' }).click();
     await button(page, 'Add documents').click();
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Choose files').click();
-    await (
-      await chooser
-    ).setFiles({ name: 'Wiring.jpg', mimeType: 'image/jpeg', buffer: photo });
+    await choosePhoto(page, 'Choose files', photo, 'Wiring.jpg');
     await button(page, 'Save').click();
     await expect(page.getByText('Waiting to upload')).toBeVisible();
     await kill(context);

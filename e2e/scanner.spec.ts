@@ -3,6 +3,15 @@ import { scanNameplate } from '@home-equipment/data/api/scans';
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
 
 import { expect, test } from './fixtures';
+import {
+  choosePhoto,
+  exactButton,
+  field,
+  openTab,
+  press,
+  see,
+  shown,
+} from './steps';
 
 const PLATE = {
   brand: 'Goodman',
@@ -12,21 +21,6 @@ const PLATE = {
   date: '03/2019',
   capacity: '80,000 BTU/HR',
 };
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first();
-const openTab = (page, name) =>
-  page.getByRole('tablist').last().getByLabel(name, { exact: true }).click();
-
-async function choosePhoto(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'plate.jpg', mimeType: 'image/jpeg', buffer });
-}
 
 async function openScanner(
   { page, server, signIn },
@@ -46,7 +40,7 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
 }) => {
   test.slow();
   const user = await openScanner({ page, server, signIn });
-  await choosePhoto(page, await drawPlate(PLATE));
+  await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
   await expect(field(page, 'Brand')).toHaveValue(PLATE.brand, {
     timeout: 60_000,
   });
@@ -56,13 +50,11 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
     page.getByRole('img', { name: 'Serial on the plate' }),
   ).toBeVisible();
   await field(page, 'Model').fill('GMVC960803BNAA');
-  await button(page, 'Save').click();
-  await expect(
-    shown(page, 'Mar 2019, from the date on the nameplate'),
-  ).toBeVisible();
-  await button(page, 'Scan another').click();
-  await expect(shown(page, '1/3')).toBeVisible();
-  await expect(shown(page, '1/10')).toBeVisible();
+  await press(page, 'Save');
+  await see(page, 'Mar 2019, from the date on the nameplate');
+  await press(page, 'Scan another');
+  await see(page, '1/3');
+  await see(page, '1/10');
   expect(await user.list('asset')).toMatchObject([
     { model: 'GMVC960803BNAA', module: 'hvac', aiAsset: true },
   ]);
@@ -74,8 +66,10 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
     .getByRole('button', { name: /^Goodman/ })
     .first()
     .click();
-  await expect(shown(page, 'GMVC960803BNAA')).toBeVisible();
-  await expect(button(page, 'Nameplate photo').locator('img')).toBeAttached();
+  await see(page, 'GMVC960803BNAA');
+  await expect(
+    exactButton(page, 'Nameplate photo').locator('img'),
+  ).toBeAttached();
   expect(await user.list('document')).toMatchObject([
     { kind: 'photo', mime: 'image/jpeg' },
   ]);
@@ -102,19 +96,17 @@ test('acceptance 3: with three AI assets, a scan opens the manual form with an u
       }
     },
   );
-  await choosePhoto(page, await drawPlate(PLATE));
-  await expect(
-    shown(page, /All 3 AI assets.*Your photo is kept/),
-  ).toBeVisible();
-  await expect(button(page, 'Upgrade')).toBeVisible();
+  await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
+  await see(page, /All 3 AI assets.*Your photo is kept/);
+  await expect(exactButton(page, 'Upgrade')).toBeVisible();
   await expect(field(page, 'Brand')).toHaveValue('');
   await field(page, 'Brand').fill('Goodman');
   await field(page, 'Model').fill(PLATE.model);
   await field(page, 'Type').fill('Gas furnace');
   await field(page, 'Serial').fill(PLATE.serial);
   await expect(field(page, 'Manufacture date')).toHaveValue('2019-03');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Mar 2019, from the serial number')).toBeVisible();
+  await press(page, 'Save');
+  await see(page, 'Mar 2019, from the serial number');
   await expect
     .poll(async () => (await user.list('asset')).filter(one => !one.aiAsset))
     .toMatchObject([
@@ -132,7 +124,29 @@ test('a file that is no photo gets a clear error and costs no scan', async ({
   signIn,
 }) => {
   await openScanner({ page, server, signIn });
-  await choosePhoto(page, Buffer.from('not a picture'));
-  await expect(shown(page, 'This file cannot be read')).toBeVisible();
-  await expect(shown(page, '0/10')).toBeVisible();
+  await choosePhoto(page, 'Choose photo', Buffer.from('not a picture'));
+  await see(page, 'This file cannot be read');
+  await see(page, '0/10');
+});
+
+test('with no signal, the photo is kept, and a missing module is scrolled into sight', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openScanner({ page, server, signIn });
+  await see(page, '0/10');
+  await page.context().setOffline(true);
+  await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
+  await see(page, 'Your photo is kept');
+  await field(page, 'Brand').fill('Unknown');
+  await field(page, 'Model').fill('Unknown');
+  await shown(page, 'Your photo is kept').scrollIntoViewIfNeeded();
+  await expect(field(page, 'Module')).not.toBeInViewport();
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await field(page, 'Module').selectOption('hvac');
+  await press(page, 'Save');
+  await see(page, 'Scan another');
 });

@@ -3,11 +3,7 @@ import { readFileSync } from 'node:fs';
 import { drawReceipt } from '../packages/label-reader/test/draw-receipt';
 
 import { expect, test } from './fixtures';
-
-const shown = locator => locator.filter({ visible: true }).last();
-const button = (page, name) =>
-  shown(page.getByRole('button', { name, exact: true }));
-const field = (page, name) => shown(page.getByLabel(name, { exact: true }));
+import { choosePhoto, exactButton, field, press } from './steps';
 
 async function newFurnace(server, plan = 'pro') {
   const user = await server.newUser({ plan });
@@ -20,7 +16,7 @@ async function newFurnace(server, plan = 'pro') {
 }
 
 async function openLog(page) {
-  await button(page, /^Furnace/).click();
+  await press(page, /^Furnace/);
   await page.getByRole('tab', { name: 'Service' }).click();
 }
 
@@ -30,11 +26,7 @@ async function photographReceipt(page) {
     date: '03/14/2025',
     total: 4250,
   });
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Take photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePhoto(page, 'Take photo', buffer, 'receipt.jpg');
 }
 
 async function typeReceipt(page) {
@@ -45,7 +37,7 @@ async function typeReceipt(page) {
 
 async function download(page, action) {
   const started = page.waitForEvent('download');
-  await button(page, action).click();
+  await press(page, action);
   return readFileSync(await (await started).path());
 }
 
@@ -70,22 +62,22 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Tongatapu']) {
       await openLog(page);
       await context.setOffline(true);
 
-      await button(page, 'Log service').click();
+      await press(page, 'Log service');
       await field(page, 'Work done').fill('Replaced the igniter');
       await field(page, 'Date').fill('2025-03-14');
       await field(page, 'Cost').fill('42.50');
-      await button(page, /^Show \d+ more/).click();
+      await press(page, /^Show \d+ more/);
       await page.getByRole('checkbox', { name: /IG-100/ }).click();
-      await button(page, 'Add receipt').click();
+      await press(page, 'Add receipt');
       await expect(field(page, 'Vendor')).toBeVisible();
       await photographReceipt(page);
-      await expect(button(page, 'Receipt photo')).toBeVisible();
+      await expect(exactButton(page, 'Receipt photo')).toBeVisible();
       await typeReceipt(page);
-      await button(page, 'Save').click();
-      await expect(button(page, 'Detach Ace Hardware')).toBeVisible();
-      await button(page, 'Save').click();
-      await expect(button(page, /^Total cost/)).toContainText('$42.50');
-      await expect(button(page, /^Replaced the igniter/)).toContainText(
+      await press(page, 'Save');
+      await expect(exactButton(page, 'Detach Ace Hardware')).toBeVisible();
+      await press(page, 'Save');
+      await expect(exactButton(page, /^Total cost/)).toContainText('$42.50');
+      await expect(exactButton(page, /^Replaced the igniter/)).toContainText(
         'Mar 14, 2025',
       );
 
@@ -115,8 +107,8 @@ test('a common entry takes two taps, is shared as PDF and CSV, and can be delete
   const { user, on } = await newFurnace(server);
   await signIn(user);
   await openLog(page);
-  await button(page, 'Cleaned').click();
-  await button(page, 'Save').click();
+  await press(page, 'Cleaned');
+  await press(page, 'Save');
 
   const pdf = await download(page, 'Share record as PDF');
   expect(pdf.toString('latin1')).toMatch(/^%PDF.*%%EOF\s*$/s);
@@ -124,10 +116,10 @@ test('a common entry takes two taps, is shared as PDF and CSV, and can be delete
     ',Cleaned,',
   );
 
-  await button(page, /^Cleaned.+\d{4}/).click();
+  await press(page, /^Cleaned.+\d{4}/);
   await expect(page.getByText(/^Logged by/)).toBeVisible();
-  await button(page, 'Delete entry').click();
-  await button(page, 'Delete').click();
+  await press(page, 'Delete entry');
+  await press(page, 'Delete');
   await expect.poll(() => user.list('serviceEntry', on)).toEqual([]);
 });
 
@@ -145,22 +137,22 @@ test('a duplicate receipt is pointed out; a receipt starts an entry, and is dele
   });
   await signIn(user);
   await openLog(page);
-  await button(page, 'Add receipt').click();
+  await press(page, 'Add receipt');
   await photographReceipt(page);
-  await expect(button(page, 'Receipt photo')).toBeVisible();
+  await expect(exactButton(page, 'Receipt photo')).toBeVisible();
   await typeReceipt(page);
-  await button(page, 'Save and log service').click();
+  await press(page, 'Save and log service');
   await expect(page.getByText('Possible duplicate')).toBeVisible();
-  await button(page, 'Save anyway').click();
+  await press(page, 'Save anyway');
   await field(page, 'Work done').fill('New filter');
   await expect(field(page, 'Date')).toHaveValue('2025-03-14');
-  await button(page, 'Save').click();
-  await expect(button(page, /^New filter/)).toContainText('$42.50');
+  await press(page, 'Save');
+  await expect(exactButton(page, /^New filter/)).toContainText('$42.50');
   await expect.poll(() => user.list('document', on)).toHaveLength(1);
 
-  await button(page, /^Ace Hardware/).click();
-  await button(page, 'Delete receipt').click();
-  await button(page, 'Delete').click();
+  await press(page, /^Ace Hardware/);
+  await press(page, 'Delete receipt');
+  await press(page, 'Delete');
   await expect.poll(() => user.list('document', on)).toEqual([]);
   expect(await user.list('receipt', on)).toHaveLength(1);
 });
@@ -174,26 +166,26 @@ test('a partner is added, assigned, edited and deleted', async ({
   const partnerId = async () => (await user.get('asset', furnace.id)).partnerId;
   await signIn(user);
   await field(page, 'Settings').click();
-  await button(page, /^Service partners/).click();
-  await button(page, 'Add partner').click();
+  await press(page, /^Service partners/);
+  await press(page, 'Add partner');
   await field(page, 'Name').fill('Nordic Heating');
   await field(page, 'E-mail').fill('office');
   await page.getByRole('checkbox', { name: /^Furnace/ }).click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   await field(page, 'E-mail').fill('office@example.com');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect.poll(partnerId).toBeTruthy();
 
-  await button(page, /^Nordic Heating/).click();
+  await press(page, /^Nordic Heating/);
   await field(page, 'Phone').fill('555 0100');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect
     .poll(() => user.list('partner'))
     .toMatchObject([{ phone: '555 0100' }]);
-  await button(page, /^Nordic Heating/).click();
-  await button(page, 'Delete partner').click();
-  await button(page, 'Delete').click();
+  await press(page, /^Nordic Heating/);
+  await press(page, 'Delete partner');
+  await press(page, 'Delete');
   await expect(page.getByText('No partners yet')).toBeVisible();
   await expect.poll(partnerId).toBeNull();
 });
@@ -205,21 +197,21 @@ test("acceptance 9: a photographed receipt is filled in, and reaches that year's
 }) => {
   const { user } = await newFurnace(server, 'fleet');
   await signIn(user);
-  await button(page, /^Receipts/).click();
-  await button(page, 'Add receipt').click();
+  await press(page, /^Receipts/);
+  await press(page, 'Add receipt');
   await photographReceipt(page);
   await expect(field(page, 'Vendor')).toHaveValue(/ace hardware/i, {
     timeout: 60_000,
   });
   await expect(field(page, 'Date')).toHaveValue('2025-03-14');
   await expect(field(page, 'Total')).toHaveValue('$42.50');
-  await button(page, 'Save').click();
-  await expect(button(page, /^ace hardware/i)).toContainText('Furnace');
+  await press(page, 'Save');
+  await expect(exactButton(page, /^ace hardware/i)).toContainText('Furnace');
 
   await field(page, 'Back').click();
-  await button(page, /^Tax ledger/).click();
+  await press(page, /^Tax ledger/);
   await expect(field(page, 'Year')).toHaveValue('2025');
-  await expect(button(page, /^ace hardware/i)).toContainText('$42.50');
+  await expect(exactButton(page, /^ace hardware/i)).toContainText('$42.50');
   expect(String(await download(page, /^Export CSV/))).toMatch(
     /2025-03-14.*ace hardware.*42\.50/i,
   );

@@ -33,6 +33,9 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
     '0/10',
   ])
     await see(page, text);
+  await openTab(page, 'Settings');
+  await see(page, 'Trial, 30 days left');
+  await openTab(page, 'Home');
   await page.reload();
   await shown(page, 'Property details').click();
   await press(page, 'Re-lock home base');

@@ -1,8 +1,19 @@
 import { expect } from '@playwright/test';
 
-/** Presses the button in front: a dialog's comes after the screen's. */
-export const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+/** A dialog's control comes after the screen's. */
+const inFront = locator => locator.filter({ visible: true }).last();
+
+/** Any button whose name holds this one. */
+export const button = (page, name) =>
+  inFront(page.getByRole('button', { name }));
+
+export const exactButton = (page, name) =>
+  inFront(page.getByRole('button', { name, exact: true }));
+
+export const field = (page, name) =>
+  inFront(page.getByLabel(name, { exact: true }));
+
+export const press = (page, name) => exactButton(page, name).click();
 
 export const openTab = (page, name) =>
   page.getByRole('tab', { name, exact: true }).click();
@@ -10,17 +21,21 @@ export const openTab = (page, name) =>
 export const shown = (page, text) =>
   page.getByText(text).filter({ visible: true });
 
-export const see = (page, text) =>
-  expect(shown(page, text).first()).toBeVisible();
+export const see = (page, text, options = {}) =>
+  expect(shown(page, text).first()).toBeVisible(options);
 
-export async function chooseCsv(page, text) {
+export async function chooseFiles(page, buttonName, files) {
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (
-    await chooser
-  ).setFiles({
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(files);
+}
+
+export const choosePhoto = (page, buttonName, buffer, name = 'photo.jpg') =>
+  chooseFiles(page, buttonName, { name, mimeType: 'image/jpeg', buffer });
+
+export const chooseCsv = (page, text) =>
+  chooseFiles(page, 'Choose a file', {
     name: 'units.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(text),
   });
-}

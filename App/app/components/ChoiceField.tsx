@@ -17,6 +17,7 @@ export default function ChoiceField<Values extends FieldValues, Output>({
   return (
     <ChoiceRow
       {...row}
+      ref={field.ref}
       value={field.value ?? null}
       onChange={field.onChange}
       error={fieldState.error?.message}

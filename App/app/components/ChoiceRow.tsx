@@ -6,7 +6,7 @@ import useTheme from '@app/hooks/useTheme';
 import { METRICS } from '@app/theme';
 
 import AppText from './AppText';
-import FieldFrame from './FieldFrame';
+import FieldFrame, { type FieldFrameProps } from './FieldFrame';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import type { FieldNotes, Option } from './types';
@@ -18,10 +18,10 @@ export interface Choices<Value> {
   placeholder?: string;
 }
 
-interface Props<Value> extends FieldNotes, Choices<Value> {
+interface Props<Value>
+  extends FieldNotes, Choices<Value>, Pick<FieldFrameProps, 'ref' | 'error'> {
   value: Value | null;
   onChange: (value: Value | null) => void;
-  error?: string;
 }
 
 const NONE = '';

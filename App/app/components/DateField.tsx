@@ -27,7 +27,12 @@ export default function DateField<Values extends FieldValues, Output>({
   const value: string | null = field.value || null;
   const { label, disabled } = notes;
   return (
-    <FieldFrame {...notes} inline error={fieldState.error?.message}>
+    <FieldFrame
+      {...notes}
+      ref={field.ref}
+      inline
+      error={fieldState.error?.message}
+    >
       <View style={styles.control}>
         <DatePicker
           label={label}

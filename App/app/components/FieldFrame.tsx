@@ -1,5 +1,12 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import useTheme from '@app/hooks/useTheme';
 import { METRICS, type Tone } from '@app/theme';
@@ -7,13 +14,16 @@ import { METRICS, type Tone } from '@app/theme';
 import AppText from './AppText';
 import Hairline from './Hairline';
 import Icon from './Icon';
+import { RevealContext } from './revealContext';
 import type { FieldNotes } from './types';
 
-interface Props extends FieldNotes {
+export interface FieldFrameProps extends FieldNotes {
   error?: string;
   /** The label stands beside the control rather than over it. */
   inline?: boolean;
   focused?: boolean;
+  /** A form focuses its first wrong field. One with no text to focus is scrolled into sight. */
+  ref?: Ref<{ focus: () => void }>;
   children: ReactNode;
 }
 
@@ -26,15 +36,23 @@ export default function FieldFrame({
   accessory,
   inline,
   focused,
+  ref,
   children,
-}: Props): ReactElement {
+}: FieldFrameProps): ReactElement {
   const { colors } = useTheme();
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => frame.current && reveal?.(frame.current) }),
+    [reveal],
+  );
   const problem = error || warning;
   const problemTone = error ? 'danger' : 'warning';
   const restingTone = inline ? undefined : 'neutral';
   const plainTone: Tone | undefined = focused ? 'accent' : restingTone;
   return (
-    <View style={styles.field}>
+    <View ref={frame} collapsable={false} style={styles.field}>
       <Hairline inset={METRICS.margin} />
       {!!problem && (
         <View style={[styles.flag, { backgroundColor: colors[problemTone] }]} />

@@ -1,3 +1,4 @@
+import { ScrollView, View } from 'react-native';
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -33,7 +34,12 @@ function Form() {
     <FormModal title="Receipt" dirty={formState.isDirty} onSave={onSave}>
       <TextField control={control} name="vendor" label="Vendor" />
       <MoneyField control={control} name="total" label="Total" />
-      <DateField control={control} name="date" label="Date" />
+      <DateField
+        control={control}
+        name="date"
+        label="Date"
+        rules={{ required: 'Enter a date' }}
+      />
     </FormModal>
   );
 }
@@ -106,6 +112,17 @@ test('a failed save shows its reason and keeps what was typed', async () => {
     'The device is out of space.',
   );
   expect(screen.getByDisplayValue('Hardware store')).toBeTruthy();
+});
+
+test('a wrong field with no text to focus is scrolled into sight', async () => {
+  jest
+    .mocked(View.prototype.measureInWindow)
+    .mockImplementationOnce(tell => tell(0, -100))
+    .mockImplementationOnce(tell => tell(0, 900));
+  await press('Clear Date');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a date/);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 840 });
 });
 
 test('a double tap saves once', async () => {

@@ -1,14 +1,21 @@
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
 import useDiscardGuard from '@app/hooks/useDiscardGuard';
 import usePending from '@app/hooks/usePending';
 
 import Banner from './Banner';
 import Page, { type PageProps } from './Page';
+import { RevealContext } from './revealContext';
 
-interface Props extends Omit<PageProps, 'largeTitle' | 'dismiss' | 'notice'> {
+/** Clears a header that the form scrolls under. */
+const SPACE_ABOVE_REVEALED = 160;
+
+interface Props extends Omit<
+  PageProps,
+  'largeTitle' | 'dismiss' | 'notice' | 'scrollRef'
+> {
   /** While true, closing asks first. Leave after a save with `useLeave`. */
   dirty?: boolean;
   /**
@@ -33,11 +40,22 @@ export default function FormModal({
   saving,
   error,
   actions = [],
+  children,
   ...page
 }: Props): ReactElement {
   const navigation = useNavigation();
   const save = usePending(onSave);
   useDiscardGuard(dirty);
+  const scroller = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
+  const reveal = useCallback((view: View) => {
+    Keyboard.dismiss();
+    top.current?.measureInWindow((_topX, topY) =>
+      view.measureInWindow((_x, y) =>
+        scroller.current?.scrollTo({ y: y - topY - SPACE_ABOVE_REVEALED }),
+      ),
+    );
+  }, []);
   const busy = saving || save.pending;
   const problem = error || save.error;
   const saveAction = {
@@ -50,6 +68,7 @@ export default function FormModal({
     <Page
       {...page}
       largeTitle={false}
+      scrollRef={scroller}
       dismiss={{
         label: cancelLabel,
         disabled: busy,
@@ -61,7 +80,10 @@ export default function FormModal({
           <Banner tone="danger" message={problem} style={styles.error} />
         ) : undefined
       }
-    />
+    >
+      <View ref={top} collapsable={false} />
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </Page>
   );
 }
 
