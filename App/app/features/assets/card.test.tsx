@@ -106,6 +106,16 @@ test('the card names the dates that a repeating serial fits, and its form delete
   expect(server.all('asset')).toEqual([]);
 });
 
+test('an empty blueprint asks for the type, and then says that the type has no usual parts', async () => {
+  const { open, on } = setUp({ systemType: '', module: 'other' });
+  const app = await open('Asset', on);
+  await press('Set the equipment type');
+  await type('Type', 'Pottery wheel');
+  await save(app);
+  await find('No usual parts are known for this type of equipment.');
+  expect(screen.queryByText('Set the equipment type')).not.toBeOnTheScreen();
+});
+
 test('logging a new filter names the part and moves its reminder, also when the date is corrected', async () => {
   const { server, open, on } = setUp();
   server.add('lifecycleTask', {

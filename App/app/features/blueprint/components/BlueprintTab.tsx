@@ -36,6 +36,10 @@ export default function BlueprintTab({
 
   const parts = blueprint.parts.filter(part => !part.dismissed);
   const dismissed = blueprint.parts.filter(part => part.dismissed);
+  const whyEmpty =
+    asset.systemType && !dismissed.length
+      ? 'No usual parts are known for this type of equipment.'
+      : 'No parts yet.';
 
   return (
     <>
@@ -80,13 +84,18 @@ export default function BlueprintTab({
           </Group>
         );
       })}
-      <Group
-        footer={
-          canEdit && !parts.length
-            ? 'No parts yet. Set the equipment type to see its usual parts, or add one.'
-            : undefined
-        }
-      >
+      <Group footer={parts.length ? undefined : whyEmpty}>
+        {canEdit && !parts.length && !asset.systemType && (
+          <Row
+            button
+            icon="shape-outline"
+            title="Set the equipment type"
+            subtitle="Its usual parts are then listed"
+            onPress={() =>
+              navigation.navigate('EditAsset', { assetId: asset.id })
+            }
+          />
+        )}
         {canEdit && (
           <Row
             button
