@@ -155,6 +155,28 @@ test.each([
   30_000,
 );
 
+test('asked what is overdue, leaves out what is only due later', async () => {
+  const user = await server.newUser({ plan: 'pro' });
+  const flat = await user.newProperty();
+  const shed = await user.newAsset(flat, { systemType: 'Shed' });
+  const addTask = (title, lastDoneAt) =>
+    user.create('lifecycleTask', {
+      propertyId: flat.id,
+      assetId: shed.id,
+      title,
+      intervalDays: 365,
+      lastDoneAt,
+    });
+  const body = { propertyId: flat.id, text: 'whats overdue' };
+  const answer = async () =>
+    (await user.call(askAssistant, { body })).answer.text;
+
+  await addTask('Oil the hinges', null);
+  expect(await answer()).toMatch(/^Nothing is overdue[^]*Oil the hinges/);
+  await addTask('Paint the door', '2012-04-01');
+  expect(await answer()).toMatch(/^[^\n]*Paint the door is .* overdue[^\n]*$/);
+});
+
 test('knows nothing of another property', async () => {
   expect(await ask('How old is the boiler?')).toMatchObject({
     text: expect.stringContaining('no boiler on record'),

@@ -96,7 +96,10 @@ export const due: Topic = async question => {
         text: `No maintenance task is recorded for ${subjectOf(question)}. Add one on the asset's Lifecycle tab.`,
       },
     ];
-  return found
+  const asked = /overdue|past due/.test(question.text)
+    ? found.filter(({ date }) => date < home.today)
+    : found;
+  const findings = (asked.length ? asked : found)
     .sort((a, b) => a.date.localeCompare(b.date))
     .map(({ asset, task, date }) => {
       const late = daysBetween(date, home.today);
@@ -109,6 +112,9 @@ export const due: Topic = async question => {
         `${task.title} is ${when} (every ${countOf(task.intervalDays, 'day')}).`,
       );
     });
+  return asked.length
+    ? findings
+    : [{ text: 'Nothing is overdue. Next:' }, ...findings.slice(0, 1)];
 };
 
 export const history: Topic = async question => {
