@@ -2,6 +2,7 @@ import type { Plan, User } from '@home-equipment/data/entities/account';
 import {
   FEATURES,
   PLAN_LIMITS,
+  PLAN_NAMES,
   TRIAL_DAYS,
   trialDaysLeft,
 } from '@home-equipment/data/rules/plans';
@@ -42,4 +43,10 @@ export function trialStatus(user: User, now: Date): string {
   const days = trialDaysLeft(user, now);
   if (days === null) return 'Starts when you lock a home base';
   return days ? `${countOf(days, 'day')} left` : 'Ended';
+}
+
+export function planSummary(user: User, now: Date): string {
+  return user.plan === 'free' && trialDaysLeft(user, now)
+    ? `Trial, ${trialStatus(user, now)}`
+    : PLAN_NAMES[user.plan];
 }

@@ -14,12 +14,14 @@ import { dotted } from '@app/utils/dotted';
 
 export default function RecentAsset({ asset }: { asset: Asset }): ReactElement {
   const navigation = useNavigation();
+  const title = assetTitle(asset);
+  const showsModel = asset.model !== UNKNOWN && !title.includes(asset.model);
 
   return (
     <Row
       {...MODULE_LOOKS[asset.module]}
-      title={assetTitle(asset)}
-      subtitle={dotted(asset.model !== UNKNOWN && asset.model, asset.place)}
+      title={title}
+      subtitle={dotted(showsModel && asset.model, asset.place)}
       lines={2}
       thumbnail={usePhotoUri(asset.nameplatePhotoId, 'thumbnail')}
       onPress={() => navigation.navigate('Asset', { assetId: asset.id })}

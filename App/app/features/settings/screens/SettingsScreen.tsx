@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PLAN_NAMES } from '@home-equipment/data/rules/plans';
-
 import Group from '@app/components/Group';
 import IconSquare from '@app/components/IconSquare';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
-import { useAccount, useProperties, useSyncStatus } from '@app/data';
+import { useAccount, useNow, useProperties, useSyncStatus } from '@app/data';
+import { planSummary } from '@app/features/plans';
 import { SharingRows } from '@app/features/sharing';
 
 import NotificationRows from '../components/NotificationRows';
@@ -20,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
   const { user } = useAccount();
   const properties = useProperties();
   const sync = useSyncStatus();
+  const now = useNow();
   // A guest in someone else's property runs on its owner's plan, and has nothing to buy.
   const hasBilling =
     user.plan !== 'free' || properties.some(one => one.ownerId === user.id);
@@ -37,7 +37,7 @@ export default function SettingsScreen(): ReactElement {
         {hasBilling && (
           <Row
             title="Plan"
-            detail={PLAN_NAMES[user.plan]}
+            detail={planSummary(user, now)}
             icon="star"
             iconColor="purple"
             onPress={() => navigation.navigate('Plans')}
