@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
@@ -11,6 +11,27 @@ const HOLDS_WORKLETS =
   /node_modules\/(react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)|@gorhom)\/|\/App\/app\/(components|features)\/.*\.tsx$/;
 
 const rolldownOptions = { checks: { bundlerTimings: false } };
+
+// Chromium compiles a classic script when the service worker stores it, but a module at every start.
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: {
+        output: { format: 'iife', strict: true },
+        // Only the workers' addresses use it, and they start at the root.
+        transform: { define: { 'import.meta.url': 'location.href' } },
+      },
+    },
+  }),
+  transformIndexHtml: {
+    order: 'post',
+    handler: html => html.replace('type="module" crossorigin', 'defer'),
+  },
+};
 
 export default defineConfig({
   root: inApp('web'),
@@ -30,6 +51,7 @@ export default defineConfig({
           : [],
       }),
     }),
+    classicScript,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {

@@ -1,10 +1,11 @@
 import './fonts.css';
 import './page.css';
 
-import { startWorkerEarly } from '@app/db/workerLink';
+import { AppRegistry } from 'react-native';
 
-startWorkerEarly();
-void import('./app');
+import App from '@app/App';
 
-// Edits and photos that wait for a connection exist nowhere else, so ask the browser not to evict them.
-void navigator.storage?.persist?.();
+import { name } from '../app.json';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -1,7 +1,7 @@
 // The browser lets one worker at a time open a database's files, so tabs pass them around under a lock.
 import type { Connection, SqlValue } from './connection';
 import { takeTurns } from './turns';
-import { takeWorker } from './workerLink';
+import { startWorker } from './workerLink';
 
 const ASK_EVERY_MS = 50;
 /** The browser may suspend a hidden tab, which then could not answer, so an idle one lets go unasked. */
@@ -32,7 +32,7 @@ export async function connect(name: string): Promise<Connection> {
   // Asks the browser not to evict unsent work when its disk runs low.
   void navigator.storage.persist?.();
 
-  const { ask, stop } = takeWorker();
+  const { ask, stop } = startWorker();
   const otherTabs = new BroadcastChannel(`database ${name}`);
   const { alone, together } = takeTurns();
   /** Once the database is open, gives the way to hand its lock back. */

@@ -6,7 +6,7 @@ interface WorkerLink {
 }
 
 /** The worker answers in the order that it was asked. */
-function startWorker(): WorkerLink {
+export function startWorker(): WorkerLink {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
     type: 'module',
   });
@@ -30,17 +30,4 @@ function startWorker(): WorkerLink {
     },
     stop: () => worker.terminate(),
   };
-}
-
-let spare: WorkerLink | undefined;
-
-/** Lets SQLite load while the app's own code does. */
-export function startWorkerEarly(): void {
-  spare ??= startWorker();
-}
-
-export function takeWorker(): WorkerLink {
-  const link = spare ?? startWorker();
-  spare = undefined;
-  return link;
 }

@@ -1,8 +1,0 @@
-import { AppRegistry } from 'react-native';
-
-import App from '@app/App';
-
-import { name } from '../app.json';
-
-AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
