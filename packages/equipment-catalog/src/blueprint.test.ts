@@ -227,3 +227,19 @@ test('a part is due for its replacement, not for an inspection', () => {
   ];
   expect(partDueAt(filterOf(fridge, []), fridge, tasks)).toBe('2026-01-31');
 });
+
+test('a blueprint of some slots has those and the stored parts, as the whole one shows them', () => {
+  const whole = blueprintOf(fridge, []);
+  const other = whole.find(one => one.slot !== 'water-filter');
+  const parts = [stored(other.slot, { partNumber: 'AB12' }), stored(null)];
+  const onlySlots = new Set(['water-filter']);
+
+  expect(blueprintOf(fridge, [], { onlySlots })).toEqual([
+    filterOf(fridge, []),
+  ]);
+  expect(blueprintOf(fridge, parts, { onlySlots })).toEqual(
+    blueprintOf(fridge, parts).filter(
+      one => one.isStored || one.slot === 'water-filter',
+    ),
+  );
+});

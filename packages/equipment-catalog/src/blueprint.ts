@@ -16,6 +16,8 @@ export interface BlueprintOptions {
   /** This model's fits in the catalogue that the server's operator loaded. */
   loadedFits?: ListedFit[];
   withDismissed?: boolean;
+  /** Leaves out the other slots, unless they have a stored part. */
+  onlySlots?: ReadonlySet<string | null>;
 }
 
 function slotOutsideTemplate(slot: string): SlotFact {
@@ -35,7 +37,7 @@ function slotOutsideTemplate(slot: string): SlotFact {
 export function blueprintOf(
   asset: Pick<Asset, 'id' | 'propertyId' | 'brand' | 'model' | 'systemType'>,
   storedParts: Part[],
-  { loadedFits = [], withDismissed = false }: BlueprintOptions = {},
+  { loadedFits = [], withDismissed = false, onlySlots }: BlueprintOptions = {},
 ): BlueprintPart[] {
   const { brand, model, systemType } = asset;
   const builtIn = findFits({ brand, model, type: systemType });
@@ -55,7 +57,13 @@ export function blueprintOf(
     if (!slots.some(known => known.slot === slot))
       slots.push(slotOutsideTemplate(slot));
   }
-  return mergeBlueprint(asset, storedParts, { slots, fits }).filter(
+  const wanted = slots.filter(
+    ({ slot }) =>
+      !onlySlots ||
+      onlySlots.has(slot) ||
+      storedParts.some(stored => stored.slot === slot),
+  );
+  return mergeBlueprint(asset, storedParts, { slots: wanted, fits }).filter(
     part => withDismissed || !part.dismissed,
   );
 }

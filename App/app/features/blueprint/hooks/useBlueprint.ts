@@ -4,7 +4,10 @@ import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
-import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+import {
+  blueprintOf,
+  type BlueprintOptions,
+} from '@home-equipment/equipment-catalog/blueprint';
 
 import {
   type Device,
@@ -33,6 +36,7 @@ export const BLUEPRINT_TOPICS = [
 export async function readBlueprints(
   device: Device,
   assetIds: string[],
+  onlySlots?: BlueprintOptions['onlySlots'],
 ): Promise<Blueprint[]> {
   const where = { assetId: assetIds };
   const [assets, stored, tasks, loaded] = await Promise.all([
@@ -47,6 +51,7 @@ export async function readBlueprints(
     parts: blueprintOf(asset, stored.get(asset.id) ?? [], {
       loadedFits: loaded.get(modelName(asset)),
       withDismissed: true,
+      onlySlots,
     }),
   }));
 }

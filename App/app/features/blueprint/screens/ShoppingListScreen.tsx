@@ -47,10 +47,14 @@ async function readDueParts(
   device: Device,
   until: CalendarDate,
 ): Promise<DuePart[]> {
-  const assetIds = (await listDueTasks(device.sql, { until }))
-    .filter(({ task }) => task.partId || task.partSlot)
-    .map(({ asset }) => asset.id);
-  const blueprints = await readBlueprints(device, [...new Set(assetIds)]);
+  const dueTasks = (await listDueTasks(device.sql, { until }))
+    .map(({ task }) => task)
+    .filter(task => task.partId || task.partSlot);
+  const blueprints = await readBlueprints(
+    device,
+    [...new Set(dueTasks.map(task => task.assetId))],
+    new Set(dueTasks.map(task => task.partSlot)),
+  );
   return blueprints.flatMap(({ asset, parts, tasks }) =>
     parts.flatMap(part => {
       const due = partDueAt(part, asset, tasks);
