@@ -10,6 +10,7 @@ import type {
 import { batched } from '../database/batched';
 import type { Database } from '../database/open';
 import { isAnyKey, prepareSelect } from '../database/prepared';
+import { isAnyId } from '../database/sql';
 import { records } from '../database/tables';
 
 /** A record with its place. `record` is null once it is deleted. */
@@ -43,6 +44,11 @@ export function field(name: string): SQL<string> {
   return sql`${records.record}->>${sql.raw(`'${name}'`)}`;
 }
 
+/** By way of their ids: given the column, the planner may read the whole property to keep its order. */
+export function belongsToAssets(assetIds: string[]): SQL {
+  return sql`${records.id} = any(array(select id from records where ${isAnyId(records.assetId, assetIds)}))`;
+}
+
 /** The row of one id, or none. Other requests may be given the same object, so it must not be changed. */
 export const findRow = batched(selectRows, row => row.id);
 
@@ -58,7 +64,7 @@ export async function listRows<Type extends RecordType>(
   ofType: Type,
   filter: RecordFilter,
 ): Promise<LiveRow<Type>[]> {
-  const columns = (['ownerId', 'propertyId', 'assetId'] as const).map(name => {
+  const columns = (['ownerId', 'propertyId'] as const).map(name => {
     const value = filter[name];
     return value ? eq(records[name], value) : undefined;
   });
@@ -70,6 +76,7 @@ export async function listRows<Type extends RecordType>(
         eq(records.type, ofType),
         isNotNull(records.record),
         ...columns,
+        filter.assetId ? belongsToAssets([filter.assetId]) : undefined,
         filter.after ? gt(records.id, filter.after) : undefined,
         filter.where,
       ),

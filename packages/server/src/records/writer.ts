@@ -16,7 +16,13 @@ import { prepareSql } from '../database/prepared';
 import { asJson, isAnyId } from '../database/sql';
 import { records } from '../database/tables';
 
-import { field, findRows, listRows, type RecordRow } from './queries';
+import {
+  belongsToAssets,
+  field,
+  findRows,
+  listRows,
+  type RecordRow,
+} from './queries';
 import { toUser, type UserRow } from './users';
 
 /** `before` is null for a new record, `after` for a deleted one. */
@@ -60,7 +66,8 @@ const saveLastChange = prepareSql(
 );
 
 function holdsAnyId(name: string, ids: string[]): SQL {
-  if (name === 'propertyId' || name === 'assetId' || name === 'partnerId')
+  if (name === 'assetId') return belongsToAssets(ids);
+  if (name === 'propertyId' || name === 'partnerId')
     return isAnyId(records[name], ids);
   const wanted = sql`array(select jsonb_array_elements_text(${asJson(ids)}))`;
   return sql`(${field(name)} is not null and ${records.record}->${name}::text ?| ${wanted})`;
