@@ -96,25 +96,23 @@ export const due: Topic = async question => {
         text: `No maintenance task is recorded for ${subjectOf(question)}. Add one on the asset's Lifecycle tab.`,
       },
     ];
-  const asked = /overdue|past due/.test(question.text)
-    ? found.filter(({ date }) => date < home.today)
-    : found;
-  const findings = (asked.length ? asked : found)
-    .sort((a, b) => a.date.localeCompare(b.date))
-    .map(({ asset, task, date }) => {
-      const late = daysBetween(date, home.today);
-      const when =
-        late > 0
-          ? `${countOf(late, 'day')} overdue`
-          : `due ${formatDate(date)}`;
-      return about(
-        asset,
-        `${task.title} is ${when} (every ${countOf(task.intervalDays, 'day')}).`,
-      );
-    });
-  return asked.length
-    ? findings
-    : [{ text: 'Nothing is overdue. Next:' }, ...findings.slice(0, 1)];
+  const describe = ({ asset, task, date }: (typeof found)[number]): Finding => {
+    const late = daysBetween(date, home.today);
+    const when =
+      late > 0 ? `${countOf(late, 'day')} overdue` : `due ${formatDate(date)}`;
+    return about(
+      asset,
+      `${task.title} is ${when} (every ${countOf(task.intervalDays, 'day')}).`,
+    );
+  };
+  found.sort((a, b) => a.date.localeCompare(b.date));
+  if (!/overdue|past due/.test(question.text)) return found.map(describe);
+  const overdue = found.filter(({ date }) => date < home.today);
+  if (overdue.length) return overdue.map(describe);
+  return [
+    { text: 'Nothing is overdue. Next:' },
+    ...found.slice(0, 1).map(describe),
+  ];
 };
 
 export const history: Topic = async question => {
