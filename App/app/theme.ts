@@ -87,7 +87,7 @@ export const DARK_THEME: Theme = {
 };
 
 /** Grounds for a white glyph, the same in both themes. */
-export const ICON_COLORS = {
+export const GLYPH_GROUNDS = {
   blue: '#0A7AFF',
   cyan: '#1A9BD0',
   teal: '#11A09A',
@@ -102,7 +102,7 @@ export const ICON_COLORS = {
   grey: '#85858B',
 } as const;
 
-export type IconColor = keyof typeof ICON_COLORS;
+export type IconColor = keyof typeof GLYPH_GROUNDS;
 
 export interface IconLook {
   icon: IconName;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import useTheme from '@app/hooks/useTheme';
-import { ICON_COLORS, type IconColor, type IconName } from '@app/theme';
+import { GLYPH_GROUNDS, type IconColor, type IconName } from '@app/theme';
 
 import Icon from './Icon';
 
@@ -26,7 +26,7 @@ export default function IconSquare({
           width: size,
           height: size,
           borderRadius: size * 0.23,
-          backgroundColor: ICON_COLORS[iconColor],
+          backgroundColor: GLYPH_GROUNDS[iconColor],
         },
       ]}
     >

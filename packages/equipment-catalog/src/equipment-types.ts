@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit';
+
 import type { HomeModule } from '@home-equipment/data/modules';
 
 import type { EquipmentTypeFact, SerialKind } from './facts/shapes';
 import { TYPE_FACTS } from './facts/types';
-import { lazy } from './lazy';
 import { findPhrases, type Phrase, toPhrase } from './phrases';
 
 export interface EquipmentType extends EquipmentTypeFact {
@@ -28,7 +29,7 @@ export const EQUIPMENT_TYPES: EquipmentType[] = TYPE_FACTS.map(fact => ({
   ...fact,
 }));
 
-const typesByIdOrName = lazy(
+const typesByIdOrName = once(
   () =>
     new Map(
       EQUIPMENT_TYPES.flatMap(type => [
@@ -47,10 +48,10 @@ function phrasesOf(
   );
 }
 
-const platePhrases = lazy(() =>
+const platePhrases = once(() =>
   phrasesOf(type => type.plateKeywords, RUN_ON_FROM),
 );
-const everydayPhrases = lazy(() =>
+const everydayPhrases = once(() =>
   phrasesOf(type => [...type.plateKeywords, ...type.synonyms]),
 );
 

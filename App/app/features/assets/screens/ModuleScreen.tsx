@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { groupBy } from 'es-toolkit';
+
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 
 import EmptyState from '@app/components/EmptyState';
@@ -13,7 +15,6 @@ import {
 } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import { MODULE_LOOKS } from '@app/theme';
-import { byAsset } from '@app/utils/byAsset';
 import type { ScreenProps } from '@app/utils/screens';
 
 import AssetRow from '../components/AssetRow';
@@ -36,12 +37,13 @@ export default function ModuleScreen({
         orderBy: 'assetTitle',
         limit,
       });
-      const tasks = byAsset(
+      const tasks = groupBy(
         await device.list('lifecycleTask', {
           where: { assetId: assets.map(asset => asset.id) },
         }),
+        task => task.assetId,
       );
-      return assets.map(asset => ({ asset, tasks: tasks.get(asset.id) ?? [] }));
+      return assets.map(asset => ({ asset, tasks: tasks[asset.id] ?? [] }));
     },
     { enabled: !!propertyId },
   );

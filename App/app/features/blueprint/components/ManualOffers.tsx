@@ -13,7 +13,7 @@ import { compareText } from '@app/utils/compareText';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useManualOffers from '../hooks/useManualOffers';
-import useSave from '../hooks/useSave';
+import useTapWrite from '../hooks/useTapWrite';
 import type { ManualOffer } from '../manualOffers';
 
 import OfferRow, { type Verdict } from './OfferRow';
@@ -33,7 +33,7 @@ export default function ManualOffers({
   blueprint,
   manual,
 }: Props): ReactElement {
-  const save = useSave();
+  const save = useTapWrite();
   const toast = useToast();
   const { waiting, open, rejected, setRejected } = useManualOffers(
     blueprint,

@@ -22,7 +22,7 @@ import useConfirm from '@app/hooks/useConfirm';
 import { dotted } from '@app/utils/dotted';
 
 import type { Blueprint } from '../hooks/useBlueprint';
-import useSave from '../hooks/useSave';
+import useTapWrite from '../hooks/useTapWrite';
 import { changePart, replacePart } from '../writes';
 
 import BuyRow from './BuyRow';
@@ -34,7 +34,7 @@ export default function PartDetails({
   tasks,
 }: Blueprint & { part: BlueprintPart }): ReactElement {
   const navigation = useNavigation();
-  const save = useSave();
+  const save = useTapWrite();
   const confirm = useConfirm();
   const today = useToday();
   const { id, assetId, description, partNumber, maker, size, origin, photoId } =

@@ -8,7 +8,7 @@ import Row from '@app/components/Row';
 import { listTwinIds, modelName, useDeviceQuery } from '@app/data';
 
 import type { Blueprint } from '../hooks/useBlueprint';
-import useSave from '../hooks/useSave';
+import useTapWrite from '../hooks/useTapWrite';
 import { codeOf } from '../wording';
 import { acceptSuggestion } from '../writes';
 
@@ -17,7 +17,7 @@ export default function TwinParts({
   asset,
   parts,
 }: Blueprint): ReactElement | null {
-  const save = useSave();
+  const save = useTapWrite();
   const model = modelName(asset);
   const { data: twinParts = [] } = useDeviceQuery(
     ['twinParts', asset.id, model],

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { groupBy } from 'es-toolkit';
 
 import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import type { Asset } from '@home-equipment/data/entities/asset';
@@ -17,7 +18,6 @@ import {
   useDevice,
   useDeviceQuery,
 } from '@app/data';
-import { byAsset } from '@app/utils/byAsset';
 
 export interface Blueprint {
   asset: Asset;
@@ -41,14 +41,18 @@ export async function readBlueprints(
   const where = { assetId: assetIds };
   const [assets, stored, tasks, loaded] = await Promise.all([
     device.list('asset', { where: { id: assetIds } }),
-    device.list('part', { where }).then(byAsset),
-    device.list('lifecycleTask', { where }).then(byAsset),
+    device
+      .list('part', { where })
+      .then(all => groupBy(all, one => one.assetId)),
+    device
+      .list('lifecycleTask', { where })
+      .then(all => groupBy(all, one => one.assetId)),
     readLoadedFits(device.sql),
   ]);
   return assets.map(asset => ({
     asset,
-    tasks: tasks.get(asset.id) ?? [],
-    parts: blueprintOf(asset, stored.get(asset.id) ?? [], {
+    tasks: tasks[asset.id] ?? [],
+    parts: blueprintOf(asset, stored[asset.id] ?? [], {
       loadedFits: loaded.get(modelName(asset)),
       withDismissed: true,
       onlySlots,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { xor } from 'es-toolkit';
 
 import { formatCents } from '@home-equipment/data/money';
 import { totalOf } from '@home-equipment/data/rules/costs';
@@ -19,7 +20,6 @@ import { readBlueprint, useBlueprint } from '@app/features/blueprint';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
-import toggled from '@app/utils/toggled';
 
 import { type EntryDraft, entryForm, writesToSave } from '../entryDraft';
 
@@ -60,7 +60,7 @@ export default function EntryEditor({
     receiptIds = [],
   } = useWatch({ control });
   const toggle = (name: 'partIds' | 'photoIds' | 'receiptIds', id: string) =>
-    form.setValue(name, toggled(form.getValues(name) ?? [], id), {
+    form.setValue(name, xor(form.getValues(name) ?? [], [id]), {
       shouldDirty: true,
     });
 

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { type CalendarDate, todayIn } from '@home-equipment/data/dates';
 import {
   type Asset,
@@ -9,7 +11,6 @@ import type { Recall } from '@home-equipment/data/entities/recall';
 import { type Age, ageOf } from '@home-equipment/data/rules/age';
 import { dueAt } from '@home-equipment/data/rules/due';
 
-import { groupBy } from '../../group-by';
 import type { Services } from '../../services';
 import { lastRecallCheck } from '../recalls/status';
 
@@ -59,13 +60,13 @@ export async function loadDossier(
     asset,
     title: assetTitle(asset),
     age: ageOf(asset, date),
-    recalls: recallsOf(asset.id),
+    recalls: recallsOf[asset.id] ?? [],
     recallStatus: recallStatusOf(
       asset,
-      recallsOf(asset.id),
+      recallsOf[asset.id] ?? [],
       Boolean(checkedAt),
     ),
-    overdue: tasksOf(asset.id)
+    overdue: (tasksOf[asset.id] ?? [])
       .map(task => ({ title: task.title, due: dueAt(task, asset) }))
       .filter(({ due }) => due < date)
       .sort((a, b) => a.due.localeCompare(b.due)),
@@ -77,7 +78,7 @@ export async function loadDossier(
     checkedOn: checkedAt && todayIn(owner.timeZone, checkedAt),
     sections: properties.map(property => ({
       property,
-      entries: assetsOf(property.id)
+      entries: (assetsOf[property.id] ?? [])
         .map(entryOf)
         .sort(
           (a, b) =>

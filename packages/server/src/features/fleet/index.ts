@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import {
   downloadAssets,
   downloadDossier,
@@ -8,7 +10,6 @@ import { exportAssets } from '@home-equipment/data/csv/export-assets';
 import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
-import { groupBy } from '../../group-by';
 import type { Api } from '../../http/api';
 import { sendDownload } from '../../http/downloads';
 import { getPropertyAccess } from '../../records/access';
@@ -66,7 +67,7 @@ export function addFleet(api: Api, services: Services): void {
       name: `Assets - ${name}.csv`,
       mime: CSV,
       body: exportAssets(
-        properties.flatMap(({ id }) => assetsOf(id)),
+        properties.flatMap(({ id }) => assetsOf[id] ?? []),
         properties,
       ),
     });
@@ -88,8 +89,8 @@ export function addFleet(api: Api, services: Services): void {
       property,
       ledger: ledgerOf(
         query.year,
-        receiptsOf(property.id),
-        entriesOf(property.id),
+        receiptsOf[property.id] ?? [],
+        entriesOf[property.id] ?? [],
       ),
     }));
     return sendDownload(reply, {

@@ -1,9 +1,10 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { derivedId } from '@home-equipment/data/ids';
 import { hasFeature } from '@home-equipment/data/rules/plans';
 import type { RecallMatcher } from '@home-equipment/integration-cpsc';
 
-import { groupBy } from '../../group-by';
 import {
   listRecords,
   listRows,
@@ -97,7 +98,7 @@ export async function warnAll(
     const matching = rows.filter(row => match(row.record).length);
     const rowsOf = groupBy(matching, row => row.ownerId);
     for (const ownerId of new Set(matching.map(row => row.ownerId))) {
-      const owned = rowsOf(ownerId);
+      const owned = rowsOf[ownerId] ?? [];
       await writeForOwner(services, ownerId, async writer => {
         await writer.load(
           owned.flatMap(({ id, record }) => [

@@ -4,7 +4,7 @@ import { useDevice, type Write } from '@app/data';
 import useToast from '@app/hooks/useToast';
 
 /** Saves from a single tap, and says how it went. A second tap during a save does nothing. */
-export default function useSave(): (
+export default function useTapWrite(): (
   writes: Write[],
   success: string,
 ) => Promise<boolean> {
