@@ -128,8 +128,16 @@ export interface TaskFact {
   /** Assets derive their tasks' ids from it, so it must never change. */
   key: string;
   title: string;
+  /** The steps, in a few lines. */
+  howTo: string;
+  /** For a task done once, the days from installation. */
   intervalDays: number;
+  /** The months (1 to 12) in which it falls, where the season decides and not the interval. */
+  months?: number[];
+  once?: true;
   slot?: string;
+  /** Doing it replaces the part in `slot`, which inspecting or cleaning does not. */
+  replacesPart?: true;
   /** The brand whose own interval this is. For other brands it is only typical. */
   statedBy?: string;
   onlyModels?: RegExp;

@@ -1,0 +1,100 @@
+import type { TaskFact } from '../shapes';
+
+export const HVAC_TASKS: TaskFact[] = [
+  {
+    types: [
+      'furnace',
+      'oil-furnace',
+      'electric-furnace',
+      'air-handler',
+      'packaged-unit',
+      'geothermal-heat-pump',
+    ],
+    key: 'replace-air-filter',
+    title: 'Replace the air filter',
+    howTo:
+      'Switch the system off. Slide the old filter out of its slot, and slide in one of the same size with its arrow pointing toward the blower. Look at it monthly, and change it sooner if it is grey.',
+    intervalDays: 90,
+    slot: 'air-filter',
+    replacesPart: true,
+    source: 'hvacChecklist',
+  },
+  {
+    types: ['furnace', 'oil-furnace', 'electric-furnace'],
+    key: 'heating-check',
+    title: 'Have it checked before the heating season',
+    howTo:
+      'Book a heating technician for early autumn. Ask them to check the burners or elements, the heat exchanger, the flue and the safety controls.',
+    intervalDays: 365,
+    months: [9],
+    source: 'seasonalCheck',
+  },
+  {
+    types: ['air-conditioner'],
+    key: 'cooling-check',
+    title: 'Have it checked before the cooling season',
+    howTo:
+      'Book a cooling technician for spring. Ask them to clean the coils, check the refrigerant charge and clear the condensate drain.',
+    intervalDays: 365,
+    months: [4],
+    source: 'seasonalCheck',
+  },
+  {
+    types: ['heat-pump', 'packaged-unit', 'mini-split'],
+    key: 'seasonal-check',
+    title: 'Have it checked before each heating and cooling season',
+    howTo:
+      'Book a technician for spring and for autumn. Ask them to clean the coils, check the refrigerant charge and controls, and clear the condensate drain.',
+    intervalDays: 180,
+    months: [4, 10],
+    source: 'seasonalCheck',
+  },
+  {
+    types: ['air-cleaner'],
+    key: 'replace-media',
+    title: 'Replace the filter media',
+    howTo:
+      'Switch the system off and take off the cabinet’s door. Slide out the old media, and fit the new with its arrow pointing toward the blower.',
+    intervalDays: 365,
+    slot: 'filter-media',
+    replacesPart: true,
+    statedBy: 'Aprilaire',
+    source: 'aprilaireInterval',
+  },
+  {
+    types: ['air-cleaner'],
+    key: 'replace-media',
+    title: 'Replace the filter media',
+    howTo:
+      'Switch the system off and take off the cabinet’s door. Slide out the old media, and fit the new with its arrow pointing toward the blower.',
+    intervalDays: 365,
+    slot: 'filter-media',
+    replacesPart: true,
+    statedBy: 'Lennox',
+    source: 'lennoxMedia',
+  },
+  {
+    types: ['humidifier'],
+    key: 'replace-water-panel',
+    title: 'Replace the water panel',
+    howTo:
+      'Turn off the humidifier’s power and water. Open the cover, lift out the frame and swap the panel, with its marked edge up. Scrape scale from the tray, then turn the water on and look for drips.',
+    intervalDays: 180,
+    slot: 'water-panel',
+    replacesPart: true,
+    source: 'aprilaire400',
+    onlyModels: /^400[A-Z]?$/,
+  },
+  {
+    types: ['humidifier'],
+    key: 'replace-water-panel',
+    title: 'Replace the water panel',
+    howTo:
+      'Turn off the humidifier’s power and water. Open the cover, lift out the frame and swap the panel, with its marked edge up. Scrape scale from the tray, then turn the water on and look for drips.',
+    intervalDays: 365,
+    slot: 'water-panel',
+    replacesPart: true,
+    statedBy: 'Aprilaire',
+    source: 'aprilaireHumidifiers',
+  },
+];
