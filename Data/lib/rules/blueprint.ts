@@ -18,9 +18,14 @@ export interface ListedFit {
   slot: string;
   maker: string;
   partNumber: string;
-  fit: 'exact' | 'likely';
+  boxName?: string;
+  /** range: one of the maker's few parts for the job, which fills nothing in. */
+  fit: 'exact' | 'likely' | 'range';
+  /** The model that its source lists, or the pattern of the series. */
   listedModel: string;
-  /** The numbers that it supersedes. */
+  /** Another part for its slot has as good a claim, so the owner has to choose. */
+  isTied?: boolean;
+  /** Its service number and the numbers that it supersedes. */
   replaces: string[];
   source: { title: string; url?: string };
   size?: string;
@@ -37,7 +42,9 @@ export interface BlueprintPart extends PartFields {
   template: SlotFact | null;
   /** The catalogue's entry for its number, on this model. */
   listing: ListedFit | null;
-  /** What else the catalogue lists for its slot. */
+  /** The other numbers that the same part is sold under. */
+  replaces: string[];
+  /** What else the catalogue has for its slot. With no number, these are the choice. */
   alternatives: ListedFit[];
 }
 
@@ -47,10 +54,11 @@ export const KIND_TITLES: Record<Part['kind'], string> = {
   critical: 'Critical components',
 };
 
-export const FIT_LABELS: Record<NonNullable<BlueprintPart['fit']>, string> = {
+export const FIT_LABELS: Record<'confirmed' | ListedFit['fit'], string> = {
   confirmed: 'Fit confirmed',
   exact: 'Exact fit',
   likely: 'Likely: check the old part',
+  range: 'One of these',
 };
 
 export function slotPartId(assetId: string, slot: string): string {
@@ -66,6 +74,17 @@ export function isIdentified(
   known: Pick<Part, 'partNumber' | 'size'>,
 ): boolean {
   return Boolean(known.partNumber || known.size);
+}
+
+/** Every number and name that a part is known by, the one on its box first. */
+export function numbersOf(
+  known: Pick<BlueprintPart, 'partNumber' | 'listing' | 'replaces'>,
+): string[] {
+  return [
+    known.listing?.boxName ?? '',
+    known.partNumber,
+    ...known.replaces,
+  ].filter(Boolean);
 }
 
 export function originLabel({
@@ -100,6 +119,8 @@ export function fieldsOfFit(
   return { partNumber, maker, size, origin: 'catalog' };
 }
 
+const MOST_ALTERNATIVES = 6;
+
 function withFits(
   own: PartFields & { id: string; isStored: boolean },
   template: SlotFact | null,
@@ -107,8 +128,14 @@ function withFits(
 ): BlueprintPart {
   const inSlot = fits.filter(fit => fit.slot === own.slot);
   const [best] = inSlot;
-  const shown =
-    best && !isIdentified(own) ? { ...own, ...fieldsOfFit(best) } : own;
+  // An origin with no number is what emptying a wrong one leaves.
+  const isFilled =
+    best &&
+    best.fit !== 'range' &&
+    !best.isTied &&
+    !isIdentified(own) &&
+    own.origin !== 'typed';
+  const shown = isFilled ? { ...own, ...fieldsOfFit(best) } : own;
   const isShown = (number: string): boolean =>
     partKey(number) === partKey(shown.partNumber);
   const listing =
@@ -117,15 +144,23 @@ function withFits(
     ) ?? null;
   // A catalogue's number that is no longer listed for this model has lost its source.
   const unlisted = shown.origin === 'catalog' ? 'likely' : null;
+  const listed = listing?.fit === 'range' ? 'likely' : listing?.fit;
   return {
     ...shown,
     template,
     listing,
-    alternatives: inSlot.filter(fit => fit !== listing),
+    replaces: listing
+      ? [listing.partNumber, ...listing.replaces].filter(
+          number => !isShown(number),
+        )
+      : [],
+    alternatives: inSlot
+      .filter(fit => fit !== listing)
+      .slice(0, MOST_ALTERNATIVES),
     fit:
       own.fitConfirmed && isIdentified(own)
         ? 'confirmed'
-        : (listing?.fit ?? unlisted),
+        : (listed ?? unlisted),
   };
 }
 

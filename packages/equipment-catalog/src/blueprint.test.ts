@@ -14,9 +14,9 @@ import {
   twinSuggestions,
 } from '@home-equipment/data/rules/part-suggestions';
 
-import { EQUIPMENT_TYPES, modelKey, modelStem } from '.';
+import { EQUIPMENT_TYPES, findPart, modelKey } from '.';
 import { blueprintOf } from './blueprint';
-import { FIT_FACTS } from './facts/fits';
+import { PART_FACTS } from './facts/fits';
 
 const place = { id: newId(), propertyId: newId() };
 const fridge = {
@@ -39,12 +39,13 @@ const stored = (slot, fields) => ({
 const filterOf = (asset, parts) =>
   blueprintOf(asset, parts).find(one => one.slot === 'water-filter');
 
-const modelsOf = fact => fact.models?.split(' ') ?? [];
-const listed = FIT_FACTS.flatMap(fact =>
+const modelsOf = fact =>
+  (fact.fits ?? []).flatMap(fit => fit.models?.split(' ') ?? []);
+const listed = PART_FACTS.flatMap(fact =>
   modelsOf(fact).map(model => ({
     brand: fact.maker,
     model,
-    systemType: fact.type,
+    systemType: fact.type.split(' ')[0],
   })),
 );
 const anyType = fc.constantFrom('', ...EQUIPMENT_TYPES.map(type => type.name));
@@ -86,7 +87,7 @@ const anyParts = fc
     ),
   );
 
-test("every number is the user's own or is listed for the model, and none of the user's is lost", () => {
+test("every number is the user's own or the catalogue's, an exact fit is listed for the model, and none of the user's is lost", () => {
   fc.assert(
     fc.property(anyAsset, anyParts, (asset, parts) => {
       const blueprint = blueprintOf(asset, parts);
@@ -104,11 +105,12 @@ test("every number is the user's own or is listed for the model, and none of the
         ...one.alternatives,
       ]);
       for (const { partNumber, fit } of offered) {
-        const keyOf = fit === 'exact' ? modelKey : modelStem;
-        const models = FIT_FACTS.filter(
+        expect(findPart(partNumber)).toBeDefined();
+        if (fit !== 'exact') continue;
+        const models = PART_FACTS.filter(
           fact => fact.partNumber === partNumber,
         ).flatMap(modelsOf);
-        expect(models.map(keyOf)).toContain(keyOf(asset.model));
+        expect(models.map(modelKey)).toContain(modelKey(asset.model));
       }
     }),
     { numRuns: 300 },

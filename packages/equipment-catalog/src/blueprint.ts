@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { Part } from '@home-equipment/data/entities/part';
 import {
@@ -33,6 +35,26 @@ function slotOutsideTemplate(slot: string): SlotFact {
   };
 }
 
+const FIT_ORDER: ListedFit['fit'][] = ['exact', 'likely', 'range'];
+
+/** What an operator listed for a model outranks the built-in fits of the same grade. */
+function bestFirst(builtIn: ListedFit[], loaded: ListedFit[]): ListedFit[] {
+  if (loaded.length === 0) return builtIn;
+  const isTied = (fit: ListedFit): boolean =>
+    loaded.some(
+      other =>
+        other.slot === fit.slot &&
+        other.fit === fit.fit &&
+        partKey(other.partNumber) !== partKey(fit.partNumber),
+    );
+  return uniqBy(
+    [...loaded.map(fit => ({ ...fit, isTied: isTied(fit) })), ...builtIn].sort(
+      (a, b) => FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit),
+    ),
+    fit => `${fit.slot} ${partKey(fit.partNumber)}`,
+  );
+}
+
 /** An asset's parts: its type's template and the catalogue's fits, under what its owner entered. */
 export function blueprintOf(
   asset: Pick<Asset, 'id' | 'propertyId' | 'brand' | 'model' | 'systemType'>,
@@ -41,21 +63,16 @@ export function blueprintOf(
 ): BlueprintPart[] {
   const { brand, model, systemType } = asset;
   const builtIn = findFits({ brand, model, type: systemType });
-  const fits = [...builtIn, ...loadedFits]
-    .sort((a, b) => Number(b.fit === 'exact') - Number(a.fit === 'exact'))
-    .filter(
-      (fit, index, all) =>
-        all.findIndex(
-          other =>
-            other.slot === fit.slot &&
-            partKey(other.partNumber) === partKey(fit.partNumber),
-        ) === index,
-    );
+  const fits = bestFirst(builtIn, loadedFits);
 
   const slots = partTemplate(findEquipmentType(systemType) ?? builtIn[0]?.type);
   for (const { slot } of fits) {
-    if (!slots.some(known => known.slot === slot))
-      slots.push(slotOutsideTemplate(slot));
+    if (slots.some(known => known.slot === slot)) continue;
+    const variant = builtIn.find(fit => fit.slot === slot)?.type;
+    slots.push(
+      partTemplate(variant).find(known => known.slot === slot) ??
+        slotOutsideTemplate(slot),
+    );
   }
   const wanted = slots.filter(
     ({ slot }) =>

@@ -103,26 +103,6 @@ export interface PartSlotFact {
   boughtBySize?: boolean;
 }
 
-export interface FitFact {
-  maker: string;
-  partNumber: string;
-  type: string;
-  slot: string;
-  detail?: string;
-  size?: string;
-  productLine?: string;
-  note?: string;
-  /** Other brands whose units take it, separated by commas. */
-  soldFor?: string;
-  /** Superseded numbers, separated by spaces. */
-  replaces?: string;
-  /** Whole model numbers, separated by spaces. */
-  models?: string;
-  /** The pairing is inferred, conditional or weakly sourced, so it is never an exact fit. */
-  unconfirmed?: boolean;
-  source: SourceId;
-}
-
 export interface TaskFact {
   types: string[];
   /** Assets derive their tasks' ids from it, so it must never change. */

@@ -1,11 +1,10 @@
-import type { FitFact } from '../shapes';
-
 import dishwashers from './dishwashers.json' with { type: 'json' };
 import refrigerators from './refrigerators.json' with { type: 'json' };
-import systems from './systems.json' with { type: 'json' };
+import type { PartFact } from './shapes';
+import { SYSTEM_PARTS } from './systems-files';
 
-export const FIT_FACTS = [
-  ...systems,
-  ...refrigerators,
-  ...dishwashers,
-] as FitFact[];
+export const PART_FACTS: PartFact[] = [
+  ...SYSTEM_PARTS,
+  refrigerators,
+  dishwashers,
+].flat();

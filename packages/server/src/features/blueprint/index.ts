@@ -10,6 +10,7 @@ import { Refusal } from '@home-equipment/data/refusal';
 import {
   type BlueprintPart,
   isIdentified,
+  numbersOf,
   partKey,
 } from '@home-equipment/data/rules/blueprint';
 
@@ -47,8 +48,8 @@ export function addBlueprint(api: Api, services: Services): void {
     const wanted = partKey(query.number);
     const hasNumber = (part: BlueprintPart): boolean =>
       isIdentified(part) &&
-      [part.partNumber, part.size, ...(part.listing?.replaces ?? [])].some(
-        number => partKey(number).includes(wanted),
+      [...numbersOf(part), part.size].some(number =>
+        partKey(number).includes(wanted),
       );
     const blueprintOf = await loadBlueprints(db, assets, stored);
     return {

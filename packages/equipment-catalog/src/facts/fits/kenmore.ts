@@ -1,0 +1,20 @@
+/** Who made a Kenmore appliance, by the first three digits of its model. */
+export const KENMORE_MAKERS: Record<string, string> = {
+  106: 'Whirlpool',
+  110: 'Whirlpool',
+  596: 'Whirlpool',
+  665: 'Whirlpool',
+  253: 'Electrolux',
+  417: 'Electrolux',
+  587: 'Electrolux',
+  790: 'Electrolux',
+  721: 'LG',
+  795: 'LG',
+  796: 'LG',
+  401: 'Samsung',
+  402: 'Samsung',
+  362: 'GE',
+  363: 'GE',
+  911: 'GE',
+  630: 'Bosch',
+};
