@@ -1,10 +1,11 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { Part } from '@home-equipment/data/entities/part';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import type { Database } from '../../database/open';
-import { groupBy } from '../../group-by';
 
 import { findLoadedFits } from './loaded-fits';
 
@@ -19,5 +20,5 @@ export async function loadBlueprints(
   const fitsOf = await findLoadedFits(db, assets);
   const storedOf = groupBy(storedParts, part => part.assetId);
   return asset =>
-    blueprintOf(asset, storedOf(asset.id), { loadedFits: fitsOf(asset) });
+    blueprintOf(asset, storedOf[asset.id] ?? [], { loadedFits: fitsOf(asset) });
 }

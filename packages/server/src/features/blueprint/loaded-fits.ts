@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 
 import type { CatalogRow } from '@home-equipment/data/api/blueprint';
 import type { ListedFit } from '@home-equipment/data/rules/blueprint';
@@ -10,7 +11,6 @@ import {
 
 import type { Database } from '../../database/open';
 import { asJson } from '../../database/sql';
-import { groupBy } from '../../group-by';
 
 import { catalogFits } from './tables';
 
@@ -64,7 +64,7 @@ export async function findLoadedFits(
     .orderBy(catalogFits.modelKey, catalogFits.slot, catalogFits.partNumber);
   const rowsOf = groupBy(rows, row => [row.brandKey, row.modelStem].join());
   return one =>
-    rowsOf(familyOf(one).join()).map(row => ({
+    (rowsOf[familyOf(one).join()] ?? []).map(row => ({
       slot: row.slot,
       maker: row.maker,
       partNumber: row.partNumber,
