@@ -1,6 +1,7 @@
+import { once } from 'es-toolkit';
+
 import { BRAND_FACTS } from './facts/brands';
 import type { BrandFact } from './facts/shapes';
-import { lazy } from './lazy';
 import { findPhrases, plainKey, toPhrase } from './phrases';
 
 export type Brand = Required<BrandFact>;
@@ -26,7 +27,7 @@ export const BRANDS: Brand[] = BRAND_FACTS.map(fact => ({
   ...fact,
 }));
 
-const brandPhrases = lazy(() =>
+const brandPhrases = once(() =>
   BRANDS.flatMap(brand => {
     const phrase = (matched: string, via: BrandMention['via']) => {
       const ordinaryWord = brand.ordinaryWord && matched === brand.name;
@@ -41,7 +42,7 @@ const brandPhrases = lazy(() =>
   }),
 );
 
-const brandsByKey = lazy(
+const brandsByKey = once(
   () => new Map(brandPhrases().map(({ key, meaning }) => [key, meaning.brand])),
 );
 

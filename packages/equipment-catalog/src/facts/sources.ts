@@ -15,6 +15,7 @@ type SourceFact = [strength: SourceStrength, title: string, url?: string];
 const SOURCES = {
   general: ['general', 'General knowledge'],
   energyStar: ['maker', 'ENERGY STAR certified product lists'],
+  cecInverters: ['maker', 'California Energy Commission inverter list, 2019'],
   carrierSerials: [
     'trade',
     'HVAC Consulting',

@@ -94,7 +94,7 @@ export const HVAC_BRANDS: BrandFact[] = [
     name: 'York',
     modules: ['hvac'],
     maker: 'Johnson Controls',
-    companies: ['York International', 'Johnson Controls Unitary Products'],
+    companies: ['York International', 'Johnson Controls', 'Unitary Products'],
     domains: ['york.com'],
     ordinaryWord: true,
   },

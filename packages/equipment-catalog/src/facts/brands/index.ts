@@ -6,6 +6,7 @@ import { OUTDOORS_BRANDS } from './outdoors';
 import { PLUMBING_BRANDS } from './plumbing';
 import { POOL_BRANDS } from './pool';
 import { POWER_BRANDS } from './power';
+import { SMALLER_BRANDS } from './smaller';
 
 /** Names, owners and domains are general knowledge: no page was consulted for them. */
 export const BRAND_FACTS: BrandFact[] = [
@@ -15,4 +16,5 @@ export const BRAND_FACTS: BrandFact[] = [
   ...APPLIANCES_BRANDS,
   ...POOL_BRANDS,
   ...OUTDOORS_BRANDS,
+  ...SMALLER_BRANDS,
 ];
