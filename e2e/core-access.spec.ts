@@ -235,7 +235,7 @@ test('an employee, who becomes read-only', async ({ page, server, signIn }) => {
   await expect(button('Delete part')).toBeHidden();
 
   await user.setPlan('pro');
-  await page.reload();
+  await page.goto('/');
   await tap(/^Furnace/);
   await expect(button('Fan belt, No number yet')).toBeVisible();
   await see('This property is read-only');

@@ -30,12 +30,35 @@ test("the browser's Back and Forward move between screens, also after a reload",
   await see(page, 'Lakeside');
 
   await page.reload();
-  await see(page, 'Recently added');
+  await see(page, 'Lakeside');
+  await page.goBack();
+  await see(page, 'Export my data');
   await page.goBack();
   await press(page, /^Basement furnace/);
   await see(page, 'Serviced by Lakeside');
   await page.goBack();
   await see(page, 'Recently added');
+});
+
+test('a reload stays on a form, over the screens that led to it', async ({
+  page,
+}) => {
+  await press(page, /^Basement furnace/);
+  await page.getByRole('tab', { name: 'Lifecycle' }).click();
+  await press(page, 'Edit');
+  await expect(page).toHaveURL(/\/asset\/[\w-]+;tab=lifecycle\/edit-asset;/);
+  await page.reload();
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(
+    'Basement furnace',
+  );
+  await press(page, 'Cancel');
+  await expect(page.getByRole('tab', { name: 'Lifecycle' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+
+  await page.goto('/settings/asset/no-such-asset');
+  await see(page, 'This asset is gone');
 });
 
 test('Back asks before it loses what was typed in a form or a sheet', async ({
@@ -56,10 +79,10 @@ test('Back asks before it loses what was typed in a form or a sheet', async ({
   await page.getByLabel('Address', { exact: true }).fill('12 Oak Lane');
   await page.goBack();
   await press(page, 'Keep editing');
-  await expect(page).toHaveURL('/property/edit-property');
+  await expect(page).toHaveURL(/\/edit-property;propertyId=/);
   await page.goBack();
   await press(page, 'Discard');
-  await expect(page).toHaveURL('/property');
+  await expect(page).toHaveURL(/\/property\/[\w-]+$/);
 
   await press(page, 'Delete property');
   await see(page, 'Delete Maple Street?');

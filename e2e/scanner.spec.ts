@@ -60,7 +60,7 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
   ]);
 
   await server.restart();
-  await page.reload();
+  await page.goto('/');
   await page.getByRole('button', { name: /^HVAC/ }).first().click();
   await page
     .getByRole('button', { name: /^Goodman/ })

@@ -36,7 +36,7 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
   await openTab(page, 'Settings');
   await see(page, 'Trial, 30 days left');
   await openTab(page, 'Home');
-  await page.reload();
+  await page.goto('/');
   await shown(page, 'Property details').click();
   await press(page, 'Re-lock home base');
   await see(page, 'Move the home base here?');

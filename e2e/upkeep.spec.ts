@@ -100,7 +100,7 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
     await press(page, 'Send request');
     await see(page, /^Failed$/);
     await context.setOffline(false);
-    await page.reload();
+    await page.goto('/');
     await press(page, /Basement furnace/);
     await see(page, /^Failed$/);
     expect(mailbox.received).toHaveLength(1);

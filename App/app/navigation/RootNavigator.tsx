@@ -5,19 +5,20 @@ import { useSession } from '@app/data';
 import { SignInFlow } from '@app/features/auth';
 import useNavigationTheme from '@app/hooks/useNavigationTheme';
 
-import { BROWSER_HISTORY } from './browserHistory';
 import SignedInStack from './SignedInStack';
 import { Stack } from './stack';
 import StatusScreen from './StatusScreen';
+import useBrowserHistory from './useBrowserHistory';
 
 export default function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const { status, error, reopen } = useSession();
+  const linking = useBrowserHistory(status);
   return (
     <NavigationContainer
       key={status}
       theme={theme}
-      linking={status === 'ready' ? BROWSER_HISTORY : undefined}
+      linking={linking}
       documentTitle={{
         formatter: options =>
           [options?.title, 'Home Equipment'].filter(Boolean).join(' – '),

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useProperties, useSyncStatus } from '@app/data';
 import { useClaimPurchases } from '@app/features/plans';
 import { FirstProperty } from '@app/features/properties';
+import { isTab, ROUTE_NAMES } from '@app/routes';
 
 import FirstSync from './FirstSync';
 import { Stack, stackScreen } from './stack';
-import Tabs, { INNER_SCREENS } from './Tabs';
+import Tabs from './Tabs';
 
 export default function SignedInStack(): ReactElement {
   useClaimPurchases();
@@ -27,7 +28,7 @@ export default function SignedInStack(): ReactElement {
       ) : (
         <Stack.Screen name="FirstProperty" component={FirstProperty} />
       )}
-      {INNER_SCREENS.map(stackScreen)}
+      {ROUTE_NAMES.filter(name => !isTab(name)).map(name => stackScreen(name))}
     </Stack.Navigator>
   );
 }

@@ -9,21 +9,16 @@ import { enableScreens } from 'react-native-screens';
 import Icon from '@app/components/Icon';
 import { ReminderScheduler } from '@app/features/lifecycle';
 import useTheme from '@app/hooks/useTheme';
-import { type IconName, METRICS } from '@app/theme';
+import { ROUTE_NAMES, ROUTES } from '@app/routes';
+import { METRICS } from '@app/theme';
 
-import { SCREENS } from './screens';
 import { Stack, stackScreen } from './stack';
 
-const TAB_ICONS: Record<string, IconName> = {
-  Home: 'home-variant',
-  Scan: 'line-scan',
-  Reminders: 'bell',
-  Assistant: 'message-text',
-  Settings: 'cog',
-};
-
-/** Every screen but the tabs' own first ones. */
-export const INNER_SCREENS = SCREENS.filter(({ name }) => !(name in TAB_ICONS));
+const TABS = ROUTE_NAMES.flatMap(tab => {
+  const { icon } = ROUTES[tab];
+  return icon ? { tab, icon } : [];
+});
+const PAGES = ROUTE_NAMES.filter(name => ROUTES[name].kind === 'page');
 
 // Phones do this unasked. Without it, a browser's Tab key walks through the tabs that are out of sight.
 if (Platform.OS === 'web') enableScreens();
@@ -33,9 +28,7 @@ const Tab = createBottomTabNavigator();
 export default function Tabs(): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const pages = INNER_SCREENS.filter(({ isModal }) => !isModal).map(
-    stackScreen,
-  );
+  const pages = PAGES.map(name => stackScreen(name));
   return (
     <>
       <ReminderScheduler />
@@ -61,27 +54,25 @@ export default function Tabs(): ReactElement {
               : undefined,
         }}
       >
-        {Object.entries(TAB_ICONS).flatMap(([tab, icon]) =>
-          SCREENS.filter(({ name }) => name === tab).map(({ component }) => (
-            <Tab.Screen
-              key={tab}
-              name={tab}
-              options={{
-                tabBarAccessibilityLabel: tab,
-                tabBarIcon: ({ color }) => (
-                  <Icon name={icon} size={26} color={color as string} />
-                ),
-              }}
-            >
-              {() => (
-                <Stack.Navigator>
-                  {stackScreen({ name: `${tab}Start`, component })}
-                  {pages}
-                </Stack.Navigator>
-              )}
-            </Tab.Screen>
-          )),
-        )}
+        {TABS.map(({ tab, icon }) => (
+          <Tab.Screen
+            key={tab}
+            name={tab}
+            options={{
+              tabBarAccessibilityLabel: tab,
+              tabBarIcon: ({ color }) => (
+                <Icon name={icon} size={26} color={color as string} />
+              ),
+            }}
+          >
+            {() => (
+              <Stack.Navigator>
+                {stackScreen(tab, `${tab}Start`)}
+                {pages}
+              </Stack.Navigator>
+            )}
+          </Tab.Screen>
+        ))}
       </Tab.Navigator>
     </>
   );

@@ -1,21 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
-import type { FeatureScreen } from '@app/utils/screens';
+import { type RouteName, ROUTES } from '@app/routes';
+
+import { SCREENS } from './screens';
 
 export const Stack = createNativeStackNavigator();
 
-export function stackScreen({
-  name,
-  component,
-  isModal,
-}: Omit<FeatureScreen, 'name'> & { name: string }): ReactElement {
+export function stackScreen(
+  route: RouteName,
+  name: string = route,
+): ReactElement {
   return (
     <Stack.Screen
       key={name}
       name={name}
-      component={component as ComponentType}
-      options={isModal ? { presentation: 'modal' } : undefined}
+      component={SCREENS[route] as ComponentType}
+      options={
+        ROUTES[route].kind === 'modal' ? { presentation: 'modal' } : undefined
+      }
     />
   );
 }

@@ -3,8 +3,7 @@ import STYLES from 'react-native/Libraries/Components/View/ReactNativeStyleAttri
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SCREENS } from '@app/navigation/screens';
-import { INNER_SCREENS } from '@app/navigation/Tabs';
+import { isTab, ROUTE_NAMES } from '@app/routes';
 
 import { furnish } from './furnish';
 import { openApp } from './openApp';
@@ -43,12 +42,13 @@ export async function tourEveryScreen(): Promise<Record<string, string[]>> {
     module: 'hvac',
     type: 'quote',
     role: 'employee',
-    name: 'Rentals',
     shop: 'retailer',
     purchase,
   };
   const visits: [string, object][] = [
-    ...INNER_SCREENS.map(({ name }): [string, object] => [name, params]),
+    ...ROUTE_NAMES.filter(name => !isTab(name)).map(
+      (name): [string, object] => [name, params],
+    ),
     ['Document', { documentId: photoId }],
     ['EditAsset', {}],
     ['EditPart', { assetId }],
@@ -86,7 +86,7 @@ export async function tourEveryScreen(): Promise<Record<string, string[]>> {
       navigation.navigate('Tabs', undefined, { pop: true }),
     );
   }
-  for (const { name } of SCREENS.filter(one => !INNER_SCREENS.includes(one))) {
+  for (const name of ROUTE_NAMES.filter(isTab)) {
     await go('Tabs', { screen: name });
     inspect(name);
   }

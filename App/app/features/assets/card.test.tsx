@@ -16,11 +16,13 @@ import { phone } from '../../../test/phone';
 
 import { screens as assets } from '.';
 
-const screens = Object.fromEntries(
-  [assets, blueprint, documents, receipts, serviceLog]
-    .flat()
-    .map(one => [one.name, one.component]),
-);
+const screens = {
+  ...assets,
+  ...blueprint,
+  ...documents,
+  ...receipts,
+  ...serviceLog,
+};
 const PATIENT = { timeout: 30_000 };
 
 jest.setTimeout(120_000);

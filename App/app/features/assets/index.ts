@@ -1,6 +1,4 @@
-import './routes';
-
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import AssetScreen from './screens/AssetScreen';
 import EditAssetScreen from './screens/EditAssetScreen';
@@ -10,8 +8,8 @@ export { default as AssetCard } from './components/AssetCard';
 export { default as AssetForm } from './components/AssetForm';
 export { serialDates } from './hooks/useAssetForm';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Asset', component: AssetScreen },
-  { name: 'Module', component: ModuleScreen },
-  { name: 'EditAsset', component: EditAssetScreen, isModal: true },
-];
+export const screens = {
+  Asset: AssetScreen,
+  Module: ModuleScreen,
+  EditAsset: EditAssetScreen,
+} satisfies Partial<Screens>;

@@ -1,7 +1,7 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import AssistantScreen from './screens/AssistantScreen';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Assistant', component: AssistantScreen },
-];
+export const screens = {
+  Assistant: AssistantScreen,
+} satisfies Partial<Screens>;

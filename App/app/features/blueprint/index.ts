@@ -1,6 +1,4 @@
-import './routes';
-
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import EditPartScreen from './screens/EditPartScreen';
 import ManualPartsScreen from './screens/ManualPartsScreen';
@@ -18,10 +16,10 @@ export {
 export { codeOf } from './wording';
 export { markReplaced } from './writes';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Part', component: PartScreen },
-  { name: 'EditPart', component: EditPartScreen, isModal: true },
-  { name: 'ManualParts', component: ManualPartsScreen },
-  { name: 'Shop', component: ShopScreen },
-  { name: 'ShoppingList', component: ShoppingListScreen },
-];
+export const screens = {
+  Part: PartScreen,
+  EditPart: EditPartScreen,
+  ManualParts: ManualPartsScreen,
+  Shop: ShopScreen,
+  ShoppingList: ShoppingListScreen,
+} satisfies Partial<Screens>;

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import AddDocumentsScreen from './screens/AddDocumentsScreen';
 import DocumentScreen from './screens/DocumentScreen';
@@ -13,19 +13,9 @@ export { default as useAssetOptions } from './hooks/useAssetOptions';
 export { default as usePhotoUri } from './hooks/usePhotoUri';
 export { KINDS as DOCUMENT_LOOKS, titleOf as documentTitle } from './wording';
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      AddDocuments: { assetId: string };
-      EditDocument: { documentId: string };
-      Photo: { documentId: string; title: string };
-    }
-  }
-}
-
-export const screens: FeatureScreen[] = [
-  { name: 'Document', component: DocumentScreen },
-  { name: 'Photo', component: PhotoScreen },
-  { name: 'AddDocuments', component: AddDocumentsScreen, isModal: true },
-  { name: 'EditDocument', component: EditDocumentScreen, isModal: true },
-];
+export const screens = {
+  Document: DocumentScreen,
+  Photo: PhotoScreen,
+  AddDocuments: AddDocumentsScreen,
+  EditDocument: EditDocumentScreen,
+} satisfies Partial<Screens>;

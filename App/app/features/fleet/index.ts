@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import BatchGridScreen from './screens/BatchGridScreen';
 import BatchScreen from './screens/BatchScreen';
@@ -8,10 +8,10 @@ import LedgerScreen from './screens/LedgerScreen';
 
 export { default as FleetTools } from './components/FleetTools';
 
-export const screens: FeatureScreen[] = [
-  { name: 'BatchAdd', component: BatchScreen },
-  { name: 'ImportCsv', component: ImportScreen, isModal: true },
-  { name: 'BatchGrid', component: BatchGridScreen, isModal: true },
-  { name: 'TaxLedger', component: LedgerScreen },
-  { name: 'Dossier', component: DossierScreen },
-];
+export const screens = {
+  BatchAdd: BatchScreen,
+  ImportCsv: ImportScreen,
+  BatchGrid: BatchGridScreen,
+  TaxLedger: LedgerScreen,
+  Dossier: DossierScreen,
+} satisfies Partial<Screens>;

@@ -1,7 +1,7 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import HomeScreen from './screens/HomeScreen';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Home', component: HomeScreen },
-];
+export const screens = {
+  Home: HomeScreen,
+} satisfies Partial<Screens>;

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import EditTaskScreen from './screens/EditTaskScreen';
 import RemindersScreen from './screens/RemindersScreen';
@@ -8,7 +8,7 @@ export { default as ReminderScheduler } from './components/ReminderScheduler';
 export { useAddAssets } from './hooks/useAddAssets';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Reminders', component: RemindersScreen },
-  { name: 'EditTask', component: EditTaskScreen, isModal: true },
-];
+export const screens = {
+  Reminders: RemindersScreen,
+  EditTask: EditTaskScreen,
+} satisfies Partial<Screens>;

@@ -1,9 +1,9 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import EditPartnerScreen from './screens/EditPartnerScreen';
 import PartnersScreen from './screens/PartnersScreen';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Partners', component: PartnersScreen },
-  { name: 'EditPartner', component: EditPartnerScreen, isModal: true },
-];
+export const screens = {
+  Partners: PartnersScreen,
+  EditPartner: EditPartnerScreen,
+} satisfies Partial<Screens>;

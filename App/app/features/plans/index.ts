@@ -1,10 +1,10 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import PlansScreen from './screens/PlansScreen';
 
 export { default as useClaimPurchases } from './hooks/useClaimPurchases';
 export { planSummary } from './planWords';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Plans', component: PlansScreen },
-];
+export const screens = {
+  Plans: PlansScreen,
+} satisfies Partial<Screens>;

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import EditPropertyScreen from './screens/EditPropertyScreen';
 import PropertiesScreen from './screens/PropertiesScreen';
@@ -8,9 +8,9 @@ import SwitchPropertyScreen from './screens/SwitchPropertyScreen';
 export { default as FirstProperty } from './components/FirstProperty';
 export { default as PropertyBanners } from './components/PropertyBanners';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Property', component: PropertyScreen },
-  { name: 'Properties', component: PropertiesScreen },
-  { name: 'SwitchProperty', component: SwitchPropertyScreen },
-  { name: 'EditProperty', component: EditPropertyScreen, isModal: true },
-];
+export const screens = {
+  Property: PropertyScreen,
+  Properties: PropertiesScreen,
+  SwitchProperty: SwitchPropertyScreen,
+  EditProperty: EditPropertyScreen,
+} satisfies Partial<Screens>;

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import EditReceiptScreen from './screens/EditReceiptScreen';
 import ReceiptsScreen from './screens/ReceiptsScreen';
@@ -7,7 +7,7 @@ export { default as AddReceiptRow } from './components/AddReceiptRow';
 export { default as AssetReceipts } from './components/AssetReceipts';
 export { default as ReceiptRow } from './components/ReceiptRow';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Receipts', component: ReceiptsScreen },
-  { name: 'EditReceipt', component: EditReceiptScreen, isModal: true },
-];
+export const screens = {
+  Receipts: ReceiptsScreen,
+  EditReceipt: EditReceiptScreen,
+} satisfies Partial<Screens>;

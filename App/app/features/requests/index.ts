@@ -1,9 +1,9 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import RequestScreen from './screens/RequestScreen';
 
 export { default as PartnerPanel } from './components/PartnerPanel';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Request', component: RequestScreen, isModal: true },
-];
+export const screens = {
+  Request: RequestScreen,
+} satisfies Partial<Screens>;

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import ReadPhotoScreen from './screens/ReadPhotoScreen';
 import ReviewScreen from './screens/ReviewScreen';
@@ -7,10 +7,10 @@ import ScannerScreen from './screens/ScannerScreen';
 
 export { default as ScanUsage } from './components/ScanUsage';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Scan', component: ScannerScreen },
-  { name: 'Scanner', component: ScannerScreen },
-  { name: 'ReviewScan', component: ReviewScreen, isModal: true },
-  { name: 'ReadPhoto', component: ReadPhotoScreen, isModal: true },
-  { name: 'ScannedAsset', component: ScannedAssetScreen },
-];
+export const screens = {
+  Scan: ScannerScreen,
+  Scanner: ScannerScreen,
+  ReviewScan: ReviewScreen,
+  ReadPhoto: ReadPhotoScreen,
+  ScannedAsset: ScannedAssetScreen,
+} satisfies Partial<Screens>;

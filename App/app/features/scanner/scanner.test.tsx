@@ -17,9 +17,7 @@ import { phone } from '../../../test/phone';
 
 import { screens as scannerScreens } from '.';
 
-const screens = Object.fromEntries(
-  [...assetScreens, ...scannerScreens].map(one => [one.name, one.component]),
-);
+const screens = { ...assetScreens, ...scannerScreens };
 const PATIENT = { timeout: 30_000 };
 const sure = value => ({ value, confidence: 0.95 });
 const READING = {

@@ -1,4 +1,3 @@
-import type { HomeModule } from '@home-equipment/data/modules';
 import type { NameplateReading } from '@home-equipment/data/readings';
 
 export interface Scan {
@@ -17,17 +16,3 @@ export type Outcome =
   | { scan?: undefined; obstacle: Obstacle };
 
 export type Step = 'sending' | 'locating' | 'reading';
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      ReviewScan: {
-        propertyId: string;
-        photoId?: string;
-        module?: HomeModule;
-        scan?: Scan;
-        obstacle?: Obstacle;
-      };
-    }
-  }
-}

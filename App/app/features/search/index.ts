@@ -1,9 +1,9 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import SearchScreen from './screens/SearchScreen';
 
 export { default as SearchResults } from './components/SearchResults';
 
-export const screens: FeatureScreen[] = [
-  { name: 'Search', component: SearchScreen },
-];
+export const screens = {
+  Search: SearchScreen,
+} satisfies Partial<Screens>;

@@ -1,5 +1,5 @@
 import type { RefusedChange } from '@app/data';
-import type { RouteName } from '@app/utils/screens';
+import type { RouteName } from '@app/routes';
 
 type Form = {
   [Name in RouteName]: [Name, ReactNavigation.RootParamList[Name]];

@@ -1,4 +1,4 @@
-import type { FeatureScreen } from '@app/utils/screens';
+import type { Screens } from '@app/routes';
 
 import CompanyScreen from './screens/CompanyScreen';
 import PeopleScreen from './screens/PeopleScreen';
@@ -7,8 +7,8 @@ import PersonScreen from './screens/PersonScreen';
 export { default as PendingInvitations } from './components/PendingInvitations';
 export { default as SharingRows } from './components/SharingRows';
 
-export const screens: FeatureScreen[] = [
-  { name: 'People', component: PeopleScreen },
-  { name: 'EditPerson', component: PersonScreen, isModal: true },
-  { name: 'EditCompany', component: CompanyScreen, isModal: true },
-];
+export const screens = {
+  People: PeopleScreen,
+  EditPerson: PersonScreen,
+  EditCompany: CompanyScreen,
+} satisfies Partial<Screens>;

@@ -1,7 +1,3 @@
-import type { Grant, Person } from '@home-equipment/data/api/sharing';
-
-export type SharedRole = Grant['role'];
-
 export const ROLE_WORDS = {
   member: {
     name: 'Household member',
@@ -18,14 +14,3 @@ export const ROLE_WORDS = {
       'Employees see their assigned properties and add assets, logs and receipts. They see only their own receipts, have no ledger, and cannot delete assets.',
   },
 } as const;
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      People: { role: SharedRole };
-      /** Without a person, it invites one. */
-      EditPerson: { role: SharedRole; person?: Person };
-      EditCompany: { name: string };
-    }
-  }
-}

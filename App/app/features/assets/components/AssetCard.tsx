@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { assetTitle } from '@home-equipment/data/entities/asset';
 
@@ -17,7 +17,7 @@ import { AssetReceipts } from '@app/features/receipts';
 import { ShareAssetRecord } from '@app/features/reports';
 import { PartnerPanel } from '@app/features/requests';
 import { ServiceLogTab } from '@app/features/service-log';
-import type { AssetTab } from '@app/navigation/routes';
+import type { AssetTab } from '@app/routes';
 
 import AssetFacts from './AssetFacts';
 import DeleteAsset from './DeleteAsset';
@@ -32,6 +32,7 @@ const TABS: Option<AssetTab>[] = [
 
 interface Props {
   assetId: string;
+  /** The route's `tab`, so that a reload stays on it. */
   openTab?: AssetTab;
   /** Shown first on the card. */
   banner?: ReactNode;
@@ -39,7 +40,7 @@ interface Props {
 
 export default function AssetCard({
   assetId,
-  openTab = 'blueprint',
+  openTab: tab = 'blueprint',
   banner,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -47,8 +48,6 @@ export default function AssetCard({
 
   const { data: asset, isPending } = useRecord('asset', assetId);
   const access = usePropertyAccess(asset?.propertyId);
-  const [tab, setTab] = useState(openTab);
-  useEffect(() => setTab(openTab), [openTab]);
 
   if (!asset) {
     return (
@@ -92,7 +91,9 @@ export default function AssetCard({
         label="Asset sections"
         options={TABS}
         value={tab}
-        onChange={setTab}
+        onChange={next =>
+          navigation.dispatch(CommonActions.setParams({ tab: next }))
+        }
       />
       {tab === 'blueprint' && <BlueprintTab asset={asset} />}
       {tab === 'service' && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import AssetCard from '../components/AssetCard';
 

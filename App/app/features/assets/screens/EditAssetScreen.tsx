@@ -4,7 +4,7 @@ import EmptyState from '@app/components/EmptyState';
 import FormModal from '@app/components/FormModal';
 import Gone from '@app/components/Gone';
 import { useCurrentProperty, useRecords } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import AssetForm from '../components/AssetForm';
 

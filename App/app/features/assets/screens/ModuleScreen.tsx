@@ -14,8 +14,8 @@ import {
   usePropertyAccess,
 } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
+import type { ScreenProps } from '@app/routes';
 import { MODULE_LOOKS } from '@app/theme';
-import type { ScreenProps } from '@app/utils/screens';
 
 import AssetRow from '../components/AssetRow';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import FormModal from '@app/components/FormModal';
 import Gone from '@app/components/Gone';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import PartForm from '../components/PartForm';
 import useBlueprint from '../hooks/useBlueprint';

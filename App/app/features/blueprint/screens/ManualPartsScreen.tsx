@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Gone from '@app/components/Gone';
 import Page from '@app/components/Page';
 import { useRecord } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ManualOffers from '../components/ManualOffers';
 import useBlueprint from '../hooks/useBlueprint';

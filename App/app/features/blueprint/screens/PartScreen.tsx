@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import Gone from '@app/components/Gone';
 import Page from '@app/components/Page';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import PartDetails from '../components/PartDetails';
 import useBlueprint from '../hooks/useBlueprint';

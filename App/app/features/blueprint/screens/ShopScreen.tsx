@@ -6,7 +6,7 @@ import { SHOPS, shopUrl } from '@home-equipment/data/rules/buying';
 import EmptyState from '@app/components/EmptyState';
 import Page from '@app/components/Page';
 import WebPage, { openPage } from '@app/modules/WebPage';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import { copyAfterFailure } from '../hooks/useBuy';
 

@@ -16,7 +16,7 @@ import TextField from '@app/components/TextField';
 import { useDevice, useRecord, type Write } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import AttachRows from '../components/AttachRows';
 import { canCombine, draftOf, draftSchema, isPhoto } from '../drafts';

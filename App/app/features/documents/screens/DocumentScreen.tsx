@@ -9,7 +9,7 @@ import Page from '@app/components/Page';
 import ZoomablePhoto from '@app/components/ZoomablePhoto';
 import { OfflineError, useDocumentFile, useRecord } from '@app/data';
 import PdfView from '@app/modules/PdfView';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import PageBar from '../components/PageBar';
 import useDocumentMenu from '../hooks/useDocumentMenu';

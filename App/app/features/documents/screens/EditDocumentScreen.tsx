@@ -16,7 +16,7 @@ import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
 import { useDevice } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import useAssetOptions from '../hooks/useAssetOptions';
 import { roleOf } from '../roleOf';

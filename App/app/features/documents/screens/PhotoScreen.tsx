@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import EmptyState from '@app/components/EmptyState';
 import Page from '@app/components/Page';
 import ZoomablePhoto from '@app/components/ZoomablePhoto';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import usePhotoUri from '../hooks/usePhotoUri';
 
@@ -11,11 +11,12 @@ import usePhotoUri from '../hooks/usePhotoUri';
 export default function PhotoScreen({
   route: { params },
 }: ScreenProps<'Photo'>): ReactElement {
-  const uri = usePhotoUri(params.documentId, 'display');
+  const { documentId, title = 'Photo' } = params;
+  const uri = usePhotoUri(documentId, 'display');
   return (
-    <Page title={params.title} largeTitle={false} scroll={false}>
+    <Page title={title} largeTitle={false} scroll={false}>
       {uri ? (
-        <ZoomablePhoto uri={uri} label={params.title} />
+        <ZoomablePhoto uri={uri} label={title} />
       ) : (
         <EmptyState
           icon="image-outline"

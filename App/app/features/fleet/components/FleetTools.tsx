@@ -7,8 +7,6 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess } from '@app/data';
 
-import type { InProperty } from '../routes';
-
 export default function FleetTools({
   property,
 }: {
@@ -17,7 +15,7 @@ export default function FleetTools({
   const navigation = useNavigation();
   const access = usePropertyAccess(property.id);
   if (!access?.has('batchAdd')) return null;
-  const params: InProperty = { propertyId: property.id };
+  const params = { propertyId: property.id };
   const seesReports = access.role !== 'employee';
   return (
     <Group title="Fleet">

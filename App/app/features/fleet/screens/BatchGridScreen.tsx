@@ -10,7 +10,7 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import AssetGrid from '../components/AssetGrid';
 import BatchChoices from '../components/BatchChoices';

@@ -7,7 +7,7 @@ import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import useShareDownload from '@app/hooks/useShareDownload';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ExportRows from '../components/ExportRows';
 

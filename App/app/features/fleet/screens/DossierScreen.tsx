@@ -10,7 +10,7 @@ import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
 import useShareDownload from '@app/hooks/useShareDownload';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import usePortfolio from '../hooks/usePortfolio';
 

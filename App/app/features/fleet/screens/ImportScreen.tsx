@@ -27,9 +27,9 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
 import { pickCsv, readPickedFile } from '@app/modules/filePicker';
+import type { ScreenProps } from '@app/routes';
 import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
-import type { ScreenProps } from '@app/utils/screens';
 
 import BatchChoices from '../components/BatchChoices';
 import ColumnChoices from '../components/ColumnChoices';

@@ -17,7 +17,7 @@ import ListPage, { type ListSection } from '@app/components/ListPage';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecords, useToday } from '@app/data';
 import useShareDownload from '@app/hooks/useShareDownload';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ExportRows from '../components/ExportRows';
 import usePortfolio from '../hooks/usePortfolio';

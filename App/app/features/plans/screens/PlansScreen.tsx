@@ -11,7 +11,7 @@ import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import { useAccount, useDevice, useNow } from '@app/data';
 import useToast from '@app/hooks/useToast';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import { BillingContext } from '../billing';
 import PlanContents from '../components/PlanContents';

@@ -7,7 +7,7 @@ import { useAccount, useDevice, useProperties } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import { useAppDispatch } from '@app/redux/hooks';
 import { propertySelected } from '@app/redux/preferencesSlice';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import PropertyFields from '../components/PropertyFields';
 import usePropertyForm from '../hooks/usePropertyForm';

@@ -9,7 +9,7 @@ import Group from '@app/components/Group';
 import Page from '@app/components/Page';
 import { useProperties, usePropertyAccess } from '@app/data';
 import { SharePassport } from '@app/features/reports';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import PropertyActions from '../components/PropertyActions';
 import PropertyBanners from '../components/PropertyBanners';

@@ -9,7 +9,7 @@ import { spendingOf } from '@home-equipment/data/rules/costs';
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
 import { usePropertyAccess, useRecords } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ReceiptRow from '../components/ReceiptRow';
 

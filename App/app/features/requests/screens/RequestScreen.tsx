@@ -5,7 +5,7 @@ import EmptyState from '@app/components/EmptyState';
 import FormModal from '@app/components/FormModal';
 import { useRecord } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import RequestFields from '../components/RequestFields';
 import { useRequestForm } from '../hooks/useRequestForm';

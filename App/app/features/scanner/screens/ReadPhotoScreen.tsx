@@ -6,7 +6,7 @@ import Gone from '@app/components/Gone';
 import { useDevice, useProperties, useRecord } from '@app/data';
 import { AssetForm } from '@app/features/assets';
 import { usePhotoUri } from '@app/features/documents';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ObstacleBanner from '../components/ObstacleBanner';
 import ReadingProgress from '../components/ReadingProgress';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { needsReview } from '@home-equipment/data/readings';
 
 import { AssetForm } from '@app/features/assets';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ObstacleBanner from '../components/ObstacleBanner';
 import ReadingSummary from '../components/ReadingSummary';

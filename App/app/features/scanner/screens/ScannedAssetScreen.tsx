@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import Banner from '@app/components/Banner';
 import { AssetCard } from '@app/features/assets';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 /** The new asset's card, which lies over the scanner. */
 export default function ScannedAssetScreen({
@@ -13,6 +13,7 @@ export default function ScannedAssetScreen({
   return (
     <AssetCard
       assetId={route.params.assetId}
+      openTab={route.params.tab}
       banner={
         <Banner
           tone="success"

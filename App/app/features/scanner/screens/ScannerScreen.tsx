@@ -21,7 +21,7 @@ import {
 } from '@app/data';
 import { pickPhotos, takePhoto } from '@app/modules/camera';
 import type { PickedFile } from '@app/modules/pickedFile.types';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import ObstacleBanner from '../components/ObstacleBanner';
 import ReadingProgress from '../components/ReadingProgress';
@@ -41,7 +41,7 @@ interface KeptPhoto {
 
 export default function ScannerScreen({
   route,
-}: ScreenProps<'Scanner'>): ReactElement {
+}: ScreenProps<'Scan' | 'Scanner'>): ReactElement {
   const module = route.params?.module;
   const navigation = useNavigation();
   const device = useDevice();

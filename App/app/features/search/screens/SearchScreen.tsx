@@ -5,7 +5,7 @@ import { assetTitle } from '@home-equipment/data/entities/asset';
 import EmptyState from '@app/components/EmptyState';
 import Page from '@app/components/Page';
 import { useCurrentProperty, useRecord } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import SearchResults from '../components/SearchResults';
 

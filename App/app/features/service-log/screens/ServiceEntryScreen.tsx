@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import FormLoader from '@app/components/FormLoader';
 import { useDevice } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import EntryEditor from '../components/EntryEditor';
 import { loadDraft } from '../entryDraft';

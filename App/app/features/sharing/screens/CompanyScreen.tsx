@@ -3,24 +3,31 @@ import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { companyInput, nameCompany } from '@home-equipment/data/api/sharing';
+import {
+  companyInput,
+  listPeople,
+  nameCompany,
+} from '@home-equipment/data/api/sharing';
 
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
 import useLeave from '@app/hooks/useLeave';
-import type { ScreenProps } from '@app/utils/screens';
 
-import { useSharingChange } from '../hooks/sharing';
+import { useSharingChange, useSharingList } from '../hooks/sharing';
 
-export default function CompanyScreen({
-  route,
-}: ScreenProps<'EditCompany'>): ReactElement {
+export default function CompanyScreen(): ReactElement {
+  const { data, error } = useSharingList(listPeople);
+  if (data) return <CompanyForm name={data.company?.name ?? ''} />;
+  return <FormModal title="Company" loading={!error} error={error?.message} />;
+}
+
+function CompanyForm({ name }: { name: string }): ReactElement {
   const change = useSharingChange();
   const leave = useLeave();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(companyInput),
-    defaultValues: route.params,
+    defaultValues: { name },
   });
   const save = handleSubmit(async body => {
     await change(nameCompany, { body });

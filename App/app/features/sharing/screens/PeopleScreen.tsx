@@ -12,7 +12,7 @@ import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
 import { useAccount, useNow } from '@app/data';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
 import { useSharingChange, useSharingList } from '../hooks/sharing';
 import { ROLE_WORDS } from '../roles';
@@ -61,9 +61,7 @@ export default function PeopleScreen({
             title={needsCompany ? 'Name your company' : 'Company'}
             subtitle={company}
             button={needsCompany}
-            onPress={() =>
-              navigation.navigate('EditCompany', { name: company })
-            }
+            onPress={() => navigation.navigate('EditCompany')}
           />
         </Group>
       )}
@@ -85,7 +83,10 @@ export default function PeopleScreen({
                 'properties',
               )}
               onPress={() =>
-                navigation.navigate('EditPerson', { role, person })
+                navigation.navigate('EditPerson', {
+                  role,
+                  userId: person.userId,
+                })
               }
             />
           ))}

@@ -5,7 +5,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 
 import {
   changePerson,
+  listPeople,
   newInvitation,
+  type Person,
   removePerson,
   sendInvitation,
 } from '@home-equipment/data/api/sharing';
@@ -13,6 +15,7 @@ import { hasFeature } from '@home-equipment/data/rules/plans';
 
 import ChoiceField from '@app/components/ChoiceField';
 import FormModal from '@app/components/FormModal';
+import Gone from '@app/components/Gone';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
@@ -20,9 +23,9 @@ import TextField from '@app/components/TextField';
 import { useAccount, useNow, useProperties } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
-import type { ScreenProps } from '@app/utils/screens';
+import type { ScreenProps } from '@app/routes';
 
-import { useSharingChange } from '../hooks/sharing';
+import { useSharingChange, useSharingList } from '../hooks/sharing';
 import { ROLE_WORDS } from '../roles';
 
 const ROLES = (['member', 'employee'] as const).map(value => ({
@@ -33,8 +36,28 @@ const ROLES = (['member', 'employee'] as const).map(value => ({
 export default function PersonScreen({
   route,
 }: ScreenProps<'EditPerson'>): ReactElement {
-  const { role, person } = route.params;
+  const { role, userId } = route.params;
+  const { data, error, isPending } = useSharingList(listPeople);
+  const person = data?.people.find(one => one.userId === userId);
+  if (person || !userId) return <PersonForm role={role} person={person} />;
+  return (
+    <FormModal
+      title={ROLE_WORDS[role].name}
+      loading={isPending}
+      error={error?.message}
+    >
+      {!error && <Gone what="person" />}
+    </FormModal>
+  );
+}
 
+function PersonForm({
+  role,
+  person,
+}: {
+  role: Person['role'];
+  person?: Person;
+}): ReactElement {
   const change = useSharingChange();
   const leave = useLeave();
   const toast = useToast();
