@@ -5,21 +5,19 @@ import { HOME_MODULES } from './modules';
 /** A value read with less confidence than this is marked for review. */
 export const REVIEW_BELOW = 0.6;
 
+const share = z.number().min(0).max(1);
+
+/** A part of a photo, as shares of the upright photo's width and height. */
+const photoBox = z.object({ x: share, y: share, width: share, height: share });
+
 function readField<Value extends z.ZodType>(value: Value) {
   return z.object({
     value: value.nullable(),
     confidence: z.number(),
     /** Other plausible readings, best first. */
     alternatives: z.array(value).optional(),
-    /** Where the value is printed, as shares of the upright photo's width and height. */
-    box: z
-      .object({
-        x: z.number(),
-        y: z.number(),
-        width: z.number(),
-        height: z.number(),
-      })
-      .optional(),
+    /** Where the value is printed. */
+    box: photoBox.optional(),
     /** That part of the photo, straightened, as a JPEG data URI. */
     strip: z.string().optional(),
   });
@@ -41,6 +39,26 @@ export const nameplateReading = z.object({
   module: readField(z.enum(HOME_MODULES)),
 });
 
+/** What a photo of a nameplate shows, besides its fields. */
+export const platePhoto = z.object({
+  /** Width over height, upright. */
+  aspect: z.number(),
+  /** The plate, for cropping. Null when there is none. */
+  plate: photoBox.nullable(),
+  /** Turning the photo clockwise by this many degrees makes its print read across. */
+  turn: z.literal([0, 90, 180, 270]),
+  /** Every line of print that was found. Small print is often left unread, and has no text. */
+  lines: z.array(z.object({ box: photoBox, text: z.string().optional() })),
+  /** Why the model or serial is in doubt, where a better photo would help. */
+  problem: z.enum(['small', 'blurred']).optional(),
+});
+
+/** A place on a photo to read one field from. A tap is a box with no width or height. */
+export const plateSpot = z.object({
+  field: nameplateReading.keyof().exclude(['module']),
+  box: photoBox,
+});
+
 export const receiptReading = z.object({
   vendor: textField,
   date: textField,
@@ -60,6 +78,9 @@ export type ReadField<Value = string> = z.infer<
   ReturnType<typeof readField<z.ZodType<Value>>>
 >;
 export type NameplateReading = z.infer<typeof nameplateReading>;
+export type PhotoBox = z.infer<typeof photoBox>;
+export type PlatePhoto = z.infer<typeof platePhoto>;
+export type PlateSpot = z.infer<typeof plateSpot>;
 export type ReceiptReading = z.infer<typeof receiptReading>;
 export type PartLabelReading = z.infer<typeof partLabelReading>;
 

@@ -122,7 +122,7 @@ function familySightings(model: string, printed: Sighting[]): Sighting[] {
   );
 }
 
-const titleCase = (text: string) =>
+export const titleCase = (text: string): string =>
   text.toLowerCase().replace(/\b[a-z]/g, letter => letter.toUpperCase());
 
 /** A logo is the largest lettering on a plate that is not one of the plate's usual words. */

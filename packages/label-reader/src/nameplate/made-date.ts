@@ -1,5 +1,7 @@
 import type { NameplateReading } from '@home-equipment/data/readings';
-import { decodeSerial } from '@home-equipment/equipment-catalog';
+import { dateBySerial } from '@home-equipment/equipment-catalog/serial-narrowing';
+
+import type { TextLine } from '../ocr/read-text';
 
 import type { PlateLayout } from './candidates';
 import { placement } from './placement';
@@ -8,12 +10,18 @@ import {
   type Finding,
   NOT_FOUND,
   patchOf,
+  type Span,
   spansMatching,
   weakestChar,
 } from './plate-line';
 import type { CodeContext } from './read-code';
 
 type DateFinding = Finding & Pick<NameplateReading['mfgDate'], 'source'>;
+
+interface PrintedDate extends Span {
+  value: string;
+  unlabelled: number;
+}
 
 const MONTHS = [
   'JAN',
@@ -88,57 +96,68 @@ function toIsoDate(
   return exists && date >= EARLIEST && date <= today ? date : undefined;
 }
 
+/** The dates on a line, each with how surely it is the date of manufacture when it has no label. */
+function datesOn(line: TextLine, today: string): PrintedDate[] {
+  const dates: PrintedDate[] = [];
+  for (const { pattern, unlabelled } of SPELLINGS) {
+    for (const span of spansMatching(line, pattern)) {
+      const value = toIsoDate(span.match.groups!, today);
+      const isTaken = dates.some(
+        ({ start, end }) => start < span.end && span.start < end,
+      );
+      if (value && !isTaken) dates.push({ ...span, value, unlabelled });
+    }
+  }
+  return dates;
+}
+
+const toFinding = (date: PrintedDate, score: number): Finding => ({
+  value: date.value,
+  confidence: score * Math.sqrt(weakestChar(date)),
+  patch: patchOf(date),
+});
+
 function printedDate(
   { lines, labels }: PlateLayout,
   today: string,
 ): Finding | undefined {
-  const findings = lines.flatMap(line => {
-    const taken: { start: number; end: number }[] = [];
-    return SPELLINGS.flatMap(({ pattern, unlabelled }) =>
-      spansMatching(line, pattern).flatMap(span => {
-        const value = toIsoDate(span.match.groups!, today);
-        if (
-          !value ||
-          taken.some(({ start, end }) => start < span.end && span.start < end)
-        )
-          return [];
-        taken.push(span);
-        const claim = bestOf(labels, label => placement(label, span, lines));
-        const fit = claim ? placement(claim, span, lines) : 0;
-        const standsAlone = span.end - span.start >= line.text.length - 2;
-        const isLabelled = claim?.kind === 'date' && fit > 0.5;
-        const bare =
-          fit > 0.7 || CITATION.test(line.text)
-            ? 0
-            : unlabelled * (standsAlone ? 1 : 0.8);
-        const score = Math.max(
-          bare,
-          isLabelled ? Math.sqrt(fit) * claim.strength : 0,
-        );
-        return score >= 0.4
-          ? [
-              {
-                value,
-                confidence: score * Math.sqrt(weakestChar(span)),
-                patch: patchOf(span),
-              },
-            ]
-          : [];
-      }),
-    );
-  });
+  const findings = lines
+    .flatMap(line => datesOn(line, today))
+    .flatMap(date => {
+      const { text } = date.line;
+      const claim = bestOf(labels, label => placement(label, date, lines));
+      const fit = claim ? placement(claim, date, lines) : 0;
+      const standsAlone = date.end - date.start >= text.length - 2;
+      const isLabelled = claim?.kind === 'date' && fit > 0.5;
+      const bare =
+        fit > 0.7 || CITATION.test(text)
+          ? 0
+          : date.unlabelled * (standsAlone ? 1 : 0.8);
+      const score = Math.max(
+        bare,
+        isLabelled ? Math.sqrt(fit) * claim.strength : 0,
+      );
+      return score >= 0.4 ? toFinding(date, score) : [];
+    });
   return bestOf(findings, ({ confidence }) => confidence);
+}
+
+/** The first date on lines that the user pointed at, which need no label. */
+export function readPointedDate(lines: TextLine[], today: string): Finding {
+  const [date] = lines.flatMap(line => datesOn(line, today));
+  return date ? toFinding(date, 1) : NOT_FOUND;
 }
 
 /** The printed date of manufacture, or else the one coded in the serial. */
 export function readMadeDate(
   layout: PlateLayout,
   serial: Finding,
-  context: CodeContext,
+  context: CodeContext & { model?: string | null },
 ): DateFinding {
-  const coded = serial.value
-    ? decodeSerial({ ...context, serial: serial.value }).map(({ date }) => date)
-    : [];
+  const coded = dateBySerial({
+    ...context,
+    serial: serial.value ?? '',
+  }).candidates.map(({ date }) => date);
   const printed = printedDate(layout, context.today);
   if (printed) {
     const isBacked = coded.some(

@@ -51,7 +51,7 @@ const SETTLED_BY_AGREEING = 0.055;
 const CALIBRATION = 2.3;
 /** The most that a value can have when another reading, or another place on the plate, has as good a claim. */
 export const DISPUTED = 0.55;
-const MAX_ALTERNATIVES = 3;
+export const MAX_ALTERNATIVES = 3;
 
 function plausibility(
   kind: CodeKind,

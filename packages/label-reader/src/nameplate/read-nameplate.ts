@@ -1,6 +1,7 @@
 import {
   type NameplateReading,
   needsReview,
+  type PlatePhoto,
   type ReadField,
 } from '@home-equipment/data/readings';
 import { plainKey } from '@home-equipment/equipment-catalog';
@@ -8,25 +9,39 @@ import { plainKey } from '@home-equipment/equipment-catalog';
 import { loadImage } from '../image/open-image';
 import type { Raster } from '../image/raster';
 import { readBarcodes } from '../ocr/barcodes';
-import { locate } from '../ocr/locate';
 import type { TextLine } from '../ocr/read-text';
 
 import { applyBarcodes } from './barcode-values';
 import { brandBySerial, readBrand } from './brand';
 import { layOut } from './candidates';
 import { readCapacity } from './capacity';
+import { describePhoto, findProblem } from './describe-photo';
 import { readEquipmentType } from './equipment-type';
 import { contextOf, identify, type Identity } from './identify';
 import { readMadeDate } from './made-date';
+import { type FieldName, mergeField, mergeReadings } from './merge-readings';
 import { type Finding, NOT_FOUND } from './plate-line';
 import { type CodeFinding, DISPUTED } from './read-code';
 import { similarity } from './similarity';
-import { glance, lookCloser, viewAround } from './survey';
+import { boxAround, glance, lookCloser, type Survey, viewOf } from './survey';
+import { toField } from './to-field';
 
 export interface NameplateRequest {
   path: string;
   /** Add to each field the strip of photo that it was read from. */
   strips?: boolean;
+}
+
+export interface ScanRequest extends NameplateRequest {
+  /** The reading of an earlier photo of the same plate, to merge this one into. */
+  earlier?: NameplateReading;
+}
+
+export interface PlateScan {
+  fields: NameplateReading;
+  photo: PlatePhoto;
+  /** The fields whose value and box come from this photo, and not from the earlier one. */
+  fromThisPhoto: FieldName[];
 }
 
 /** The longer side of the copy that lines are read from. */
@@ -66,16 +81,19 @@ function reconcile(first: CodeFinding, second: CodeFinding): CodeFinding {
 /** Spends more on a photo only while its model or serial is in doubt. */
 async function examine(
   image: Raster,
+  first: Survey,
   today: string,
 ): Promise<Identity & { lines: TextLine[] }> {
-  const first = await glance(image);
   const read = await identify(image, first.lines, today);
   if (!CODE_KINDS.some(kind => needsReview(read[kind])))
     return { ...read, lines: first.lines };
 
-  const { view } = await viewAround(
+  const { view } = await viewOf(
     image,
-    first.lines.map(({ patch }) => patch),
+    boxAround(
+      image,
+      first.lines.map(({ patch }) => patch),
+    ),
   );
   const barcodes = await readBarcodes(view);
   const checked = ({ model, serial }: Identity, lines: TextLine[]) => {
@@ -107,29 +125,43 @@ async function examine(
   return checked(read, [...lines, ...first.lines]);
 }
 
-/** Reads a photo of a nameplate. With no plate in it, every value is null. */
-export async function readNameplate({
+/** Reads a photo of a nameplate, and says where things are on it. With no plate in it, every value is null. */
+export async function scanNameplate({
   path,
   strips = false,
-}: NameplateRequest): Promise<NameplateReading> {
+  earlier,
+}: ScanRequest): Promise<PlateScan> {
   const today = new Date().toISOString().slice(0, 10);
   const image = await loadImage(path, READ_SIDE);
-  const { model, serial, lines } = await examine(image, today);
+  const survey = await glance(image);
+  const { model, serial, lines } = await examine(image, survey, today);
+  // A close-up may show only the serial, which the earlier photo's brand and model then date.
+  const known = (name: FieldName, finding: Finding) =>
+    earlier
+      ? mergeField<ReadField>(earlier[name], finding).value
+      : finding.value;
+  const knownModel = known('model', model);
   const printed = readBrand(lines, model.value);
   const { systemType, module } = readEquipmentType(
     lines,
-    printed.value,
-    model.value,
+    known('brand', printed),
+    knownModel,
   );
   const brand =
     (printed.confidence < 0.35 && brandBySerial(serial.value, module.value)) ||
     printed;
+  const [knownBrand, knownType] = [
+    known('brand', brand),
+    known('systemType', systemType),
+  ];
   const layout = layOut(lines);
-  const date = readMadeDate(
-    layout,
-    serial,
-    contextOf(lines, model.value, today),
-  );
+  const date = readMadeDate(layout, serial, {
+    brand: knownBrand,
+    model: knownModel,
+    type: earlier || !needsReview(systemType) ? knownType : null,
+    today,
+  });
+  const capacity = readCapacity(lines, knownBrand, model, knownType);
   // Any text has words and numbers that could pass for a brand or a code.
   const isPlate =
     layout.labels.some(
@@ -138,30 +170,53 @@ export async function readNameplate({
     ) ||
     [brand, model, serial, systemType].some(finding => !needsReview(finding));
 
-  async function toField<Value>(
-    finding: Finding<Value>,
-  ): Promise<ReadField<Value>> {
-    if (!isPlate) return NOT_FOUND;
-    const { value, patch, confidence, alternatives } = finding;
-    return {
-      value,
-      confidence: Math.floor(Math.min(0.99, confidence) * 100) / 100,
-      ...(alternatives?.length ? { alternatives } : {}),
-      ...(patch && (await locate(image, patch, strips))),
-    };
-  }
-  return {
-    brand: await toField(brand),
-    model: await toField(model),
-    serial: await toField(serial),
+  const report = <Value>(finding: Finding<Value>) =>
+    toField<Value>(image, isPlate ? finding : NOT_FOUND, strips);
+  const read: NameplateReading = {
+    brand: await report(brand),
+    model: await report(model),
+    serial: await report(serial),
     mfgDate: {
-      ...(await toField(date)),
+      ...(await report(date)),
       ...(isPlate && date.source && { source: date.source }),
     },
-    capacity: await toField(
-      readCapacity(lines, brand.value, model, systemType.value),
-    ),
-    systemType: await toField(systemType),
-    module: await toField(module),
+    capacity: await report(capacity),
+    systemType: await report(systemType),
+    module: await report(module),
   };
+  const merged = mergeReadings(earlier ?? read, read);
+
+  const placesOf = (findings: Finding[]) =>
+    isPlate ? findings.flatMap(({ patch }) => patch ?? []) : [];
+  const doubts = [model, serial].filter((_, i) =>
+    needsReview(merged.fields[CODE_KINDS[i]!]),
+  );
+  const doubtful = placesOf(doubts);
+  const problem =
+    doubts.length > 0 &&
+    findProblem(
+      image,
+      doubtful.length > 0
+        ? doubtful
+        : [...survey.lines.map(({ patch }) => patch), ...survey.unread],
+    );
+  const codes = placesOf([model, serial]);
+  return {
+    ...merged,
+    photo: {
+      ...describePhoto(
+        image,
+        survey,
+        codes.length > 0 ? codes : placesOf([brand, systemType]),
+      ),
+      ...(problem && { problem }),
+    },
+  };
+}
+
+/** The fields of a photo of a nameplate. */
+export async function readNameplate(
+  request: NameplateRequest,
+): Promise<NameplateReading> {
+  return (await scanNameplate(request)).fields;
 }

@@ -1,5 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import {
   boundsOf,
+  type Box,
   cornersOf,
   type Patch,
   turn,
@@ -18,6 +21,8 @@ import { costOf, type LineReader, skimmer, study } from './skim';
 
 export interface Survey {
   lines: TextLine[];
+  /** Lines that were found, but skipped or illegible. */
+  unread: Patch[];
   angle: number;
 }
 
@@ -37,36 +42,48 @@ const SURE = 0.7;
 /** In line thicknesses: enough to take in a value's label. */
 const MARGIN = 6;
 
-/** The part of the photo around some lines, and where that part starts. With no lines, the whole. */
-export async function viewAround(
-  image: Raster,
-  region: Patch[],
-): Promise<{ view: Raster; left: number; top: number }> {
-  if (region.length === 0) return { view: image, left: 0, top: 0 };
+/** The part of the photo around some lines. With no lines, the whole. */
+export function boxAround(image: Raster, region: Patch[]): Box {
+  if (region.length === 0)
+    return { left: 0, top: 0, right: image.width, bottom: image.height };
   const margin = MARGIN * usualThickness(region);
-  const box = boundsOf(region.flatMap(cornersOf));
-  const left = Math.floor(Math.max(0, box.left - margin));
-  const top = Math.floor(Math.max(0, box.top - margin));
-  const width = Math.floor(Math.min(image.width, box.right + margin)) - left;
-  const height = Math.floor(Math.min(image.height, box.bottom + margin)) - top;
-  const view = await toRaster(
-    openRaster(image).extract({ left, top, width, height }),
-  );
+  const { left, top, right, bottom } = boundsOf(region.flatMap(cornersOf));
+  return {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
+}
+
+/** What the photo has of a box, and where that starts. */
+export async function viewOf(
+  image: Raster,
+  box: Box,
+): Promise<{ view: Raster; left: number; top: number }> {
+  const left = Math.floor(clamp(box.left, 0, image.width - 1));
+  const top = Math.floor(clamp(box.top, 0, image.height - 1));
+  const width = Math.floor(clamp(box.right, left + 1, image.width)) - left;
+  const height = Math.floor(clamp(box.bottom, top + 1, image.height)) - top;
+  const view =
+    width === image.width && height === image.height
+      ? image
+      : await toRaster(openRaster(image).extract({ left, top, width, height }));
   return { view, left, top };
 }
 
-async function detectWithin(
+/** Finds the lines in a box, on a copy of at most so many pixels. `thickness` is the lines', where it is known. */
+export async function detectIn(
   image: Raster,
-  region: Patch[] | undefined,
+  box: Box,
   pixels: number,
+  thickness?: number,
 ): Promise<Patch[]> {
-  const { view, left, top } = await viewAround(image, region ?? []);
-  const { width, height } = view;
-  const usual = region && usualThickness(region);
+  const { view, left, top } = await viewOf(image, box);
   const scale = Math.min(
     MAX_ENLARGEMENT,
-    usual ? BEST_THICKNESS / usual : Infinity,
-    Math.sqrt(pixels / (width * height)),
+    thickness ? BEST_THICKNESS / thickness : Infinity,
+    Math.sqrt(pixels / (view.width * view.height)),
   );
   return (await detectLines(view, scale)).map(patch => ({
     ...patch,
@@ -108,6 +125,7 @@ async function readPatches(
     ({ length, thickness }) => length > thickness * 1.05,
   );
   const lines: TextLine[] = [];
+  const illegible: Patch[] = [];
   for (let spent = 0; unread.length > 0 && spent < AT_MOST;) {
     const layout = layOut(lines);
     const { model, serial } = chooseCodes(layout, null);
@@ -134,17 +152,18 @@ async function readPatches(
         line.confidence >= MIN_LINE_CONFIDENCE &&
         line.text.length >= costOf(patch) / 2;
       if (isLegible) lines.push(tidyLine(line));
+      else illegible.push(patch);
       spent += cost;
     }
   }
-  return { lines, angle };
+  return { lines, unread: [...unread, ...illegible], angle };
 }
 
 /** A quick look at the whole photo. */
 export async function glance(image: Raster): Promise<Survey> {
   return readPatches(
     image,
-    await detectWithin(image, undefined, GLANCE_PIXELS),
+    await detectIn(image, boxAround(image, []), GLANCE_PIXELS),
     skimmer(),
   );
 }
@@ -172,7 +191,12 @@ export async function lookCloser(
     (values || region.length > 8)
   )
     return [];
-  const patches = await detectWithin(image, region, CLOSE_PIXELS);
+  const patches = await detectIn(
+    image,
+    boxAround(image, region ?? []),
+    CLOSE_PIXELS,
+    region && usualThickness(region),
+  );
   const isNear = (patch: Patch) =>
     values?.some(
       value =>

@@ -1,7 +1,8 @@
-import type { ReadField } from '@home-equipment/data/readings';
+import type { PhotoBox, ReadField } from '@home-equipment/data/readings';
 
 import {
   boundsOf,
+  type Box,
   cornersOf,
   cutPatch,
   type Patch,
@@ -40,18 +41,25 @@ async function stripOf(image: Raster, patch: Patch): Promise<string> {
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
+/** A box on an image, as shares of its width and height, and cut to fit. */
+export function shareOf(
+  image: Raster,
+  { left, top, right, bottom }: Box,
+): PhotoBox {
+  const share = (value: number, whole: number) =>
+    Math.round(Math.max(0, Math.min(1, value / whole)) * 1e4) / 1e4;
+  const [x, y] = [share(left, image.width), share(top, image.height)];
+  const width = share(share(right, image.width) - x, 1);
+  const height = share(share(bottom, image.height) - y, 1);
+  return { x, y, width, height };
+}
+
 /** A field's `box` and, if asked for, its `strip`. */
 export async function locate(
   image: Raster,
   patch: Patch,
   withStrip: boolean,
 ): Promise<Pick<ReadField, 'box' | 'strip'>> {
-  const share = (value: number, whole: number) =>
-    Math.round(Math.max(0, Math.min(1, value / whole)) * 1e4) / 1e4;
-  const { left, top, right, bottom } = boundsOf(cornersOf(patch));
-  const [x, y] = [share(left, image.width), share(top, image.height)];
-  const width = share(share(right, image.width) - x, 1);
-  const height = share(share(bottom, image.height) - y, 1);
-  const box = { x, y, width, height };
+  const box = shareOf(image, boundsOf(cornersOf(patch)));
   return withStrip ? { box, strip: await stripOf(image, patch) } : { box };
 }
