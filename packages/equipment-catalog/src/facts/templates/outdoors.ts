@@ -161,6 +161,13 @@ export const OUTDOORS_TEMPLATES: Record<string, PartSlotFact[]> = {
     COMMON.belt,
     COMMON.controlBoard,
     {
+      slot: 'drive-gear',
+      kind: 'wear',
+      name: 'Drive gear',
+      purpose: 'Passes the motor’s drive to the chain or belt.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
       slot: 'safety-sensors',
       kind: 'critical',
       name: 'Safety sensors',
