@@ -1,9 +1,10 @@
-/** Who made a Kenmore appliance, by the first three digits of its model. */
+/** Who made a Kenmore unit, by the first three digits of its model. */
 export const KENMORE_MAKERS: Record<string, string> = {
   106: 'Whirlpool',
   110: 'Whirlpool',
   596: 'Whirlpool',
   665: 'Whirlpool',
+  153: 'A. O. Smith',
   253: 'Electrolux',
   417: 'Electrolux',
   587: 'Electrolux',
