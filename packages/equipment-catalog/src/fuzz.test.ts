@@ -10,13 +10,13 @@ import {
 } from '../../../Data/test/fuzz';
 
 import { SERIAL_FORMAT_FACTS } from './facts/serials/formats';
+import { findFaultCode } from './fault-codes';
 import {
   BRANDS,
   decodeCapacity,
   decodeSerial,
   findBrandsInText,
   findEquipmentType,
-  findFaultCode,
   findFits,
   findModelFamilies,
   findPart,

@@ -24,7 +24,6 @@ export {
 export type { PartKind } from './facts/shapes';
 export { SERIAL_KINDS, type SerialKind } from './facts/shapes';
 export type { Source, SourceStrength } from './facts/sources';
-export { type FaultCode, faultCodes, findFaultCode } from './fault-codes';
 export { type CatalogPart, findFits, findPart, type Fit } from './fits';
 export {
   type MaintenanceTask,

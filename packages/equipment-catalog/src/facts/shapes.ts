@@ -130,10 +130,3 @@ export type LifeFact = [
   maxYears: number,
   source: SourceId,
 ];
-
-export interface FaultTableFact {
-  brands: string[];
-  type: string;
-  source: SourceId;
-  codes: [code: string, meaning: string, slot?: string][];
-}

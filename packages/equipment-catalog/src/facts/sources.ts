@@ -254,59 +254,6 @@ const SOURCES = {
     'Home appliances blog',
     'http://hi-appliances.blogspot.com/2009/05/home-appliances-how-long-do-they-last.html',
   ],
-  carrierManual: ['maker', 'Carrier 59TP6A manual, page 89'],
-  carrierCodes: [
-    'trade',
-    'Adrian HVAC',
-    'https://adrianhvac.ca/furnace-error-code/',
-  ],
-  goodmanManual: [
-    'maker',
-    'Goodman furnace manual',
-    'http://homeappliance.manualsonline.com/manuals/mfg/goodman_mfg_co_lp/gasfired_warm_air_furnace.html?p=43',
-  ],
-  goodmanCodes: [
-    'trade',
-    'FurnacePrices.ca',
-    'https://www.furnaceprices.ca/table/goodman-furnace-error-codes/',
-  ],
-  traneManual: [
-    'maker',
-    'Trane furnace manual',
-    'https://manualshive.com/en/manual/trane/adh1b040a9h21b/1149947?page=36',
-  ],
-  traneCodes: [
-    'trade',
-    'Furnace Reviews',
-    'http://www.furnacereviews.net/trane-furnace-diagnostic-codes.html',
-  ],
-  lennoxManual: [
-    'maker',
-    'Lennox furnace manual',
-    'https://manualsdump.com/amp/en/manuals/39576/27',
-  ],
-  rinnaiManual: [
-    'maker',
-    'Rinnai troubleshooting manual',
-    'https://manualmachine.com/rinnai/bypassservo/20437473-troubleshooting-manual',
-  ],
-  rinnaiCodes: [
-    'weak',
-    'Fix It Fast',
-    'https://fix-it-fast-ai.madethis.ai/fixes/rinnai-tankless-water-heater-error-codes',
-  ],
-  navienCodes: ['weak', 'ErrBase', 'https://errbase.com/navien/waterheater'],
-  washerCodes: [
-    'trade',
-    'Barton Appliance Repair',
-    'https://bartonappliancerepair.com/lg-samsung-washing-machine-error-codes/',
-  ],
-  maytagManual: ['maker', 'Maytag technical manual W11663204'],
-  boschCodes: [
-    'trade',
-    'FixitBay',
-    'https://fixitbay.net/blog/bosch-dishwasher-error-codes',
-  ],
 } satisfies Record<string, SourceFact>;
 
 export type SourceId = keyof typeof SOURCES;

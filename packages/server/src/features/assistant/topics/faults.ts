@@ -1,5 +1,8 @@
 import { NUMBER_WORDS } from '@home-equipment/data/words';
-import { faultCodes, findFaultCode } from '@home-equipment/equipment-catalog';
+import {
+  faultCodes,
+  findFaultCode,
+} from '@home-equipment/equipment-catalog/fault-codes';
 
 import { about, type Finding, type Question, type Topic } from '../reply';
 import { askedIn, typeOf } from '../subject';
