@@ -1,3 +1,5 @@
+import { UPKEEP_SOURCES } from './tasks/sources';
+
 /**
  * maker: the maker's own document or a government notice. trade: inspectors, retailers and repairers.
  * weak: a forum post or a page that may be machine-written. general: common knowledge, with no page consulted.
@@ -10,9 +12,14 @@ export interface Source {
   url?: string;
 }
 
-type SourceFact = [strength: SourceStrength, title: string, url?: string];
+type SourceFact = readonly [
+  strength: SourceStrength,
+  title: string,
+  url?: string,
+];
 
 const SOURCES = {
+  ...UPKEEP_SOURCES,
   general: ['general', 'General knowledge'],
   energyStar: ['maker', 'ENERGY STAR certified product lists'],
   cecInverters: ['maker', 'California Energy Commission inverter list, 2019'],

@@ -97,4 +97,84 @@ export const HVAC_TASKS: TaskFact[] = [
     statedBy: 'Aprilaire',
     source: 'aprilaireHumidifiers',
   },
+  {
+    types: ['boiler'],
+    key: 'heating-check',
+    title: 'Have it checked before the heating season',
+    howTo:
+      'Book a heating technician for early autumn. Ask them to check the burner, the flue, the water pressure, the relief valve and the expansion tank.',
+    intervalDays: 365,
+    months: [9],
+    source: 'inspectorChores',
+  },
+  {
+    types: ['geothermal-heat-pump'],
+    key: 'heating-check',
+    title: 'Have it checked before the heating season',
+    howTo:
+      'Book a technician for early autumn. Ask them to check the ground loop’s pressure and antifreeze, the coil and the condensate drain.',
+    intervalDays: 365,
+    months: [9],
+    source: 'inspectorChores',
+  },
+  {
+    types: ['mini-split'],
+    key: 'clean-filter',
+    title: 'Clean the filters',
+    howTo:
+      'Switch it off, open the front and slide out the mesh filter. Vacuum it, or wash it in lukewarm water, and let it dry fully before it goes back.',
+    intervalDays: 30,
+    slot: 'washable-filter',
+    source: 'miniSplitCare',
+  },
+  {
+    types: ['room-air-conditioner'],
+    key: 'clean-filter',
+    title: 'Clean the filter',
+    howTo:
+      'Switch it off, open the front and slide out the mesh filter. Vacuum it, or wash it in lukewarm water, and let it dry fully before it goes back.',
+    intervalDays: 90,
+    slot: 'washable-filter',
+    source: 'coolingFilters',
+  },
+  {
+    types: ['ventilator'],
+    key: 'clean-filter',
+    title: 'Clean the filters and the outside intake',
+    howTo:
+      'Unplug the unit. Vacuum the filters, wash them in mild soapy water and let them dry. Wipe the drain tray, and clear the intake hood outside.',
+    intervalDays: 90,
+    slot: 'air-filter',
+    source: 'ventilatorCare',
+  },
+  {
+    types: ['ventilator'],
+    key: 'clean-core',
+    title: 'Clean the core',
+    howTo:
+      'Unplug the unit and slide the core out. Vacuum it. Soak it only if the manual allows: water ruins a paper core. Put it back the same way up.',
+    intervalDays: 365,
+    slot: 'core',
+    source: 'ventilatorCare',
+  },
+  {
+    types: ['fireplace', 'wood-stove'],
+    key: 'chimney-check',
+    title: 'Have it and its chimney or vent inspected',
+    howTo:
+      'Book a certified sweep or hearth technician before the first fire. Ask them to check the flue for deposits, nests and cracks, and to sweep it if needed.',
+    intervalDays: 365,
+    months: [9],
+    source: 'chimneyCheck',
+  },
+  {
+    types: ['dehumidifier'],
+    key: 'clean-filter',
+    title: 'Clean the filter',
+    howTo:
+      'Unplug it and slide out the mesh filter. Vacuum or rinse it, and let it dry before it goes back. Wash the bucket too, or check the drain hose.',
+    intervalDays: 28,
+    slot: 'washable-filter',
+    source: 'dehumidifierCare',
+  },
 ];

@@ -53,4 +53,112 @@ export const PLUMBING_TASKS: TaskFact[] = [
     statedBy: 'Rinnai',
     source: 'hotWaterMath',
   },
+  {
+    types: ['sump-pump'],
+    key: 'test-pump',
+    title: 'Test the pump',
+    howTo:
+      'Pour a bucket of water slowly into the pit. The float should rise freely, and the pump should start, empty the pit and stop. Check outside that the water runs away from the house.',
+    intervalDays: 90,
+    source: 'sumpCare',
+  },
+  {
+    types: ['sump-pump'],
+    key: 'clean-pit',
+    title: 'Clean the pump and pit',
+    howTo:
+      'Unplug the pump, and any backup. Lift it out, rinse its inlet and scoop the silt from the pit. Put it back, plug it in and test it with a bucket of water.',
+    intervalDays: 365,
+    source: 'sumpCare',
+  },
+  {
+    types: ['water-softener'],
+    key: 'check-salt',
+    title: 'Check the salt',
+    howTo:
+      'Lift the brine tank’s lid, and add salt if it is less than half full. Prod with a broom handle to break any crust that hides a gap below.',
+    intervalDays: 30,
+    source: 'softenerSalt',
+  },
+  {
+    types: ['water-softener'],
+    key: 'clean-brine-tank',
+    title: 'Clean the brine tank',
+    howTo:
+      'Let the salt run low, then set the valve to bypass and unplug it. Empty the tank away from plants, scrub it with soapy water and rinse. Refill it, leave bypass and start a regeneration.',
+    intervalDays: 365,
+    source: 'softenerTank',
+  },
+  {
+    types: ['water-filter'],
+    key: 'replace-water-filter',
+    title: 'Replace the cartridge',
+    howTo:
+      'Close the water valve and release the pressure. Unscrew the housing over a bucket, wash it and fit the new cartridge, with the O-ring seated. Open the valve slowly, flush and look for drips.',
+    intervalDays: 180,
+    slot: 'water-filter',
+    replacesPart: true,
+    source: 'houseFilters',
+  },
+  {
+    types: ['reverse-osmosis'],
+    key: 'replace-water-filter',
+    title: 'Replace the sediment and carbon filters',
+    howTo:
+      'Close the feed and tank valves, and open the tap to release the pressure. Swap each cartridge with clean hands. Look for drips, and throw away the first tankful.',
+    intervalDays: 365,
+    slot: 'water-filter',
+    replacesPart: true,
+    source: 'osmosisFilters',
+  },
+  {
+    types: ['reverse-osmosis'],
+    key: 'replace-membrane',
+    title: 'Replace the membrane',
+    howTo:
+      'Close the feed and tank valves, and open the tap. Pull the old membrane from its housing, and push the new one in the same way round. Flush it as its instructions say before you drink.',
+    intervalDays: 1095,
+    slot: 'membrane',
+    replacesPart: true,
+    source: 'osmosisFilters',
+  },
+  {
+    types: ['uv-purifier'],
+    key: 'replace-lamp',
+    title: 'Replace the lamp',
+    howTo:
+      'It weakens long before it goes dark. Unplug the unit, close the water and let it cool. Hold the new lamp by its ends, and reset the timer. Never look at a lit lamp.',
+    intervalDays: 365,
+    slot: 'lamp',
+    replacesPart: true,
+    source: 'houseFilters',
+  },
+  {
+    types: ['well-pump'],
+    key: 'well-check',
+    title: 'Have the well checked and its water tested',
+    howTo:
+      'Book a licensed well contractor. Ask for a flow test, a check of the pump, pressure tank and switch, and a laboratory test for coliform bacteria and nitrates.',
+    intervalDays: 365,
+    months: [4],
+    source: 'wellCheck',
+  },
+  {
+    types: ['septic-system'],
+    key: 'inspect-and-pump',
+    title: 'Have the tank inspected, and pumped if needed',
+    howTo:
+      'Book a septic contractor to measure the sludge and check the baffles and drain field. A system with pumps or floats needs this yearly. Never lean into or enter the tank.',
+    intervalDays: 1095,
+    source: 'septicCare',
+  },
+  {
+    types: ['garbage-disposal'],
+    key: 'clean-disposal',
+    title: 'Clean the disposal',
+    howTo:
+      'Grind a tray of ice cubes with the water running, then flush with baking soda and hot water. Unplug it before you wipe under the splash guard, and keep your hand out of the chamber.',
+    intervalDays: 30,
+    source: 'monthlyChores',
+  },
 ];

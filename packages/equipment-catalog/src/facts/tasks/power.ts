@@ -33,4 +33,56 @@ export const POWER_TASKS: TaskFact[] = [
     statedBy: 'Generac',
     source: 'generacManual',
   },
+  {
+    types: ['electrical-panel'],
+    key: 'test-ground-fault',
+    title: 'Test the ground-fault breakers and outlets',
+    howTo:
+      'Press Test on each breaker and outlet that has the button: the power should go off. Then reset it. Call an electrician for any that does not trip. Leave the panel’s inner cover on.',
+    intervalDays: 30,
+    source: 'monthlyChores',
+  },
+  {
+    types: ['standby-generator'],
+    key: 'replace-air-filter',
+    title: 'Replace the air filter (or after 400 running hours)',
+    howTo:
+      'Shut the generator down as its manual says, and let it cool. Open the air box, wipe it out and fit the new filter. Set it back to Auto.',
+    intervalDays: 1460,
+    slot: 'engine-air-filter',
+    replacesPart: true,
+    statedBy: 'Generac',
+    source: 'generacSchedule',
+  },
+  {
+    types: ['standby-generator'],
+    key: 'replace-spark-plugs',
+    title: 'Replace the spark plugs (or after 400 running hours)',
+    howTo:
+      'Shut the generator down as its manual says, and let it cool. Set each new plug’s gap and tighten it to the manual’s figures. Ask a dealer whether the valves need adjusting too. Set it back to Auto.',
+    intervalDays: 1460,
+    slot: 'spark-plug',
+    replacesPart: true,
+    statedBy: 'Generac',
+    source: 'generacSchedule',
+  },
+  {
+    types: ['portable-generator'],
+    key: 'test-run',
+    title: 'Run it before the storm season',
+    howTo:
+      'Take it outdoors, far from doors and windows: its exhaust kills. Check the oil, start it on fresh fuel, and run a lamp or heater from it. Let it cool before you refuel or store it.',
+    intervalDays: 365,
+    months: [10],
+    source: 'inspectorChores',
+  },
+  {
+    types: ['solar-panel'],
+    key: 'check-panels',
+    title: 'Look the panels over',
+    howTo:
+      'From the ground, look for dirt, leaves, cracks, loose cables and new shade. If they are dirty, hose them early in the morning, as cold water can crack hot glass. Leave roof work to an installer.',
+    intervalDays: 180,
+    source: 'solarCare',
+  },
 ];
