@@ -1,3 +1,4 @@
+import { findInvoiceParts } from './manual/find-invoice-parts';
 import { findManualParts } from './manual/find-manual-parts';
 import { readPages } from './manual/read-pages';
 import { readPartLabel } from './part-label/read-part-label';
@@ -14,4 +15,4 @@ export const documentTasks = {
 };
 
 /** Background work, which gives way to scans. */
-export const indexingTasks = { readPages, findManualParts };
+export const indexingTasks = { readPages, findManualParts, findInvoiceParts };

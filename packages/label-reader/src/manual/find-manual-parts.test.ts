@@ -82,7 +82,7 @@ test("per-model columns give only the asset's own numbers", async () => {
   ]);
   expect((await find(content)).parts.map(part => part.description)).toEqual([
     'Blower motor (for GF80-060)',
-    'Gas valve (for GF80-060, GF80-100)',
+    'Gas valve',
     'Blower motor (for GF80-100)',
   ]);
 });
@@ -112,6 +112,20 @@ test.each([
   ['The replacement filter is model WFR1XD1.', ['WFR1XD1']],
   ['Spark plug: Acme BRX6ES', ['BRX6ES']],
   ['Wick number: Acme 41125, Best Heat BH-245.', ['41125', 'BH-245']],
+  ['Replace the cam assembly (CO-206/402900).', ['CO-206', '402900']],
+  ['Use replacement cartridge: QT9000P or QT9000PC', ['QT9000P', 'QT9000PC']],
+  ['Order a new water filter, model XQWF.', ['XQWF']],
+  ['Replace the water panel with Part No. 35.', ['35']],
+  ['Use Champion RC14YC spark plug or equivalent.', ['RC14YC']],
+  ['Check the spark plug.\nType: NGK BPR4ES or equivalent', ['BPR4ES']],
+  ['Fit a spark plug (Acme part No. 66 132 01-S).', ['66 132 01-S']],
+  [
+    'Use kit #20464501NG (medium) or #20464502NG (large).',
+    ['20464501NG', '20464502NG'],
+  ],
+  ['REPLACE THE FILTER WHEN DIRTY. FILTER MODEL SHOWN.', []],
+  ['Use PVC pipe D1785 that meets ASTM standards.', []],
+  ['Tighten the screw M8X16 and the fuse T3.15AL250V.', []],
   ['For pump model SP5510X15, set switch SW1001 to on.', []],
   ['See the pump manual, part no. 5520-114.', []],
   ['Blower P/N 440-01-4021 Rev. C', []],

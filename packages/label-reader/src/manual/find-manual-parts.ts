@@ -1,21 +1,19 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { countBy, memoize, uniq, uniqBy } from 'es-toolkit';
 
-import { findFilterSizes } from '../part-label/filter-size';
+import { findPart, plainKey } from '@home-equipment/equipment-catalog';
 
-import { findIntervals, type ManualInterval } from './intervals';
-import { type Mention, type PageText, sentencesOf } from './page-text';
-import { kindOf, type PartKind } from './part-words';
+import { type ManualFindings, sizesOn, toParts } from './findings';
+import { findIntervals } from './intervals';
+import { coverModels, coverSeries, findWrittenFor, type Unit } from './models';
+import type { Mention, PageText } from './page-text';
+import { isConsumable, isDistinctCode, shapeOf, trimCode } from './part-words';
 import { findProseParts } from './prose-parts';
-import { findTableParts } from './table-parts';
-
-export interface ManualFindings {
-  parts: (Mention & { kind: PartKind })[];
-  filterSizes: { size: string; page: number }[];
-  intervals: ManualInterval[];
-}
+import { sentencesOf } from './sentences';
+import { findTableParts, forModel, type Listed } from './table-parts';
 
 const MIN_RUNNING_PAGES = 4;
 const PAGES_TO_COMPARE = 30;
+const MIN_NUMBERS_OF_A_FORMAT = 2;
 
 /** A head or foot has its number at the same height on page after page, or on every other one. */
 function isRunningHead(number: string, pages: PageText[]): boolean {
@@ -33,75 +31,110 @@ function isRunningHead(number: string, pages: PageText[]): boolean {
   );
 }
 
-function firstOfEach<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-): Item[] {
-  const seen = new Set<string>();
-  return items.filter(item => !seen.has(keyOf(item)) && seen.add(keyOf(item)));
+/** Tells the numbers that have a part's shape and are none: the manual's own, its models', and standards. */
+function otherNumberTest(
+  pages: PageText[],
+  model: string,
+): (mention: Mention) => boolean {
+  // An odd step takes in both left and right pages.
+  const step = Math.floor(pages.length / PAGES_TO_COMPARE) | 1;
+  const compared = pages.filter((_, index) => index % step === 0);
+  const isInHead = memoize((number: string) => isRunningHead(number, compared));
+  const cover = pages.length > 2 && pages[0]!.page === 1 ? pages[0] : undefined;
+  const models = new Set(
+    [model, ...(cover ? coverModels(cover) : [])].map(plainKey),
+  );
+  const series = cover ? coverSeries(cover) : [];
+  const onCover = new Set(cover?.text.split(/\s+/).map(trimCode));
+  const citesAstm = pages.some(({ text }) => text.includes('ASTM'));
+  return ({ partNumber, evidence }) => {
+    const key = plainKey(partNumber);
+    return (
+      models.has(key) ||
+      onCover.has(partNumber) ||
+      (evidence !== 'captioned' &&
+        (series.some(start => key.startsWith(start)) ||
+          (citesAstm && /^[A-F]\d{3,4}$/.test(key)))) ||
+      isInHead(partNumber)
+    );
+  };
+}
+
+/** Tells whether the catalogue has a number, or the manual's surer numbers have its format. */
+function familiarityTest(mentions: Mention[]): (mention: Mention) => boolean {
+  // Plain digits are a format only together with how they start.
+  const formatOf = (number: string): string =>
+    shapeOf(number) + (/[A-Z]/.test(number) ? '' : number.slice(0, 2));
+  const surer = mentions.filter(({ evidence }) => evidence !== 'near');
+  const formats = countBy(
+    uniq(surer.map(({ partNumber }) => partNumber)),
+    formatOf,
+  );
+  return ({ partNumber, evidence }) =>
+    evidence !== 'near' ||
+    (isDistinctCode(partNumber) &&
+      (formats[formatOf(partNumber)] ?? 0) >= MIN_NUMBERS_OF_A_FORMAT) ||
+    (/[A-Z]|.{6}/.test(partNumber) && Boolean(findPart(partNumber)));
+}
+
+/** Read as sentences, a table would bring back the other models' numbers, and give numbers the next row's name. */
+function outsideTables(
+  prose: Mention[],
+  { runs }: PageText,
+  listed: Set<string>,
+): Mention[] {
+  const cells = new Set(runs.map(([text]) => text));
+  // A list of specifications is no table of parts, but gives the filters and plugs.
+  const isSpecified = ({ evidence, description }: Mention): boolean =>
+    listed.size === 0 &&
+    (evidence === 'captioned' || isConsumable(description));
+  return prose.filter(
+    one =>
+      !listed.has(one.partNumber) &&
+      (!cells.has(one.partNumber) || isSpecified(one)),
+  );
 }
 
 /** What a manual offers for an asset's blueprint. Every number is as printed on the page that it names. */
 export async function findManualParts({
   pages,
-  model,
-}: {
-  pages: PageText[];
-  model?: string | null;
-}): Promise<ManualFindings> {
-  const found: Omit<ManualFindings, 'parts'> = {
-    filterSizes: [],
-    intervals: [],
-  };
-  const inTables: Mention[][] = [];
-  const inProse: Mention[] = [];
-  for (const page of pages) {
-    const table = findTableParts(page, Boolean(inTables.at(-1)?.length), model);
-    const sentences = sentencesOf(page.text);
-    inTables.push(table);
-    // Read as sentences, a table would bring back the other models' numbers.
-    const outsideTable = sentences.filter(
-      sentence =>
-        !table.some(({ partNumber }) => sentence.includes(partNumber)),
+  ...unit
+}: Unit & { pages: PageText[] }): Promise<ManualFindings> {
+  const isOther = otherNumberTest(pages, unit.model ?? '');
+  const sentences = pages.map(sentencesOf);
+  const tables: Listed[][] = [];
+  const prose: Mention[] = [];
+  let listed = new Set<string>();
+  for (const [at, page] of pages.entries()) {
+    const table = findTableParts(page, listed.size > 2).filter(
+      one => !isOther(one),
     );
-    const isCell = (number: string): boolean =>
-      table.length > 0 && page.runs.some(([text]) => text === number);
-    inProse.push(
-      ...findProseParts(outsideTable, page.page).filter(
-        ({ partNumber }) => !isCell(partNumber),
-      ),
+    listed = new Set(
+      table.filter(one => one.evidence !== 'near').map(one => one.partNumber),
     );
-    found.intervals.push(...findIntervals(sentences, page.page));
-    if (/filter/i.test(page.text))
-      found.filterSizes.push(
-        ...findFilterSizes(page.text).map(size => ({ size, page: page.page })),
-      );
+    tables.push(table);
+    prose.push(
+      ...outsideTables(
+        findProseParts(sentences[at]!, page.page),
+        page,
+        listed,
+      ).filter(one => !isOther(one)),
+    );
   }
-  const cover = pages.length > 2 ? pages[0] : undefined;
-  // An odd step takes in both left and right pages.
-  const step = Math.floor(pages.length / PAGES_TO_COMPARE) | 1;
-  const compared = pages.filter((_, index) => index % step === 0);
-  const isOwnNumber = ({ partNumber }: Mention): boolean =>
-    plainKey(partNumber) === plainKey(model ?? '') ||
-    isRunningHead(partNumber, compared);
-  // A cover carries the manual's number and the models', in the shapes that part numbers have.
-  const offCover = inProse.filter(
-    ({ partNumber }) => !(cover?.page === 1 && cover.text.includes(partNumber)),
-  );
-  const parts = firstOfEach(
-    [...inTables.flat(), ...offCover],
-    ({ partNumber }) => plainKey(partNumber),
-  )
-    .filter(mention => !isOwnNumber(mention))
-    .map(({ partNumber, description, page }) => ({
-      partNumber,
-      description: description || 'Replacement part',
-      kind: kindOf(description),
-      page,
-    }));
+  const isFamiliar = familiarityTest([...tables.flat(), ...prose]);
+  const writtenFor = findWrittenFor(pages, unit);
   return {
-    parts: parts.sort((a, b) => a.page - b.page),
-    filterSizes: firstOfEach(found.filterSizes, ({ size }) => size),
-    intervals: firstOfEach(found.intervals, ({ title }) => title),
+    parts: toParts([
+      ...tables.flatMap(table =>
+        forModel(table.filter(isFamiliar), unit.model),
+      ),
+      ...prose.filter(isFamiliar),
+    ]),
+    filterSizes: sizesOn(pages),
+    intervals: uniqBy(
+      pages.flatMap(({ page }, at) => findIntervals(sentences[at]!, page)),
+      ({ title }) => title,
+    ),
+    ...(writtenFor && { writtenFor }),
   };
 }

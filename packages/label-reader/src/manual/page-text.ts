@@ -1,3 +1,5 @@
+import type { TextRun } from '../pdf/text-run';
+
 export interface PageText {
   /** From 1. */
   page: number;
@@ -13,32 +15,20 @@ export interface Mention {
   partNumber: string;
   description: string;
   page: number;
+  /** Whose number it is, where the page says. */
+  maker?: string;
+  /** The page says that it is no longer sold. */
+  discontinued?: boolean;
+  /** The page calls it a part number; or gives it to a part by name; or only has a part's name near it. */
+  evidence: 'captioned' | 'named' | 'near';
 }
 
-const SENTENCE_END =
-  /(?<!\b(?:nos?|pt|cat|ref|figs?|mr|in|assy|approx))[.!?]\s+(?=[A-Z(\d])|[•■●▪]/i;
-const HEADING = /^(?:[A-Z][\w/&'-]*:? ?){1,4}$/;
-
-/** Lines joined into sentences. A heading stands by itself, and so does a short line before a capital. */
-export function sentencesOf(text: string): string[] {
-  const lines = text.split('\n').map(line => line.trim());
-  const joined = lines.map((line, i) => {
-    const next = lines[i + 1] ?? '';
-    if (/[a-z]-$/i.test(line) && /^[a-z]{2}/i.test(next))
-      return line.slice(0, -1);
-    const isOpen = /(?:[,#(]|\b(?:no\.|or|and|number|part|p\/n|pn:?))$/i.test(
-      line,
-    );
-    const standsAlone =
-      line.length < 40 &&
-      !isOpen &&
-      (/^[A-Z][a-z]/.test(next) ||
-        (HEADING.test(line) && /^[A-Z]+ /.test(next)));
-    return line + (standsAlone ? ' • ' : ' ');
-  });
-  return joined
-    .join('')
-    .split(SENTENCE_END)
-    .map(sentence => sentence.trim())
-    .filter(Boolean);
+export function textRunsOf({ runs }: PageText): TextRun[] {
+  return runs.map(([text, x, y, width, height]) => ({
+    text,
+    x,
+    y,
+    width,
+    height,
+  }));
 }

@@ -1,114 +1,174 @@
-import { groupRows, overlap, rowText, type TextRun } from '../pdf/text-run';
+import { groupRows, overlap, type TextRun } from '../pdf/text-run';
 
-import type { PageText } from './page-text';
-import { isDistinctCode, namesPart, trimCode } from './part-words';
+import { type PageText, textRunsOf } from './page-text';
+import {
+  isCode,
+  isLettersCode,
+  kindOf,
+  namesPart,
+  trimCode,
+} from './part-words';
 
 export type Row = TextRun[];
 
-export interface Column extends TextRun {
-  /** The first row under the heading. */
-  firstRow: number;
-  /** The heading, where it names the models that the column is for. */
-  model?: string;
-  /** The side on which descriptions stand, where a heading shows it. */
-  side?: 'left' | 'right';
-  /** The heading of a column that gives each row's models. */
-  modelColumn?: TextRun;
+/** A number in its place on the page. */
+export interface Entry extends TextRun {
+  row: number;
+  /** The cell that it opens, closes or fills. */
+  cell: TextRun;
 }
 
-const NAME_HEADING = /descri|part ?name|^(?:name|component|accessory)$/i;
-export const MIN_UNHEADED_ROWS = 3;
-
-function slice(run: TextRun, start: number, text: string): TextRun {
-  const charWidth = run.width / run.text.length;
-  return {
-    ...run,
-    text,
-    x: run.x + start * charWidth,
-    width: text.length * charWidth,
-  };
+/** Numbers that stand under one another. */
+export interface Column {
+  entries: Entry[];
+  /** The short cells over the first number, the nearest first. */
+  above: Entry[];
 }
+
+export const NAME_HEADING =
+  /descri|designation|part ?name|^(?:name|component|accessory|item name)$/i;
+export const NUMBER_HEADING =
+  /\b(?:part|kit|order(?:ing)?|re-?order|catalog(?:ue)?|cat|stock|spare|service|article|art|material|BOM|item|product|OEM|ref(?:erence)?|replacement)s?\.?[ -]?(?:n[or0°]s?\b\.?|numbers?|num\b|#|codes?)|\bP\/N\b|^(?:part|PN|SKU|code|number|article)$/i;
+const MAX_ROWS_WITHOUT_NUMBER = 14;
+const MAX_HEADING = 48;
+const SPACED_DIGITS = /^\d{2,4}(?: \d{2,4}){2,3}$/;
 
 export function piecesOf(run: TextRun, pattern: RegExp): TextRun[] {
-  return [...run.text.matchAll(pattern)].map(match =>
-    slice(run, match.index, match[0]),
-  );
+  const charWidth = run.width / run.text.length;
+  return [...run.text.matchAll(pattern)].map(({ index, 0: text }) => ({
+    ...run,
+    text,
+    x: run.x + index * charWidth,
+    width: text.length * charWidth,
+  }));
 }
 
 /** Dot leaders part cells as gaps do. */
-export function rowsOf({ runs }: PageText): Row[] {
+export function rowsOf(page: PageText): Row[] {
   return groupRows(
-    runs.flatMap(([text, x, y, width, height]) =>
-      piecesOf(
-        { text, x, y, width, height },
-        /[^\s.](?:(?!\.{2}|(?: \.){2}).)*/g,
-      ),
+    textRunsOf(page).flatMap(run =>
+      piecesOf(run, /(?:[^\s.]|(?<!\S)\.(?=\d))(?:(?!\.{2}|(?: \.){2}).)*/g),
     ),
   );
 }
 
-export function headedColumns(rows: Row[], numberHeading: RegExp): Column[] {
-  return rows.flatMap((row, index): Column[] => {
-    const near = rows.slice(Math.max(0, index - 1), index + 2).flat();
-    const names = near.filter(
-      cell => cell.text.length < 40 && NAME_HEADING.test(cell.text),
-    );
-    const modelColumn = row.find(cell =>
-      /^(?:for |fits |used on )?models?\b.{0,8}$/i.test(cell.text),
-    );
-    const toColumn = (heading: TextRun): Column => {
-      // In two tables side by side, each has its columns in the order of the first.
-      const name = names.toSorted((a, b) => a.x - b.x)[0];
-      const first =
-        row.find(cell => cell.text.search(numberHeading) >= 0) ?? heading;
-      return {
-        ...heading,
-        firstRow: index + 1,
-        modelColumn,
-        side: name && (name.x < first.x ? 'left' : 'right'),
-      };
-    };
-    const models = row.filter(
-      cell => /\d/.test(cell.text) && cell.text.length < 24,
-    );
-    const isModelRow =
-      models.length > 1 &&
-      names.length > 0 &&
-      row.every(cell => models.includes(cell) || !namesPart(cell.text)) &&
-      (row.some(cell => names.includes(cell)) || row.length === models.length);
-    if (
-      isModelRow &&
-      /part|kit|accessor/i.test(
-        rowText(rows.slice(Math.max(0, index - 4), index + 1).flat()),
-      )
-    ) {
-      return models.map(cell => ({ ...toColumn(cell), model: cell.text }));
-    }
-    return row
-      .filter(
-        cell =>
-          (cell.text.length < 28 || NAME_HEADING.test(cell.text)) &&
-          !/\d{3}/.test(cell.text),
-      )
-      .flatMap(cell => piecesOf(cell, numberHeading))
-      .map(toColumn);
-  });
+/** A cell's first and last word, past an item's number or a remark in brackets. In a cell of numbers, all of them. */
+function numbersIn(cell: TextRun): TextRun[] {
+  if (SPACED_DIGITS.test(cell.text)) return [cell];
+  const words = piecesOf(cell, /\([^)]{0,12}\)$|\S+/g)
+    .filter((word, at) => !(at > 0 && /^\(.{0,4}\)$/.test(word.text)))
+    .map(word => ({ ...word, text: trimCode(word.text) }));
+  const codes = words.filter(word => isCode(word.text));
+  const first = /^\d{1,3}$/.test(words[0]?.text ?? '') ? words[1] : words[0];
+  return codes.length >= words.length - 1
+    ? codes
+    : codes.filter(word => word === first || word === words.at(-1));
 }
 
-/** Numbers that line up under no heading, as on a list's second page. */
-export function unheadedColumns(rows: Row[]): Column[] {
-  const numbers = rows.flatMap((row, firstRow) =>
-    row
-      .flatMap(cell => piecesOf(cell, /^\S+|\S+$/g))
-      .filter(word => isDistinctCode(trimCode(word.text)))
-      .map(word => ({ ...word, firstRow })),
+/** A row such as "Description, GF80-060, GF80-100", whose numbers are models. */
+function isHeadingRow(rows: Row[], index: number): boolean {
+  const row = rows[index]!;
+  const isNameHeading = ({ text }: TextRun): boolean =>
+    text.length < 24 && NAME_HEADING.test(text);
+  return (
+    row.some(isNameHeading) ||
+    (row.length > 1 &&
+      row.every(({ text }) => /\d/.test(text) && !namesPart(text)) &&
+      [rows[index - 1], rows[index + 1]].some(
+        near => near?.length === 1 && isNameHeading(near[0]!),
+      ))
   );
-  return numbers.filter((number, i) => {
-    const inLine = (other: TextRun): boolean =>
-      overlap(number, other) > number.width / 2;
-    return (
-      numbers.findIndex(inLine) === i &&
-      numbers.filter(inLine).length >= MIN_UNHEADED_ROWS
+}
+
+function cellsAbove(rows: Row[], entry: Entry, from: number): Entry[] {
+  const reach = {
+    x: entry.x - entry.height / 2,
+    width: entry.width + entry.height,
+  };
+  return rows
+    .slice(from, entry.row)
+    .flatMap((row, offset) =>
+      row
+        .filter(
+          cell =>
+            overlap(cell, reach) > 0 &&
+            (cell.text.length <= MAX_HEADING || NAME_HEADING.test(cell.text)),
+        )
+        .map(cell => ({ ...cell, cell, row: from + offset })),
+    )
+    .reverse();
+}
+
+export function columnsOf(rows: Row[]): Column[] {
+  const columns: Column[] = [];
+  let open: Column[] = [];
+  rows.forEach((cells, row) => {
+    const isHeading = isHeadingRow(rows, row);
+    const headings = cells.filter(
+      ({ text }) =>
+        isHeading || (text.length <= MAX_HEADING && isNumberHeading(text)),
     );
+    open = open.filter(({ entries }) => {
+      const last = entries.at(-1)!;
+      return (
+        row - last.row <= MAX_ROWS_WITHOUT_NUMBER &&
+        !headings.some(heading => overlap(heading, last) > 0)
+      );
+    });
+    for (const cell of isHeading ? [] : cells) {
+      for (const number of numbersIn(cell)) {
+        const entry = { ...number, row, cell };
+        const column = open.find(({ entries }) => {
+          const last = entries.at(-1)!;
+          return (
+            last.row < row &&
+            overlap(last, entry) > Math.min(last.width, entry.width) / 3
+          );
+        });
+        if (column) column.entries.push(entry);
+        else {
+          const from = Math.max(0, row - MAX_ROWS_WITHOUT_NUMBER);
+          open.push({ entries: [entry], above: cellsAbove(rows, entry, from) });
+          columns.push(open.at(-1)!);
+        }
+      }
+    }
   });
+  return columns;
+}
+
+/** Under a heading, cells such as "MWF" or "BAYHANG" that line up with the numbers are numbers too. */
+export function withLettersCodes(
+  rows: Row[],
+  column: Column,
+  from: number,
+): Column {
+  const first = column.entries[0]!;
+  const to = column.entries.at(-1)!.row + 2;
+  const lettered = rows
+    .slice(from, to)
+    .flatMap((cells, offset) =>
+      cells
+        .filter(
+          cell =>
+            cells.length > 1 &&
+            isLettersCode(cell.text) &&
+            overlap(cell, first) > Math.min(cell.width, first.width) / 2,
+        )
+        .map(cell => ({ ...cell, cell, row: from + offset })),
+    );
+  const all = [...column.entries, ...lettered];
+  const isAkin = (entry: Entry): boolean =>
+    all.some(
+      other => other !== entry && other.text.startsWith(entry.text.slice(0, 3)),
+    ) || rows[entry.row]!.some(({ text }) => kindOf(text) === 'filter');
+  return {
+    ...column,
+    entries: [...column.entries, ...lettered.filter(isAkin)],
+  };
+}
+
+/** With a number in it, "Part no. 4021" is a caption and heads nothing. */
+export function isNumberHeading(text: string): boolean {
+  return NUMBER_HEADING.test(text) && !/\d{3}/.test(text);
 }

@@ -1,124 +1,203 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { countBy, groupBy } from 'es-toolkit';
 
-import { overlap, rowText, type TextRun } from '../pdf/text-run';
+import { overlap, rowText } from '../pdf/text-run';
 
+import { fitsModel } from './models';
 import type { Mention, PageText } from './page-text';
-import { isCode, isDistinctCode, namesPart, trimCode } from './part-words';
+import {
+  isCode,
+  isDistinctCode,
+  namesPart,
+  shapeOf,
+  splitPair,
+} from './part-words';
+import { DISCONTINUED, isPartName, namesOf, tidyName } from './row-names';
 import {
   type Column,
-  headedColumns,
-  MIN_UNHEADED_ROWS,
-  piecesOf,
+  columnsOf,
+  type Entry,
+  isNumberHeading,
+  NAME_HEADING,
   type Row,
   rowsOf,
-  unheadedColumns,
+  withLettersCodes,
 } from './table-columns';
 
-type Listed = Mention & { model?: string };
-
-const NUMBER_HEADING =
-  /(?:part|kit|order(?:ing)?|catalog|cat\.?|stock|spare)s? ?(?:n[o0°]\b\.?|numbers?|#|code)|\bP\/N\b|^(?:part|PN|SKU)$/gi;
-const PARTS_TITLE =
-  /^.{0,30}(?:parts? ?(?:list|drawing|diagram|breakdown)|(?:replacement|repair|service|spare) ?parts|accessories|exploded view).{0,30}$/im;
-const ACCESSORIES_TITLE = /^.{0,30}accessories.{0,10}$/im;
-const MODEL_HEADING = /^model(?: (?:no\.?|number|#))?$/gi;
-const REMARK = /no longer|discontinued|not shown|^(?:each|pkg|n\/a)\b/i;
-const MAX_ROWS_WITHOUT_NUMBER = 14;
-
-function describe(
-  row: Row,
-  cell: TextRun,
-  word: TextRun,
-  side: Column['side'],
-): string {
-  const at = cell.text.indexOf(word.text);
-  const isName = (text: string): boolean =>
-    /[a-z]{3}/i.test(text) && !isCode(text.trim()) && !REMARK.test(text);
-  const texts = (cells: Row): string[] => cells.map(({ text }) => text);
-  const left = [
-    cell.text.slice(0, at),
-    ...texts(row.slice(0, row.indexOf(cell)).reverse()),
-  ].filter(isName);
-  const right = [
-    cell.text.slice(at + word.text.length),
-    ...texts(row.slice(row.indexOf(cell) + 1)),
-  ].filter(isName);
-  // A comments column can stand between the description and the number.
-  const isLoneTable =
-    row.filter(other => isDistinctCode(other.text)).length < 2 &&
-    right.length === 0;
-  const before = isLoneTable
-    ? (left.findLast(namesPart) ?? left.at(-1))
-    : left[0];
-  const name =
-    (side === 'left' ? before : side === 'right' ? right[0] : undefined) ??
-    [right[0], before].find(text => text && namesPart(text)) ??
-    right[0] ??
-    before ??
-    '';
-  return name.replace(/^[^\w.]*(?:\d{1,3}[.)] )?|[\s,:*(-]+$/g, '');
+export interface Listed extends Mention {
+  /** The models that its row or column is for. */
+  model?: string;
 }
 
-/** A heading such as "060", "GF80-060" or "GF80*" fits the models that hold it. */
-function fitsModel(heading: string, model: string): boolean {
-  const key = plainKey(model);
-  return heading.split(/[\s,/&]+/).some(name => {
-    const printed = plainKey(name);
-    return (
-      /\d/.test(printed) &&
-      printed.length > 1 &&
-      (key.includes(printed) || (key.length > 3 && printed.startsWith(key)))
+type Evidence = Mention['evidence'] | undefined;
+
+const PARTS_TITLE =
+  /^.{0,30}(?:parts? ?(?:list|drawing|diagram|breakdown)|(?:replacement|repair|service|spare) ?parts|accessor(?:y|ies)|consumables|exploded view).{0,30}$/im;
+const ACCESSORIES_TITLE = /^.{0,30}accessories.{0,20}$/im;
+const SOLD_AS = /\b(?:kit|replacement|filter)s?\b/i;
+const SUBJECT_FILLER =
+  /^applicable |\b(?:part|order|catalog) ?(?:n[o0]\b\.?|numbers?|#)(?: for\b)?/gi;
+const MODEL_HEADING = /^(?:for |fits |used on |unit )?models?\b.{0,8}$/i;
+const OTHER_HEADING =
+  /\b(?:error|fault|alert|alarm|status|display|terminals?|connectors?|ASTM|AHRI|standards?|serial|symbol|drawing|manual|document|literature|form)\b/i;
+const FOOTER = /\brev\b|printed in|©/i;
+const MIN_UNHEADED_ROWS = 3;
+const MAX_BARE_NAME = 32;
+const HEADING_LINES = 3;
+
+/** The lines of a column's heading, which stand close over one another. */
+function headingOf(rows: Row[], { above }: Column): Entry[] {
+  const start = above.findIndex(
+    ({ text, row }) =>
+      isNumberHeading(text) ||
+      (MODEL_HEADING.test(text) && hasNameHeading(rows[row]!)),
+  );
+  const lines = above.slice(Math.max(0, start)).slice(0, HEADING_LINES);
+  const end = lines.findIndex(
+    (line, at) =>
+      at > 0 &&
+      (lines[at - 1]!.y - line.y > 2.6 * line.height ||
+        (isPartName(lines[at - 1]!.text) && start >= 0) ||
+        /[a-z]{3}\.$|\b[a-z]+ [a-z]+ [a-z]+\b/.test(line.text)),
+  );
+  return lines.slice(0, end < 0 ? undefined : end).reverse();
+}
+
+const hasNameHeading = (row: Row): boolean =>
+  row.some(({ text }) => NAME_HEADING.test(text));
+
+/** The models that a number is for: its column's heading, or its row's cell in a column of models. */
+function modelOf(
+  rows: Row[],
+  entry: Entry,
+  heading: Entry[],
+): string | undefined {
+  const last = heading.at(-1);
+  if (!last) return undefined;
+  const headings = heading.flatMap(({ row }) =>
+    rows.slice(row, row + 1).flat(),
+  );
+  const models = headings.find(({ text }) => MODEL_HEADING.test(text));
+  const cell =
+    models &&
+    rows[entry.row]!.find(
+      one => one !== entry.cell && overlap(one, models) > 0,
     );
+  if (cell && /\d/.test(cell.text)) return cell.text;
+  const isModel =
+    /\d\d/.test(last.text) &&
+    last.text.length < 24 &&
+    !/[a-z]{2}/.test(last.text);
+  return isModel ? last.text : undefined;
+}
+
+/** "Oil filter part no." and "Pressure switch kit" name what stands under them. */
+function subjectOf(heading: string): string {
+  return isPartName(heading) && !NAME_HEADING.test(heading)
+    ? tidyName(heading.replace(SUBJECT_FILLER, ''))
+    : '';
+}
+
+const fillsCell = ({ text, cell }: Entry): boolean =>
+  cell.text.length <= text.length + 8;
+
+const isDistinct = ({ text }: Entry): boolean =>
+  isDistinctCode(text.replaceAll(' ', ''));
+
+/** Under a heading such as "Part No.", any number counts. A table of whole units, or of ratings, names few parts. */
+function judgeHeaded(
+  column: Column,
+  names: string[],
+  isVouched: boolean,
+): Evidence[] {
+  if (!isVouched && names.filter(namesPart).length < names.length / 4)
+    return [];
+  const shapes = countBy(column.entries, ({ text }) => shapeOf(text));
+  return column.entries.map((entry, at) => {
+    const isNamed = isPartName(names[at]!);
+    const isAlike = shapes[shapeOf(entry.text)]! > 1;
+    return isNamed || (/\d/.test(entry.text) && (fillsCell(entry) || isAlike))
+      ? 'captioned'
+      : undefined;
+  });
+}
+
+/** With no such heading, the rows must name parts, or the heading a kit. */
+function judgeUnheaded(
+  column: Column,
+  names: string[],
+  subject: string,
+  isPartsPage: boolean,
+): Evidence[] {
+  const shapes = countBy(column.entries, ({ text }) => shapeOf(text));
+  const distinct = column.entries.filter(isDistinct).length;
+  const named = column.entries.filter(
+    (entry, at) => isDistinct(entry) && isPartName(names[at]!),
+  ).length;
+  const isList = isPartsPage
+    ? named >= Math.max(2, distinct / 3)
+    : named >= Math.max(MIN_UNHEADED_ROWS, distinct / 2);
+  return column.entries.map((entry, at) => {
+    if (!isDistinct(entry)) return undefined;
+    const isNamed = isPartName(names[at]!);
+    if (isList && isNamed) return 'named';
+    if (!fillsCell(entry)) return undefined;
+    if (isList ? shapes[shapeOf(entry.text)]! > 1 : SOLD_AS.test(subject))
+      return 'named';
+    return subject ||
+      isNamed ||
+      (names[at] && names[at]!.length < MAX_BARE_NAME)
+      ? 'near'
+      : undefined;
   });
 }
 
 function readColumn(
   rows: Row[],
-  column: Column,
-  columns: Column[],
-  page: number,
+  found: Column,
+  page: PageText,
+  isPartsPage: boolean,
 ): Listed[] {
-  const reach = {
-    x: column.x - column.height / 2,
-    width: column.width + column.height,
-  };
-  const next = columns.find(
-    other => other.firstRow > column.firstRow && overlap(other, reach) > 0,
+  const lines = headingOf(rows, found);
+  const texts = lines.map(({ text }) => text);
+  const heading = texts.join(' ');
+  const last = lines.at(-1);
+  const isModels = [last?.text ?? '', texts.slice(-2).join(' ')].some(text =>
+    MODEL_HEADING.test(text),
   );
-  const mentions = [];
-  let misses = 0;
-  for (const row of rows.slice(column.firstRow, next && next.firstRow - 1)) {
-    const found = row.flatMap(cell =>
-      piecesOf(cell, /^(?:\d{1,2} )?\S+|\S+$/g)
-        .flatMap(piece => piecesOf(piece, /\S+/g))
-        .filter(word => overlap(word, reach) > 0 && isCode(trimCode(word.text)))
-        .map(word => ({ cell, word })),
-    );
-    const best = found.sort(
-      (a, b) => overlap(b.word, reach) - overlap(a.word, reach),
-    )[0];
-    misses = best ? 0 : misses + 1;
-    if (misses > MAX_ROWS_WITHOUT_NUMBER) break;
-    if (!best || /\brev\b|printed in|©/i.test(rowText(row))) continue;
-    const { modelColumn } = column;
-    const modelCell =
-      modelColumn &&
-      row.find(cell => cell !== best.cell && overlap(cell, modelColumn) > 0);
-    const model =
-      column.model ??
-      (modelCell && /\d/.test(modelCell.text) ? modelCell.text : undefined);
-    mentions.push({
-      partNumber: trimCode(best.word.text),
-      description: describe(row, best.cell, best.word, column.side),
-      page,
-      model,
-    });
-  }
-  // A table of whole units, or of ratings, names few parts.
-  return mentions.filter(({ description }) => namesPart(description)).length >=
-    mentions.length / 4
-    ? mentions
-    : [];
+  // Accessories are often sold by model number.
+  if (isModels && !ACCESSORIES_TITLE.test(page.text)) return [];
+  const isHeaded = isModels
+    ? hasNameHeading(rows[last!.row]!)
+    : [heading, ...texts].some(isNumberHeading);
+  if (OTHER_HEADING.test(isHeaded ? heading : (last?.text ?? ''))) return [];
+
+  const column = isHeaded
+    ? withLettersCodes(rows, found, last!.row + 1)
+    : found;
+  const names = namesOf(rows, column);
+  const subject = subjectOf(heading);
+  const evidence = isHeaded
+    ? judgeHeaded(column, names, Boolean(subject) || (isPartsPage && !isModels))
+    : judgeUnheaded(column, names, subject, isPartsPage);
+  return column.entries.flatMap((entry, at) => {
+    const row = rowText(rows[entry.row]!);
+    // One wide heading can span both the models and their number.
+    const isOutdone =
+      last &&
+      !isDistinct(entry) &&
+      rows[entry.row]!.some(
+        cell => isDistinctCode(cell.text) && overlap(cell, last) > 0,
+      );
+    if (!evidence[at] || isOutdone || FOOTER.test(row)) return [];
+    return splitPair(entry.text).map(partNumber => ({
+      partNumber,
+      description: subject && !isPartName(names[at]!) ? subject : names[at]!,
+      page: page.page,
+      model: isModels ? undefined : modelOf(rows, entry, lines),
+      evidence: evidence[at]!,
+      discontinued: DISCONTINUED.test(row),
+    }));
+  });
 }
 
 /** Labels on a drawing, such as "900-14 DRAIN PAN". A few that name parts vouch for the rest. */
@@ -126,7 +205,9 @@ function callouts({ runs, page }: PageText): Listed[] {
   const labels = runs.flatMap(([text]) => {
     const [, partNumber = '', description = ''] =
       /^(\S{5,}) ([A-Z][A-Za-z ,/&-]{2,32})$/.exec(text) ?? [];
-    return isCode(partNumber) ? [{ partNumber, description, page }] : [];
+    return isCode(partNumber)
+      ? [{ partNumber, description, page, evidence: 'named' as const }]
+      : [];
   });
   return labels.filter(({ description }) => namesPart(description)).length >=
     Math.max(MIN_UNHEADED_ROWS, labels.length / 3)
@@ -134,54 +215,36 @@ function callouts({ runs, page }: PageText): Listed[] {
     : [];
 }
 
-/** The parts in a page's tables. Where a table names `model`, the other models' numbers are left out. */
 export function findTableParts(
   page: PageText,
   followsTable: boolean,
-  model?: string | null,
-): Mention[] {
+): Listed[] {
   const isPartsPage = followsTable || PARTS_TITLE.test(page.text);
-  if (
-    !isPartsPage &&
-    !/part|kit|order|cat|stock|spare|P\/?N|SKU/i.test(page.text)
-  )
-    return [];
   const rows = rowsOf(page);
-  const read = (columns: Column[]) =>
-    columns.flatMap(column => readColumn(rows, column, columns, page.page));
-  const numbered = read(headedColumns(rows, NUMBER_HEADING));
-  // Accessories are often sold by model number.
-  const headed =
-    numbered.length === 0 && ACCESSORIES_TITLE.test(page.text)
-      ? read(headedColumns(rows, MODEL_HEADING)).filter(({ description }) =>
-          namesPart(description),
-        )
-      : numbered;
-  const mentions =
-    headed.length === 0 && isPartsPage
-      ? [
-          ...callouts(page),
-          ...read(unheadedColumns(rows)).filter(
-            ({ partNumber, description }) =>
-              description && isDistinctCode(partNumber),
-          ),
-        ]
-      : headed;
-  const fits = (heading?: string): boolean =>
-    Boolean(model && heading && fitsModel(heading, model));
-  if (mentions.some(mention => fits(mention.model)))
-    return mentions.filter(mention => !mention.model || fits(mention.model));
-  return mentions.map(mention => {
+  return [
+    ...(isPartsPage ? callouts(page) : []),
+    ...columnsOf(rows).flatMap(column =>
+      readColumn(rows, column, page, isPartsPage),
+    ),
+  ];
+}
+
+/** Where a page's tables name `model`, the other models' numbers go. Otherwise a part that is not for all of them names its own. */
+export function forModel(listed: Listed[], model?: string | null): Listed[] {
+  const fits = (one: Listed): boolean =>
+    Boolean(model && one.model && fitsModel(one.model, model));
+  if (listed.some(fits)) return listed.filter(one => !one.model || fits(one));
+  const byNumber = groupBy(listed, ({ partNumber }) => partNumber);
+  const all = new Set(listed.flatMap(one => one.model ?? []));
+  return listed.map(one => {
     const models = new Set(
-      mentions
-        .filter(other => other.partNumber === mention.partNumber)
-        .map(other => other.model),
+      byNumber[one.partNumber]!.flatMap(other => other.model ?? []),
     );
-    return mention.model
+    return one.model && models.size < all.size
       ? {
-          ...mention,
-          description: `${mention.description} (for ${[...models].join(', ')})`,
+          ...one,
+          description: `${one.description} (for ${[...models].join(', ')})`,
         }
-      : mention;
+      : one;
   });
 }

@@ -69,3 +69,45 @@ test.each([
     alternatives: [],
   });
 });
+
+const fieldsOf = lines =>
+  findPartLabelFields(
+    lines.map((text, i) => ({
+      text,
+      x: 0,
+      y: i * 60,
+      width: 200,
+      height: 30 - i,
+    })),
+  );
+
+test.each([['WARNING'], ['CAUTION'], ['Water Valve'], ['KEEP FROM FREEZING']])(
+  '%s is no maker',
+  heading => {
+    expect(fieldsOf([heading, 'Part No. 55001234']).maker.value).toBeNull();
+  },
+);
+
+test.each([
+  ['Part No. MWF', 'MWF'],
+  ['PARTNO.XQWF', 'XQWF'],
+  ['Model: HAF-QZN', 'HAF-QZN'],
+])('%s is read past the small print', (line, value) => {
+  const { partNumber, maker } = fieldsOf([
+    'WARNING',
+    'NSF/ANSI4253401',
+    'REPLACEEVERY6MONTHS',
+    'CAPACITY300GAL',
+    line,
+  ]);
+  expect(partNumber).toMatchObject({ value, alternatives: [] });
+  expect(partNumber.confidence).toBeGreaterThan(0.6);
+  expect(maker.value).toBeNull();
+});
+
+test.each([['PARTICULATE CLASS'], ['PART OF THE SYSTEM'], ['CATION RESIN']])(
+  '%s holds no number',
+  line => {
+    expect(fieldsOf([line]).partNumber.value).toBeNull();
+  },
+);

@@ -1,7 +1,12 @@
 import type { PartLabelReading } from '@home-equipment/data/readings';
-import { findBrandsInText } from '@home-equipment/equipment-catalog';
+import { findBrandsInText, findPart } from '@home-equipment/equipment-catalog';
 
-import { isCode, trimCode } from '../manual/part-words';
+import {
+  isCode,
+  isLettersCode,
+  namesPart,
+  trimCode,
+} from '../manual/part-words';
 import { readBarcodes, readText } from '../ocr';
 import {
   type Found,
@@ -18,24 +23,55 @@ import { findFilterSizes } from './filter-size';
 /** Captions, the surest first, with the confidence that each earns. */
 const CAPTIONS: [RegExp, number][] = [
   [
-    /(?:\bpart\s*(?:n[o0]\.?|number|#)?|\bP\/N|\bPN\b|\bre-?order\s*(?:no\.?|#)?|\breplace\s*with)[\s:#.]*/i,
+    /(?:\bpart(?:\s*(?:n[o0]\.?|number|#)|(?![a-z]))|\bP\/N|\bPN\b|\bre-?order\s*(?:no\.?|#)?|\breplace\s*with)[\s:#.]*/i,
     0.95,
   ],
-  [/\b(?:model|mod|cat|item|stock)\s*(?:n[o0]\.?|number|#)?[\s:#.]*/i, 0.7],
+  [
+    /\b(?:model|(?:mod|cat|item|stock)(?![a-mo-z]))\s*(?:n[o0]\.?|number|#)?[\s:#.]*/i,
+    0.7,
+  ],
 ];
 const OTHER_CAPTION =
   /\b(?:ser(?:ial)?|S\/N|lot|date|batch|patent|UPC|replaces|fits|MPR|FPR)\b/i;
+/** Small print, whose numbers are standards, ratings and advice. OCR often drops its spaces. */
+const SMALL_PRINT =
+  /NSF|ANSI|certified|standard|tested|every|months|gallons|\bpsi|www\.|\.com|made ?in|p\.?o\.? ?box/i;
+const NO_MAKER =
+  /filter|air ?flow|part|made|merv|size|warning|caution|danger|notice|important|attention|replace|genuine|install|certified|model|keep|do ?not|^(?:this|use|for|open|close|lock|unlock|date|front|top)\b/i;
 const UNCAPTIONED = 0.45;
+/** A word that the catalogue has as a part's number needs no caption. */
+const CATALOGUED = 0.85;
 
 /** A caption's end, which OCR joins to the number when it misses the space. */
 const JOINED_CAPTION = /^(?:[A-Z]*N[O0]\.|P\/N|[A-Z/]+[:#])/;
 
-const codesIn = (text: string): string[] =>
+/** Three syllables make a word, whatever digits OCR has joined to it. */
+const SPOKEN = /[AEIOU][^AEIOU\d./-]{1,2}[AEIOU][^AEIOU\d./-]{1,2}[AEIOU]/;
+
+const wordsIn = (text: string): string[] =>
   text
     .toUpperCase()
     .split(/\s+/)
-    .map(word => trimCode(word.replace(JOINED_CAPTION, '')))
-    .filter(isCode);
+    .map(word => trimCode(word.replace(JOINED_CAPTION, '')));
+
+const isCatalogued = (word: string): boolean =>
+  (isCode(word) || isLettersCode(word)) && Boolean(findPart(word));
+
+const codesIn = (text: string): string[] =>
+  wordsIn(text).filter(
+    word => (isCode(word) && !SPOKEN.test(word)) || isCatalogued(word),
+  );
+
+/** After a caption, a filter's name such as "MWF" is a number too. */
+function captionedCodes(text: string): string[] {
+  const [word = '', ...others] = wordsIn(text.trim());
+  const isName =
+    isLettersCode(word) &&
+    !SPOKEN.test(word) &&
+    word.length <= 8 &&
+    others.length === 0;
+  return isCode(word) || isCatalogued(word) || isName ? [word] : [];
+}
 
 function findPartNumber(runs: ReadRun[]): Found {
   const candidates = CAPTIONS.flatMap(([caption, confidence]) =>
@@ -44,7 +80,7 @@ function findPartNumber(runs: ReadRun[]): Found {
       if (!match) return [];
       const rest = run.text.slice(match.index + match[0].length);
       if (rest)
-        return codesIn(rest.split(' ')[0]!).map(value => ({
+        return captionedCodes(rest).map(value => ({
           value,
           run,
           confidence,
@@ -58,27 +94,39 @@ function findPartNumber(runs: ReadRun[]): Found {
           other.y - run.y < 2 * run.height &&
           overlap(other, run) > 0,
       );
-      return [beside, below].flatMap(next =>
-        next
-          ? codesIn(next.text)
-              .slice(0, 1)
-              .map(value => ({ value, run: next, confidence }))
-          : [],
-      );
+      return [beside, below]
+        .flatMap(next =>
+          next
+            ? captionedCodes(next.text).map(value => ({
+                value,
+                run: next,
+                confidence,
+              }))
+            : [],
+        )
+        .slice(0, 1);
     }),
   );
   const uncaptioned = runs
     .filter(
       run =>
-        !OTHER_CAPTION.test(run.text) && findFilterSizes(run.text).length === 0,
+        !OTHER_CAPTION.test(run.text) &&
+        !SMALL_PRINT.test(run.text) &&
+        findFilterSizes(run.text).length === 0,
     )
     .sort((a, b) => b.height - a.height)
     .flatMap(run =>
       codesIn(run.text)
         .filter(code => !/^\d{12,}$/.test(code))
-        .map(value => ({ value, run, confidence: UNCAPTIONED })),
+        .map(value => ({
+          value,
+          run,
+          confidence: isCatalogued(value) ? CATALOGUED : UNCAPTIONED,
+        })),
     );
-  const [best, ...others] = [...candidates, ...uncaptioned];
+  const [best, ...others] = [...candidates, ...uncaptioned].sort(
+    (a, b) => b.confidence - a.confidence,
+  );
   if (!best) return NOT_FOUND;
   const alternatives = [...new Set(others.map(({ value }) => value))]
     .filter(value => value !== best.value)
@@ -93,7 +141,7 @@ function findPartNumber(runs: ReadRun[]): Found {
   };
 }
 
-function findMaker(runs: ReadRun[]): Found {
+function findMaker(runs: ReadRun[], partNumber: string | null): Found {
   const bySize = runs
     .filter(run => !OTHER_CAPTION.test(run.text))
     .sort((a, b) => b.height - a.height);
@@ -109,7 +157,11 @@ function findMaker(runs: ReadRun[]): Found {
   const run = bySize.find(
     ({ text }) =>
       /^[A-Z][A-Za-z&. -]{2,24}$/.test(text) &&
-      !/filter|air ?flow|part|made|merv|size/i.test(text),
+      text.split(' ').length <= 3 &&
+      !NO_MAKER.test(text) &&
+      !SMALL_PRINT.test(text) &&
+      !namesPart(text) &&
+      !(partNumber && text.includes(partNumber)),
   );
   return run ? { value: run.text, confidence: 0.4, run } : NOT_FOUND;
 }
@@ -131,9 +183,10 @@ export function findPartLabelFields(
   runs: ReadRun[],
 ): Record<Exclude<keyof PartLabelReading, 'barcode'>, Found> {
   const rows = groupRows(runs);
+  const partNumber = findPartNumber(runs);
   return {
-    partNumber: findPartNumber(runs),
-    maker: findMaker(runs),
+    partNumber,
+    maker: findMaker(runs, partNumber.value),
     size: findInRows(rows, text => findFilterSizes(text)[0]),
     merv: findInRows(
       rows,
