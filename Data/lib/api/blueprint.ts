@@ -29,6 +29,9 @@ const manualFindings = z.object({
       description: z.string(),
       kind: z.enum([...PART_KINDS, 'accessory']),
       page,
+      /** Where the page says whose number it is. */
+      maker: z.string().optional(),
+      discontinued: z.boolean().optional(),
     }),
   ),
   filterSizes: z.array(z.object({ size: z.string(), page })),
@@ -40,6 +43,10 @@ const manualFindings = z.object({
       page,
     }),
   ),
+  /** Only where the manual names another brand than the asset's, or only other models. */
+  writtenFor: z
+    .object({ brand: z.string().optional(), models: z.array(z.string()) })
+    .optional(),
 });
 export type ManualFindings = z.infer<typeof manualFindings>;
 
@@ -91,7 +98,7 @@ export const getManualFindings = {
   method: 'GET',
   path: '/api/documents/:id/parts',
   summary:
-    'The parts, filter sizes and intervals in a manual. Null until its pages are read',
+    'The parts, filter sizes and intervals in a manual, or the parts on a receipt. Null until its pages are read',
   params: z.object({ id }),
   response: z.object({ findings: manualFindings.nullable() }),
 } satisfies Endpoint;

@@ -15,13 +15,23 @@ export interface PartSuggestion {
   fields: Partial<PartFields>;
 }
 
+/** Without what follows a comma or bracket, and with the spellings that makers differ on made one. */
+function headOf(name: string): string {
+  const [head = ''] = name.toLowerCase().split(/[,(]/);
+  return ` ${head.trim()}`
+    .replace(/ (?:assembly|assy|ass'y)\.?$/, '')
+    .replace('ignitor', 'igniter')
+    .replace(/s$/, '');
+}
+
 /** The last words decide: an "igniter bracket" is no igniter. */
 export function endsWithName(
   phrase: string,
   { description }: Pick<Part, 'description'>,
 ): boolean {
-  const [head = ''] = phrase.toLowerCase().split(/[,(]/);
-  return ` ${head.trim()}`.endsWith(` ${description.toLowerCase()}`);
+  return (
+    !/[,(]/.test(description) && headOf(phrase).endsWith(headOf(description))
+  );
 }
 
 function lacks(
@@ -36,7 +46,7 @@ function lacks(
   );
 }
 
-/** What a manual would add to a blueprint. Nothing that is already known is offered or overwritten. */
+/** What a manual or a receipt would add to a blueprint. Nothing that is already known is offered or overwritten. */
 export function manualSuggestions(
   blueprint: BlueprintPart[],
   manualId: string,
@@ -67,19 +77,38 @@ export function manualSuggestions(
       })),
     ...parts
       .filter(({ partNumber }) => lacks(blueprint, 'partNumber', partNumber))
-      .map(({ partNumber, description, kind, page }): PartSuggestion => ({
-        key: `part:${partNumber}`,
-        isAccessory: kind === 'accessory',
-        page,
-        target: open.find(
-          part => !part.partNumber && endsWithName(description, part),
-        ),
-        name: {
-          description: description.slice(0, 200),
-          kind: kind === 'accessory' ? 'wear' : kind,
-        },
-        fields: { partNumber, fitConfirmed: false, ...cite(page) },
-      })),
+      .map(
+        ({
+          partNumber,
+          description,
+          kind,
+          page,
+          maker,
+          discontinued,
+        }): PartSuggestion => ({
+          key: `part:${partNumber}`,
+          isAccessory: kind === 'accessory',
+          page,
+          // A number that cannot be bought leaves the place open for one that can.
+          target: discontinued
+            ? undefined
+            : open.find(
+                part => !part.partNumber && endsWithName(description, part),
+              ),
+          name: {
+            description:
+              description.slice(0, 175) +
+              (discontinued ? ' (no longer available)' : ''),
+            kind: kind === 'accessory' ? 'wear' : kind,
+          },
+          fields: {
+            partNumber,
+            ...(maker && { maker }),
+            fitConfirmed: false,
+            ...cite(page),
+          },
+        }),
+      ),
   ];
 }
 

@@ -1,6 +1,7 @@
 import type { ManualFindings } from '@home-equipment/data/api/blueprint';
 import type { CalendarDate } from '@home-equipment/data/dates';
 import { UNKNOWN } from '@home-equipment/data/entities/asset';
+import type { Document } from '@home-equipment/data/entities/document';
 import type { Part } from '@home-equipment/data/entities/part';
 import { tasksOfPart } from '@home-equipment/data/rules/buying';
 import { formatInterval } from '@home-equipment/data/rules/due';
@@ -19,6 +20,8 @@ export interface ManualOffer {
   section: Part['kind'] | 'task' | 'accessory';
   title: string;
   value: string;
+  /** Only where the document names one. */
+  maker?: string;
   quote?: string;
   page: number;
   writes: Write[];
@@ -26,28 +29,45 @@ export interface ManualOffer {
 
 export function partOffers(
   { asset, parts }: Blueprint,
-  manualId: string,
+  document: Pick<Document, 'id' | 'kind'>,
   findings: ManualFindings,
 ): ManualOffer[] {
-  // A manual gives its own maker's numbers, and a shop finds little by a number alone.
-  const maker = asset.brand === UNKNOWN ? '' : asset.brand;
-  return manualSuggestions(parts, manualId, findings).map(
+  // A manual gives its own maker's numbers, and a shop finds little by a number alone. A receipt has anyone's.
+  const brand = findings.writtenFor?.brand ?? asset.brand;
+  const usualMaker =
+    document.kind === 'receipt' || brand === UNKNOWN ? '' : brand;
+  return manualSuggestions(parts, document.id, findings).map(
     ({ key, isAccessory, page = 1, target, name, fields }) => ({
       key,
       section: target?.kind ?? (isAccessory ? 'accessory' : name.kind),
       title: name.description,
       value: fields.partNumber ?? fields.size ?? '',
+      maker: fields.maker,
       page,
       writes: acceptSuggestion(asset, {
         target,
         name,
         fields: {
           ...fields,
-          ...(fields.partNumber && !target?.maker && { maker }),
+          ...(fields.partNumber && {
+            maker: fields.maker ?? (target?.maker || usualMaker),
+          }),
         },
       }),
     }),
   );
+}
+
+/** Says whose manual it is, where that is not the asset's. */
+export function mismatchOf(
+  { asset }: Blueprint,
+  { writtenFor }: ManualFindings,
+): string | null {
+  if (!writtenFor) return null;
+  const { brand, models } = writtenFor;
+  return brand
+    ? `This manual names ${[brand, ...models.slice(0, 1)].join(' ')}, not ${asset.brand}.`
+    : `This manual names ${models.join(', ')}, not ${asset.model}.`;
 }
 
 /** The maker's interval for replacing a part takes the place of a typical one. */

@@ -24,11 +24,12 @@ export function addDocumentReaderCommands(program: Command): void {
     )
     .argument('<file...>', 'PDFs, or photos of a page')
     .option('--model <model>', "leave out other models' columns")
-    .action((files: string[], { model }: { model?: string }) =>
+    .option('--brand <brand>', "say so if the manual is another brand's")
+    .action((files: string[], unit: { brand?: string; model?: string }) =>
       printReadings(files, async (pool, path) =>
         pool.run('findManualParts', {
           pages: await pool.run('readPages', { path }),
-          model,
+          ...unit,
         }),
       ),
     );

@@ -17,6 +17,7 @@ import useBlueprint, { useLoadedFits } from '../hooks/useBlueprint';
 
 import ManualRow from './ManualRow';
 import PartRow from './PartRow';
+import ReceiptParts from './ReceiptParts';
 import TwinParts from './TwinParts';
 
 export default function BlueprintTab({
@@ -56,6 +57,7 @@ export default function BlueprintTab({
           />
         </Group>
       )}
+      {canEdit && <ReceiptParts blueprint={blueprint} />}
       {canEdit && !!manuals?.length && (
         <Group header="From the manual">
           {manuals.map(manual => (

@@ -24,6 +24,11 @@ const SECTIONS: Record<ManualOffer['section'], string> = {
   accessory: 'Other parts',
 };
 
+const MANUAL_ADVICE =
+  'A manual can cover several models. Tap a row to check on its page that it is for yours.';
+const RECEIPT_ADVICE =
+  'A receipt can list parts for other equipment too. Tap a row to check it.';
+
 interface Props {
   blueprint: Blueprint;
   manual: Document;
@@ -35,7 +40,7 @@ export default function ManualOffers({
 }: Props): ReactElement {
   const save = useTapWrite();
   const toast = useToast();
-  const { waiting, open, rejected, setRejected } = useManualOffers(
+  const { waiting, mismatch, open, rejected, setRejected } = useManualOffers(
     blueprint,
     manual,
   );
@@ -59,6 +64,7 @@ export default function ManualOffers({
     setDecided(before => ({ ...before, [offer.key]: { offer, verdict } }));
   }
 
+  const isReceipt = manual.kind === 'receipt';
   const wanted = search.trim().toLowerCase();
   const offers = new Map(
     [...Object.values(decided).map(one => one.offer), ...open].map(offer => [
@@ -75,15 +81,23 @@ export default function ManualOffers({
 
   return (
     <ListPage
-      title="From the manual"
+      title={isReceipt ? 'From the receipt' : 'From the manual'}
       search={
         offers.size
           ? { value: search, onChange: setSearch, placeholder: 'Find a part' }
           : undefined
       }
       before={
-        shown.length > 0 && (
-          <Banner message="A manual can cover several models. Tap a row to check on its page that it is for yours." />
+        mismatch ? (
+          <Banner
+            tone="warning"
+            title={mismatch}
+            message="Its parts and intervals may not suit your unit."
+          />
+        ) : (
+          shown.length > 0 && (
+            <Banner message={isReceipt ? RECEIPT_ADVICE : MANUAL_ADVICE} />
+          )
         )
       }
       sections={Object.entries(SECTIONS).map(([key, header]) => ({

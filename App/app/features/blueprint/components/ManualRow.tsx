@@ -17,18 +17,18 @@ interface Props {
 
 export default function ManualRow({ blueprint, manual }: Props): ReactElement {
   const navigation = useNavigation();
-  const { waiting, open } = useManualOffers(blueprint, manual);
+  const { waiting, mismatch, open } = useManualOffers(blueprint, manual);
   const found = open.length
     ? `${countOf(open.length, 'suggestion')} to review`
     : 'Nothing left to review';
   return (
     <Row
-      icon={DOCUMENT_LOOKS.manual.icon}
-      iconColor={DOCUMENT_LOOKS.manual.iconColor}
+      icon={DOCUMENT_LOOKS[manual.kind].icon}
+      iconColor={DOCUMENT_LOOKS[manual.kind].iconColor}
       lines={2}
       title={documentTitle(manual)}
-      subtitle={waiting ?? found}
-      tone={open.length ? 'accent' : 'neutral'}
+      subtitle={waiting ?? (mismatch ? `${mismatch} ${found}` : found)}
+      tone={mismatch ? 'warning' : open.length ? 'accent' : 'neutral'}
       onPress={() =>
         navigation.navigate('ManualParts', {
           assetId: blueprint.asset.id,

@@ -28,7 +28,7 @@ export default function OfferRow({
   onDecide,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { title, value, page, quote } = offer;
+  const { title, value, maker, page, quote } = offer;
   const name = `${title}, ${value}`;
   return (
     <Row
@@ -74,6 +74,11 @@ export default function OfferRow({
       >
         {value}
       </AppText>
+      {!!maker && (
+        <AppText variant="footnote" tone="neutral">
+          {maker}
+        </AppText>
+      )}
       {!!quote && (
         <AppText
           variant="footnote"

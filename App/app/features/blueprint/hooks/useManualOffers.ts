@@ -12,13 +12,20 @@ import {
   useUploadStatus,
 } from '@app/data';
 
-import { type ManualOffer, partOffers, taskOffers } from '../manualOffers';
+import {
+  type ManualOffer,
+  mismatchOf,
+  partOffers,
+  taskOffers,
+} from '../manualOffers';
 
 import type { Blueprint } from './useBlueprint';
 
 interface ManualOffers {
   /** Why there is nothing to show yet. */
   waiting: string | null;
+  /** That the manual names another brand or model. */
+  mismatch: string | null;
   open: ManualOffer[];
   rejected: ManualOffer[];
   setRejected(keys: string[], isRejected: boolean): Promise<void>;
@@ -44,7 +51,14 @@ export default function useManualOffers(
     async () => (await device.readNote<string[]>(note)) ?? [],
   );
   const { data: findings, error } = useQuery({
-    queryKey: ['manualFindings', manual.id, manual.fileKey, asset.model],
+    queryKey: [
+      'manualFindings',
+      manual.id,
+      manual.fileKey,
+      manual.kind,
+      asset.brand,
+      asset.model,
+    ],
     enabled: Boolean(manual.fileKey) && !manual.problem,
     staleTime: Infinity,
     refetchInterval: ({ state }) => (state.data ? false : POLL_MS),
@@ -59,7 +73,7 @@ export default function useManualOffers(
 
   const offers = findings
     ? [
-        ...partOffers(blueprint, manual.id, findings),
+        ...partOffers(blueprint, manual, findings),
         ...(access?.has('automaticTasks')
           ? taskOffers(blueprint, findings, today)
           : []),
@@ -105,6 +119,7 @@ export default function useManualOffers(
 
   return {
     waiting: whyWaiting(),
+    mismatch: findings ? mismatchOf(blueprint, findings) : null,
     open: offers.filter(offer => !rejectedKeys.has(offer.key)),
     rejected: offers.filter(offer => rejectedKeys.has(offer.key)),
     setRejected,

@@ -60,13 +60,19 @@ export function addBlueprint(api: Api, services: Services): void {
   api.route(getManualFindings, async ({ userId, params }) => {
     const access = await loadAccess(db, userId);
     const {
-      record: { fileKey, assetId },
+      record: { fileKey, assetId, kind },
     } = await getReadable(db, access, 'document', params.id);
     const pages = fileKey && (await loadPages(db, fileKey));
     if (!pages) return { findings: null };
-    const model =
-      assetId && (await getReadable(db, access, 'asset', assetId)).record.model;
-    return { findings: await reader.run('findManualParts', { pages, model }) };
+    const asset = assetId
+      ? (await getReadable(db, access, 'asset', assetId)).record
+      : undefined;
+    return {
+      findings: await reader.run(
+        kind === 'receipt' ? 'findInvoiceParts' : 'findManualParts',
+        { pages, brand: asset?.brand, model: asset?.model },
+      ),
+    };
   });
 
   api.route(scanPartLabel, async ({ userId, body: { documentId } }) => {
