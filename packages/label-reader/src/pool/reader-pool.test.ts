@@ -24,13 +24,13 @@ test('a crash fails only its own task', async () => {
   open();
   const [crashed, next] = await Promise.allSettled([scan('crash'), scan()]);
   expect(crashed).toMatchObject({ reason: { code: 'failed' } });
-  expect(next).toMatchObject({ value: 'interactive' });
+  expect(next).toMatchObject({ value: 'scans' });
 });
 
 test('a hung process is replaced', async () => {
   open({ timeoutMs: 5000 });
   await expect(scan('hang')).rejects.toMatchObject({ code: 'timeout' });
-  await expect(scan()).resolves.toBe('interactive');
+  await expect(scan()).resolves.toBe('scans');
 });
 
 test('twenty scans at once finish, and one past the limit is told when to retry', async () => {
@@ -51,7 +51,29 @@ test('background work has a process of its own', async () => {
   const stuck = pool
     .run('readPages', { path: 'hang' })
     .catch(error => error.code);
-  await expect(scan()).resolves.toBe('interactive');
+  await expect(scan()).resolves.toBe('scans');
   await pool.close();
   expect(await stuck).toBe('failed');
+});
+
+test("one account's hung work and full queue hold up no other's, and the failure is reported", async () => {
+  const failures = [];
+  open({
+    workers: 2,
+    queueLimit: 1,
+    timeoutMs: 5000,
+    onFailure: one => failures.push(one),
+  });
+  const scanAs = (account, path) =>
+    pool.run('readNameplate', { path }, { account });
+  const hung = scanAs('heavy', 'hang').catch(error => error.code);
+  const waiting = scanAs('heavy', 'fine');
+  await expect(scanAs('heavy', 'fine')).rejects.toMatchObject({ code: 'busy' });
+  await expect(
+    Promise.race([hung, waiting.then(() => 'own'), scanAs('light', 'fine')]),
+  ).resolves.toBe('scans');
+  await waiting;
+  expect(failures).toMatchObject([
+    { task: 'readNameplate', account: 'heavy', error: { code: 'timeout' } },
+  ]);
 });

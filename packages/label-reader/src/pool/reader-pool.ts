@@ -2,31 +2,34 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
-import { openLane } from './lane';
+import { type LaneOptions, openLane } from './lane';
 import type {
   InteractiveTaskName,
   TaskInput,
   TaskName,
   TaskOutput,
 } from './tasks';
+import type { Caller } from './turns';
 
 export interface ReaderPoolOptions {
-  /** Processes for the tasks that a user waits for. */
+  /** Processes for scans, and as many again for uploads and previews. One account leaves one of each free. */
   workers?: number;
   /** Threads in each of them. */
   threads?: number;
-  /** How many tasks may wait for a process before more are refused as busy. */
+  /** How many of one account's scans may wait for a process before more are refused as busy. */
   queueLimit?: number;
   /** How long an interactive task may run before its process is replaced. */
   timeoutMs?: number;
   workerFile?: string;
+  onFailure?: LaneOptions['onFailure'];
 }
 
 export interface ReaderPool {
-  /** Rejects only with a `ReaderError`. */
+  /** Rejects only with a `ReaderError`, or with the reason of the caller's signal. Accounts take turns. */
   run<Name extends TaskName>(
     task: Name,
     input: TaskInput<Name>,
+    caller?: Caller,
   ): Promise<TaskOutput<Name>>;
   /** Starts a process and loads its networks, so that the first scan need not. */
   warmUp(): Promise<void>;
@@ -34,15 +37,20 @@ export interface ReaderPool {
 }
 
 /** Every other task runs in the background. Named here because the tasks' own module loads native code. */
-const INTERACTIVE: Record<InteractiveTaskName, true> = {
-  readNameplate: true,
-  readReceipt: true,
-  readPartLabel: true,
-  prepareUpload: true,
-  renderPreview: true,
+const LANE_OF: Record<InteractiveTaskName, 'scans' | 'files'> = {
+  readNameplate: 'scans',
+  scanNameplate: 'scans',
+  readPlateSpot: 'scans',
+  readReceipt: 'scans',
+  readPartLabel: 'scans',
+  prepareUpload: 'files',
+  renderPreview: 'files',
 };
 
 const MINUTE = 60_000;
+/** A screen of previews asks for many at once, and each is quick. */
+const FILES_PER_SCAN = 10;
+const ANYONE: Caller = { account: '' };
 
 /** The worker sits beside the bundled server; run from source, it is the checkout's last build. */
 function builtWorkerFile(): string {
@@ -58,41 +66,47 @@ function builtWorkerFile(): string {
 /** Runs the readers in child processes, which start when first needed. */
 export function createReaderPool({
   threads = Math.min(2, availableParallelism()),
-  workers = Math.max(
-    1,
-    Math.min(4, Math.floor(availableParallelism() / threads)),
-  ),
+  workers = 1 +
+    Math.max(1, Math.min(4, Math.floor(availableParallelism() / threads))),
   queueLimit = 40,
   timeoutMs = MINUTE,
   workerFile = builtWorkerFile(),
+  onFailure,
 }: ReaderPoolOptions = {}): ReaderPool {
-  const interactive = openLane({
-    name: 'interactive',
-    workerFile,
-    workers,
-    threads,
-    queueLimit,
-    timeoutMs,
-  });
-  const background = openLane({
-    name: 'background',
-    workerFile,
-    workers: 1,
-    threads: 1,
-    queueLimit: Infinity,
-    timeoutMs: 30 * MINUTE,
-  });
+  const common = { workerFile, workers, threads, timeoutMs, onFailure };
+  const lanes = {
+    scans: openLane({ ...common, name: 'scans', queueLimit }),
+    files: openLane({
+      ...common,
+      name: 'files',
+      queueLimit: queueLimit * FILES_PER_SCAN,
+    }),
+    background: openLane({
+      ...common,
+      name: 'background',
+      workers: 1,
+      threads: 1,
+      queueLimit: Infinity,
+      timeoutMs: 30 * MINUTE,
+    }),
+  };
   return {
-    run: <Name extends TaskName>(task: Name, input: TaskInput<Name>) =>
-      (task in INTERACTIVE ? interactive : background).run(
-        task,
-        input,
-      ) as Promise<TaskOutput<Name>>,
+    run: <Name extends TaskName>(
+      task: Name,
+      input: TaskInput<Name>,
+      caller = ANYONE,
+    ) =>
+      lanes[
+        task in LANE_OF ? LANE_OF[task as InteractiveTaskName] : 'background'
+      ].run(task, input, caller) as Promise<TaskOutput<Name>>,
     async warmUp() {
-      await interactive.run('warmUp');
+      await Promise.all([
+        lanes.scans.run('warmUp', undefined, ANYONE),
+        lanes.files.run('start', undefined, ANYONE),
+      ]);
     },
     async close() {
-      await Promise.all([interactive.close(), background.close()]);
+      await Promise.all(Object.values(lanes).map(lane => lane.close()));
     },
   };
 }

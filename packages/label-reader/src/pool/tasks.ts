@@ -1,7 +1,7 @@
 import { documentTasks, indexingTasks } from '../document-tasks';
-import { readNameplate } from '../nameplate/read-nameplate';
+import { nameplateTasks } from '../nameplate/tasks';
 
-export const interactiveTasks = { readNameplate, ...documentTasks };
+export const interactiveTasks = { ...nameplateTasks, ...documentTasks };
 
 export const tasks = { ...interactiveTasks, ...indexingTasks };
 
