@@ -1,4 +1,12 @@
-import { closeSync, mkdirSync, openSync, rmSync, statfsSync } from 'node:fs';
+import {
+  chmodSync,
+  closeSync,
+  mkdirSync,
+  openSync,
+  rmSync,
+  statfsSync,
+  statSync,
+} from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -18,6 +26,15 @@ export function requireRoom(folder: string): void {
     throw noSpace(`the data folder has under ${RESERVED_MB} MB free`);
 }
 
+const STICKY = 0o1000;
+
+/** A folder that the system shares, or that is another user's, such as a mounted volume, is left as it is. */
+export function makePrivate(folder: string): void {
+  const { uid, mode } = statSync(folder);
+  const isOurs = [uid, 0].includes(process.getuid?.() ?? uid);
+  if (isOurs && mode & 0o077 && !(mode & STICKY)) chmodSync(folder, 0o700);
+}
+
 export interface DataFolder {
   path: string;
   /** Lends an empty folder on the same disk, and removes it afterwards. */
@@ -31,7 +48,8 @@ export interface DataFolder {
 export function claimDataFolder(folder: string): DataFolder {
   const root = path.resolve(folder);
   mkdirSync(root, { recursive: true, mode: 0o700 });
-  const lock = openSync(path.join(root, 'lock'), 'a+');
+  makePrivate(root);
+  const lock = openSync(path.join(root, 'lock'), 'a+', 0o600);
   if (!tryLock(lock)) {
     closeSync(lock);
     throw new FolderInUseError(

@@ -2,6 +2,7 @@ import { createTransport } from 'nodemailer';
 
 import { Refusal } from '@home-equipment/data/refusal';
 
+import { log } from './log';
 import type { Settings } from './settings';
 
 /** Plain text only, so that nothing a user typed is ever markup. */
@@ -20,6 +21,16 @@ export interface Mailer {
   sendOrPrint(mail: Mail): Promise<'email' | 'console'>;
 }
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** Mail holds sign-in codes, and its server is sent a password, so beyond this machine nothing goes without TLS. */
+function secured(address: string): string {
+  const url = new URL(address);
+  if (LOOPBACK.test(url.hostname)) return address;
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 export function createMailer(
   { SMTP_URL, MAIL_FROM }: Settings,
   print: (text: string) => void,
@@ -29,7 +40,7 @@ export function createMailer(
   const transport =
     SMTP_URL &&
     createTransport({
-      url: SMTP_URL,
+      url: secured(SMTP_URL),
       connectionTimeout: 10_000,
       greetingTimeout: 10_000,
       socketTimeout: 20_000,
@@ -45,7 +56,11 @@ export function createMailer(
     try {
       await transport.sendMail({ ...mail, from: MAIL_FROM });
     } catch (error) {
-      console.error('Sending mail failed:', (error as Error).message);
+      // A mail server's words about a message may quote its address.
+      const { code, command, responseCode, message } = error as Error &
+        Record<string, unknown>;
+      const fault = message.replace(/\S+@\S+/g, '(address)');
+      log.error({ code, command, responseCode, fault }, 'Sending mail failed');
       throw new Refusal(
         502,
         'mail_failed',
