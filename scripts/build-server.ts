@@ -1,4 +1,4 @@
-// Bundles the command and the reader's worker into dist/, so that an installed copy needs no workspace.
+// Bundles the command and its workers into dist/, so that an installed copy needs no workspace.
 import { cp, readFile, rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
@@ -12,6 +12,7 @@ await build({
   entryPoints: {
     cli: 'packages/server/src/cli/main.ts',
     worker: 'packages/label-reader/src/worker.ts',
+    printer: 'packages/server/src/printer/worker.ts',
   },
   outdir: 'dist/server',
   outExtension: { '.js': '.mjs' },

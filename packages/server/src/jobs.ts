@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { type ConstructorOptions, fromDrizzle, PgBoss } from 'pg-boss';
 
-import type { Database } from './database/open';
+import { type Database, queryRows } from './database/open';
 import { describeFault } from './faults';
+import { logFault } from './log';
 
 export interface JobOptions<Input> {
   /** A cron expression, in UTC. */
@@ -11,6 +12,8 @@ export interface JobOptions<Input> {
   timeoutSeconds?: number;
   /** All the work that is left, going by the data. It replaces the queue at start, so a restore or a kill loses none. */
   backlog?: () => Promise<Input[]>;
+  /** Whose work a job is. Accounts then take turns, so that one's long queue holds up no other's. */
+  accountOf?: (input: Input) => string;
 }
 
 export interface Job<Input> {
@@ -31,7 +34,25 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
+/**
+ * Jobs run in rounds, with one job of each account in a round; a later round has a lower priority.
+ * A new job joins the round after its account's last, or the current one.
+ */
+async function nextPriority(
+  db: Database,
+  name: string,
+  account: string,
+): Promise<number> {
+  const [queue] = await queryRows<{ priority: number | null }>(
+    db,
+    sql`select coalesce(min(priority) filter (where group_id = ${account}) - 1, max(priority)) as priority
+      from pgboss.job where name = ${name} and state = 'created'`,
+  );
+  return queue?.priority ?? 0;
+}
+
 export async function startJobs(
+  database: Database,
   options: ConstructorOptions,
   doesWork: boolean,
 ): Promise<Jobs> {
@@ -42,14 +63,12 @@ export async function startJobs(
     registerInstance: false,
   });
   let isStopping = false;
-  boss.on('error', error =>
-    console.error('The job queue failed:', describeFault(error)),
-  );
+  boss.on('error', error => logFault('The job queue failed', error));
   await boss.start();
   return {
     async define<Input extends object>(
       name: string,
-      { schedule, timeoutSeconds = 900, backlog }: JobOptions<Input>,
+      { schedule, timeoutSeconds = 900, backlog, accountOf }: JobOptions<Input>,
       run: (input: Input) => Promise<void>,
     ) {
       await boss.createQueue(name, {
@@ -62,7 +81,13 @@ export async function startJobs(
       if (backlog && doesWork) {
         // In this order, so that the backlog covers whatever another server had queued.
         await boss.deleteQueuedJobs(name);
-        const jobs = (await backlog()).map(data => ({ data }));
+        const rounds = new Map<string, number>();
+        const jobs = (await backlog()).map(data => {
+          const id = accountOf?.(data) ?? '';
+          const priority = (rounds.get(id) ?? 1) - 1;
+          rounds.set(id, priority);
+          return { data, priority, group: id ? { id } : undefined };
+        });
         if (jobs.length) await boss.insert(name, jobs);
       }
       const wake = (): void => {
@@ -74,25 +99,31 @@ export async function startJobs(
           name,
           { pollingIntervalSeconds: 10 },
           async jobs => {
-            try {
-              for (const job of jobs) await run(job.data);
-            } catch (error) {
-              const reason = describeFault(error);
-              if (!isStopping) console.error(`The job ${name} failed:`, reason);
-              throw new Error(reason);
-            } finally {
-              wake();
+            for (const { data } of jobs) {
+              await run(data)
+                .catch((error: unknown) => {
+                  if (!isStopping)
+                    logFault('A job failed', error, {
+                      job: name,
+                      account: accountOf?.(data),
+                    });
+                  throw new Error(describeFault(error));
+                })
+                .finally(wake);
             }
           },
         ));
       return {
         wake,
-        async enqueue(input, db) {
-          await boss.send(
-            name,
-            input,
-            db ? { db: fromDrizzle(db as never, sql) } : {},
-          );
+        async enqueue(input: Input, db?: Database) {
+          const id = accountOf?.(input);
+          await boss.send(name, input, {
+            ...(db && { db: fromDrizzle(db as never, sql) }),
+            ...(id && {
+              group: { id },
+              priority: await nextPriority(db ?? database, name, id),
+            }),
+          });
           if (!db) wake();
         },
       };

@@ -1,10 +1,11 @@
-import type { ReaderPool } from '@home-equipment/label-reader';
+import type { ReaderPool, TakeTurn } from '@home-equipment/label-reader';
 
 import type { DataFolder } from './data-folder';
 import type { Database } from './database/open';
 import type { FileStore } from './file-store/file-store';
 import type { Jobs } from './jobs';
 import type { Mailer } from './mail';
+import type { Printer } from './printer';
 import type { WriteHook } from './records/writer';
 import type { Environment } from './settings';
 
@@ -18,6 +19,9 @@ export interface Services {
   jobs: Jobs;
   mailer: Mailer;
   reader: ReaderPool;
+  printer: Printer;
+  /** For reports, which hold a whole property in memory: an account makes one at a time. */
+  oneAtATime: TakeTurn;
   installation: { id: string; epoch: string; signingKey: string };
   /** Each runs inside every write's transaction, with the records that changed. */
   writeHooks: WriteHook[];

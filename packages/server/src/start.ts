@@ -3,7 +3,12 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import type { Endpoint } from '@home-equipment/data/api/endpoint';
-import { createReaderPool } from '@home-equipment/label-reader';
+import { Refusal } from '@home-equipment/data/refusal';
+import {
+  createReaderPool,
+  takeTurns,
+  type TaskFailure,
+} from '@home-equipment/label-reader';
 
 import { claimDataFolder } from './data-folder';
 import { type Database, openDatabase } from './database/open';
@@ -16,8 +21,10 @@ import { diskFileStore } from './file-store/disk';
 import { createApi } from './http/api';
 import { createHttpApp } from './http/app';
 import { startJobs } from './jobs';
+import { log, logFault } from './log';
 import { createMailer } from './mail';
 import { BUILT_WEB_APP } from './paths';
+import { openPrinter } from './printer';
 import { newSecret } from './secrets';
 import type { Services } from './services';
 import { type Environment, readSettings, serverSettings } from './settings';
@@ -60,6 +67,27 @@ function localUrl({ address, family, port }: AddressInfo): string {
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
+function logTaskFailure({ task, account, error }: TaskFailure): void {
+  logFault("A worker's task failed", error.cause ?? error, {
+    task,
+    account,
+    reason: error.code,
+  });
+}
+
+const REPORT_TURNS = {
+  places: Infinity,
+  placesEach: 1,
+  waitingLimit: 10,
+  refusal: () =>
+    new Refusal(
+      429,
+      'rate_limited',
+      'Several reports are being made for you. Try again when they are done.',
+      10,
+    ),
+};
+
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
@@ -73,6 +101,7 @@ export async function startServer(
     extraFeatures = [],
   } = options;
   const settings = readSettings(serverSettings, env);
+  log.level = settings.LOG_LEVEL;
   const mailer = createMailer(settings, print);
   const closers: (() => unknown)[] = [];
   async function stop(): Promise<void> {
@@ -100,16 +129,20 @@ export async function startServer(
           'Check DATABASE_URL, or restore a backup. To start afresh, use a new data folder.',
       );
     }
-    const jobs = await startJobs(jobOptions, runsJobs);
+    const jobs = await startJobs(db, jobOptions, runsJobs);
     closers.push(jobs.stop);
     const reader = createReaderPool({
       workers: settings.READER_WORKERS,
       threads: settings.READER_THREADS,
       queueLimit: settings.READER_QUEUE_LIMIT,
+      onFailure: logTaskFailure,
     });
+    const printer = openPrinter(folder, logTaskFailure);
     const app = await createHttpApp(settings, webFolder);
     // Together: jobs must know of the stop before the reader goes, and one that waits on the reader ends only then.
-    closers.push(() => Promise.all([jobs.stop(), app.close(), reader.close()]));
+    closers.push(() =>
+      Promise.all([jobs.stop(), app.close(), reader.close(), printer.close()]),
+    );
 
     const url = (): string => localUrl(app.server.address() as AddressInfo);
     const services: Services = {
@@ -120,6 +153,8 @@ export async function startServer(
       jobs,
       mailer,
       reader,
+      printer,
+      oneAtATime: takeTurns(REPORT_TURNS),
       now,
       installation: await loadInstallation(db),
       writeHooks: [],

@@ -107,6 +107,7 @@ export async function startTestServer(extraEnv = {}) {
     DATA_DIR,
     READER_WORKERS: '1',
     RECALL_FEED_URL: 'off',
+    LOG_LEVEL: 'error',
     ...database?.env,
     ...bucket?.env,
     ...extraEnv,

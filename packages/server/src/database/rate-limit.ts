@@ -15,6 +15,9 @@ export interface RateLimit {
   perMinutes: number;
 }
 
+/** Servers' clocks may differ by this much. */
+export const CLOCK_SLACK_MS = 60_000;
+
 /** Counts one use by `who`, or refuses with 429. The count is in the database, so it holds across servers. */
 export async function limitRate(
   { db, now }: { db: Database; now(): Date },
@@ -22,13 +25,16 @@ export async function limitRate(
   who: string,
 ): Promise<void> {
   const start = now();
-  const hasLapsed = sql`${rateLimits.resetsAt} <= ${start.toISOString()}`;
+  const resetsAt = new Date(start.getTime() + perMinutes * 60_000);
+  // A count that ends later than a new one would was begun by a clock that has since been put back.
+  const latest = new Date(resetsAt.getTime() + CLOCK_SLACK_MS);
+  const hasLapsed = sql`(${rateLimits.resetsAt} <= ${start.toISOString()} or ${rateLimits.resetsAt} > ${latest.toISOString()})`;
   const [used] = await db
     .insert(rateLimits)
     .values({
       key: hashOf(`${what}:${who}`),
       count: 1,
-      resetsAt: new Date(start.getTime() + perMinutes * 60_000),
+      resetsAt,
     })
     .onConflictDoUpdate({
       target: rateLimits.key,
@@ -40,7 +46,11 @@ export async function limitRate(
     .returning();
   if (!used || used.count <= most) return;
   const seconds = Math.ceil((used.resetsAt.getTime() - start.getTime()) / 1000);
-  const wait = countOf(Math.ceil(seconds / 60), 'minute');
+  const minutes = Math.ceil(seconds / 60);
+  const wait =
+    minutes > 90
+      ? countOf(Math.ceil(minutes / 60), 'hour')
+      : countOf(minutes, 'minute');
   throw new Refusal(
     429,
     'rate_limited',

@@ -25,6 +25,8 @@ export const installation = pgTable('installation', {
   /** Renewed by a restore, which tells devices that their cursors no longer hold. */
   epoch: uuid().notNull(),
   signingKey: text().notNull(),
+  /** The hash of the declarations that every record was last brought up to. */
+  recordShape: text().notNull().default(''),
 });
 
 export const users = pgTable('users', {

@@ -15,6 +15,7 @@ import retry, { type Options } from 'p-retry';
 import { notFound, Refusal } from '@home-equipment/data/refusal';
 
 import type { DataFolder } from '../data-folder';
+import { log } from '../log';
 import type { Settings } from '../settings';
 
 import type { FileStore } from './file-store';
@@ -68,10 +69,11 @@ function refuse(error: Error): never {
   // A refused HEAD request has a status and no message.
   const status =
     error instanceof S3ServiceException
-      ? ` (HTTP ${error.$metadata.httpStatusCode})`
-      : '';
-  console.error(
-    `The file store failed${status}: ${error.message}. Check it, and the S3 settings.`,
+      ? error.$metadata.httpStatusCode
+      : undefined;
+  log.error(
+    { status, fault: error.message },
+    'The file store failed. Check it, and the S3 settings',
   );
   throw new Refusal(
     503,

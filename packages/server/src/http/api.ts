@@ -13,6 +13,8 @@ import type {
 } from '@home-equipment/data/api/endpoint';
 import { Refusal, refusalBody } from '@home-equipment/data/refusal';
 
+import { accounts } from './caller';
+
 export type Call<Route extends Endpoint> = ParsedRequestOf<Route> & {
   request: FastifyRequest;
   reply: FastifyReply;
@@ -42,12 +44,11 @@ export function createApi(
   userOfToken: (token: string) => Promise<string | undefined>,
 ): Api {
   const endpoints: Endpoint[] = [];
-  const callers = new WeakMap<FastifyRequest, string>();
 
   async function requireSession(request: FastifyRequest): Promise<void> {
     const userId = await userOfToken(bearerToken(request));
     if (!userId) throw new Refusal(401, 'signed_out', 'Sign in again.');
-    callers.set(request, userId);
+    accounts.set(request, userId);
   }
 
   return {
@@ -85,7 +86,7 @@ export function createApi(
             params: request.params,
             query: request.query,
             body: request.body,
-            userId: callers.get(request),
+            userId: accounts.get(request),
             request,
             reply,
           } as never),

@@ -2,6 +2,10 @@ import type { Readable } from 'node:stream';
 
 import type { FastifyReply } from 'fastify';
 
+import { logFault } from '../log';
+
+import { logContextOf } from './caller';
+
 export interface Download {
   /** May hold a user's text. */
   name: string;
@@ -18,7 +22,9 @@ export function sendDownload(
   const safeName = name.replace(/[^\p{L}\p{N} ._-]+/gu, '_');
   // Once an answer has begun, a failure can only break it off, so the log must say why.
   if (typeof body === 'object' && 'pipe' in body)
-    body.on('error', error => console.error('A download failed:', error));
+    body.on('error', error =>
+      logFault('A download failed', error, logContextOf(reply.request)),
+    );
   if (size !== undefined) reply.header('content-length', size);
   return reply
     .type(mime)

@@ -6,7 +6,10 @@ import {
   type ReaderErrorCode,
 } from '@home-equipment/label-reader';
 
-import { describeFault, isDiskFull, isUnreachable, rootCause } from '../faults';
+import { isDiskFull, isUnreachable } from '../faults';
+import { log, logFault } from '../log';
+
+import { logContextOf } from './caller';
 
 const READER_STATUS: Partial<Record<ReaderErrorCode, number>> = {
   unsupported: 415,
@@ -35,7 +38,6 @@ function asRefusal(error: FastifyError): Refusal {
     );
   }
   if (isDiskFull(error)) {
-    console.error(describeFault(error));
     return new Refusal(
       507,
       'disk_full',
@@ -52,7 +54,6 @@ function asRefusal(error: FastifyError): Refusal {
   }
 
   if (isUnreachable(error)) {
-    console.error(describeFault(error));
     return new Refusal(
       503,
       'storage_unreachable',
@@ -60,7 +61,6 @@ function asRefusal(error: FastifyError): Refusal {
       STORAGE_RETRY_SECONDS,
     );
   }
-  console.error(rootCause(error).stack);
   return new Refusal(
     500,
     'server_error',
@@ -68,14 +68,31 @@ function asRefusal(error: FastifyError): Refusal {
   );
 }
 
+/** A refusal's message may quote what the user sent, so only its reason is logged. */
+function logFailure(
+  request: FastifyRequest,
+  error: Error,
+  { status, reason }: Refusal,
+): void {
+  const context = { ...logContextOf(request), status, reason };
+  const isLimit = [408, 413, 429].includes(status) || reason === 'busy';
+  if (isLimit) log.warn(context, 'A request met a limit');
+  else if (status < 500) log.info(context, 'A request was refused');
+  else if (error instanceof Refusal) log.error(context, 'A request failed');
+  else logFault('A request failed', error, context);
+}
+
 export function sendError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, reason, message, retryAfterSeconds } = asRefusal(error);
+  const refusal = asRefusal(error);
+  const { status, reason, message, retryAfterSeconds } = refusal;
+  logFailure(request, error, refusal);
   // The rest of a half-read upload would block its connection, and the next request on it.
   request.raw.unpipe().resume();
+  if (status === 408) reply.header('connection', 'close');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.removeHeader('content-disposition');
   reply.code(status).type('application/json').send({ reason, message });

@@ -14,6 +14,7 @@ import type { Api } from '../../http/api';
 import { findOrCreateUser } from '../../records/users';
 import type { Services } from '../../services';
 import { readSettings } from '../../settings';
+import { openAdmission } from '../auth/admission';
 import { openSession } from '../auth/sessions';
 
 import { APPLE_ID_URL, openRevocation } from './revocation';
@@ -55,6 +56,7 @@ export async function addAppleSignIn(
   const { APPLE_SIGN_IN_AUDIENCE: audience, APPLE_SIGN_IN_KEYS_URL: keysUrl } =
     readSettings(settings, services.env);
   const keys = createRemoteJWKSet(new URL(keysUrl));
+  const admission = openAdmission(services);
   const revocation = await openRevocation(services);
   if (revocation) {
     await services.jobs.define(
@@ -76,6 +78,7 @@ export async function addAppleSignIn(
     if (known) return known.userId;
     const email = verifiedEmail.safeParse(claims).data?.email;
     if (!email) throw failure('Apple gave no verified address.');
+    await admission.require(email);
     const { id: userId } = await findOrCreateUser(db, email, timeZone, now());
     await db
       .insert(appleIdentities)

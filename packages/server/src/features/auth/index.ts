@@ -12,13 +12,14 @@ import {
 } from '@home-equipment/data/api/auth';
 import { Refusal } from '@home-equipment/data/refusal';
 
-import { limitRate } from '../../database/rate-limit';
+import { CLOCK_SLACK_MS, limitRate } from '../../database/rate-limit';
 import { rateLimits, users } from '../../database/tables';
 import { type Api, bearerToken } from '../../http/api';
 import { findOrCreateUser } from '../../records/users';
 import { hashOf, newSecret } from '../../secrets';
 import type { Services } from '../../services';
 
+import { NOT_ADMITTED, openAdmission } from './admission';
 import { openSession } from './sessions';
 import { sessions, signInRequests } from './tables';
 
@@ -39,6 +40,8 @@ const CODE_GUESSES = {
 
 export async function addAuth(api: Api, services: Services): Promise<void> {
   const { db, now, mailer, installation } = services;
+  const admission = openAdmission(services);
+  const newExpiry = (): number => now().getTime() + LIFE_MINUTES * 60_000;
   const hashCode = (email: string, code: string): string =>
     createHmac('sha256', installation.signingKey)
       .update(`code:${email}:${code}`)
@@ -52,9 +55,17 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
   ): Promise<Session> {
     const [spent] = await db
       .delete(signInRequests)
-      .where(and(request, gt(signInRequests.expiresAt, now())))
+      .where(
+        and(
+          request,
+          gt(signInRequests.expiresAt, now()),
+          // One from a clock that was fast would otherwise last that much longer.
+          lt(signInRequests.expiresAt, new Date(newExpiry() + CLOCK_SLACK_MS)),
+        ),
+      )
       .returning();
     if (!spent) throw new Refusal(400, 'sign_in_failed', failure);
+    await admission.require(spent.email);
     const user = await findOrCreateUser(db, spent.email, timeZone, now());
     // An account that the operator made has had no device to learn its time zone from.
     if (user.timeZone === 'UTC')
@@ -65,6 +76,15 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
   api.route(requestSignIn, async ({ body: { email }, request }) => {
     await limitRate(services, PER_NETWORK, request.ip);
     await limitRate(services, PER_ADDRESS, email);
+    const send = async (text: string) => ({
+      sentTo: await mailer.sendOrPrint({
+        to: email,
+        subject: 'Sign in to Home Equipment',
+        text,
+      }),
+    });
+    // Only the address's holder is told, so that the answer shows nobody who has an account.
+    if (!(await admission.admits(email))) return send(NOT_ADMITTED);
     const token = newSecret();
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     // Only the newest code counts, so that one guess cannot try several.
@@ -77,20 +97,14 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
       email,
       codeHash: hashCode(email, code),
       triesLeft: CODE_TRIES,
-      expiresAt: new Date(now().getTime() + LIFE_MINUTES * 60_000),
+      expiresAt: new Date(newExpiry()),
     });
     const text = [
       `Open this link to sign in:\n${services.publicUrl()}${SIGN_IN_PAGE}#token=${token}`,
       `Or enter this code: ${code}`,
       `They work once, for ${LIFE_MINUTES} minutes. If you did not ask to sign in, ignore this e-mail.`,
     ].join('\n\n');
-    return {
-      sentTo: await mailer.sendOrPrint({
-        to: email,
-        subject: 'Sign in to Home Equipment',
-        text,
-      }),
-    };
+    return send(text);
   });
 
   api.route(signInWithLink, ({ body }) =>

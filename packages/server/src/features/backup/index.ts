@@ -1,8 +1,8 @@
 import { backUp } from '@home-equipment/data/api/operator';
 
-import { describeFault } from '../../faults';
 import type { Api } from '../../http/api';
 import { sendDownload } from '../../http/downloads';
+import { logFault } from '../../log';
 import type { Services } from '../../services';
 import { requireOperator } from '../operator/key';
 
@@ -15,8 +15,7 @@ export function addBackup(api: Api, services: Services): void {
     const archive = new ArchiveWriter();
     packBackup(services, archive).catch((error: Error) => {
       // The answer has begun, so all that the caller can be told is that it broke off.
-      if (!reply.raw.destroyed)
-        console.error('The backup failed:', describeFault(error));
+      if (!reply.raw.destroyed) logFault('The backup failed', error);
       archive.output.destroy(error);
     });
     return sendDownload(reply, {

@@ -9,18 +9,21 @@ import {
   type Document,
   fileNameOf,
 } from '@home-equipment/data/entities/document';
-import { notFound } from '@home-equipment/data/refusal';
+import { notFound, Refusal } from '@home-equipment/data/refusal';
 
 import { isAnyId } from '../../database/sql';
 import type { Api } from '../../http/api';
+import { accounts, callerOf } from '../../http/caller';
 import { sendDownload } from '../../http/downloads';
 import { getReadable, isReadable, loadAccess } from '../../records/access';
 import { findRows } from '../../records/queries';
 import { changesTo } from '../../records/writer';
 import type { Services } from '../../services';
 
+import { storageAllowance } from './allowance';
 import { readLink, signLink } from './links';
 import { ensureVariant } from './previews';
+import { declaredBytes, openReception } from './receive';
 import { dropUploads, releaseFiles, sweepFiles } from './sweep';
 import { uploads } from './tables';
 import { acceptUpload, attachUploads } from './upload';
@@ -60,8 +63,17 @@ export async function addFiles(api: Api, services: Services): Promise<void> {
     writer.afterCommit.push(() => sweepFiles(services));
   });
 
+  const requireStorage = storageAllowance(services.env);
+  const { inFlight, receiveFiles } = openReception(services.env);
   api.route(uploadFile, ({ userId, query, request }) =>
-    acceptUpload(services, userId, query, request),
+    inFlight({ account: userId }, () =>
+      acceptUpload(services, requireStorage, {
+        ...query,
+        userId,
+        bytes: declaredBytes(request),
+        receive: folder => receiveFiles(request, folder),
+      }),
+    ),
   );
 
   api.route(linkFiles, async ({ userId, body: { documentIds, variant } }) => {
@@ -80,11 +92,12 @@ export async function addFiles(api: Api, services: Services): Promise<void> {
     return { links };
   });
 
-  api.route(downloadFile, async ({ query, reply }) => {
+  api.route(downloadFile, async ({ query, request, reply }) => {
     const { userId, documentId, variant } = await readLink(
       services,
       query.signature,
     );
+    accounts.set(request, userId);
     // Checked again, so that a link dies with the access that it was given for.
     const { record } = await getReadable(
       db,
@@ -92,10 +105,23 @@ export async function addFiles(api: Api, services: Services): Promise<void> {
       'document',
       documentId,
     );
-    if (!record.fileKey || !record.mime) throw notFound();
-    const { stream, size } = await files.read(
-      await ensureVariant(services, record.fileKey, variant),
-    );
+    const { fileKey } = record;
+    if (!fileKey || !record.mime) throw notFound();
+    const { stream, size } = await ensureVariant(
+      services,
+      fileKey,
+      variant,
+      callerOf(reply),
+    )
+      .then(files.read)
+      .catch(async (error: unknown) => {
+        if (await files.has(fileKey)) throw error;
+        throw new Refusal(
+          404,
+          'file_missing',
+          'The server has lost this file. Upload it again.',
+        );
+      });
     const mime = variant === 'original' ? record.mime : 'image/jpeg';
     return sendDownload(reply, {
       name: fileNameOf({ ...record, mime }),

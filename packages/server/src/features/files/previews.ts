@@ -4,6 +4,7 @@ import {
   type FileVariant,
   PREVIEW_EDGES,
 } from '@home-equipment/data/entities/document';
+import type { Caller } from '@home-equipment/label-reader';
 
 import type { Services } from '../../services';
 
@@ -14,18 +15,23 @@ export async function ensureVariant(
   { files, folder, reader }: Services,
   fileKey: string,
   variant: FileVariant,
+  caller: Caller,
 ): Promise<string> {
   const key = variantKey(fileKey, variant);
   if (variant === 'original' || (await files.has(key))) return key;
   await folder.withScratch(async scratch => {
     const outPath = path.join(scratch, 'preview.jpg');
     await files.withPath(fileKey, original =>
-      reader.run('renderPreview', {
-        path: original,
-        page: 1,
-        maxEdge: PREVIEW_EDGES[variant],
-        outPath,
-      }),
+      reader.run(
+        'renderPreview',
+        {
+          path: original,
+          page: 1,
+          maxEdge: PREVIEW_EDGES[variant],
+          outPath,
+        },
+        caller,
+      ),
     );
     await files.put(key, outPath);
   });

@@ -3,13 +3,23 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { MAX_PHOTOS_PER_DOCUMENT } from '@home-equipment/data/api/files';
 import { LIMITS } from '@home-equipment/data/limits';
 import { Refusal } from '@home-equipment/data/refusal';
+import { type TakeTurn, takeTurns } from '@home-equipment/label-reader';
+
+import { type Environment, readSettings } from '../../settings';
 
 /** Room for the multipart headers around a file of the largest size. */
 const ENVELOPE_BYTES = 64 * 1024;
+
+const MOST_IN_FLIGHT = 32;
+
+const settings = z.object({
+  UPLOAD_STALL_SECONDS: z.coerce.number().positive().default(60),
+});
 
 function tooLarge(): Refusal {
   return new Refusal(
@@ -19,16 +29,17 @@ function tooLarge(): Refusal {
   );
 }
 
-/** Streams a request's files into a folder, and gives their paths. */
-export async function receiveFiles(
+/** The size of a request's files, going by its header. */
+export function declaredBytes(request: FastifyRequest): number {
+  const bytes = Number(request.headers['content-length'] ?? 0) - ENVELOPE_BYTES;
+  if (bytes > LIMITS.documentBytes) throw tooLarge();
+  return Math.max(0, bytes);
+}
+
+async function saveParts(
   request: FastifyRequest,
   folder: string,
 ): Promise<string[]> {
-  if (
-    Number(request.headers['content-length']) >
-    LIMITS.documentBytes + ENVELOPE_BYTES
-  )
-    throw tooLarge();
   const paths: string[] = [];
   let received = 0;
   async function* counted(
@@ -71,4 +82,48 @@ export async function receiveFiles(
   if (!paths.length)
     throw new Refusal(400, 'invalid', 'The upload holds no file.');
   return paths;
+}
+
+export interface Reception {
+  /** Refuses an account's upload while too many others are on their way. */
+  inFlight: TakeTurn;
+  /** Streams a request's files into a folder, and gives their paths. */
+  receiveFiles(request: FastifyRequest, folder: string): Promise<string[]>;
+}
+
+export function openReception(env: Environment): Reception {
+  const { UPLOAD_STALL_SECONDS } = readSettings(settings, env);
+  return {
+    inFlight: takeTurns({
+      places: Infinity,
+      placesEach: MOST_IN_FLIGHT,
+      waitingLimit: 0,
+      refusal: () =>
+        new Refusal(
+          429,
+          'rate_limited',
+          `At most ${MOST_IN_FLIGHT} uploads can be on their way at once.`,
+          5,
+        ),
+    }),
+    async receiveFiles(request, folder) {
+      const { raw, socket } = request;
+      try {
+        return await new Promise((resolve, reject) => {
+          raw.setTimeout(UPLOAD_STALL_SECONDS * 1000, () =>
+            reject(
+              new Refusal(
+                408,
+                'upload_stalled',
+                'The upload stalled. Send it again.',
+              ),
+            ),
+          );
+          saveParts(request, folder).then(resolve, reject);
+        });
+      } finally {
+        socket.setTimeout(0);
+      }
+    },
+  };
 }

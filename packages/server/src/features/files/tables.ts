@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   index,
   jsonb,
@@ -19,10 +20,13 @@ export const storedFiles = pgTable(
   {
     key: text().primaryKey(),
     ownerId: uuid().notNull(),
+    /** In bytes, without its previews. */
+    size: bigint({ mode: 'number' }).notNull().default(0),
     /** Something stopped using it, so the next sweep checks whether anything still does. */
     released: boolean().notNull().default(false),
   },
   table => [
+    index().on(table.ownerId),
     index()
       .on(table.key)
       .where(sql`released`),

@@ -1,13 +1,13 @@
 import path from 'node:path';
 
 import { and, eq, isNotNull } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 
+import type { User } from '@home-equipment/data/entities/account';
 import {
   type FileDetails,
   fileDetails,
 } from '@home-equipment/data/entities/document';
-import { notFound } from '@home-equipment/data/refusal';
+import { notFound, Refusal } from '@home-equipment/data/refusal';
 import { writeRefusal } from '@home-equipment/data/rules/permissions';
 
 import type { Database } from '../../database/open';
@@ -19,17 +19,22 @@ import {
   loadAccess,
 } from '../../records/access';
 import { findRows } from '../../records/queries';
-import { writeForOwner } from '../../records/write';
+import { writeAsUser } from '../../records/write';
 import type { RecordWriter } from '../../records/writer';
 import type { Services } from '../../services';
 
-import { receiveFiles } from './receive';
-import { dropUploads } from './sweep';
+import type { RequireStorage } from './allowance';
+import { dropUploads, releaseFiles } from './sweep';
 import { storedFiles, uploads } from './tables';
 
-export interface UploadTarget {
+export interface Upload {
+  userId: string;
   propertyId: string;
   documentId: string;
+  /** As its sender declares it; 0 where it does not. */
+  bytes: number;
+  /** Puts its files in a folder, and gives their paths. */
+  receive(folder: string): Promise<string[]>;
 }
 
 export interface UploadedFile {
@@ -62,7 +67,7 @@ export async function findUploaded(
     : null;
 }
 
-/** Gives these documents the files that wait for them. */
+/** Gives these documents the files that wait for them. One that has a file is given another only when that is lost. */
 export async function attachUploads(
   writer: RecordWriter,
   documentIds: string[],
@@ -78,83 +83,39 @@ export async function attachUploads(
   for (const { documentId, propertyId, details } of waiting) {
     const document = writer.get('document', documentId);
     if (document?.propertyId !== propertyId || !details) continue;
-    if (!document.fileKey) writer.update('document', documentId, details);
+    if (document.fileKey) await releaseFiles(writer.tx, [document.fileKey]);
+    writer.update('document', documentId, details);
     await dropUploads(writer.tx, eq(uploads.documentId, documentId));
   }
 }
 
-/** Stores files from the scratch space for a document. It checks no permission. */
-export function storeUpload(
-  services: Services,
-  {
-    ownerId,
-    userId,
-    propertyId,
-    documentId,
-  }: UploadTarget & { ownerId: string; userId: string },
-  paths: string[],
-): Promise<FileDetails> {
-  const { db, files, folder, reader, now } = services;
-  return folder.withScratch(async scratch => {
-    const outPath = path.join(scratch, 'prepared');
-    const { sha256, ...facts } = await reader.run('prepareUpload', {
-      paths,
-      outPath,
-    });
-    const fileKey = `${ownerId}/${sha256}`;
-    const details = fileDetails.parse({
-      ...facts,
-      fileKey,
-      uploadedAt: now().toISOString(),
-    });
-
-    // The claim comes first, so that a crash leaves no file that nothing knows of.
-    const isThisOne = eq(uploads.documentId, documentId);
-    await db.transaction(async tx => {
-      await dropUploads(tx, isThisOne);
-      await tx
-        .insert(storedFiles)
-        .values({ key: fileKey, ownerId })
-        .onConflictDoUpdate({
-          target: storedFiles.key,
-          set: { released: false },
-        });
-      await tx
-        .insert(uploads)
-        .values({ documentId, propertyId, userId, fileKey, createdAt: now() })
-        .onConflictDoNothing();
-    });
-    if (!(await files.has(fileKey))) await files.put(fileKey, outPath);
-    await writeForOwner(services, ownerId, async writer => {
-      await writer.tx
-        .update(uploads)
-        .set({ details })
-        .where(and(isThisOne, eq(uploads.fileKey, fileKey)));
-      await attachUploads(writer, [documentId]);
-    });
-    return details;
-  });
+interface Admitted {
+  owner: User;
+  /** The file that the document has. Nothing more is stored, unless `isLost`. */
+  earlier?: FileDetails;
+  isLost: boolean;
 }
 
-export async function acceptUpload(
-  services: Services,
-  userId: string,
-  target: UploadTarget,
-  request: FastifyRequest,
-): Promise<FileDetails> {
-  const { db, now } = services;
-  const access = await loadAccess(db, userId);
+/** An upload takes long, and meanwhile its sender may lose access or another may arrive, so each of its steps asks again. */
+async function admit(
+  { files, now }: Services,
+  db: Database,
+  access: Access,
+  { propertyId, documentId }: Upload,
+): Promise<Admitted> {
   const { property, actor, owner } = await getPropertyAccess(
     db,
     access,
-    target.propertyId,
+    propertyId,
     now(),
   );
-  const earlier = await findUploaded(db, access, target.documentId);
-  const [document] = await findRows(db, [target.documentId]);
-  if (((document ?? earlier)?.propertyId ?? property.id) !== property.id)
+  const earlier = await findUploaded(db, access, documentId);
+  const [document] = await findRows(db, [documentId]);
+  if (((document ?? earlier)?.propertyId ?? propertyId) !== propertyId)
     throw notFound();
-  if (earlier) return earlier.details;
+  const fileKey = earlier?.details.fileKey;
+  if (fileKey && (await files.has(fileKey)))
+    return { owner, earlier: earlier.details, isLost: false };
 
   const action = document ? 'update' : 'create';
   const authorId = document?.record?.byUserId;
@@ -163,11 +124,109 @@ export async function acceptUpload(
     now(),
   );
   if (refusal) throw refusal;
-  return services.folder.withScratch(async scratch =>
-    storeUpload(
+  return { owner, isLost: Boolean(fileKey) };
+}
+
+async function store(
+  services: Services,
+  requireStorage: RequireStorage,
+  upload: Upload,
+  {
+    ownerId,
+    file,
+    details,
+  }: { ownerId: string; file: string; details: FileDetails },
+): Promise<FileDetails> {
+  const { files, now } = services;
+  const { userId, propertyId, documentId } = upload;
+  const [fileKey, size] = [details.fileKey as string, details.size ?? 0];
+  const isThisOne = eq(uploads.documentId, documentId);
+
+  // The claim comes first, so that a crash leaves no file that nothing knows of.
+  const first = await writeAsUser(services, userId, async ({ tx }, access) => {
+    const { owner, earlier, isLost } = await admit(
       services,
-      { ...target, ownerId: owner.id, userId },
-      await receiveFiles(request, scratch),
-    ),
+      tx,
+      access,
+      upload,
+    );
+    if (earlier) return earlier;
+    const isKnown = await tx.$count(storedFiles, eq(storedFiles.key, fileKey));
+    if (!isKnown && !isLost) await requireStorage(tx, owner, size);
+    await dropUploads(tx, isThisOne);
+    await tx
+      .insert(storedFiles)
+      .values({ key: fileKey, ownerId, size })
+      .onConflictDoUpdate({
+        target: storedFiles.key,
+        set: { released: false },
+      });
+    await tx
+      .insert(uploads)
+      .values({ documentId, propertyId, userId, fileKey, createdAt: now() });
+    return undefined;
+  });
+  if (first) return first;
+
+  const isThisClaim = and(
+    isThisOne,
+    eq(uploads.fileKey, fileKey),
+    eq(uploads.userId, userId),
   );
+  if (!(await files.has(fileKey))) await files.put(fileKey, file);
+  return writeAsUser(services, userId, async (writer, access) => {
+    const { earlier } = await admit(services, writer.tx, access, upload);
+    if (earlier) return earlier;
+    const claims = await writer.tx
+      .update(uploads)
+      .set({ details })
+      .where(isThisClaim)
+      .returning();
+    if (!claims.length)
+      throw new Refusal(
+        409,
+        'upload_replaced',
+        'Another file is being uploaded for this document.',
+      );
+    await attachUploads(writer, [documentId]);
+    return details;
+  });
+}
+
+export async function acceptUpload(
+  services: Services,
+  requireStorage: RequireStorage,
+  upload: Upload,
+): Promise<FileDetails> {
+  const { db, folder, reader, now } = services;
+  const { userId } = upload;
+  const { owner, earlier, isLost } = await admit(
+    services,
+    db,
+    await loadAccess(db, userId),
+    upload,
+  );
+  if (earlier) return earlier;
+  if (!isLost) await requireStorage(db, owner, upload.bytes);
+
+  return folder.withScratch(async scratch => {
+    const paths = await upload.receive(scratch);
+    const file = path.join(scratch, 'prepared');
+    // It goes on if its sender leaves, who then finds it done at the next try.
+    const { sha256, ...facts } = await reader.run(
+      'prepareUpload',
+      { paths, outPath: file },
+      { account: userId },
+    );
+    const details = fileDetails.parse({
+      ...facts,
+      fileKey: `${owner.id}/${sha256}`,
+      uploadedAt: now().toISOString(),
+    });
+    return store(services, requireStorage, upload, {
+      ownerId: owner.id,
+      file,
+      details,
+    });
+  });
 }

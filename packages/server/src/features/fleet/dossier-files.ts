@@ -1,11 +1,9 @@
-import type { Readable } from 'node:stream';
-
 import { type CsvCell, writeCsv } from '@home-equipment/data/csv/write-csv';
 import { formatDate } from '@home-equipment/data/dates';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 import { AGE_SOURCE_NAMES, formatAge } from '@home-equipment/data/rules/age';
 
-import { type Report, streamReport } from '../reports/pdf';
+import type { Report } from '../../printer';
 
 import type { Dossier, DossierEntry } from './dossier';
 
@@ -95,60 +93,61 @@ function writeSummary(
   );
 }
 
-export function dossierPdf(dossier: Dossier): Readable {
-  return streamReport(`Insurance dossier: ${dossier.name}`, async report => {
-    writeSummary(report, dossier);
-    const located = dossier.sections.flatMap(({ property, entries }) =>
-      entries.map(entry => ({
-        ...entry,
-        label: lines(
-          entry.title,
-          [property.name, entry.asset.place].filter(Boolean).join(', '),
+export async function addDossier(
+  report: Report,
+  dossier: Dossier,
+): Promise<void> {
+  writeSummary(report, dossier);
+  const located = dossier.sections.flatMap(({ property, entries }) =>
+    entries.map(entry => ({
+      ...entry,
+      label: lines(
+        entry.title,
+        [property.name, entry.asset.place].filter(Boolean).join(', '),
+      ),
+    })),
+  );
+  await writeTable(
+    report,
+    'Possible recalls',
+    { Asset: 2, Recall: 3, Hazard: 3 },
+    located.flatMap(({ label, recalls }) =>
+      recalls.map(one => [
+        label,
+        lines(`No. ${one.recallNumber}, ${formatDate(one.date)}`, one.title),
+        one.hazard,
+      ]),
+    ),
+  );
+  await writeTable(
+    report,
+    'Overdue tasks',
+    { Asset: 3, Task: 3, Due: 1.5 },
+    located.flatMap(({ label, overdue }) =>
+      overdue.map(({ title, due }) => [label, title, formatDate(due)]),
+    ),
+  );
+  for (const { property, entries } of dossier.sections) {
+    await writeTable(
+      report,
+      [property.name, property.address].filter(Boolean).join(', '),
+      {
+        Asset: 2.7,
+        'Brand and model': 2.6,
+        'Serial number': 2.2,
+        Age: 2.6,
+        'Recall status': 2.2,
+      },
+      entries.map(({ asset, title, age, recallStatus }) => [
+        lines(title, asset.place),
+        lines(asset.brand, asset.model),
+        asset.serial,
+        lines(
+          formatAge(age),
+          age?.source === 'installed' ? 'since installed' : '',
         ),
-      })),
+        recallStatus,
+      ]),
     );
-    await writeTable(
-      report,
-      'Possible recalls',
-      { Asset: 2, Recall: 3, Hazard: 3 },
-      located.flatMap(({ label, recalls }) =>
-        recalls.map(one => [
-          label,
-          lines(`No. ${one.recallNumber}, ${formatDate(one.date)}`, one.title),
-          one.hazard,
-        ]),
-      ),
-    );
-    await writeTable(
-      report,
-      'Overdue tasks',
-      { Asset: 3, Task: 3, Due: 1.5 },
-      located.flatMap(({ label, overdue }) =>
-        overdue.map(({ title, due }) => [label, title, formatDate(due)]),
-      ),
-    );
-    for (const { property, entries } of dossier.sections) {
-      await writeTable(
-        report,
-        [property.name, property.address].filter(Boolean).join(', '),
-        {
-          Asset: 2.7,
-          'Brand and model': 2.6,
-          'Serial number': 2.2,
-          Age: 2.6,
-          'Recall status': 2.2,
-        },
-        entries.map(({ asset, title, age, recallStatus }) => [
-          lines(title, asset.place),
-          lines(asset.brand, asset.model),
-          asset.serial,
-          lines(
-            formatAge(age),
-            age?.source === 'installed' ? 'since installed' : '',
-          ),
-          recallStatus,
-        ]),
-      );
-    }
-  });
+  }
 }

@@ -11,6 +11,7 @@ import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import type { Api } from '../../http/api';
+import { callerOf } from '../../http/caller';
 import { sendDownload } from '../../http/downloads';
 import { getPropertyAccess } from '../../records/access';
 import { applyEdit, type Change, loadForEdits } from '../../records/apply-edit';
@@ -20,7 +21,7 @@ import { cacheMatcher } from '../recalls/feed-copy';
 import { warnAll } from '../recalls/warnings';
 
 import { loadDossier } from './dossier';
-import { dossierCsv, dossierPdf } from './dossier-files';
+import { addDossier, dossierCsv } from './dossier-files';
 import { openScope } from './scope';
 
 const CSV = 'text/csv; charset=utf-8';
@@ -103,16 +104,20 @@ export function addFleet(api: Api, services: Services): void {
   const matcherOf = cacheMatcher();
   api.route(downloadDossier, async ({ userId, query, reply }) => {
     const scope = await openScope(services, userId, query, 'dossier');
-    // Assets from before an upgrade may not have been matched yet, and must not read as clear.
-    const match = await matcherOf(services.db);
-    for (const { id } of scope.properties)
-      await warnAll(services, match, { propertyId: id });
-    const dossier = await loadDossier(services, scope);
-    return sendDownload(reply, {
-      name: `Insurance dossier - ${scope.name}.${query.format}`,
-      ...(query.format === 'pdf'
-        ? { mime: 'application/pdf', body: dossierPdf(dossier) }
-        : { mime: CSV, body: dossierCsv(dossier) }),
+    const caller = callerOf(reply);
+    const title = `Insurance dossier - ${scope.name}`;
+    const file = await services.oneAtATime(caller, async () => {
+      // Assets from before an upgrade may not have been matched yet, and must not read as clear.
+      const match = await matcherOf(services.db);
+      for (const { id } of scope.properties)
+        await warnAll(services, match, { propertyId: id });
+      const dossier = await loadDossier(services, scope);
+      return query.format === 'pdf'
+        ? services.printer.print(title, caller, report =>
+            addDossier(report, dossier),
+          )
+        : { name: `${title}.csv`, mime: CSV, body: dossierCsv(dossier) };
     });
+    return sendDownload(reply, file);
   });
 }

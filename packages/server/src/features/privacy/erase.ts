@@ -3,6 +3,7 @@ import { and, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 import type { User } from '@home-equipment/data/entities/account';
 
 import { appliedEdits, companies, records, users } from '../../database/tables';
+import { logFault } from '../../log';
 import { field } from '../../records/queries';
 import { writeForOwner } from '../../records/write';
 import type { Services } from '../../services';
@@ -70,5 +71,7 @@ export async function eraseAccount(
     await tx.delete(users).where(eq(users.id, id));
   });
   // The account is gone whatever happens here, and the hourly sweep tries again.
-  await sweepFiles(services).catch(console.error);
+  await sweepFiles(services).catch(error =>
+    logFault('Sweeping files failed', error),
+  );
 }

@@ -7,6 +7,7 @@ import {
 } from '@home-equipment/data/rules/receipts';
 
 import type { Api } from '../../http/api';
+import { callerOf } from '../../http/caller';
 import { listReadable } from '../../records/access';
 import type { Services } from '../../services';
 import { loadBlueprints } from '../blueprint/blueprints';
@@ -19,16 +20,20 @@ export function addReceipts(api: Api, services: Services): void {
 
   services.writeHooks.push(removeImagesOfDeletedReceipts);
 
-  api.route(scanReceipt, async ({ userId, body: { documentId } }) => {
+  api.route(scanReceipt, async ({ userId, reply, body: { documentId } }) => {
     const { reading } = await runScan(services, {
       kind: 'receipt',
       userId,
       documentId,
       async read(path, { property, owner, access }) {
-        const { text, ...fields } = await reader.run('readReceipt', {
-          path,
-          today: todayIn(owner.timeZone, now()),
-        });
+        const { text, ...fields } = await reader.run(
+          'readReceipt',
+          {
+            path,
+            today: todayIn(owner.timeZone, now()),
+          },
+          callerOf(reply),
+        );
         // Any large print passes for a vendor, so that alone is no receipt.
         if (fields.date.value === null && fields.total.value === null) {
           throw new Refusal(

@@ -15,11 +15,10 @@ import {
 } from '@home-equipment/data/rules/blueprint';
 import { costOf, spendingOf } from '@home-equipment/data/rules/costs';
 
+import type { Report } from '../../printer';
 import type { Services } from '../../services';
-import { loadBlueprints } from '../blueprint/blueprints';
 
 import { type Holdings, partsUsedIn } from './load';
-import type { Report } from './pdf';
 import { addPicture } from './pictures';
 
 export const PLATE_HEIGHT = 200;
@@ -63,11 +62,9 @@ function addIdentity(report: Report, asset: Asset, held: Holdings): void {
 
 async function addParts(
   report: Report,
-  { db }: Services,
   asset: Asset,
-  { parts }: Holdings,
+  { blueprintOf }: Holdings,
 ): Promise<void> {
-  const blueprintOf = await loadBlueprints(db, [asset], parts);
   const known = blueprintOf(asset).filter(isIdentified);
   if (!known.length) return;
   report.heading('Parts');
@@ -175,7 +172,7 @@ export async function addAssetRecord(
     height: PLATE_HEIGHT,
   });
   addIdentity(report, asset, held);
-  await addParts(report, services, asset, held);
+  await addParts(report, asset, held);
   await addHistory(report, held);
   await addCosts(report, held);
   await addReceiptPages(report, services, held);

@@ -6,6 +6,7 @@ import {
 import { assetTitle } from '@home-equipment/data/entities/asset';
 
 import type { Api } from '../../http/api';
+import { callerOf } from '../../http/caller';
 import { sendDownload } from '../../http/downloads';
 import { getReadable, listReadable, loadAccess } from '../../records/access';
 import type { Services } from '../../services';
@@ -14,28 +15,29 @@ import { addAssetRecord } from './asset-record';
 import { loadHoldings } from './load';
 import { writeLogCsv } from './log-csv';
 import { addPassport } from './passport';
-import { streamReport } from './pdf';
 
 export function addReports(api: Api, services: Services): void {
-  const { db } = services;
+  const { db, printer, oneAtATime } = services;
 
   async function loadAsset(userId: string, assetId: string) {
     const access = await loadAccess(db, userId);
     const { record: asset } = await getReadable(db, access, 'asset', assetId);
     const filter = { propertyId: asset.propertyId, assetId };
-    return { asset, held: await loadHoldings(services, access, filter) };
+    return {
+      asset,
+      held: await loadHoldings(services, access, filter, [asset]),
+    };
   }
 
   api.route(assetRecordPdf, async ({ userId, params, reply }) => {
     const { asset, held } = await loadAsset(userId, params.id);
-    const title = `${assetTitle(asset)} record`;
-    return sendDownload(reply, {
-      name: `${title}.pdf`,
-      mime: 'application/pdf',
-      body: streamReport(title, report =>
+    const caller = callerOf(reply);
+    const pdf = await oneAtATime(caller, () =>
+      printer.print(`${assetTitle(asset)} record`, caller, report =>
         addAssetRecord(report, services, asset, held),
       ),
-    });
+    );
+    return sendDownload(reply, pdf);
   });
 
   api.route(serviceLogCsv, async ({ userId, params, reply }) => {
@@ -48,17 +50,18 @@ export function addReports(api: Api, services: Services): void {
   });
 
   api.route(passportPdf, async ({ userId, params, reply }) => {
-    const access = await loadAccess(db, userId);
-    const filter = { propertyId: params.id };
-    const all = await loadHoldings(services, access, filter);
-    const assets = await listReadable(db, access, 'asset', filter);
-    const title = `${all.property.name} home passport`;
-    return sendDownload(reply, {
-      name: `${title}.pdf`,
-      mime: 'application/pdf',
-      body: streamReport(title, report =>
-        addPassport(report, services, assets, all),
-      ),
+    const caller = callerOf(reply);
+    const pdf = await oneAtATime(caller, async () => {
+      const access = await loadAccess(db, userId);
+      const filter = { propertyId: params.id };
+      const assets = await listReadable(db, access, 'asset', filter);
+      const all = await loadHoldings(services, access, filter, assets);
+      return printer.print(
+        `${all.property.name} home passport`,
+        caller,
+        report => addPassport(report, services, all),
+      );
     });
+    return sendDownload(reply, pdf);
   });
 }

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { type CalendarDate, todayIn } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { Document } from '@home-equipment/data/entities/document';
@@ -6,18 +8,20 @@ import type { Property } from '@home-equipment/data/entities/property';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 
-import { groupBy } from '../../group-by';
 import {
   type Access,
   getPropertyAccess,
   listReadable,
 } from '../../records/access';
 import type { Services } from '../../services';
+import { type BlueprintOf, loadBlueprints } from '../blueprint/blueprints';
 
 /** What one user may read of a property, or of one asset in it. Dated lists are latest first. */
 export interface Holdings {
   property: Property;
   today: CalendarDate;
+  assets: Asset[];
+  blueprintOf: BlueprintOf;
   parts: Part[];
   entries: ServiceEntry[];
   receipts: Receipt[];
@@ -38,6 +42,7 @@ export async function loadHoldings(
   { db, now }: Services,
   access: Access,
   filter: { propertyId: string; assetId?: string },
+  assets: Asset[],
 ): Promise<Holdings> {
   const { property, owner } = await getPropertyAccess(
     db,
@@ -49,10 +54,13 @@ export async function loadHoldings(
     ownerId: owner.id,
   });
   const documents = await listReadable(db, access, 'document', filter);
+  const parts = await listReadable(db, access, 'part', filter);
   return {
     property,
+    assets,
+    blueprintOf: await loadBlueprints(db, assets, parts),
     today: todayIn(owner.timeZone, now()),
-    parts: await listReadable(db, access, 'part', filter),
+    parts,
     entries: latestFirst(
       await listReadable(db, access, 'serviceEntry', filter),
     ),
@@ -66,15 +74,15 @@ export async function loadHoldings(
 export function byAsset(
   all: Holdings,
 ): (assetId: Asset['id'] | null) => Holdings {
-  const assetOf = (one: { assetId: string | null }) => one.assetId;
+  const assetOf = (one: { assetId: string | null }) => one.assetId ?? '';
   const partsOf = groupBy(all.parts, assetOf);
   const entriesOf = groupBy(all.entries, assetOf);
   const receiptsOf = groupBy(all.receipts, assetOf);
   return assetId => ({
     ...all,
-    parts: partsOf(assetId),
-    entries: entriesOf(assetId),
-    receipts: receiptsOf(assetId),
+    parts: partsOf[assetId ?? ''] ?? [],
+    entries: entriesOf[assetId ?? ''] ?? [],
+    receipts: receiptsOf[assetId ?? ''] ?? [],
   });
 }
 

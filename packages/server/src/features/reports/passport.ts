@@ -1,8 +1,9 @@
 import { formatDate } from '@home-equipment/data/dates';
-import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
+import { assetTitle } from '@home-equipment/data/entities/asset';
 import { HOME_MODULES, MODULE_NAMES } from '@home-equipment/data/modules';
 import { ageOf, formatAge } from '@home-equipment/data/rules/age';
 
+import type { Report } from '../../printer';
 import type { Services } from '../../services';
 
 import {
@@ -13,18 +14,19 @@ import {
   subtitleOf,
 } from './asset-record';
 import { byAsset, type Holdings } from './load';
-import type { Report } from './pdf';
 
 export async function addPassport(
   report: Report,
   services: Services,
-  assets: Asset[],
   all: Holdings,
 ): Promise<void> {
+  const { assets } = all;
+  const { compare } = new Intl.Collator('en', { numeric: true });
   const inOrder = [...assets].sort(
     (a, b) =>
       HOME_MODULES.indexOf(a.module) - HOME_MODULES.indexOf(b.module) ||
-      assetTitle(a).localeCompare(assetTitle(b)),
+      compare(assetTitle(a), assetTitle(b)) ||
+      compare(a.place, b.place),
   );
   const heldBy = byAsset(all);
   report.title('Home passport', subtitleOf(all));
@@ -56,6 +58,7 @@ export async function addPassport(
   for (const asset of inOrder) {
     report.newSection(asset.nameplatePhotoId ? PLATE_HEIGHT : undefined);
     await addAssetRecord(report, services, asset, heldBy(asset.id));
+    await report.pause();
   }
   const unassigned = heldBy(null);
   if (!unassigned.receipts.length) return;

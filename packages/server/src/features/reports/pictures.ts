@@ -1,43 +1,46 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { copyFile } from 'node:fs/promises';
 
 import {
   type Document,
   PREVIEW_EDGES,
 } from '@home-equipment/data/entities/document';
+import { ReaderError } from '@home-equipment/label-reader';
 
+import type { Report } from '../../printer';
 import type { Services } from '../../services';
 import { ensureVariant } from '../files/previews';
 
-import type { Report } from './pdf';
-
 const MOST_PAGES = 5;
+/** The file is at fault, and another try would end the same. */
+const LASTING_FAULTS = [
+  'unsupported',
+  'corrupt',
+  'encrypted',
+  'too_large',
+  'timeout',
+];
 
-async function pageOf(
+async function drawPage(
+  { caller, newPath }: Report,
   services: Services,
   fileKey: string,
   page: number,
-): Promise<Buffer> {
-  const { files, folder, reader } = services;
+): Promise<string> {
+  const { files, reader } = services;
+  const outPath = newPath();
   if (page === 1) {
-    const key = await ensureVariant(services, fileKey, 'display');
-    return files.withPath(key, file => readFile(file));
-  }
-  return folder.withScratch(async scratch => {
-    const outPath = path.join(scratch, 'page.jpg');
-    await files.withPath(fileKey, original =>
-      reader.run('renderPreview', {
-        path: original,
-        page,
-        maxEdge: PREVIEW_EDGES.display,
-        outPath,
-      }),
+    const key = await ensureVariant(services, fileKey, 'display', caller);
+    await files.withPath(key, file => copyFile(file, outPath));
+  } else {
+    const maxEdge = PREVIEW_EDGES.display;
+    await files.withPath(fileKey, path =>
+      reader.run('renderPreview', { path, page, maxEdge, outPath }, caller),
     );
-    return readFile(outPath);
-  });
+  }
+  return outPath;
 }
 
-/** Draws a document's first pages, and says so where one is left out. */
+/** Draws a document's first pages, and says so where one is left out. A fault that may pass fails the whole report. */
 export async function addPicture(
   report: Report,
   services: Services,
@@ -45,18 +48,23 @@ export async function addPicture(
   { caption, height }: { caption: string; height: number },
 ): Promise<void> {
   if (!document) return;
-  if (!document.fileKey)
+  const { fileKey } = document;
+  if (!fileKey)
     return report.note(`${caption}: the file has not been uploaded yet.`);
   const pages = document.pageCount ?? 1;
   for (let page = 1; page <= Math.min(pages, MOST_PAGES); page += 1) {
-    const bytes = await pageOf(services, document.fileKey, page).catch(
-      () => null,
-    );
-    if (!bytes) return report.note(`${caption}: the file cannot be shown.`);
-    report.image(bytes, {
-      caption: pages > 1 ? `${caption} (page ${page} of ${pages})` : caption,
-      height,
-    });
+    try {
+      report.image(await drawPage(report, services, fileKey, page), {
+        caption: pages > 1 ? `${caption} (page ${page} of ${pages})` : caption,
+        height,
+      });
+    } catch (error) {
+      if (!(await services.files.has(fileKey)))
+        return report.note(`${caption}: the server has lost this file.`);
+      if (error instanceof ReaderError && LASTING_FAULTS.includes(error.code))
+        return report.note(`${caption}: the file cannot be shown.`);
+      throw error;
+    }
   }
   if (pages > MOST_PAGES)
     report.note(`Pages after the first ${MOST_PAGES} are left out.`);

@@ -9,6 +9,7 @@ import { notFound, Refusal } from '@home-equipment/data/refusal';
 import { writeRefusal } from '@home-equipment/data/rules/permissions';
 
 import { limitRate } from '../../database/rate-limit';
+import { limitMailToOthers } from '../../mail-limits';
 import {
   type Access,
   getPropertyAccess,
@@ -53,6 +54,7 @@ export async function claim(
   writer: RecordWriter,
   access: Access,
   { params: { id }, body }: ParsedRequestOf<typeof sendRequest>,
+  network: string,
 ): Promise<{ request: ServiceRequest; letter?: Letter }> {
   const { tx, now } = writer;
   const { record: asset, ownerId } = await getReadable(
@@ -68,7 +70,7 @@ export async function claim(
   if (earlier && wasSent(earlier)) return { request: earlier };
   if (
     earlier?.status === 'draft' &&
-    now.getTime() - Date.parse(earlier.updatedAt) < LOST_AFTER_MS
+    Math.abs(now.getTime() - Date.parse(earlier.updatedAt)) < LOST_AFTER_MS
   )
     throw new Refusal(
       409,
@@ -89,7 +91,13 @@ export async function claim(
       'no_address',
       `${partner.name} has no e-mail address. Add one under Partners.`,
     );
-  await limitRate({ db: tx, now: () => now }, SENDING_LIMIT, access.userId);
+  const counter = { db: tx, now: () => now };
+  await limitRate(counter, SENDING_LIMIT, access.userId);
+  await limitMailToOthers(counter, {
+    owner: writer.owner(ownerId),
+    to: partner.email,
+    network,
+  });
 
   const request: ServiceRequest = {
     ...body,

@@ -45,11 +45,11 @@ async function deliver(
 }
 
 export function addRequests(api: Api, services: Services): void {
-  api.route(sendRequest, async ({ userId, params, body }) => {
+  api.route(sendRequest, async ({ userId, params, body, request: { ip } }) => {
     const { request, letter } = await writeAsUser(
       services,
       userId,
-      (writer, access) => claim(writer, access, { params, body }),
+      (writer, access) => claim(writer, access, { params, body }, ip),
     );
     if (!letter) return request;
     // Outside any transaction: a slow mail server must not hold up the owner's other writes.

@@ -16,8 +16,12 @@ afterAll(async () => {
 });
 beforeEach(() => Object.assign(mailbox, { received: [], refuses: false }));
 
-async function linkedAsset(fields = {}, email = 'office@example.com') {
-  const user = await server.newUser();
+async function linkedAsset(
+  fields = {},
+  email = 'office@example.com',
+  plan = 'pro',
+) {
+  const user = await server.newUser({ plan });
   const home = await user.newProperty({ address: '12 Maple Street' });
   const partner = await user.create('partner', {
     name: 'Lakeside Heating',
@@ -92,4 +96,15 @@ test('an account sends 20 requests in an hour', async () => {
   const answers = await Promise.all(Array.from({ length: 21 }, () => send()));
   expect(answers.filter(one => one.status === 429)).toHaveLength(1);
   expect(mailbox.received).toHaveLength(20);
+}, 60_000);
+
+test('new free accounts on one network share one small allowance', async () => {
+  const sent = [];
+  for (const name of ['one', 'two', 'three']) {
+    const { send } = await linkedAsset({}, `${name}@example.com`, 'free');
+    const answers = await Promise.all(Array.from({ length: 12 }, () => send()));
+    sent.push(answers.filter(one => one.status === 200).length);
+  }
+  expect(sent).toEqual([10, 5, 0]);
+  expect(mailbox.received).toHaveLength(15);
 }, 60_000);

@@ -9,6 +9,7 @@ import {
 import { hasAiSlot } from '@home-equipment/data/rules/plans';
 
 import type { Api } from '../../http/api';
+import { callerOf } from '../../http/caller';
 import { loadOwner } from '../../records/account';
 import {
   changesTo,
@@ -52,7 +53,7 @@ export function addScans(api: Api, services: Services): void {
 
   api.route(
     scanNameplate,
-    async ({ userId, body: { documentId, position, awayFromHome } }) => {
+    async ({ userId, reply, body: { documentId, position, awayFromHome } }) => {
       const { scanId, reading } = await runScan(services, {
         kind: 'nameplate',
         userId,
@@ -65,10 +66,14 @@ export function addScans(api: Api, services: Services): void {
               `You are not within ${HOME_RADIUS_METRES} m of this property's home base. Confirm that you are scanning away from home.`,
             );
           }
-          const fields = await services.reader.run('readNameplate', {
-            path,
-            strips: true,
-          });
+          const fields = await services.reader.run(
+            'readNameplate',
+            {
+              path,
+              strips: true,
+            },
+            callerOf(reply),
+          );
           if (
             !fields.brand.value &&
             !fields.model.value &&

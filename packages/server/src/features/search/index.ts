@@ -5,6 +5,7 @@ import type { Job } from '../../jobs';
 import { getReadable, loadAccess } from '../../records/access';
 import { changesTo } from '../../records/writer';
 import type { Services } from '../../services';
+import { ownerOfKey } from '../files/keys';
 
 import { unindexedFiles } from './backlog';
 import { type FileToIndex, indexForATurn } from './indexing';
@@ -15,7 +16,11 @@ export async function addSearch(api: Api, services: Services): Promise<void> {
 
   const indexing: Job<FileToIndex> = await services.jobs.define<FileToIndex>(
     'index-file',
-    { timeoutSeconds: 300, backlog: () => unindexedFiles(db) },
+    {
+      timeoutSeconds: 300,
+      backlog: () => unindexedFiles(db),
+      accountOf: ({ fileKey }) => ownerOfKey(fileKey),
+    },
     async file => {
       const { hasMore } = await indexForATurn(services, file);
       if (hasMore) await indexing.enqueue(file);
@@ -24,7 +29,8 @@ export async function addSearch(api: Api, services: Services): Promise<void> {
 
   services.writeHooks.push(async (changes, writer) => {
     for (const { before, after } of changesTo('document', changes)) {
-      if (!after?.fileKey || before?.fileKey || after.problem) continue;
+      if (!after?.fileKey || after.fileKey === before?.fileKey || after.problem)
+        continue;
       await indexing.enqueue(
         { fileKey: after.fileKey, pageCount: after.pageCount ?? 1 },
         writer.tx,

@@ -15,6 +15,7 @@ import { countOf } from '@home-equipment/data/words';
 import { limitRate } from '../../database/rate-limit';
 import { memberships, users } from '../../database/tables';
 import type { Api } from '../../http/api';
+import { limitMailToOthers } from '../../mail-limits';
 import { getUser } from '../../records/users';
 import { writeForOwner } from '../../records/write';
 import type { Services } from '../../services';
@@ -45,7 +46,7 @@ export async function addInvitations(
     return and(eq(invitations.email, email), gt(invitations.expiresAt, now()));
   };
 
-  api.route(sendInvitation, async ({ userId, body }) => {
+  api.route(sendInvitation, async ({ userId, body, request }) => {
     const { email, role } = body;
     const owner = await getUser(db, userId, now());
     const properties = await checkGrant(db, owner, body, now());
@@ -58,6 +59,11 @@ export async function addInvitations(
       throw new Refusal(409, 'has_access', `${email} already has access.`);
     await limitRate(services, PER_ACCOUNT, userId);
     await limitRate(services, PER_ADDRESS, `${userId}:${email}`);
+    await limitMailToOthers(services, {
+      owner,
+      to: email,
+      network: request.ip,
+    });
 
     // The mail holds no secret: signing in proves the address.
     const sentTo = await mailer.sendOrPrint({

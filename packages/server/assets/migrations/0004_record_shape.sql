@@ -1,0 +1,1 @@
+ALTER TABLE "installation" ADD COLUMN "record_shape" text DEFAULT '' NOT NULL;
