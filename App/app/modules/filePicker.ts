@@ -15,11 +15,12 @@ import { pathOfUri } from './filePaths';
 import { mimeOf } from './mime';
 import type { PickedFile, PickOptions } from './pickedFile.types';
 
-/** PDFs and images, or none if the user cancels. Throws a `DeviceError`. */
+/** Files for documents, or none if the user cancels. Throws a `DeviceError`. */
 export function pickDocuments({ multiple = false }: PickOptions = {}): Promise<
   PickedFile[]
 > {
-  return pickFiles([types.pdf, types.images], multiple);
+  // Providers label mails and Office files in too many ways to list.
+  return pickFiles([types.allFiles], multiple);
 }
 
 /** One CSV file, or none if the user cancels. Throws a `DeviceError`. */

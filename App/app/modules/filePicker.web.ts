@@ -1,3 +1,5 @@
+import { FILE_TYPES } from '@home-equipment/data/file-types';
+
 import { blobOfUri, chooseFiles } from './browserFiles';
 import type { PickedFile, PickOptions } from './pickedFile.types';
 
@@ -5,7 +7,9 @@ export function pickDocuments({ multiple }: PickOptions = {}): Promise<
   PickedFile[]
 > {
   return chooseFiles({
-    accept: 'application/pdf,image/*,.heic,.heif',
+    accept: Object.keys(FILE_TYPES)
+      .map(extension => `.${extension}`)
+      .join(),
     multiple,
   });
 }

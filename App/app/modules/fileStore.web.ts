@@ -4,7 +4,7 @@ import { createStore, get, promisifyRequest } from 'idb-keyval';
 import { blobOfUri, releaseUri, uriOfBlob } from './browserFiles';
 import type { FileStore } from './fileStore.types';
 import { checkedKey, DownloadError, missingFile } from './fileStoreRules';
-import { mimeOf } from './mime';
+import { inertMimeOf } from './mime';
 
 const files = createStore('home-equipment-files', 'files');
 
@@ -31,10 +31,9 @@ async function change(
   forgetUris(checked);
 }
 
-// The type comes from the key: a blob typed as HTML would run in our origin if it were opened.
 const save = (key: string, content: BlobPart): Promise<void> =>
   change(key, store =>
-    store.put(new Blob([content], { type: mimeOf(key) }), key),
+    store.put(new Blob([content], { type: inertMimeOf(key) }), key),
   );
 
 const find = async (key: string): Promise<Blob | undefined> =>

@@ -31,6 +31,7 @@ const renderer = {
     const { data, width, height } = await page.render({
       scale,
       render: 'bitmap',
+      renderFormFields: true,
     });
     const image = await createImageBitmap(
       new ImageData(new Uint8ClampedArray(data), width, height),

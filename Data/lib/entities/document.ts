@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant, orNull, text } from '../fields';
+import { extensionOfMime, withoutExtension } from '../file-types';
 
 import { declareEntity, ON_ASSET } from './declare';
 
@@ -48,24 +49,15 @@ export const document = declareEntity({
 
 export type Document = z.infer<typeof document.record>;
 
-const EXTENSIONS: Record<string, string> = {
-  'application/pdf': '.pdf',
-  'image/jpeg': '.jpg',
-  'image/png': '.png',
-  'image/webp': '.webp',
-  'image/heic': '.heic',
-};
-
 /** A name that is safe on any disk and in any archive. */
 export function fileNameOf({
   title,
   kind,
   mime,
 }: Pick<Document, 'title' | 'kind' | 'mime'>): string {
-  const extension = EXTENSIONS[mime ?? ''] ?? '';
-  const stem = title
-    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, '')
+  const extension = extensionOfMime(mime);
+  const stem = withoutExtension(title)
     .replace(/[^\p{L}\p{N} _-]+/gu, ' ')
     .trim();
-  return `${[...(stem || kind)].slice(0, 60).join('')}${extension}`;
+  return `${[...(stem || kind)].slice(0, 60).join('')}${extension ? `.${extension}` : ''}`;
 }

@@ -4,6 +4,10 @@ import type {
   Document,
   FileVariant,
 } from '@home-equipment/data/entities/document';
+import {
+  extensionOfMime,
+  withoutExtension,
+} from '@home-equipment/data/file-types';
 import { Refusal } from '@home-equipment/data/refusal';
 
 import { DownloadError, safeFileName } from '../../modules/fileStoreRules';
@@ -169,8 +173,8 @@ export class Downloads {
     const link = await this.linkTo(document.id, variant);
     if (!link) return null;
     const mime = (variant === 'original' && document.mime) || PREVIEW_MIME;
-    const extension = mime.replace(/^.*\//, '').replace('jpeg', 'jpg');
-    const title = (document.title || 'Document').replace(/\.[a-z]{3,4}$/i, '');
+    const extension = extensionOfMime(mime) ?? 'bin';
+    const title = withoutExtension(document.title || 'Document');
     const file: KeptFile = {
       key: `${folder}/${document.id}/${variant}.${extension}`,
       name: `${title}.${extension}`,

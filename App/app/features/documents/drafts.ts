@@ -2,6 +2,12 @@ import { z } from 'zod';
 
 import { MAX_PHOTOS_PER_DOCUMENT } from '@home-equipment/data/api/files';
 import { document } from '@home-equipment/data/entities/document';
+import {
+  extensionOfMime,
+  extensionOfName,
+  isPicture,
+  PDF_MIME,
+} from '@home-equipment/data/file-types';
 
 import type { PickedFile } from '@app/modules/pickedFile.types';
 
@@ -17,7 +23,16 @@ const MACHINE_NAME =
   /^(img|dsc|pxl|image|photo)[\d_.-]|[\da-f]{8}-[\da-f]{4}-/i;
 
 export function isPhoto({ mime }: PickedFile): boolean {
-  return mime.startsWith('image/');
+  return isPicture(mime);
+}
+
+/** Whether its name and type show that the server would refuse it. With no extension, its content decides there. */
+export function isRefused({ name, mime }: PickedFile): boolean {
+  return (
+    /\.[a-z]\w{1,6}$/i.test(name) &&
+    !extensionOfName(name) &&
+    !extensionOfMime(mime)
+  );
 }
 
 export function draftOf(file: PickedFile): Draft {
@@ -28,7 +43,7 @@ export function draftOf(file: PickedFile): Draft {
   return {
     file,
     title: isPhoto(file) && MACHINE_NAME.test(file.name) ? '' : title,
-    kind: isPhoto(file) ? 'photo' : 'manual',
+    kind: isPhoto(file) ? 'photo' : file.mime === PDF_MIME ? 'manual' : 'other',
   };
 }
 

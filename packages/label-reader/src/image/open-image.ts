@@ -6,6 +6,7 @@ import { LIMITS } from '@home-equipment/data/limits';
 
 import { ReaderError } from '../pool/reader-error';
 
+import { decodeHeic } from './decode-heic';
 import { type Raster, toRaster } from './raster';
 
 export interface RawPixels {
@@ -19,7 +20,9 @@ export interface RawPixels {
 /** A file's path, a file's bytes, or decoded pixels. */
 export type ImageSource = string | Uint8Array | RawPixels;
 
-export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'heic';
+const PLAIN_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff'] as const;
+const HEIF_FORMATS = { hevc: 'heic', av1: 'avif' } as const;
+export type ImageFormat = (typeof PLAIN_FORMATS)[number] | 'heic' | 'avif';
 
 const damaged = (cause: unknown) =>
   new ReaderError(
@@ -31,7 +34,7 @@ const damaged = (cause: unknown) =>
 const unsupported = (cause?: unknown) =>
   new ReaderError(
     'unsupported',
-    'This file is not a JPEG, PNG, WebP or HEIC photo.',
+    'This file is not a JPEG, PNG, WebP, HEIC, AVIF, TIFF or GIF picture.',
     { cause },
   );
 
@@ -61,18 +64,31 @@ async function bytesOf(source: string | Uint8Array): Promise<Uint8Array> {
   }
 }
 
-function openPixels({ data, width, height, channels }: RawPixels): Sharp {
+export function openPixels({
+  data,
+  width,
+  height,
+  channels,
+}: RawPixels): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
 
-/**
- * Checks a photo's size and content, and opens it the right way up.
- * Decoding is lazy: pass an error from the pipeline to `asDamagedImage`.
- */
-export async function openImage(
+interface OpenOptions {
+  ignoreIcc?: boolean;
+  /** Of a TIFF, from 0. */
+  page?: number;
+}
+
+/** Checks a picture's size and content, and decodes nothing. Only a TIFF has more than one page. */
+export async function inspectImage(
   source: string | Uint8Array,
-  { ignoreIcc = false } = {},
-): Promise<{ image: Sharp; format: ImageFormat }> {
+  { ignoreIcc = false, page = 0 }: OpenOptions = {},
+): Promise<{
+  bytes: Uint8Array;
+  image: Sharp;
+  format: ImageFormat;
+  pageCount: number;
+}> {
   const bytes = await bytesOf(source);
   // Phones often write JPEGs that draw a harmless warning; a cut-off file still fails.
   const image = sharp(bytes, {
@@ -80,30 +96,43 @@ export async function openImage(
     ignoreIcc,
     failOn: 'error',
     limitInputPixels: false,
+    ...(page > 0 && { page }),
   });
-  const { format, compression, width, height } = await image
-    .metadata()
-    .catch((cause: Error) => {
-      throw /unsupported image format/.test(cause.message)
-        ? unsupported(cause)
-        : damaged(cause);
-    });
-  if (width * height > LIMITS.photoPixels) {
+  const found = await image.metadata().catch((cause: Error) => {
+    throw /unsupported image format/.test(cause.message)
+      ? unsupported(cause)
+      : damaged(cause);
+  });
+  const format =
+    PLAIN_FORMATS.find(plain => plain === found.format) ??
+    (found.compression && HEIF_FORMATS[found.compression]);
+  if (!format) throw unsupported();
+  if (found.width * found.height > LIMITS.photoPixels) {
     throw new ReaderError(
       'too_large',
       `This photo has more than ${LIMITS.photoPixels / 1e6} megapixels.`,
     );
   }
-  if (format === 'jpeg' || format === 'png' || format === 'webp') {
-    return { image, format };
-  }
-  if (compression !== 'hevc') throw unsupported();
-  const { default: decodeHeic } = await import('heic-decode');
-  const pixels = await decodeHeic({ buffer: bytes }).catch(asDamagedImage);
-  return { image: openPixels({ ...pixels, channels: 4 }), format: 'heic' };
+  const pageCount = (format === 'tiff' && found.pages) || 1;
+  return { bytes, image, format, pageCount };
+}
+
+/** Opens a picture the right way up. Decoding is lazy: pass an error from the pipeline to `asDamagedImage`. */
+export async function openImage(
+  source: string | Uint8Array,
+  options?: OpenOptions,
+): Promise<{ image: Sharp; format: ImageFormat }> {
+  const { bytes, image, format } = await inspectImage(source, options);
+  if (format !== 'heic') return { image, format };
+  const pixels = await decodeHeic(bytes).catch(asDamagedImage);
+  return { image: openPixels(pixels), format };
 }
 
 export function asDamagedImage(cause: unknown): never {
+  if (cause instanceof ReaderError) throw cause;
+  // Lack of memory is the server's fault, and says nothing of the photo.
+  if (/out of memory|allocat|insufficient memory/i.test(String(cause)))
+    throw cause;
   throw damaged(cause);
 }
 

@@ -1,19 +1,21 @@
-import { readText, type TextPage } from '../ocr';
-import { isPdf, type PdfFile, withPdf } from '../pdf/pdf-file';
-import { renderPage } from '../pdf/render-page';
-import { inReadingOrder, runsOf } from '../pdf/scanned-text';
-import { readTextLayer } from '../pdf/text-layer';
+import { rasterOf, scanRaster } from '../pages/scan-sheet';
+import { type Sheet, withSheets } from '../pages/sheets';
+import {
+  hasTextInPictures,
+  isGarbled,
+  linesNotIn,
+  mayBeGarbled,
+} from '../pdf/layer-trust';
+import { inReadingOrder } from '../pdf/scanned-text';
 import type { TextRun } from '../pdf/text-run';
+import { ReaderError } from '../pool/reader-error';
 
 import type { PageText } from './page-text';
 
-/** A scan often carries a stamp or a page number as text: fewer letters than this are not the page's content. */
-const MIN_LETTERS = 60;
-const SCAN_SIDE = 2200;
 const DETECT_SIDE = 1600;
 
 /** The text of pages `from` to `to`, both included and counted from 1. A photo is one page. */
-export async function readPages({
+export function readPages({
   path,
   from = 1,
   to = Infinity,
@@ -22,47 +24,46 @@ export async function readPages({
   from?: number;
   to?: number;
 }): Promise<PageText[]> {
-  if (!(await isPdf(path))) {
-    return from > 1
-      ? []
-      : [scannedPage(1, await readText(path, { detectSide: DETECT_SIDE }))];
-  }
-  return withPdf(path, async pdf => {
+  return withSheets(path, async parts => {
+    const sheets = parts.flat();
     const pages: PageText[] = [];
-    for (
-      let page = Math.max(1, from);
-      page <= Math.min(to, pdf.pageCount);
-      page += 1
-    ) {
-      pages.push(await readPage(pdf, page));
+    for (const [index, sheet] of sheets.entries()) {
+      const page = index + 1;
+      if (page < from || page > to) continue;
+      const read = await readSheet(sheet).catch((error: unknown) => {
+        // One damaged attachment does not cost the other pages.
+        if (sheets.length === 1 || !(error instanceof ReaderError)) throw error;
+        return { text: '', scanned: false, runs: [] };
+      });
+      pages.push({ page, ...read });
     }
     return pages;
   });
 }
 
-async function readPage(pdf: PdfFile, page: number): Promise<PageText> {
-  const layer = readTextLayer(pdf, page);
+async function readSheet(sheet: Sheet): Promise<Omit<PageText, 'page'>> {
+  const layer = sheet.textLayer();
   const typeset = {
-    page,
     text: layer?.text ?? '',
     scanned: false,
     runs: pack(layer?.runs ?? []),
   };
-  const hasContent =
-    typeset.text.replace(/[^\p{L}\d]+/gu, '').length >= MIN_LETTERS;
-  const pixels =
-    !hasContent && layer?.hasPictures && renderPage(pdf, page, SCAN_SIDE);
-  if (!pixels) return typeset;
-  const scanned = scannedPage(
-    page,
-    await readText(pixels, { detectSide: DETECT_SIDE }),
-  );
-  return scanned.text.length > typeset.text.length * 1.2 ? scanned : typeset;
-}
-
-function scannedPage(page: number, read: TextPage): PageText {
-  const runs = runsOf(read);
-  return { page, text: inReadingOrder(runs), scanned: true, runs: pack(runs) };
+  if (layer && !hasTextInPictures(layer) && !mayBeGarbled(layer))
+    return typeset;
+  const image = await rasterOf(sheet);
+  if (!image) return typeset;
+  const runs = await scanRaster(image, DETECT_SIDE);
+  const text = inReadingOrder(runs);
+  const scanned = { text, scanned: true, runs: pack(runs) };
+  if (!layer || isGarbled(layer, text)) return scanned;
+  // The layer is exact, so what was seen only adds to it.
+  const added = linesNotIn(layer, text.split('\n'));
+  if (!added.length || !hasTextInPictures(layer)) return typeset;
+  return {
+    ...(text.length > 2 * layer.text.length ? scanned : typeset),
+    text: [layer.text, ...added].filter(Boolean).join('\n'),
+    scanned: true,
+  };
 }
 
 function pack(runs: TextRun[]): PageText['runs'] {

@@ -1,7 +1,3 @@
-import { open, readFile } from 'node:fs/promises';
-
-import { LIMITS } from '@home-equipment/data/limits';
-
 import { ReaderError } from '../pool/reader-error';
 
 import { loadPdfium, type Pdfium } from './pdfium';
@@ -11,103 +7,74 @@ export type PdfProblem = 'encrypted' | 'damaged';
 export interface PdfFile {
   pdfium: Pdfium;
   handle: number;
+  /** PDFium's environment for form fields; 0 where there are none. */
+  form: number;
   pageCount: number;
+  close(): void;
 }
 
-/** Viewers accept a header anywhere in the first kilobyte. */
-const HEADER_BYTES = 1024;
 const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
+/** An FPDF_FORMFILLINFO: its version, and then callbacks, of which none is given. */
+const FORM_INFO = new Uint8Array(256).fill(2, 0, 1);
+const AS_DISPLAYED = 0;
+const FLATTENED = 1;
 
-/** Judges by content, and refuses a PDF that is too large before reading it. */
-export async function isPdf(path: string): Promise<boolean> {
-  let file;
-  try {
-    file = await open(path);
-    const { buffer } = await file.read(Buffer.alloc(HEADER_BYTES));
-    // A photo's binary header rules it out, whatever its comments say.
-    if (!/^[^\0]*%PDF-\d/.test(buffer.toString('latin1'))) return false;
-    checkDocumentBytes((await file.stat()).size);
-    return true;
-  } catch (cause) {
-    if (cause instanceof ReaderError) throw cause;
-    throw new ReaderError('unreadable', 'This file could not be opened.', {
-      cause,
-    });
-  } finally {
-    await file?.close();
-  }
-}
-
-export function checkDocumentBytes(size: number): void {
-  if (size > LIMITS.documentBytes) {
-    throw new ReaderError(
-      'too_large',
-      `This document is larger than ${LIMITS.documentBytes / 2 ** 20} MB.`,
-    );
-  }
-}
-
-/** Opens the PDF for the time that `use` takes, or names what keeps it shut. */
-export async function tryPdf<Result>(
-  path: string,
-  use: (pdf: PdfFile) => Result | Promise<Result>,
-  onProblem: (problem: PdfProblem) => Result,
-): Promise<Result> {
-  const [pdfium, bytes] = await Promise.all([loadPdfium(), readFile(path)]);
+/** Opens a PDF, which the caller closes, or names what keeps it shut. */
+export async function openPdf(
+  bytes: Uint8Array,
+): Promise<PdfFile | PdfProblem> {
+  const pdfium = await loadPdfium();
   const api = pdfium.wasmExports;
-  const address = api.malloc(bytes.length);
-  if (!address) throw new Error('No memory is left to open the PDF.');
+  const formInfo = api.malloc(FORM_INFO.length + bytes.length);
+  if (!formInfo) throw new Error('No memory is left to open the PDF.');
+  const address = formInfo + FORM_INFO.length;
+  pdfium.HEAPU8.set(FORM_INFO, formInfo);
   pdfium.HEAPU8.set(bytes, address);
   const handle = api.FPDF_LoadMemDocument(address, bytes.length, 0);
-  try {
-    if (!handle) {
-      const locked = [PASSWORD_ERROR, SECURITY_ERROR].includes(
-        api.FPDF_GetLastError(),
-      );
-      return onProblem(locked ? 'encrypted' : 'damaged');
-    }
-    const pageCount = api.FPDF_GetPageCount(handle);
-    return pageCount > 0
-      ? await use({ pdfium, handle, pageCount })
-      : onProblem('damaged');
-  } finally {
+  const isLocked =
+    !handle &&
+    [PASSWORD_ERROR, SECURITY_ERROR].includes(api.FPDF_GetLastError());
+  const pageCount = handle && api.FPDF_GetPageCount(handle);
+  const form =
+    pageCount > 0 && api.FPDF_GetFormType(handle)
+      ? api.FPDFDOC_InitFormFillEnvironment(handle, formInfo)
+      : 0;
+  const close = (): void => {
+    if (form) api.FPDFDOC_ExitFormFillEnvironment(form);
     if (handle) api.FPDF_CloseDocument(handle);
-    api.free(address);
-  }
+    api.free(formInfo);
+  };
+  if (pageCount > 0) return { pdfium, handle, form, pageCount, close };
+  close();
+  return isLocked ? 'encrypted' : 'damaged';
 }
 
-export function checkPageCount(pageCount: number): void {
-  if (pageCount > LIMITS.documentPages) {
-    throw new ReaderError(
-      'too_large',
-      `This document has ${pageCount} pages; the limit is ${LIMITS.documentPages}.`,
-    );
-  }
+export function refusalOf(problem: PdfProblem): ReaderError {
+  return problem === 'encrypted'
+    ? new ReaderError(
+        'encrypted',
+        'This PDF needs a password, so it cannot be read. Save a copy without one.',
+      )
+    : new ReaderError(
+        'corrupt',
+        'This PDF is damaged, so it cannot be read. Download it again.',
+      );
 }
 
-export function withPdf<Result>(
-  path: string,
-  use: (pdf: PdfFile) => Result | Promise<Result>,
-): Promise<Result> {
-  return tryPdf(
-    path,
-    pdf => {
-      checkPageCount(pdf.pageCount);
-      return use(pdf);
-    },
-    problem => {
-      throw problem === 'encrypted'
-        ? new ReaderError(
-            'encrypted',
-            'This PDF needs a password, so it cannot be read. Save a copy without one.',
-          )
-        : new ReaderError(
-            'corrupt',
-            'This PDF is damaged, so it cannot be read. Download it again.',
-          );
-    },
-  );
+/** Loads a page with its filled fields and typed notes made part of it, in memory, so that they are drawn and read. */
+function loadFlatPage({ pdfium, handle, form }: PdfFile, page: number): number {
+  const api = pdfium.wasmExports;
+  const loaded = api.FPDF_LoadPage(handle, page - 1);
+  if (!loaded || !api.FPDFPage_GetAnnotCount(loaded)) return loaded;
+  // This draws the fields that were saved with a value and no appearance.
+  if (form) {
+    api.FORM_OnAfterLoadPage(loaded, form);
+    api.FORM_OnBeforeClosePage(loaded, form);
+  }
+  if (api.FPDFPage_Flatten(loaded, AS_DISPLAYED) !== FLATTENED) return loaded;
+  api.FPDF_ClosePage(loaded);
+  return api.FPDF_LoadPage(handle, page - 1);
 }
 
 /** Pages count from 1. Gives null for a page that is missing or damaged. */
@@ -116,12 +83,11 @@ export function withPage<Result>(
   page: number,
   use: (pageHandle: number) => Result,
 ): Result | null {
-  const api = pdf.pdfium.wasmExports;
-  const pageHandle = api.FPDF_LoadPage(pdf.handle, page - 1);
+  const pageHandle = loadFlatPage(pdf, page);
   if (!pageHandle) return null;
   try {
     return use(pageHandle);
   } finally {
-    api.FPDF_ClosePage(pageHandle);
+    pdf.pdfium.wasmExports.FPDF_ClosePage(pageHandle);
   }
 }

@@ -7,11 +7,11 @@ const WHITE = 0xffffffff;
 const WITH_ANNOTATIONS = 0x01;
 const RGB_ORDER = 0x10;
 
-/** The page as a viewer shows it, `longEdge` pixels along its longer side. */
+/** The page as a viewer shows it, as many pixels along its longer side as `sideOf` gives for its shape. */
 export function renderPage(
   pdf: PdfFile,
   page: number,
-  longEdge: number,
+  sideOf: (width: number, height: number) => number,
 ): RawPixels | null {
   const api = pdf.pdfium.wasmExports;
   return withPage(pdf, page, handle => {
@@ -19,7 +19,8 @@ export function renderPage(
       api.FPDF_GetPageWidth(handle),
       api.FPDF_GetPageHeight(handle),
     ];
-    const scale = longEdge / Math.max(pageWidth, pageHeight);
+    const scale =
+      sideOf(pageWidth, pageHeight) / Math.max(pageWidth, pageHeight);
     const width = Math.max(1, Math.round(pageWidth * scale));
     const height = Math.max(1, Math.round(pageHeight * scale));
     const bitmap = api.FPDFBitmap_Create(width, height, WITH_ALPHA);

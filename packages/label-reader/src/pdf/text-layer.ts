@@ -1,3 +1,5 @@
+import { range, sumBy } from 'es-toolkit';
+
 import { type PdfFile, withPage } from './pdf-file';
 import type { Pdfium } from './pdfium';
 import type { TextRun } from './text-run';
@@ -8,12 +10,18 @@ export interface TextLayer {
   runs: TextRun[];
   /** The page draws more than its text: a scan, or letters turned into outlines. */
   hasPictures: boolean;
+  /** The share of the page that its images cover. */
+  imageShare: number;
+  /** How many of its characters stand for no letter or mark. */
+  unmapped: number;
   /** The text is a scanner's guess, laid invisibly over the picture. */
   isScan: boolean;
 }
 
 const INVISIBLE = 3;
 const TEXT_OBJECT = 1;
+const IMAGE_OBJECT = 3;
+const FORM_OBJECT = 5;
 const SPACE = 0x20;
 const NO_BREAK_SPACE = 0xa0;
 const LINE_FEED = 0x0a;
@@ -32,7 +40,7 @@ export function readTextLayer(pdf: PdfFile, page: number): TextLayer | null {
     try {
       return {
         ...readCharacters(pdf.pdfium, textPage, box),
-        hasPictures: hasPictures(pdf.pdfium, handle),
+        ...measurePictures(pdf.pdfium, handle, box),
         isScan:
           api.FPDFTextObj_GetTextRenderMode(
             api.FPDFText_GetTextObject(textPage, 0),
@@ -45,33 +53,58 @@ export function readTextLayer(pdf: PdfFile, page: number): TextLayer | null {
   });
 }
 
-function hasPictures({ wasmExports: api }: Pdfium, page: number): boolean {
-  for (
-    let index = api.FPDFPage_CountObjects(page) - 1;
-    index >= 0;
-    index -= 1
-  ) {
-    if (
-      api.FPDFPageObj_GetType(api.FPDFPage_GetObject(page, index)) !==
-      TEXT_OBJECT
-    )
-      return true;
-  }
-  return false;
+function holdsImage(pdfium: Pdfium, object: number): boolean {
+  const api = pdfium.wasmExports;
+  const type = api.FPDFPageObj_GetType(object);
+  if (type !== FORM_OBJECT) return type === IMAGE_OBJECT;
+  return range(api.FPDFFormObj_CountObjects(object)).some(index =>
+    holdsImage(pdfium, api.FPDFFormObj_GetObject(object, index)),
+  );
+}
+
+function measurePictures(
+  pdfium: Pdfium,
+  page: number,
+  box: number,
+): Pick<TextLayer, 'hasPictures' | 'imageShare'> {
+  const api = pdfium.wasmExports;
+  const pictures = range(api.FPDFPage_CountObjects(page))
+    .map(index => api.FPDFPage_GetObject(page, index))
+    .filter(object => api.FPDFPageObj_GetType(object) !== TEXT_OBJECT);
+  const imageArea = sumBy(pictures, object => {
+    if (!holdsImage(pdfium, object)) return 0;
+    api.FPDFPageObj_GetBounds(object, box, box + 4, box + 8, box + 12);
+    const [left = 0, bottom = 0, right = 0, top = 0] = pdfium.HEAPF32.slice(
+      box / 4,
+      box / 4 + 4,
+    );
+    return (right - left) * (top - bottom);
+  });
+  const pageArea = api.FPDF_GetPageWidth(page) * api.FPDF_GetPageHeight(page);
+  return { hasPictures: pictures.length > 0, imageShare: imageArea / pageArea };
+}
+
+/** Control codes other than spacing, and the characters that Unicode leaves to each font. */
+function isUnmapped(code: number): boolean {
+  if (code < SPACE)
+    return ![0x09, LINE_FEED, 0x0d, LINE_END_HYPHEN].includes(code);
+  return (code >= 0xe000 && code < 0xf900) || code === 0xfffd;
 }
 
 function readCharacters(
   pdfium: Pdfium,
   textPage: number,
   box: number,
-): Pick<TextLayer, 'text' | 'runs'> {
+): Pick<TextLayer, 'text' | 'runs' | 'unmapped'> {
   const api = pdfium.wasmExports;
   const count = api.FPDFText_CountChars(textPage);
   const runs: TextRun[] = [];
   let text = '';
   let word = '';
+  let unmapped = 0;
   for (let index = 0, start = 0; index <= count; index += 1) {
     const code = index < count ? api.FPDFText_GetUnicode(textPage, index) : 0;
+    if (index < count && isUnmapped(code)) unmapped += 1;
     if (code > SPACE && code !== NO_BREAK_SPACE && code < 0xfffd) {
       if (!word) start = index;
       word += String.fromCharCode(code);
@@ -88,7 +121,7 @@ function readCharacters(
     }
     if (code === LINE_FEED || code === LINE_END_HYPHEN) text += '\n';
   }
-  return { text: text.trim(), runs };
+  return { text: text.trim(), runs, unmapped };
 }
 
 /** Ligatures, typographic hyphens and broken surrogates would defeat both search and storage. */

@@ -71,7 +71,7 @@ const FORMS: [
   ],
 ];
 const OTHER_DATE =
-  /expir|valid|until|thru|through|\bdue\b|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed/i;
+  /expir|valid|until|thru|through|\bdue\b|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed|\bsent\b/i;
 const OWN_DATE =
   /(?:invoice|order|sale|purchase|transaction|receipt)\s*date|order\s*placed|date\s*(?:of issue|issued|paid)/i;
 const STATES =
@@ -81,6 +81,8 @@ const MONTH_FIRST_PLACE = new RegExp(
 );
 const DAY_FIRST_PLACE =
   /[£€]|\bVAT\b|\bRM ?\d|\(RM\)|\bRM\b|SDN\.? ?BHD|\bABN\b|\bPTY\b|\bGmbH\b|\bGSTIN\b|\bEUR\b|\bGBP\b/i;
+/** How a browser heads or foots a page that it prints. */
+const PRINT_STAMP = /^\d\d?\/\d\d?\/\d\d(?:\d\d)?, ?\d\d?:\d\d\s?[AP]M/;
 const EARLIEST = '1980';
 
 function toDate(
@@ -138,14 +140,20 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
         const label =
           run.text.slice(0, at).trim() ||
           (row[column - 1]?.text.match(/^\D+$/)?.[0] ?? above?.text ?? '');
-        const score =
-          (OWN_DATE.test(label)
-            ? 4
-            : OTHER_DATE.test(label)
-              ? -4
-              : /date/i.test(label)
-                ? 2
-                : 0) + (hasTime(row) ? 2 : 0);
+        const isPrintStamp =
+          PRINT_STAMP.test(run.text) &&
+          (index === 0 ||
+            index === rows.length - 1 ||
+            run.text === rows[0]![0]!.text);
+        const score = isPrintStamp
+          ? -4
+          : (OWN_DATE.test(label)
+              ? 4
+              : OTHER_DATE.test(label)
+                ? -4
+                : /date/i.test(label)
+                  ? 2
+                  : 0) + (hasTime(row) ? 2 : 0);
         // A reading against the receipt's own order is a sign of a misread digit.
         const isOpen =
           dayFirst === null ? dates.length > 1 : dates[0] !== ordered[0];

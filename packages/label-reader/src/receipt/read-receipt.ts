@@ -4,12 +4,11 @@ import {
   type ReceiptReading,
 } from '@home-equipment/data/readings';
 
-import { openRaster, toRaster } from '../image/raster';
-import { type ImageSource, type Raster, readText } from '../ocr';
-import { isPdf, type PdfFile, withPdf } from '../pdf/pdf-file';
-import { renderPage } from '../pdf/render-page';
-import { placed, type ReadRun, runsOf } from '../pdf/scanned-text';
-import { readTextLayer } from '../pdf/text-layer';
+import type { Raster } from '../image/raster';
+import { rasterOf, resizeFor, scanRaster } from '../pages/scan-sheet';
+import { type Sheet, withSheets } from '../pages/sheets';
+import { hasTextInPictures, mayBeGarbled } from '../pdf/layer-trust';
+import { placed, type ReadRun } from '../pdf/scanned-text';
 import { groupRows, rowText } from '../pdf/text-run';
 
 import { findDate } from './date';
@@ -26,71 +25,72 @@ interface ReceiptRequest {
 /** `text` is the whole receipt, row by row. */
 type ReadReceipt = ReceiptReading & { text: string };
 
-/** Of a longer PDF, the first pages and the last are read. */
+interface ReadSheet {
+  rows: ReadRun[][];
+  /** What was scanned; a page that was read from its text layer has none. */
+  image?: Raster | null;
+}
+
+/** Of a longer document, the first pages and the last are read. */
 const MAX_PAGES = 4;
-const SCAN_SIDE = 2400;
+const MAX_ATTACHMENTS = 2;
 const DETECT_SIDE = 1440;
 const CLOSER_SIDE = 1920;
-const MAX_ENLARGEMENT = 3.5;
 
-async function scan(
-  source: ImageSource,
-  detectSide = DETECT_SIDE,
-): Promise<{ rows: ReadRun[][]; image: Raster }> {
-  const page = await readText(source, { detectSide });
-  return { rows: groupRows(runsOf(page)), image: page.image };
+async function scan(image: Raster | null, side: number): Promise<ReadSheet> {
+  return { rows: image ? groupRows(await scanRaster(image, side)) : [], image };
 }
 
-async function pdfRows(pdf: PdfFile): Promise<ReadRun[][]> {
-  const rows: ReadRun[][] = [];
-  for (let count = 1; count <= Math.min(MAX_PAGES, pdf.pageCount); count += 1) {
-    const page = count === MAX_PAGES ? pdf.pageCount : count;
-    const layer = readTextLayer(pdf, page);
-    // A scanner's own text layer is often poorer than a fresh reading.
-    const pixels =
-      layer?.hasPictures &&
-      (layer.isScan || layer.text.length < 60) &&
-      renderPage(pdf, page, SCAN_SIDE);
-    rows.push(
-      ...(pixels ? (await scan(pixels)).rows : groupRows(layer?.runs ?? [])),
-    );
-  }
-  return rows;
+async function firstLook(sheet: Sheet): Promise<ReadSheet> {
+  const layer = sheet.textLayer();
+  // A scanner's own text layer is often poorer than a fresh reading.
+  return !layer ||
+    (layer.isScan && layer.hasPictures) ||
+    hasTextInPictures(layer) ||
+    mayBeGarbled(layer)
+    ? scan(await rasterOf(sheet), DETECT_SIDE)
+    : { rows: groupRows(layer.runs) };
 }
 
-async function fieldsOf(
-  rows: ReadRun[][],
+/** Close-set lines merge when they are found on a small copy, and a text layer lacks a logo's words. */
+async function closerLook(sheet: Sheet, first: ReadSheet): Promise<ReadSheet> {
+  if (first.image)
+    return scan(await resizeFor(first.image, CLOSER_SIDE), CLOSER_SIDE);
+  return sheet.textLayer()?.imageShare
+    ? scan(await rasterOf(sheet), DETECT_SIDE)
+    : first;
+}
+
+async function readPart(
+  pages: Sheet[],
   { strips = false, today }: ReceiptRequest,
-  image?: Raster,
 ): Promise<ReadReceipt> {
-  return {
-    vendor: await placed(findVendor(rows), image, strips),
-    date: await placed(findDate(rows, today), image, strips),
-    total: await placed(findTotal(rows), image, strips),
-    text: rows.map(rowText).join('\n'),
-  };
+  const sheets = pages.filter(
+    (_, index) => index < MAX_PAGES - 1 || index === pages.length - 1,
+  );
+  const isOnePhoto = pages.length === 1 && pages[0]!.isPhoto;
+  async function fieldsOf(read: ReadSheet[]): Promise<ReadReceipt> {
+    const rows = read.flatMap(sheet => sheet.rows);
+    const image = (isOnePhoto && read[0]!.image) || undefined;
+    return {
+      vendor: await placed(findVendor(rows), image, strips),
+      date: await placed(findDate(rows, today), image, strips),
+      total: await placed(findTotal(rows), image, strips),
+      text: rows.map(rowText).join('\n'),
+    };
+  }
+
+  const read: ReadSheet[] = [];
+  for (const sheet of sheets) read.push(await firstLook(sheet));
+  const first = await fieldsOf(read);
+  if (![first.vendor, first.date, first.total].some(needsReview)) return first;
+  const second = await fieldsOf(
+    read.with(0, await closerLook(sheets[0]!, read[0]!)),
+  );
+  return surerOf(first, second);
 }
 
-/** Reads a receipt, an invoice or an order confirmation. Only a photo's fields have boxes and strips. */
-export async function readReceipt(
-  request: ReceiptRequest,
-): Promise<ReadReceipt> {
-  if (await isPdf(request.path))
-    return fieldsOf(await withPdf(request.path, pdfRows), request);
-  const { rows, image } = await scan(request.path);
-  const first = await fieldsOf(rows, request, image);
-  if (![first.vendor, first.date, first.total].some(needsReview)) return first;
-
-  // Close-set lines merge when they are found on a small copy, so a doubt earns a closer look.
-  const side = Math.min(
-    CLOSER_SIDE,
-    Math.round(MAX_ENLARGEMENT * Math.max(image.width, image.height)),
-  );
-  const enlarged = await toRaster(
-    openRaster(image).resize(side, side, { fit: 'inside' }),
-  );
-  const closer = await scan({ ...enlarged, channels: 3 }, side);
-  const second = await fieldsOf(closer.rows, request, closer.image);
+function surerOf(first: ReadReceipt, second: ReadReceipt): ReadReceipt {
   const surer = <Name extends keyof ReceiptReading>(
     name: Name,
   ): ReadReceipt[Name] =>
@@ -103,4 +103,17 @@ export async function readReceipt(
     total: surer('total'),
     text: first.text,
   };
+}
+
+/** Reads a receipt, an invoice or an order confirmation. Only a photo's fields have boxes and strips. */
+export function readReceipt(request: ReceiptRequest): Promise<ReadReceipt> {
+  return withSheets(request.path, async ([main = [], ...attachments]) => {
+    const own = await readPart(main, request);
+    // An attached invoice says more than the mail that brings it.
+    for (const attachment of attachments.slice(0, MAX_ATTACHMENTS)) {
+      const attached = await readPart(attachment, request);
+      if (!needsReview(attached.total)) return surerOf(attached, own);
+    }
+    return own;
+  });
 }

@@ -3,16 +3,16 @@ import { pipeline } from 'node:stream/promises';
 
 import PDFDocument from 'pdfkit';
 
-import { checkDocumentBytes } from '../pdf/pdf-file';
+import { checkDocumentBytes } from '../pages/file-kind';
 
-import { cleanPhoto } from './clean-photo';
+import { cleanPage } from './clean-photo';
 
 /** A US Letter page's longer side, in points. */
 const PAGE_SIDE = 792;
 
-/** Writes a PDF with one photo on each page, at full resolution. */
+/** Writes a PDF with one photo on each page. */
 export async function bindPhotos(
-  paths: string[],
+  pages: { path: string; page: number }[],
   outPath: string,
 ): Promise<void> {
   // A fixed date makes the same photos give the same bytes.
@@ -23,8 +23,8 @@ export async function bindPhotos(
   const addPages = async (): Promise<void> => {
     let size = 0;
     try {
-      for (const path of paths) {
-        const photo = await cleanPhoto(path, { asJpeg: true });
+      for (const { path, page } of pages) {
+        const photo = await cleanPage(path, page);
         checkDocumentBytes((size += photo.bytes.length));
         const scale = PAGE_SIDE / Math.max(photo.width, photo.height);
         const [width, height] = [photo.width * scale, photo.height * scale];

@@ -6,8 +6,7 @@ import sharp from 'sharp';
 
 import { drawPartLabel } from '../../test/draw-part-label';
 import { scratchFolder } from '../../test/scratch';
-import { withPdf } from '../pdf/pdf-file';
-import { renderPage } from '../pdf/render-page';
+import { withSheets } from '../pages/sheets';
 
 import { prepareUpload } from './prepare-upload';
 
@@ -32,8 +31,8 @@ async function kept(bytes) {
 const exifIn = async pdf =>
   (await sharp(pdf.subarray(pdf.indexOf('ffd8ff', 0, 'hex'))).metadata()).exif;
 const pixelsOf = pdf =>
-  withPdf(scratch.save(pdf), file =>
-    Buffer.from(renderPage(file, 1, 200).data),
+  withSheets(scratch.save(pdf), async ([[sheet]]) =>
+    (await sheet.picture(() => 200)).raw().toBuffer(),
   );
 
 test('a photo inside a PDF loses its location, and the page looks the same', async () => {

@@ -144,7 +144,7 @@ test('a PDF is kept byte for byte, also when encrypted or damaged', async () => 
 
 test('other content, and input past a limit, is refused with the cause', async () => {
   await expect(prepare('<svg width="9" height="9"/>')).rejects.toThrow(
-    'not a PDF',
+    'cannot be kept',
   );
   await expect(prepare('')).rejects.toThrow('empty');
   await expect(

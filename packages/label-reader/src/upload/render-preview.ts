@@ -1,13 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 
-import sharp, { type Sharp } from 'sharp';
-
 import { asDamagedImage } from '../image/open-image';
-import { isPdf, withPdf } from '../pdf/pdf-file';
-import { renderPage } from '../pdf/render-page';
+import { withSheets } from '../pages/sheets';
 import { ReaderError } from '../pool/reader-error';
-
-import { openPhoto } from './clean-photo';
 
 interface PreviewRequest {
   path: string;
@@ -17,14 +12,16 @@ interface PreviewRequest {
   outPath: string;
 }
 
-/** Writes an upright JPEG of a photo or of a PDF's page, and gives its size. */
+/** Writes an upright JPEG of a photo or of a document's page, and gives its size. */
 export async function renderPreview({
   path,
   page = 1,
   maxEdge,
   outPath,
 }: PreviewRequest): Promise<{ width: number; height: number }> {
-  const image = await openPage(path, page, maxEdge);
+  const image = await withSheets(path, async parts =>
+    parts.flat()[page - 1]?.picture(() => maxEdge),
+  );
   if (!image)
     throw new ReaderError('unreadable', `Page ${page} is missing or damaged.`);
   const { data, info } = await image
@@ -35,17 +32,4 @@ export async function renderPreview({
     .catch(asDamagedImage);
   await writeFile(outPath, data);
   return { width: info.width, height: info.height };
-}
-
-async function openPage(
-  path: string,
-  page: number,
-  maxEdge: number,
-): Promise<Sharp | null> {
-  if (!(await isPdf(path)))
-    return page === 1 ? (await openPhoto(path)).image : null;
-  const pixels = await withPdf(path, pdf => renderPage(pdf, page, maxEdge));
-  if (!pixels) return null;
-  const { data, ...raw } = pixels;
-  return sharp(data, { raw });
 }

@@ -1,6 +1,8 @@
 // These copy the picture's own data and leave out everything else, so no pixel changes and no location can stay.
-// Each gives null for a file that ends early.
+// Each gives null for a file that does not end as its format says.
 
+const FIRST_MARKER = 0xc0;
+const START_OF_IMAGE = 0xd8;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const COMMENT = 0xfe;
@@ -52,6 +54,7 @@ export function stripJpeg(jpeg: Buffer, orientation: number): Buffer | null {
         kept.splice(afterJfif, 0, orientationSegment(orientation));
       return Buffer.concat([...kept, jpeg.subarray(at, at + 2)]);
     }
+    if (marker < FIRST_MARKER || marker === START_OF_IMAGE) return null;
     if (at + 4 > jpeg.length) return null;
     const end = at + 2 + jpeg.readUInt16BE(at + 2);
     const next = nextMarker(jpeg, end);

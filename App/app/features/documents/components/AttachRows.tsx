@@ -1,5 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 
+import { KEPT_FILES } from '@home-equipment/data/file-types';
+
 import Row from '@app/components/Row';
 import useToast from '@app/hooks/useToast';
 import { pickPhotos, takePhoto } from '@app/modules/camera';
@@ -7,8 +9,10 @@ import { pickDocuments } from '@app/modules/filePicker';
 import type { PickedFile } from '@app/modules/pickedFile.types';
 import type { IconName } from '@app/theme';
 
+import { isRefused } from '../drafts';
+
 interface Props {
-  /** Offers PDFs too. */
+  /** Offers PDFs and other files too. */
   takesFiles?: boolean;
   multiple?: boolean;
   disabled?: boolean;
@@ -31,8 +35,14 @@ export default function AttachRows({
     if (isPicking.current) return;
     isPicking.current = true;
     try {
-      const files = await pick({ multiple });
+      const picked = await pick({ multiple });
+      const files = picked.filter(file => !isRefused(file));
       if (files.length) await onPick(files);
+      const refused = picked.filter(isRefused).map(file => file.name);
+      if (refused.length)
+        throw new Error(
+          `${refused.join(', ')} cannot be kept. ${KEPT_FILES} can.`,
+        );
     } catch (error) {
       toast((error as Error).message, { tone: 'danger' });
     } finally {

@@ -4,6 +4,7 @@ import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
+import { KEPT_FILES } from '@home-equipment/data/file-types';
 import { countOf } from '@home-equipment/data/words';
 
 import ActionButton from '@app/components/ActionButton';
@@ -84,7 +85,9 @@ export default function AddDocumentsScreen({
       saveDisabled={!fields.length}
       onSave={save}
     >
-      <Group footer="PDF, JPEG, PNG, WebP or HEIC. With no signal, files wait on this device and are sent later.">
+      <Group
+        footer={`${KEPT_FILES}. With no signal, files wait on this device and are sent later.`}
+      >
         <AttachRows
           takesFiles
           multiple

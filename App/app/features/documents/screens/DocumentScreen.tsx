@@ -1,7 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import type { Document } from '@home-equipment/data/entities/document';
+import {
+  type Document,
+  fileNameOf,
+} from '@home-equipment/data/entities/document';
+import { isPicture, PDF_MIME } from '@home-equipment/data/file-types';
 
 import EmptyState from '@app/components/EmptyState';
 import Gone from '@app/components/Gone';
@@ -72,8 +76,19 @@ function Viewer({
         />
       );
     }
-    if (file?.mime.startsWith('image/'))
+    // A TIFF becomes a JPEG or a PDF when it is uploaded.
+    if (file && isPicture(file.mime) && file.mime !== 'image/tiff')
       return <ZoomablePhoto uri={file.uri} label={title} />;
+    if (file && file.mime !== PDF_MIME) {
+      return (
+        <EmptyState
+          icon="file-export-outline"
+          title="This file opens in another app"
+          message={`${fileNameOf({ ...document, mime: file.mime })} is kept here. Share it to open it or to save a copy.`}
+          action={{ label: 'Share', onPress: () => menu.share(document) }}
+        />
+      );
+    }
     if (file) {
       return (
         <PdfView
