@@ -45,7 +45,7 @@ const FORMS: [
   ],
   [
     new RegExp(
-      `(?<![\\d/]|\\d[.-])(\\d\\d?)[/.-] ?(\\d\\d?)[/.-] ?${YEAR}`,
+      `(?<![\\d/]|\\d[.-])(\\d\\d?)[/.-] ?(\\d\\d?)[/.-] ?${YEAR}(?!/\\d)`,
       'g',
     ),
     (a, b, y) => [toDate(y, a, b), toDate(y, b, a)],
@@ -64,6 +64,11 @@ const FORMS: [
     ),
     (m, d, y) => [toDate(y, month(m), d)],
   ],
+  // A till's own numbers can run into its date.
+  [
+    new RegExp(`(?<=\\d{3})([01]\\d)/([0-3]\\d)/${YEAR}`, 'g'),
+    (a, b, y) => [toDate(y, a, b), toDate(y, b, a)],
+  ],
   // A thin slash can be read as 1 or 7.
   [
     /(?<![\d/])([0-3]\d)(?:[17](?=\d\d\/)|\/(?=\d\d[17]20))([0-3]\d)[/17](20\d\d)/g,
@@ -71,16 +76,16 @@ const FORMS: [
   ],
 ];
 const OTHER_DATE =
-  /expir|valid|until|thru|through|\bdue\b|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed|\bsent\b/i;
+  /expir|valid|until|thru|through|due(?! ?(?:up)?on ?receipt)|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed|\bsent\b/i;
 const OWN_DATE =
-  /(?:invoice|order|sale|purchase|transaction|receipt)\s*date|order\s*placed|date\s*(?:of issue|issued|paid)/i;
+  /(?:invoice|order|sale|purchase|transaction|receipt)\s*date|order\s*placed|date\s*(?:of ?(?:issue|invoice|purchase|sale)|issued|paid)|^date:?$/i;
 const STATES =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
 const MONTH_FIRST_PLACE = new RegExp(
   `(?:\\b|[a-z])(?:${STATES}|[A-Z][a-z]+(?=,? \\d{5}-\\d{4}))[ ,.]*\\d{5}\\b|\\(\\d{3}\\) ?\\d{3}[- ]\\d{4}|(?<![\\d-])[2-9]\\d\\d[-.]\\d{3}[-.]\\d{4}\\b|[Ss][Aa][Ll][Ee][Ss] ?[Tt][Aa][Xx]`,
 );
 const DAY_FIRST_PLACE =
-  /[£€]|\bVAT\b|\bRM ?\d|\(RM\)|\bRM\b|SDN\.? ?BHD|\bABN\b|\bPTY\b|\bGmbH\b|\bGSTIN\b|\bEUR\b|\bGBP\b/i;
+  /[£€]|\bVAT\b|\bRM ?\d+\.\d\d|\(RM\)|SDN\.? ?BHD|\bABN\b|\bPTY\b|\bGmbH\b|\bGSTIN\b|\bEUR\b|\bGBP\b/i;
 /** How a browser heads or foots a page that it prints. */
 const PRINT_STAMP = /^\d\d?\/\d\d?\/\d\d(?:\d\d)?, ?\d\d?:\d\d\s?[AP]M/;
 const EARLIEST = '1980';

@@ -1,71 +1,15 @@
+import { sumBy, takeWhile, uniq } from 'es-toolkit';
+
 import {
   type Found,
   legibility,
   NOT_FOUND,
   type ReadRun,
 } from '../pdf/scanned-text';
-import { overlap, rowText } from '../pdf/text-run';
+import { rowText } from '../pdf/text-run';
 
-type Role =
-  | 'final'
-  | 'total'
-  | 'due'
-  | 'subtotal'
-  | 'tax'
-  | 'paid'
-  | 'cash'
-  | 'change'
-  | 'deposit'
-  | 'tip'
-  | 'aside'
-  | 'item';
+import { type Amount, amountsOf, type Role } from './amounts';
 
-interface Amount {
-  cents: number;
-  isNegative: boolean;
-  role: Role;
-  label: string;
-  run: ReadRun;
-  printed: string;
-}
-
-const MONEY =
-  /(?<![\d.,/])(\d{1,3}(?:,\d{3})+|\d{0,6}) ?[.,] ?(\d\d)(?![\d%/]| %|[.,:]\d)|(?<=\$ ?)(\d{1,3}(?:,\d{3})*|\d{1,6})(?![\d.,]| \d)/g;
-const TOTAL = 't[o0a]?ta?[l1i]';
-/** Tried in order on a label in lower case without its spaces, which OCR often drops. */
-const ROLES: [Role, RegExp][] = [
-  [
-    'aside',
-    /saving|saved|points|reward|suggest|remaining|(?:card|gift|previous|prior)bal|ytd|spend|yeartodate/,
-  ],
-  [
-    'subtotal',
-    new RegExp(
-      `s[uo]b\\W?t|${TOTAL}.*(?:excl|before)|(?:items?|merchandise|parts|labou?r|materials?|line)${TOTAL}|taxable`,
-    ),
-  ],
-  ['change', /change|cashback/],
-  [
-    'final',
-    new RegExp(
-      `(?:grand|order|invoice|nett?|rounded|final|refund|job)${TOTAL}|${TOTAL}.*(?:incl|payable|round|charged|refund|after)`,
-    ),
-  ],
-  [
-    'aside',
-    new RegExp(`disc|coupon|round|${TOTAL}(?:items?|qty|quantity|number)`),
-  ],
-  ['tax', /tax|gst|hst|pst|vat/],
-  ['tip', /tip|gratuity|%/],
-  ['deposit', /deposit|downpayment|payments|credits|prepaid/],
-  ['cash', /cash(?!ier)|tender/],
-  ['due', /due|balance|topay|payable/],
-  ['total', new RegExp(`${TOTAL}|^(?:o?t)?al\\b`)],
-  [
-    'paid',
-    /visa|master|amex|discover|debit|credit|card|payment|paid|amount|charge$|purchase/,
-  ],
-];
 const WEIGHTS: Partial<Record<Role, number>> = {
   final: 7,
   total: 5,
@@ -79,56 +23,11 @@ const SURE_LEAD = 1.5;
 /** Of a longer list, the end has the total. */
 const MAX_AMOUNTS = 1000;
 
-function roleOf(label: string): Role {
-  const squeezed = label.toLowerCase().replace(/\s/g, '');
-  return ROLES.find(([, pattern]) => pattern.test(squeezed))?.[0] ?? 'item';
-}
+const SURE = 0.95;
+const DOUBTFUL = 0.45;
 
-function amountsOf(rows: ReadRun[][]): Amount[] {
-  return rows.flatMap((row, index) => {
-    let label = '';
-    return row.flatMap(run => {
-      let from = 0;
-      const amounts = [...run.text.matchAll(MONEY)].map((match): Amount => {
-        const before = run.text.slice(from, match.index);
-        from = match.index + match[0].length;
-        // A label can also stand above its amount, as on invoices, or be set off by a curl in the paper.
-        const above = rows[index - 1] ?? [];
-        const heading =
-          above.find(other => overlap(other, run) > 0) ??
-          (above.length === 1 ? above[0] : undefined);
-        const own = label + before;
-        const named =
-          /[a-z]{3}/i.test(own) ||
-          row.indexOf(run) > 2 ||
-          !heading ||
-          /\d[.,]\d\d/.test(heading.text)
-            ? own
-            : heading.text;
-        label = '';
-        return {
-          cents:
-            Number((match[1] ?? match[3]!).replaceAll(',', '')) * 100 +
-            Number(match[2] ?? 0),
-          isNegative:
-            /(?<![-\w] ?)-\$?$|\s-\$?$|\(\$?$/.test(before) ||
-            /^(?:-(?!-)| ?CR\b)/.test(run.text.slice(from)),
-          role:
-            /\d ?%/.test(rowText(row)) &&
-            roleOf(named) === 'total' &&
-            !/gst|vat/i.test(rowText(row))
-              ? 'tip'
-              : roleOf(named.slice(-40)),
-          label: named,
-          run,
-          printed: match[0],
-        };
-      });
-      label += `${run.text.slice(from)} `;
-      return amounts;
-    });
-  });
-}
+const isTotal = ({ role }: Amount): boolean =>
+  role === 'total' || role === 'final';
 
 interface Sum {
   start: Amount;
@@ -141,8 +40,12 @@ function sumsOf(amounts: Amount[]): Sum[] {
     if (!['subtotal', 'total', 'final'].includes(start.role)) return [];
     let sum = start.cents;
     return amounts.slice(i + 1, i + 7).flatMap((step, n) => {
-      // A payment or another total ends the sum.
-      if (['change', 'cash', 'paid', 'total', 'final'].includes(step.role))
+      // A payment, an older debt or another total ends the sum.
+      if (
+        ['change', 'cash', 'paid', 'carried', 'total', 'final'].includes(
+          step.role,
+        )
+      )
         sum = NaN;
       sum += step.isNegative === start.isNegative ? step.cents : -step.cents;
       const end = amounts
@@ -154,17 +57,17 @@ function sumsOf(amounts: Amount[]): Sum[] {
 }
 
 /** Weighs amounts by their labels, and by whether the receipt's own sums arrive at them. */
-function scorerFor(amounts: Amount[]): (cents: number) => number {
+function scorerFor(amounts: Amount[], sums: Sum[]): (cents: number) => number {
   const of = (...roles: Role[]): number[] =>
     amounts
       .filter(({ role, cents }) => roles.includes(role) && cents > 0)
       .map(amount => amount.cents);
-  const sums = sumsOf(amounts);
   const totals = new Set(of('total', 'final'));
   const owed = new Set(of('total', 'final', 'due'));
   const given = new Set(of('cash', 'paid'));
   const [changes, payments] = [of('change'), of('deposit', 'paid')];
   const [subtotals, asides] = [of('subtotal'), of('aside')];
+  const carried = of('carried');
   return cents => {
     const roles = new Set(
       amounts.filter(amount => amount.cents === cents).map(({ role }) => role),
@@ -176,18 +79,15 @@ function scorerFor(amounts: Amount[]): (cents: number) => number {
       top + rest.reduce((sum, weight) => sum + Math.min(2, weight), 0);
     if (sums.some(({ end }) => end.cents === cents)) score += 3.5;
     // A total that a fee or a tip raises to a later total was a step on the way.
-    if (
-      sums.some(
-        ({ start, end }) =>
-          start.cents === cents && ['total', 'final'].includes(end.role),
-      )
-    )
+    if (sums.some(({ start, end }) => start.cents === cents && isTotal(end)))
       score -= 5;
     if (changes.some(change => given.has(cents + change))) score += 4;
     if (changes.some(change => owed.has(cents - change))) score -= 4;
     // What is left after a deposit is not what the job cost.
     if (payments.some(paid => totals.has(cents + paid)) && !roles.has('total'))
       score -= 4;
+    // Nor is what earlier bills add to it.
+    if (carried.some(debt => totals.has(cents - debt))) score -= 4;
     if (subtotals.some(subtotal => subtotal > cents * 2)) score -= 2;
     // Savings have a total of their own, which nobody pays.
     if (asides.includes(cents) && given.size > 0 && !given.has(cents))
@@ -196,12 +96,66 @@ function scorerFor(amounts: Amount[]): (cents: number) => number {
   };
 }
 
+/** The last subtotal with the taxes printed under it, if it has any. */
+function taxedSubtotal(amounts: Amount[]): number | undefined {
+  const at = amounts.findLastIndex(
+    ({ role }, i) => role === 'subtotal' && amounts[i + 1]?.role === 'tax',
+  );
+  const subtotal = amounts[at];
+  if (!subtotal) return undefined;
+  const taxes = takeWhile(amounts.slice(at + 1), ({ role }) => role === 'tax');
+  // A tax's line can name what is taxed, and a last one can sum the others.
+  const added = taxes.filter(
+    ({ cents, label }, i) =>
+      cents < subtotal.cents / 2 && !(i > 0 && /total/i.test(label)),
+  );
+  return subtotal.cents + sumBy(added, tax => tax.cents);
+}
+
+/** Whether the receipt's own sums arrive at an amount, or a clear label names it and nothing speaks against that. */
+function isBorneOut(
+  printings: Amount[],
+  amounts: Amount[],
+  sums: Sum[],
+): boolean {
+  const best = printings[0]!;
+  const { cents } = best;
+  const of = (...roles: Role[]): Amount[] =>
+    amounts.filter(amount => roles.includes(amount.role) && amount.cents > 0);
+  const isSum =
+    sums.some(({ end }) => end.cents === cents) ||
+    of('change').some(change =>
+      of('cash', 'paid').some(given => given.cents === cents + change.cents),
+    );
+  // A balance leaves out what was paid before.
+  const isRest =
+    !printings.some(isTotal) &&
+    best.role === 'due' &&
+    of('deposit', 'paid').some(
+      paid =>
+        paid.cents !== cents &&
+        /deposit|pay|paid/i.test(paid.label) &&
+        amounts.indexOf(paid) < amounts.indexOf(best),
+    );
+  if (isRest) return false;
+  if (isSum) return true;
+  if (best.isAmbiguous || !(isTotal(best) || best.role === 'due')) return false;
+  if (printings.length > 1 || !best.run.line) return true;
+  // Read once, from a picture, and at odds with the lines above it: some digit is misread.
+  const taxed = taxedSubtotal(amounts);
+  return !taxed || taxed === cents;
+}
+
+const REFUND_TITLE =
+  /^\W*(?:refund|return|credit (?:memo|note))(?: receipt)?\W*$/i;
+
 export function findTotal(rows: ReadRun[][]): Found<number> {
   const amounts = amountsOf(rows).slice(-MAX_AMOUNTS);
-  const scoreOf = scorerFor(amounts);
+  const sums = sumsOf(amounts);
+  const scoreOf = scorerFor(amounts, sums);
   const candidates = amounts.filter(
     ({ cents, role }) =>
-      cents > 0 && !['aside', 'change', 'tip'].includes(role),
+      cents > 0 && !['aside', 'carried', 'change', 'tip'].includes(role),
   );
   const ranked = [...new Set(candidates.map(({ cents }) => cents))]
     .map(cents => ({ cents, score: scoreOf(cents) }))
@@ -215,25 +169,29 @@ export function findTotal(rows: ReadRun[][]): Found<number> {
   const isRefund =
     isNegative ||
     /refund/i.test(label) ||
-    rows.some(row =>
-      /^\W*(?:refund|return|credit (?:memo|note))(?: receipt)?\W*$/i.test(
-        rowText(row),
-      ),
-    );
+    rows.some(row => REFUND_TITLE.test(rowText(row)));
   const sign = isRefund ? -1 : 1;
   const isSure =
-    best.score >= SURE_SCORE && best.score - (second?.score ?? 0) >= SURE_LEAD;
+    best.score >= SURE_SCORE &&
+    best.score - (second?.score ?? 0) >= SURE_LEAD &&
+    isBorneOut(printings, amounts, sums);
   const isConfirmed = printings.length > 1 || best.score > WEIGHTS.final!;
+  const worked = isSure ? undefined : taxedSubtotal(amounts);
+  // Where the total itself is torn off or blacked out, the sum is the better guess.
+  const isGuess = worked !== undefined && best.score < WEIGHTS.paid!;
+  const [cents = best.cents, ...alternatives] = uniq([
+    ...(isGuess ? [worked] : []),
+    best.cents,
+    ...(worked ? [worked] : []),
+    ...ranked.filter(({ score }) => score >= 2).map(other => other.cents),
+  ]);
   return {
-    value: sign * best.cents,
+    value: sign * cents,
     confidence: Math.min(
-      isSure ? 0.95 : 0.45,
+      isSure ? SURE : DOUBTFUL,
       isConfirmed ? 1 : legibility(run, printed) ** 2,
     ),
-    alternatives: ranked
-      .slice(1, 3)
-      .filter(({ score }) => score >= 2)
-      .map(({ cents }) => sign * cents),
+    alternatives: alternatives.slice(0, 2).map(other => sign * other),
     run,
   };
 }
