@@ -1,29 +1,19 @@
 import type { TaskFact } from '../shapes';
 
+const WATER_FILTER = {
+  types: ['refrigerator'],
+  key: 'replace-water-filter',
+  title: 'Replace the water filter',
+  howTo:
+    'Release the old cartridge over a towel and lock the new one in. Run a few gallons through the dispenser and throw them away, then reset the filter light.',
+  intervalDays: 180,
+  slot: 'water-filter',
+  replacesPart: true,
+} satisfies Partial<TaskFact>;
+
 export const APPLIANCES_TASKS: TaskFact[] = [
-  {
-    types: ['refrigerator'],
-    key: 'replace-water-filter',
-    title: 'Replace the water filter',
-    howTo:
-      'Release the old cartridge over a towel and lock the new one in. Run a few gallons through the dispenser and throw them away, then reset the filter light.',
-    intervalDays: 180,
-    slot: 'water-filter',
-    replacesPart: true,
-    source: 'fridgeFilters',
-  },
-  {
-    types: ['refrigerator'],
-    key: 'replace-water-filter',
-    title: 'Replace the water filter',
-    howTo:
-      'Release the old cartridge over a towel and lock the new one in. Run a few gallons through the dispenser and throw them away, then reset the filter light.',
-    intervalDays: 180,
-    slot: 'water-filter',
-    replacesPart: true,
-    statedBy: 'LG',
-    source: 'lgManual',
-  },
+  { ...WATER_FILTER, source: 'fridgeFilters' },
+  { ...WATER_FILTER, statedBy: 'LG', source: 'lgManual' },
   {
     types: ['refrigerator'],
     key: 'vacuum-coils',

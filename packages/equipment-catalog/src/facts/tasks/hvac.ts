@@ -1,5 +1,26 @@
 import type { TaskFact } from '../shapes';
 
+const FILTER_MEDIA = {
+  types: ['air-cleaner'],
+  key: 'replace-media',
+  title: 'Replace the filter media',
+  howTo:
+    'Switch the system off and take off the cabinet’s door. Slide out the old media, and fit the new with its arrow pointing toward the blower.',
+  intervalDays: 365,
+  slot: 'filter-media',
+  replacesPart: true,
+} satisfies Partial<TaskFact>;
+
+const WATER_PANEL = {
+  types: ['humidifier'],
+  key: 'replace-water-panel',
+  title: 'Replace the water panel',
+  howTo:
+    'Turn off the humidifier’s power and water. Open the cover, lift out the frame and swap the panel, with its marked edge up. Scrape scale from the tray, then turn the water on and look for drips.',
+  slot: 'water-panel',
+  replacesPart: true,
+} satisfies Partial<TaskFact>;
+
 export const HVAC_TASKS: TaskFact[] = [
   {
     types: [
@@ -49,51 +70,17 @@ export const HVAC_TASKS: TaskFact[] = [
     months: [4, 10],
     source: 'seasonalCheck',
   },
+  { ...FILTER_MEDIA, statedBy: 'Aprilaire', source: 'aprilaireInterval' },
+  { ...FILTER_MEDIA, statedBy: 'Lennox', source: 'lennoxMedia' },
   {
-    types: ['air-cleaner'],
-    key: 'replace-media',
-    title: 'Replace the filter media',
-    howTo:
-      'Switch the system off and take off the cabinet’s door. Slide out the old media, and fit the new with its arrow pointing toward the blower.',
-    intervalDays: 365,
-    slot: 'filter-media',
-    replacesPart: true,
-    statedBy: 'Aprilaire',
-    source: 'aprilaireInterval',
-  },
-  {
-    types: ['air-cleaner'],
-    key: 'replace-media',
-    title: 'Replace the filter media',
-    howTo:
-      'Switch the system off and take off the cabinet’s door. Slide out the old media, and fit the new with its arrow pointing toward the blower.',
-    intervalDays: 365,
-    slot: 'filter-media',
-    replacesPart: true,
-    statedBy: 'Lennox',
-    source: 'lennoxMedia',
-  },
-  {
-    types: ['humidifier'],
-    key: 'replace-water-panel',
-    title: 'Replace the water panel',
-    howTo:
-      'Turn off the humidifier’s power and water. Open the cover, lift out the frame and swap the panel, with its marked edge up. Scrape scale from the tray, then turn the water on and look for drips.',
+    ...WATER_PANEL,
     intervalDays: 180,
-    slot: 'water-panel',
-    replacesPart: true,
     source: 'aprilaire400',
     onlyModels: /^400[A-Z]?$/,
   },
   {
-    types: ['humidifier'],
-    key: 'replace-water-panel',
-    title: 'Replace the water panel',
-    howTo:
-      'Turn off the humidifier’s power and water. Open the cover, lift out the frame and swap the panel, with its marked edge up. Scrape scale from the tray, then turn the water on and look for drips.',
+    ...WATER_PANEL,
     intervalDays: 365,
-    slot: 'water-panel',
-    replacesPart: true,
     statedBy: 'Aprilaire',
     source: 'aprilaireHumidifiers',
   },
