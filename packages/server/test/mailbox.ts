@@ -1,5 +1,7 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 
+import jsrsasign from 'jsrsasign';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -28,4 +30,55 @@ export async function startMailbox() {
     close: () => new Promise(closed => server.close(closed)),
   };
   return mailbox;
+}
+
+function selfSigned() {
+  const { publicKey, privateKey: key } = generateKeyPairSync('ec', {
+    namedCurve: 'P-256',
+    publicKeyEncoding: { format: 'pem', type: 'spki' },
+    privateKeyEncoding: { format: 'pem', type: 'pkcs8' },
+  });
+  const certificate = new jsrsasign.KJUR.asn1.x509.Certificate({
+    serial: { int: 1 },
+    issuer: { str: '/CN=Mailbox' },
+    subject: { str: '/CN=Mailbox' },
+    notbefore: '200101000000Z',
+    notafter: '491231000000Z',
+    sbjpubkey: publicKey,
+    ext: [{ extname: 'subjectAltName', array: [{ ip: '0.0.0.0' }] }],
+    sigalg: 'SHA256withECDSA',
+    cakey: key,
+  });
+  return { key, cert: certificate.getPEM() };
+}
+
+/** One that has a certificate, takes any password, and notes what it was told and whether over TLS. */
+export async function startSecureMailbox(options = {}) {
+  const seen = [];
+  const identity = selfSigned();
+  const server = new SMTPServer({
+    ...identity,
+    ...options,
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onAuth({ username, password }, session, done) {
+      seen.push({ password, isSecure: session.secure });
+      done(null, { user: username });
+    },
+    async onData(stream, session, done) {
+      const { text } = await simpleParser(stream);
+      seen.push({ text, isSecure: session.secure });
+      done();
+    },
+  });
+  // A client that turns its certificate down breaks the connection off.
+  const socket = server.on('error', () => {}).listen(0, '127.0.0.1');
+  await once(socket, 'listening');
+  return {
+    seen,
+    certificate: identity.cert,
+    port: socket.address().port,
+    close: () => new Promise(closed => server.close(closed)),
+  };
 }

@@ -84,3 +84,21 @@ test("entries in another person's property stay, without the name", async () => 
   });
   expect(await server.services.files.has(document.fileKey)).toBe(true);
 });
+
+test('a lost file is named in the export, which has all the rest, and uploading it again mends it', async () => {
+  const other = await owner.newDocument(
+    property,
+    await drawPlate({ brand: 'Acme', model: 'CD200', serial: '7' }),
+  );
+  await server.services.files.remove(document.fileKey);
+  const filesIn = zip =>
+    Object.keys(zip).filter(name => name.startsWith('files/'));
+  const { zip } = await exportOf(owner);
+  expect(filesIn(zip)).toEqual([expect.stringContaining(other.id)]);
+  expect(strFromU8(zip['missing-files.txt'])).toContain(document.id);
+
+  await owner.upload(property, photo, document.id);
+  const mended = (await exportOf(owner)).zip;
+  expect(filesIn(mended)).toHaveLength(2);
+  expect(mended['missing-files.txt']).toBeUndefined();
+});

@@ -1,4 +1,5 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { jest } from '@jest/globals';
 
 import { downloadDossier } from '@home-equipment/data/api/fleet';
 import {
@@ -7,6 +8,7 @@ import {
   serviceLogCsv,
 } from '@home-equipment/data/api/reports';
 import { scanReceipt } from '@home-equipment/data/api/scans';
+import { ReaderError } from '@home-equipment/label-reader';
 
 import { drawReceipt } from '../../../../label-reader/test/draw-receipt';
 import { startTestServer } from '../../../test/harness';
@@ -140,3 +142,41 @@ test('a receipt is read on Fleet only, with a suggested asset and category', asy
   const refused = await pro.send(scanReceipt, { body: { documentId } });
   expect(refused.status).toBe(402);
 }, 120_000);
+
+test('a report whose pictures cannot be made just now fails, and is whole at the next try', async () => {
+  const house = await owner.newProperty();
+  const plate = await owner.newDocument(
+    house,
+    await drawReceipt({ vendor: 'PLATE', date: '03/15/2025', total: 100 }),
+  );
+  await owner.newAsset(house, { nameplatePhotoId: plate.id });
+  const busy = server.servers.map(({ services }) =>
+    jest
+      .spyOn(services.reader, 'run')
+      .mockRejectedValue(
+        new ReaderError('busy', 'Busy.', { retryAfterSeconds: 3 }),
+      ),
+  );
+  const params = { id: house.id };
+  const refused = await owner.send(passportPdf, { params });
+  for (const spy of busy) spy.mockRestore();
+  expect(refused).toMatchObject({ status: 503, body: { reason: 'busy' } });
+  const { bytes } = await owner.send(passportPdf, { params });
+  expect(bytes.includes('/DCTDecode')).toBe(true);
+});
+
+test('letters that the font lacks are marked, and the mark is explained', async () => {
+  const asset = await owner.newAsset(home, {
+    name: 'Boiler 热水器',
+    place: 'रसोई घर, ห้องครัว',
+    notes: 'Leaks 🚰 badly',
+  });
+  const { bytes } = await owner.send(assetRecordPdf, {
+    params: { id: asset.id },
+  });
+  const text = await textOf(bytes);
+  expect(text).toContain('Boiler [text left out]');
+  expect(text).toMatch(/Place \[text left out\]\s+Age/);
+  expect(text).toContain('Leaks [text left out] badly');
+  expect(text).toContain('stands for letters or emoji');
+});
