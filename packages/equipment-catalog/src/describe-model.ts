@@ -40,7 +40,7 @@ interface Match {
 }
 
 /** With no brand to go by, a shorter match, or one of digits alone, could be any maker's. */
-const TELLING_LENGTH = 6;
+export const TELLING_LENGTH = 6;
 
 const sole = <Value>(values: (Value | undefined)[]): Value | undefined => {
   const [first, ...others] = uniq(values.filter(value => value !== undefined));

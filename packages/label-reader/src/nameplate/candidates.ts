@@ -1,13 +1,11 @@
-import {
-  findModelFamilies,
-  plainKey,
-  settleSerial,
-} from '@home-equipment/equipment-catalog';
+import { plainKey, settleSerial } from '@home-equipment/equipment-catalog';
 
 import type { TextLine } from '../ocr/read-text';
 
 import { findCodes, resemblance } from './codes';
-import { findLabels, type Label } from './labels';
+import { either } from './evidence';
+import { isModelOf, recogniseModel } from './known-model';
+import { findLabels, isClear, type Label, weighLabels } from './labels';
 import { placement } from './placement';
 import { perLine, type Span, textOf } from './plate-line';
 
@@ -24,6 +22,35 @@ export interface PlateLayout {
   codes: Span[];
 }
 
+/** How far each kind of evidence proves that a code is the model or the serial. */
+const WEIGHT = {
+  label: 0.97,
+  brandsNumbering: 0.65,
+  brandsSerial: 0.55,
+  anyNumbering: 0.4,
+  brandsSerialMisread: 0.3,
+};
+/** A code alone on its line is a guess for when no label is legible, by how much of it is digits. */
+const ALONE = {
+  model: { all: 0.05, most: 0.24, few: 0.28 },
+  serial: { all: 0.26, most: 0.26, few: 0.1 },
+};
+const SHORTEST_ALONE = 6;
+const STRAY_CHARS = 3;
+const MOST_DIGITS = 0.6;
+/** A label has one value: a code placed this much worse than its best keeps only a share of its claim. */
+const SECOND_BEST = { behind: 0.12, share: 0.4 };
+/** A label of any kind that is this much nearer has the first claim, and takes this share. */
+const NEARER_LABEL = { ahead: 0.05, takes: 0.7 };
+/** A code placed this well is some label's value; a claim this strong is worth heeding. */
+const SPOKEN_FOR = 0.7;
+const FAIR_CLAIM = 0.4;
+/** A line read with no confidence keeps this much of its score, and gains the rest at this rate. */
+const LEGIBILITY = { floor: 0.3, gain: 0.75 };
+const MIN_SCORE = 0.18;
+/** With no digits a code could be any word, so it needs this much. */
+const MIN_SCORE_OF_LETTERS = 0.45;
+
 const partsOf = perLine(line => {
   const labels = findLabels(line);
   return { labels, codes: findCodes(line, labels) };
@@ -32,16 +59,13 @@ const partsOf = perLine(line => {
 export function layOut(lines: TextLine[]): PlateLayout {
   return {
     lines,
-    labels: lines.flatMap(line => partsOf(line).labels),
+    labels: weighLabels(
+      lines.flatMap(line => partsOf(line).labels),
+      lines,
+    ),
     codes: lines.flatMap(line => partsOf(line).codes),
   };
 }
-
-const MIN_SCORE = 0.18;
-
-/** Independent pieces of evidence, each of which would do alone. */
-const either = (...chances: number[]) =>
-  1 - chances.reduce((miss, chance) => miss * (1 - chance), 1);
 
 /** What the catalogue makes of a code, with no label to go by. */
 function familiarity(
@@ -51,91 +75,100 @@ function familiarity(
 ): number {
   if (kind === 'serial') {
     const { format } = settleSerial({ brand, serial: text });
-    return format === 'fits' ? 0.55 : format === 'corrected' ? 0.3 : 0;
+    if (format === 'fits') return WEIGHT.brandsSerial;
+    return format === 'corrected' ? WEIGHT.brandsSerialMisread : 0;
   }
-  const families = findModelFamilies(text);
-  if (families.some(family => brand && family.brands.includes(brand)))
-    return 0.65;
-  return families.some(family => family.matchedLength >= 5) ? 0.4 : 0;
+  if (isModelOf(text, brand)) return WEIGHT.brandsNumbering;
+  return recogniseModel(text).some(({ isTelling }) => isTelling)
+    ? WEIGHT.anyNumbering
+    : 0;
 }
 
-/** A code alone on its line is a guess for when no label is legible. */
 function prominence(kind: CodeKind, code: Span): number {
   const key = plainKey(textOf(code));
   const digits = key.replace(/\D/g, '').length;
   if (
-    key.length < 6 ||
+    key.length < SHORTEST_ALONE ||
     digits < 2 ||
-    key.length < plainKey(code.line.text).length - 3
+    key.length < plainKey(code.line.text).length - STRAY_CHARS
   )
     return 0;
-  const mostlyDigits = digits / key.length > 0.6;
-  if (kind === 'serial') return mostlyDigits ? 0.26 : 0.1;
-  return digits === key.length ? 0.05 : mostlyDigits ? 0.24 : 0.28;
+  if (digits === key.length) return ALONE[kind].all;
+  return ALONE[kind][digits / key.length > MOST_DIGITS ? 'most' : 'few'];
 }
 
-/** The codes that may be the model or the serial, the likeliest first. */
+interface Claim {
+  label: Label;
+  fit: number;
+}
+
+/** For each code, how well it is placed to be each label's value. */
+function claimsOn({ lines, labels, codes }: PlateLayout): Claim[][] {
+  const likeness = codes.map(code => resemblance('model', textOf(code)));
+  const byLabel = labels.map(label => {
+    const fits = codes.map(code => placement(label, code, lines));
+    const best = Math.max(...fits.map((fit, i) => fit * likeness[i]!));
+    return fits.map(fit => ({
+      label,
+      fit: fit < best - SECOND_BEST.behind ? fit * SECOND_BEST.share : fit,
+    }));
+  });
+  return codes.map((_, i) => byLabel.map(claims => claims[i]!));
+}
+
+function scoreOf(
+  kind: CodeKind,
+  code: Span,
+  claims: Claim[],
+  brand: string | null,
+): number {
+  const ownClaims = claims.filter(({ label }) => label.kind === kind);
+  const nearest = (some: Claim[]) => Math.max(0, ...some.map(({ fit }) => fit));
+  const strongest = (some: Claim[]) =>
+    Math.max(0, ...some.map(({ label, fit }) => fit * label.strength));
+  const own = strongest(ownClaims);
+  const foreign = strongest(claims.filter(({ label }) => label.kind !== kind));
+  // A bare "No." may be the end of any label.
+  const closest = nearest(
+    claims.filter(({ label }) => label.kind !== 'serial' || isClear(label)),
+  );
+  const labelled =
+    nearest(ownClaims) < closest - NEARER_LABEL.ahead
+      ? own * (1 - NEARER_LABEL.takes * closest)
+      : own;
+  // Where the label is legible and its value is not, some other code is no stand-in.
+  const isGuessable =
+    closest <= SPOKEN_FOR && !ownClaims.some(({ label }) => isClear(label));
+  const text = textOf(code);
+  const unlabelled =
+    either(
+      familiarity(kind, text, brand),
+      isGuessable || own > 0 ? prominence(kind, code) : 0,
+    ) * (foreign > Math.max(own, FAIR_CLAIM) ? 1 - foreign : 1);
+  return (
+    either(WEIGHT.label * labelled, unlabelled) *
+    resemblance(kind, text) *
+    Math.min(1, LEGIBILITY.floor + LEGIBILITY.gain * code.line.confidence)
+  );
+}
+
+/** The codes that may be the model or the serial, the likeliest first. `brand` is the one that is printed. */
 export function rankCodes(
   kind: CodeKind,
-  { lines, labels, codes }: PlateLayout,
+  layout: PlateLayout,
   brand: string | null,
+  claims = claimsOn(layout),
 ): Candidate[] {
-  const fits = labels.map(label =>
-    codes.map(code => placement(label, code, lines)),
-  );
-  const bestFits = fits.map(row =>
-    Math.max(
-      ...row.map((fit, i) => fit * resemblance('model', textOf(codes[i]!))),
-    ),
-  );
-  return codes
-    .map((code, index) => {
-      // A label has one value, so its claim on any code but the best placed is slight.
-      const claims = labels.map((label, i) => {
-        const fit = fits[i]![index]!;
-        return { label, fit: fit < bestFits[i]! - 0.12 ? fit * 0.4 : fit };
-      });
-      const claimOf = (own: boolean) =>
-        Math.max(
-          0,
-          ...claims
-            .filter(({ label }) => (label.kind === kind) === own)
-            .map(({ label, fit }) => fit * label.strength),
-        );
-      const closest = Math.max(
-        0,
-        ...claims
-          .filter(
-            ({ label }) => label.kind !== 'serial' || label.strength > 0.5,
-          )
-          .map(({ fit }) => fit),
-      );
-      const ownFit = Math.max(
-        0,
-        ...claims
-          .filter(({ label }) => label.kind === kind)
-          .map(({ fit }) => fit),
-      );
-      const [own, foreign] = [claimOf(true), claimOf(false)];
-      // A nearer label of any kind has the first claim.
-      const labelled =
-        ownFit < closest - 0.05 ? own * (1 - 0.7 * closest) : own;
-      const text = textOf(code);
-      const unlabelled = either(
-        familiarity(kind, text, brand),
-        closest > 0.7 ? 0 : prominence(kind, code),
-      );
-      const score =
-        either(
-          0.97 * labelled,
-          unlabelled * (foreign > Math.max(own, 0.4) ? 1 - foreign : 1),
-        ) * resemblance(kind, text);
-      return {
-        ...code,
-        score: score * Math.min(1, 0.3 + 0.75 * code.line.confidence),
-      };
-    })
-    .filter(({ score }) => score >= MIN_SCORE)
+  return layout.codes
+    .map((code, i) => ({
+      ...code,
+      score: scoreOf(kind, code, claims[i]!, brand),
+    }))
+    .filter(
+      code =>
+        code.score >=
+        (/\d/.test(textOf(code)) ? MIN_SCORE : MIN_SCORE_OF_LETTERS),
+    )
     .sort((a, b) => b.score - a.score);
 }
 
@@ -144,10 +177,9 @@ export function chooseCodes(
   layout: PlateLayout,
   brand: string | null,
 ): Record<CodeKind, Candidate[]> {
-  const [model, serial] = [
-    rankCodes('model', layout, brand),
-    rankCodes('serial', layout, brand),
-  ];
+  const claims = claimsOn(layout);
+  const model = rankCodes('model', layout, brand, claims);
+  const serial = rankCodes('serial', layout, brand, claims);
   const without = (list: Candidate[], taken: Candidate | undefined) =>
     list.filter(code => !taken || textOf(code) !== textOf(taken));
   if ((model[0]?.score ?? 0) >= (serial[0]?.score ?? 0)) {

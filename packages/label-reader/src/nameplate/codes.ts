@@ -1,32 +1,55 @@
 import type { TextLine } from '../ocr/read-text';
 
-import type { Label } from './labels';
+import { isClear, type Label } from './labels';
 import { gapBetween, type Span, spansMatching, textOf } from './plate-line';
+import { isWording } from './wording';
 
 const UNIT =
-  '(?:V(?:AC|DC|[O0]?LTS?)?|HZ|A(?:MPS?)?|K?W(?:ATTS?)?|PH(?:ASE)?|PSIG?|KPA|BTU\\S*|LBS?|OZ|KG|GAL\\S*|HP|RPM|MM|CM|MHZ)';
+  '(?:V(?:AC|DC|[O0]?LTS?)?|HZ|A(?:MPS?)?|K?W(?:ATTS?)?|PH(?:ASE)?|PSIG?|KPA|BTU\\S*|LBS?|OZ|KG|GAL\\S*|HP|RPM|MM|CM|MHZ|MPA|IN\\.?(?:W\\.?C)?|[FR]LA|LRA)';
 const RATING = new RegExp(
   `^(?:AC)?[.,/]*(?:[\\d-][\\d.,/-]{0,10}${UNIT}[~.,/]*)+$`,
 );
-const UNIT_FIRST = /^(?:AMPS|VOLTS?|WATTS|HZ|RPM|PSIG?)[\d.,/-]+$/;
+const TOO_MUCH = /^\d{5,}[AV]$|^\d{6,}W$/;
+const UNIT_FIRST =
+  /^(?:HZ|[FR]\.?L\.?A|L\.?R\.?A|R\.P\.[MS]|IEC|ISO|IPX?)[\d.,/-]*$/;
 const STARTS_WITH_UNIT = new RegExp(`^ ?(?=[A-Z]{2})${UNIT}(?![A-Z\\d])`);
 /** Phone numbers, addresses, standards, refrigerants and dates. */
 const NEVER_A_CODE =
-  /\d\d?HZ|PHASE|^(?:1-?)?8\d\d[-.]\w{2,3}[-.]\w{4,5}$|^\d{3}[-.]\d{3}[-.]\d{4}$|WWW|\.COM|Z21\.|^\d{2,3}[.,]\d00$|^C22\.|^UL\d|^R-?(?:22|32|134A|290|4\d\d[A-C]|600A)$|^\d{1,2}\/(?:\d{1,2}\/)?(?:19|20)\d\d$/;
-const PLAIN_WORD =
-  /^(?:AND|FOR|THE|USE|NOT|WITH|ONLY|MADE|TYPE|UNIT|VOLTS?|AMPS?|HZ|PH|AC|GAS|NAT|MAX|MIN|IN|OF|OR|TO|US|USA|UL|CSA|ETL|NO|DE|CAP|MFG|HP|RPM|SEE|REF)$/;
+  /\d\d?HZ|^[12]\d\dV.*[56]0H|BOX\d|^\d(?:,\d{3}){2}$|PHASE|^(?:1-?)?8\d\d[-.]\w{2,3}[-.]\w{4,5}$|^\d{3}[-.]\d{3}[-.]\d{4}$|WWW|\.COM|Z21\.|^\d{2,3}[.,]\d00$|^C22\.|^UL\d|^R-?(?:22|32|134A|290|4\d\d[A-C]|600A)$|^\d{1,2}([/.-])(?:\d{1,2}\1)?(?:19|20)\d\d$|^(?:1[12]|2[0-4])\d[/-][1-4]\d0V|W\.C/;
+/** A code may open with a word, as PRO50 does; with a longer one it is a rating or prose. */
+const WORD_RUN = /[A-Z]{4}/;
+const SHORT_WORD = /^(?:PH|NAT|REF)$/;
+/** The heading of the next box on a row can touch a code's end. */
+const NEXT_HEADING = /(?<=\d{3}[A-Z]{0,3})(?:RPM|VOLT|AMPS|HERTZ|FACTORY)/g;
+const FOLLOWS_MONTH =
+  /\b(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]{0,6}[ .,]*(?:19|20)\d\d$/;
 /** In line thicknesses: a wider gap parts two columns. */
 const COLUMN_GAP = 1.5;
+
+/** In letters and digits: a run this long can be a code by itself. */
+const WHOLE_CODE = 7;
+const SHORT_STEM = 6;
+const LONGEST_SUFFIX = { ofStem: 4, ofWhole: 2 };
+const LENGTH = { least: 3, short: 4, most: 26, mostWords: 4, mostLetters: 8 };
+/** How much each shape of text looks like a code. */
+const SHAPE = {
+  full: 1,
+  short: 0.8,
+  digitsOnly: 0.85,
+  odd: 0.58,
+  unlikely: 0.2,
+};
 
 const lengthOf = (text: string) => text.replace(/\W/g, '').length;
 
 function isNoise(word: Span): boolean {
   const text = textOf(word);
   return (
-    RATING.test(text) ||
+    (RATING.test(text) && !TOO_MUCH.test(text)) ||
     UNIT_FIRST.test(text) ||
     NEVER_A_CODE.test(text) ||
-    PLAIN_WORD.test(text) ||
+    SHORT_WORD.test(text) ||
+    (isWording(text) && (!/\d/.test(text) || WORD_RUN.test(text))) ||
     /^[A-Z./-]{6,}$/.test(text) ||
     (/^[\d.,/-]{1,7}$/.test(text) &&
       STARTS_WITH_UNIT.test(word.line.text.slice(word.end)))
@@ -41,8 +64,10 @@ function continues(code: Span, next: Span): boolean {
   if (gapBetween(code.line, code.end - 1, next.start) > COLUMN_GAP)
     return false;
   const [head, rest] = [textOf(code), textOf(next)];
-  if (!/\d/.test(rest)) return rest.length <= (lengthOf(head) < 7 ? 4 : 2);
-  return lengthOf(head) < 8 || lengthOf(rest) < 7;
+  const isStem = lengthOf(head) < WHOLE_CODE;
+  if (!/\d/.test(rest))
+    return rest.length <= LONGEST_SUFFIX[isStem ? 'ofStem' : 'ofWhole'];
+  return lengthOf(head) <= WHOLE_CODE || lengthOf(rest) < WHOLE_CODE;
 }
 
 /** The runs of a line that could be a model or serial number. */
@@ -50,7 +75,7 @@ export function findCodes(line: TextLine, labels: Label[]): Span[] {
   const unlabelled = labels.reduce(
     (text, { start, end }) =>
       text.slice(0, start) + '\0'.repeat(end - start) + text.slice(end),
-    line.text,
+    line.text.replace(NEXT_HEADING, word => '\0'.repeat(word.length)),
   );
   const words = spansMatching(
     { ...line, text: unlabelled },
@@ -62,38 +87,43 @@ export function findCodes(line: TextLine, labels: Label[]): Span[] {
     // After a short stem, "3170W" is the rest of a code and not a wattage.
     const completesStem =
       code &&
-      lengthOf(textOf(code)) < 6 &&
+      lengthOf(textOf(code)) < SHORT_STEM &&
       /^\d+[AVW]$/.test(textOf(word)) &&
       word.end === line.text.length;
     // So is "8500W", straight after the label of a model.
     const isAnnounced =
       /^[\d-]{3,}[AW]$/.test(textOf(word)) &&
       labels.some(
-        ({ kind, strength, end }) =>
-          kind === 'model' &&
-          strength >= 0.8 &&
-          /^\W*$/.test(line.text.slice(end, word.start)) &&
-          end <= word.start,
+        label =>
+          label.kind === 'model' &&
+          isClear(label) &&
+          /^\W*$/.test(line.text.slice(label.end, word.start)) &&
+          label.end <= word.start,
       );
     if (isNoise(word) && !completesStem && !isAnnounced) continue;
+    if (FOLLOWS_MONTH.test(line.text.slice(0, word.end))) continue;
     if (code && continues(code, word)) code.end = word.end;
     else codes.push(word);
   }
-  return codes.filter(code => lengthOf(textOf(code)) >= 3);
+  return codes.filter(code => lengthOf(textOf(code)) >= LENGTH.least);
 }
 
 /** How much a text looks like a model or a serial number, from 0 to 1. */
 export function resemblance(kind: 'model' | 'serial', text: string): number {
   const length = lengthOf(text);
   const digits = text.replace(/\D/g, '').length;
-  if (length > 26 || text.split(' ').length > 4) return 0.15;
+  if (length > LENGTH.most || text.split(' ').length > LENGTH.mostWords)
+    return SHAPE.unlikely;
   if (kind === 'serial') {
-    if (digits < 3) return digits === 2 && length >= 8 ? 0.6 : 0.1;
-    return length >= 7 ? 1 : length >= 4 ? 0.75 : 0.3;
+    if (digits < 3) return digits === 2 && length > WHOLE_CODE ? SHAPE.odd : 0;
+    if (length >= WHOLE_CODE) return SHAPE.full;
+    return length >= LENGTH.short ? SHAPE.short : SHAPE.unlikely;
   }
-  if (digits === 0) return length <= 8 ? 0.55 : 0.2;
+  if (digits === 0)
+    return length <= LENGTH.mostLetters ? SHAPE.odd : SHAPE.unlikely;
+  if (length < LENGTH.short) return SHAPE.odd;
   return (
-    (length >= 5 ? 1 : length === 4 ? 0.85 : 0.6) *
-    (digits === length ? 0.85 : 1)
+    (length > LENGTH.short ? SHAPE.full : SHAPE.short) *
+    (digits === length ? SHAPE.digitsOnly : 1)
   );
 }

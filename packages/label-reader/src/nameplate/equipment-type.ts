@@ -3,7 +3,6 @@ import {
   EQUIPMENT_TYPES,
   type EquipmentType,
   findBrand,
-  findModelFamilies,
   findTypesInPlateText,
   plainKey,
   typeLineage,
@@ -11,6 +10,8 @@ import {
 
 import type { TextLine } from '../ocr/read-text';
 
+import { either, MAX_ALTERNATIVES } from './evidence';
+import { recogniseModel } from './known-model';
 import { bestOf, type Finding, NOT_FOUND, perLine } from './plate-line';
 
 interface Clue {
@@ -18,6 +19,23 @@ interface Clue {
   weight: number;
   line?: TextLine;
 }
+
+/** A keyword proves more the longer it is, and the more of its line it fills. */
+const KEYWORD = { base: 0.2, perLetter: 0.025, perShare: 0.4, most: 0.9 };
+/** A keyword this short, filling less of its line than this, may be part of something else. */
+const SLIGHT = { letters: 6, share: 0.3 };
+/** Factors for what speaks against a clue. */
+const DOUBT = {
+  amongFigures: 0.6,
+  slight: 0.7,
+  notBrandsLine: 0.5,
+  repeat: 0.5,
+};
+const BY_MODEL = { ofThisBrand: 0.88, ofAnother: 0.35 };
+const MODULE_BY_BRAND = { itsOnlyLine: 0.8, itsMainLine: 0.5 };
+const FAIR = 0.4;
+/** Between a type and its variant, the variant wins if its own clue is fair. */
+const PER_VARIANT = 0.01;
 
 /** A heading names the equipment; a sentence may name anything. */
 const cluesOn = perLine((line): Clue[] => {
@@ -29,10 +47,10 @@ const cluesOn = perLine((line): Clue[] => {
       type,
       line,
       weight: Math.min(
-        0.9,
-        (0.2 + length / 40 + share / 2.5) *
-          (hasFigures ? 0.6 : 1) *
-          (length <= 6 && share < 0.3 ? 0.7 : 1),
+        KEYWORD.most,
+        (KEYWORD.base + length * KEYWORD.perLetter + share * KEYWORD.perShare) *
+          (hasFigures ? DOUBT.amongFigures : 1) *
+          (length <= SLIGHT.letters && share < SLIGHT.share ? DOUBT.slight : 1),
       ),
     };
   });
@@ -60,17 +78,24 @@ export function readEquipmentType(
   model: string | null,
 ): { systemType: Finding; module: Finding<HomeModule> } {
   const brand = findBrand(brandName);
-  const families = findModelFamilies(model ?? '');
+  const families = recogniseModel(model ?? '');
   const ownFamily = families.find(({ brands }) =>
     brands.includes(brand?.name ?? ''),
   );
   const family = ownFamily ?? families[0];
   const clues: Clue[] = [
     ...lines.flatMap(cluesOn),
-    ...(family ? [{ type: family.type, weight: ownFamily ? 0.88 : 0.35 }] : []),
+    ...(family?.type
+      ? [
+          {
+            type: family.type,
+            weight: ownFamily ? BY_MODEL.ofThisBrand : BY_MODEL.ofAnother,
+          },
+        ]
+      : []),
   ].map(clue =>
     brand && !brand.modules.includes(clue.type.module)
-      ? { ...clue, weight: clue.weight / 2 }
+      ? { ...clue, weight: clue.weight * DOUBT.notBrandsLine }
       : clue,
   );
   const scoreOf = ({ type, weight }: Clue) => {
@@ -78,31 +103,32 @@ export function readEquipmentType(
       .filter(clue => isKin(clue.type, type))
       .map(clue => clue.weight)
       .sort((a, b) => b - a);
-    // Between a type and its variant, the variant wins if its own clue is fair.
     return (
-      1 -
-      (1 - first) * (1 - second / 2) +
-      (weight > 0.4 ? typeLineage(type).length / 100 : 0)
+      either(first, second * DOUBT.repeat) +
+      (weight > FAIR ? typeLineage(type).length * PER_VARIANT : 0)
     );
   };
   const best = bestOf(clues, scoreOf);
-  if (!best || scoreOf(best) < 0.4) {
+  if (!best || scoreOf(best) < FAIR) {
     const [module, ...others] = brand?.modules ?? [];
     return {
       systemType: NOT_FOUND,
       module: module
         ? {
             value: module,
-            confidence: others.length > 0 ? 0.5 : 0.8,
+            confidence:
+              MODULE_BY_BRAND[
+                others.length > 0 ? 'itsMainLine' : 'itsOnlyLine'
+              ],
             alternatives: others,
           }
         : NOT_FOUND,
     };
   }
   const type = byFuel(best.type, lines);
-  const confidence = Math.min(0.99, scoreOf(best));
+  const confidence = scoreOf(best);
   const others = clues.filter(
-    ({ type, weight }) => weight >= 0.4 && !isKin(type, best.type),
+    ({ type, weight }) => weight >= FAIR && !isKin(type, best.type),
   );
   return {
     systemType: {
@@ -110,7 +136,7 @@ export function readEquipmentType(
       confidence,
       alternatives: [...new Set(others.map(({ type }) => type.name))].slice(
         0,
-        2,
+        MAX_ALTERNATIVES,
       ),
       patch: best.line?.patch,
     },
@@ -118,7 +144,7 @@ export function readEquipmentType(
       value: best.type.module,
       confidence:
         brand?.modules[0] === best.type.module
-          ? Math.max(0.8, confidence)
+          ? Math.max(MODULE_BY_BRAND.itsOnlyLine, confidence)
           : confidence,
     },
   };

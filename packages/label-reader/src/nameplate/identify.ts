@@ -1,7 +1,9 @@
+import { needsReview } from '@home-equipment/data/readings';
+
 import type { Raster } from '../image/raster';
 import type { TextLine } from '../ocr/read-text';
 
-import { readBrand } from './brand';
+import { readKnownBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
 import { readEquipmentType } from './equipment-type';
 import { textOf } from './plate-line';
@@ -18,11 +20,11 @@ export function contextOf(
   model: string | null,
   today: string,
 ): CodeContext {
-  const { value: brand } = readBrand(lines, model);
+  const { value: brand } = readKnownBrand(lines, model);
   const { systemType } = readEquipmentType(lines, brand, model);
   return {
     brand,
-    type: systemType.confidence >= 0.6 ? systemType.value : null,
+    type: needsReview(systemType) ? null : systemType.value,
     today,
   };
 }
@@ -37,23 +39,19 @@ export async function identify(
   const layout = layOut(seen);
   const lines = [...seen, ...earlier];
   const [likelyModel] = chooseCodes(layout, null).model;
-  const likelyBrand = readBrand(
+  const likely = readKnownBrand(
     lines,
     likelyModel ? textOf(likelyModel) : null,
   );
-  const codes = chooseCodes(layout, likelyBrand.value);
-  // A brand that is only inferred from the model cannot vouch for that model's spelling.
-  const printedBrand = readBrand(lines, null).value ? likelyBrand.value : null;
-  const model = await readCode('model', image, codes.model, {
-    brand: printedBrand,
-    type: null,
-    today,
-  });
-  const serial = await readCode(
-    'serial',
+  // A brand that is only inferred from a code cannot vouch for that code.
+  const printed = readKnownBrand(lines, null).value ? likely.value : null;
+  const model = await readCode(
+    'model',
     image,
-    codes.serial,
-    contextOf(lines, model.value, today),
+    chooseCodes(layout, printed).model,
+    { brand: printed, type: null, today },
   );
-  return { model, serial };
+  const context = contextOf(lines, model.value, today);
+  const serials = chooseCodes(layout, context.brand).serial;
+  return { model, serial: await readCode('serial', image, serials, context) };
 }

@@ -1,4 +1,7 @@
-import type { NameplateReading } from '@home-equipment/data/readings';
+import {
+  type NameplateReading,
+  needsReview,
+} from '@home-equipment/data/readings';
 import { dateBySerial } from '@home-equipment/equipment-catalog/serial-narrowing';
 
 import type { TextLine } from '../ocr/read-text';
@@ -13,6 +16,7 @@ import {
   type Span,
   spansMatching,
   weakestChar,
+  wholeOf,
 } from './plate-line';
 import type { CodeContext } from './read-code';
 
@@ -42,30 +46,44 @@ const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const ANY_YEAR = '(?<year>(?:19|20)?\\d\\d)';
 const MONTH = '(?<month>\\d\\d?)';
 const DAY = '(?<day>\\d\\d?)';
-const GAP = ' ?[ ./-] ?';
+const GAP = ' ?[ ./:-] ?';
 
-/** Each spelling, with how surely it is the date of manufacture when it has no label. Earlier ones win. */
+/** How surely a date with no label is the date of manufacture, by how it is spelled. */
+const BARE = { monthName: 0.65, digits: 0.5, never: 0 };
+/** A factor, for a bare date among other text. */
+const IN_TEXT = 0.8;
+const STRAY_CHARS = 2;
+/** A date placed this well is its label's value: a date label's, and any other's. */
+const CLAIMED = { byDate: 0.5, byOther: 0.7 };
+const MIN_SCORE = 0.4;
+/** A printed date in the year that the serial gives, and a date from the serial alone. */
+const BACKED = 0.85;
+const CODED = 0.9;
+
+/** Earlier spellings win. */
 const SPELLINGS = (
   [
-    [`${DAY}[ ./-]*${NAME}[ .,/-]*${ANY_YEAR}`, 0.5],
-    [`${NAME}[ .]*${DAY}[ ,]+${YEAR}`, 0.55],
-    [`${NAME}[ .,/'-]*${YEAR}`, 0.65],
-    [`${YEAR}[ ./-]*${NAME}`, 0.55],
-    [`${NAME}[ .,/'-]*${ANY_YEAR}`, 0],
-    [`${YEAR}${GAP}${MONTH}${GAP}${DAY}`, 0.5],
-    [`${MONTH}${GAP}${DAY}${GAP}${ANY_YEAR}`, 0.4],
-    [`${YEAR}${GAP}${MONTH}`, 0.5],
-    [`${MONTH}${GAP}${YEAR}`, 0.5],
-    [`${MONTH}${GAP}${ANY_YEAR}`, 0],
-    [`${YEAR}(?<month>\\d\\d)(?<day>\\d\\d)?`, 0],
-    [`(?<month>\\d\\d)${YEAR}`, 0],
-    [YEAR, 0],
+    [`${DAY}[ ./-]*${NAME}[ .,/-]*${ANY_YEAR}`, BARE.digits],
+    [`${NAME}[ .]*${DAY}[ ,]+${YEAR}`, BARE.monthName],
+    [`${NAME}[ .,/'-]*${YEAR}`, BARE.monthName],
+    [`${YEAR}[ ./-]*${NAME}`, BARE.monthName],
+    [`${NAME}[ .,/'-]*${ANY_YEAR}`, BARE.never],
+    [`${YEAR}${GAP}${MONTH}${GAP}${DAY}`, BARE.digits],
+    [`${MONTH}${GAP}${DAY}${GAP}${ANY_YEAR}`, BARE.digits],
+    [`${YEAR}${GAP}${MONTH}`, BARE.digits],
+    [`${MONTH}${GAP}${YEAR}`, BARE.digits],
+    [`${MONTH}${GAP}${ANY_YEAR}`, BARE.never],
+    [`${YEAR}(?<month>\\d\\d)(?<day>\\d\\d)?`, BARE.never],
+    [`(?<month>\\d\\d)${YEAR}`, BARE.never],
+    [YEAR, BARE.never],
   ] as const
 ).map(([source, unlabelled]) => ({
   unlabelled,
   pattern: new RegExp(`(?<!\\d[.,/-]?)${source}(?![.,/-]?\\d)`, 'g'),
 }));
 
+const LONE_MONTH = new RegExp(`^${NAME}\\W*$`);
+const ADJACENT = 0.9;
 const EARLIEST = '1950';
 /** Standards and legal lines carry years of their own. */
 const CITATION =
@@ -111,33 +129,52 @@ function datesOn(line: TextLine, today: string): PrintedDate[] {
   return dates;
 }
 
+const isInCode = ({ line: { text }, start, end }: Span) =>
+  /\d[A-Z]{0,3}$/.test(text.slice(0, start)) ||
+  /^[A-Z]+\d/.test(text.slice(end));
+
+/** A wide space puts a month and its year in boxes of their own. */
+function withMonthBefore(date: PrintedDate, lines: TextLine[]): PrintedDate {
+  if (!/^\d{4}$/.test(date.value)) return date;
+  const month = lines.find(
+    line =>
+      LONE_MONTH.test(line.text) &&
+      placement(wholeOf(line), date, lines) > ADJACENT,
+  );
+  const name = month && LONE_MONTH.exec(month.text)!.groups!.name;
+  const value =
+    name && toIsoDate({ name, year: date.value }, `${date.value}-12`);
+  return value ? { ...date, value, unlabelled: BARE.monthName } : date;
+}
+
 const toFinding = (date: PrintedDate, score: number): Finding => ({
   value: date.value,
   confidence: score * Math.sqrt(weakestChar(date)),
   patch: patchOf(date),
 });
 
-function printedDate(
+export function printedDate(
   { lines, labels }: PlateLayout,
   today: string,
 ): Finding | undefined {
   const findings = lines
     .flatMap(line => datesOn(line, today))
+    .map(date => withMonthBefore(date, lines))
     .flatMap(date => {
       const { text } = date.line;
       const claim = bestOf(labels, label => placement(label, date, lines));
       const fit = claim ? placement(claim, date, lines) : 0;
-      const standsAlone = date.end - date.start >= text.length - 2;
-      const isLabelled = claim?.kind === 'date' && fit > 0.5;
+      const standsAlone = date.end - date.start >= text.length - STRAY_CHARS;
+      const isLabelled = claim?.kind === 'date' && fit > CLAIMED.byDate;
       const bare =
-        fit > 0.7 || CITATION.test(text)
+        fit > CLAIMED.byOther || CITATION.test(text) || isInCode(date)
           ? 0
-          : date.unlabelled * (standsAlone ? 1 : 0.8);
+          : date.unlabelled * (standsAlone ? 1 : IN_TEXT);
       const score = Math.max(
         bare,
         isLabelled ? Math.sqrt(fit) * claim.strength : 0,
       );
-      return score >= 0.4 ? toFinding(date, score) : [];
+      return score >= MIN_SCORE ? toFinding(date, score) : [];
     });
   return bestOf(findings, ({ confidence }) => confidence);
 }
@@ -166,17 +203,17 @@ export function readMadeDate(
     if (isBacked)
       return {
         ...printed,
-        confidence: Math.max(0.85, printed.confidence),
+        confidence: Math.max(BACKED, printed.confidence),
         source: 'printed',
       };
-    if (printed.confidence >= 0.6 || coded.length === 0)
+    if (!needsReview(printed) || coded.length === 0)
       return { ...printed, alternatives: coded, source: 'printed' };
   }
   if (coded.length === 0) return NOT_FOUND;
   return coded.length === 1
     ? {
         value: coded[0]!,
-        confidence: Math.min(0.9, serial.confidence),
+        confidence: Math.min(CODED, serial.confidence),
         patch: serial.patch,
         source: 'serial',
       }

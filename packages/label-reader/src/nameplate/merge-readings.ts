@@ -5,7 +5,7 @@ import {
 } from '@home-equipment/data/readings';
 import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { DISPUTED, MAX_ALTERNATIVES } from './read-code';
+import { DISPUTED, MAX_ALTERNATIVES } from './evidence';
 
 export type FieldName = keyof NameplateReading;
 

@@ -1,9 +1,47 @@
 import { turn } from '../image/patch';
 import type { TextLine } from '../ocr/read-text';
 
-import { patchOf, type Span } from './plate-line';
+import { bestOf, patchOf, type Span, wholeOf } from './plate-line';
 
-/** Where `span` lies as seen from `label`, in line thicknesses: the gaps between their edges, and the drop. */
+// Distances are in line thicknesses.
+
+/** The cosine of the widest angle between a label and its value. */
+const PARALLEL = 0.85;
+/** Later on the label's own line: after a colon, which may end a misread label in a second language, or after other words. */
+const SAME_LINE = { afterColon: 0.85, afterWords: 0.5 };
+const BESIDE = {
+  fit: 0.97,
+  maxOverlap: 1.2,
+  maxDrop: 0.9,
+  freeDrop: 0.2,
+  perDrop: 0.6,
+  perGap: 0.012,
+  /** A line this level with the label stands between it and anything further on. */
+  blockingDrop: 0.4,
+};
+const UNDER = {
+  fit: 0.88,
+  maxDrop: 5,
+  freeDrop: 1.3,
+  perDrop: 0.13,
+  maxMisalignment: 4,
+  perMisalignment: 0.04,
+  /** The two need not overlap, if they are this close. */
+  maxGap: 1,
+  apart: 0.2,
+};
+const ABOVE = { fit: 0.45, maxRise: 2, perRise: 0.1 };
+/** Factors for what speaks against a place. */
+const DOUBT = {
+  blocked: 0.3,
+  midLine: 0.4,
+  labelHasValue: 0.35,
+  afterWords: 0.5,
+};
+/** The next line of a block of text is no further than this. */
+const NEXT_LINE = { gap: 1, drop: 1.4 };
+
+/** Where `span` lies as seen from `label`: the gaps between their edges, and the drop. */
 function offset(label: Span, span: Span) {
   const [from, to] = [patchOf(label), patchOf(span)];
   const [own, other] = [label.line.patch, span.line.patch];
@@ -14,7 +52,7 @@ function offset(label: Span, span: Span) {
   const { x, y } = turn({ x: to.x - from.x, y: to.y - from.y }, -angle);
   const [halfFrom, halfTo] = [from.length / 2, to.length / 2];
   return {
-    parallel: Math.cos(other.angle - own.angle) > 0.85,
+    parallel: Math.cos(other.angle - own.angle) > PARALLEL,
     drop: y / unit,
     after: (x - halfTo - halfFrom) / unit,
     overlap:
@@ -23,64 +61,98 @@ function offset(label: Span, span: Span) {
   };
 }
 
-const isBlank = (text: string) => !/[A-Z\d]{2}/.test(text);
+type Offset = ReturnType<typeof offset>;
 
-/** How well a span's place fits being the label's value: after it, right of it, or under it. From 0 to 1. */
-export function placement(label: Span, span: Span, lines: TextLine[]): number {
-  const { line } = label;
-  if (span.line === line) {
-    if (span.start < label.end) return 0;
-    const between = line.text.slice(label.end, span.start);
-    if (isBlank(between)) return 1;
-    // A second language's label may be misread beyond recognition.
-    return /\d{2}/.test(between) ? 0 : /:\W*$/.test(between) ? 0.85 : 0.5;
-  }
-  const { parallel, drop, after, overlap, misalignment } = offset(label, span);
-  if (!parallel) return 0;
-  const rest = line.text.slice(label.end);
-  // The detector can cut a label in two, and leave its "No." with the value.
-  const opensLine = isBlank(
-    span.line.text.slice(0, span.start).replace(/^N(?:O|UMBER)/, ''),
-  );
-  if (after > -1.2 && Math.abs(drop) < 0.9) {
-    const isBlocked = lines.some(other => {
-      if (other === line || other === span.line || !/\d/.test(other.text))
-        return false;
-      const place = offset(label, {
-        line: other,
-        start: 0,
-        end: other.text.length,
-      });
-      return (
-        Math.abs(place.drop) < 0.4 &&
-        place.after > -1 &&
-        place.after < after - 1
-      );
-    });
-    const fit =
-      0.97 -
-      0.012 * Math.max(0, after) -
-      0.6 * Math.max(0, Math.abs(drop) - 0.2);
+const isBlank = (text: string) => !/[A-Z\d]{2}/.test(text);
+const hasFigure = (text: string) => /\d{2}/.test(text);
+const unless = (isDoubtful: boolean, factor: number) =>
+  isDoubtful ? factor : 1;
+
+function onSameLine(label: Span, span: Span): number {
+  if (span.start < label.end) return 0;
+  const between = label.line.text.slice(label.end, span.start);
+  if (isBlank(between)) return 1;
+  if (hasFigure(between)) return 0;
+  return /:\W*$/.test(between) ? SAME_LINE.afterColon : SAME_LINE.afterWords;
+}
+
+function beside(
+  label: Span,
+  span: Span,
+  { after, drop }: Offset,
+  lines: TextLine[],
+): number {
+  const isBlocked = lines.some(other => {
+    if (other === label.line || other === span.line || !/\d/.test(other.text))
+      return false;
+    const place = offset(label, wholeOf(other));
     return (
-      Math.max(0, fit) *
-      (isBlocked ? 0.3 : 1) *
-      (opensLine ? 1 : 0.4) *
-      (/\d{2}/.test(rest) ? 0.3 : 1)
+      Math.abs(place.drop) < BESIDE.blockingDrop &&
+      place.after > -1 &&
+      place.after < after - 1
     );
-  }
-  if (overlap < -1 || drop < -2 || drop > 5) return 0;
+  });
+  // The detector can cut a label in two, and leave its "No." with the value.
+  const before = span.line.text
+    .slice(0, span.start)
+    .replace(/^N(?:O|UMBER)/, '');
   const fit =
-    drop > 0 ? 0.88 - 0.13 * Math.max(0, drop - 1.3) : 0.45 + 0.1 * drop;
-  const hasOwnValue = /^\W*\S*\d\S*\d/.test(rest);
+    BESIDE.fit -
+    BESIDE.perGap * Math.max(0, after) -
+    BESIDE.perDrop * Math.max(0, Math.abs(drop) - BESIDE.freeDrop);
+  return (
+    fit *
+    unless(isBlocked, DOUBT.blocked) *
+    unless(!isBlank(before), DOUBT.midLine)
+  );
+}
+
+function stacked(span: Span, { drop, overlap, misalignment }: Offset): number {
+  if (overlap < -UNDER.maxGap || drop < -ABOVE.maxRise || drop > UNDER.maxDrop)
+    return 0;
+  const fit =
+    (drop > 0
+      ? UNDER.fit - UNDER.perDrop * Math.max(0, drop - UNDER.freeDrop)
+      : ABOVE.fit + ABOVE.perRise * drop) -
+    UNDER.perMisalignment * Math.min(UNDER.maxMisalignment, misalignment) -
+    (overlap < 0 ? UNDER.apart : 0);
   const followsWords = /[A-Z]{3}\W*$/.test(
     span.line.text.slice(0, span.start).replace(/\S*\d\S*/g, '0'),
   );
-  return (
-    Math.max(
-      0,
-      fit - 0.04 * Math.min(4, misalignment) - (overlap < 0 ? 0.2 : 0),
-    ) *
-    (hasOwnValue ? 0.4 : 1) *
-    (followsWords ? 0.5 : 1)
-  );
+  return fit * unless(followsWords, DOUBT.afterWords);
+}
+
+/** How well a span's place fits being the label's value: after it, right of it, or under it. From 0 to 1. */
+export function placement(label: Span, span: Span, lines: TextLine[]): number {
+  if (span.line === label.line) return onSameLine(label, span);
+  const place = offset(label, span);
+  if (!place.parallel) return 0;
+  const rest = label.line.text.slice(label.end);
+  const isBeside =
+    place.after > -BESIDE.maxOverlap && Math.abs(place.drop) < BESIDE.maxDrop;
+  const fit = isBeside
+    ? beside(label, span, place, lines)
+    : stacked(span, place);
+  const hasValue = isBeside ? hasFigure(rest) : /^\W*\S*\d\S*\d/.test(rest);
+  return Math.max(0, fit) * unless(hasValue, DOUBT.labelHasValue);
+}
+
+/** The line with which a text goes on: straight after this one, or else straight under it. */
+export function lineAfter(
+  line: TextLine,
+  lines: TextLine[],
+): TextLine | undefined {
+  const following = lines.flatMap(other => {
+    const { parallel, drop, after, overlap } = offset(
+      wholeOf(line),
+      wholeOf(other),
+    );
+    if (other === line || !parallel) return [];
+    const follows =
+      Math.abs(drop) < BESIDE.blockingDrop
+        ? Math.abs(after) < NEXT_LINE.gap
+        : drop > 0 && drop < NEXT_LINE.drop && overlap > 0;
+    return follows ? { other, drop } : [];
+  });
+  return bestOf(following, ({ drop }) => -drop)?.other;
 }

@@ -23,6 +23,12 @@ export const NOT_FOUND = { value: null, confidence: 0 };
 export const textOf = ({ line, start, end }: Span): string =>
   line.text.slice(start, end);
 
+export const wholeOf = (line: TextLine): Span => ({
+  line,
+  start: 0,
+  end: line.text.length,
+});
+
 export const patchOf = ({ line, start, end }: Span): Patch =>
   patchOfChars(line, start, end);
 

@@ -1,6 +1,5 @@
 import {
   decodeSerial,
-  findModelFamilies,
   plainKey,
   settleSerial,
 } from '@home-equipment/equipment-catalog';
@@ -12,6 +11,8 @@ import { type ReadChar, recogniseLine, type Treatment } from '../ocr/recognise';
 
 import type { Candidate, CodeKind } from './candidates';
 import { findCodes } from './codes';
+import { DISPUTED, MAX_ALTERNATIVES, TIE } from './evidence';
+import { isModelOf, recogniseModel } from './known-model';
 import { findLabels } from './labels';
 import {
   bestOf,
@@ -49,9 +50,22 @@ const SETTLED = 0.98;
 const SETTLED_BY_AGREEING = 0.055;
 /** The network is overconfident: this power puts the review line at a chance of about 0.8. */
 const CALIBRATION = 2.3;
-/** The most that a value can have when another reading, or another place on the plate, has as good a claim. */
-export const DISPUTED = 0.55;
-export const MAX_ALTERNATIVES = 3;
+/** A serial that fits none of its brand's formats must be read this many times more cleanly. */
+const MISFIT_POWER = 3;
+/** How many times likelier a spelling is when the catalogue knows its shape. */
+const ODDS = { brandsModel: 12, anyModel: 2, brandsSerial: 25, datedSerial: 4 };
+/** Similarities: of a second reading that is still the same code, and of a second printing of it. */
+const SAME_CODE = 0.3;
+const SAME_PRINT = 0.85;
+/** In line thicknesses: half a character, and a rest of a line that is short enough to read along. */
+const HALF_CHAR = 0.4;
+const SHORT_REST = 6;
+/** A label that ends within this many characters of a code touches it. */
+const LABEL_GAP = 4;
+/** Even the best place scores under 1, and gets this back. */
+const PLACE_BONUS = 0.08;
+/** Another spelling is offered from this chance, and another code from this share of the best one's score. */
+const OFFERED = { spelling: 0.03, code: 0.75 };
 
 function plausibility(
   kind: CodeKind,
@@ -59,21 +73,23 @@ function plausibility(
   context: CodeContext,
 ): number {
   if (kind === 'model') {
-    const families = findModelFamilies(text);
-    if (families.some(({ brands }) => brands.includes(context.brand ?? '')))
-      return 12;
-    return families.length > 0 ? 2 : 1;
+    if (isModelOf(text, context.brand)) return ODDS.brandsModel;
+    return recogniseModel(text).length > 0 ? ODDS.anyModel : 1;
   }
   const query = { ...context, serial: text };
   return (
-    (settleSerial(query).format === 'fits' ? 25 : 1) *
-    (decodeSerial(query).length > 0 ? 4 : 1)
+    (settleSerial(query).format === 'fits' ? ODDS.brandsSerial : 1) *
+    (decodeSerial(query).length > 0 ? ODDS.datedSerial : 1)
   );
 }
 
 /** Readings that differ only in O for 0 or I for 1 saw the same thing. */
 const shapeOf = (text: string) =>
   plainKey(text).replaceAll('O', '0').replaceAll('I', '1');
+
+/** Widely set print is read with a space after each character: "0 0 2 70 3". */
+const closeUp = (text: string) =>
+  /(?: \d\b.*){2}/.test(text) ? text.replace(/(?<=\d) (?=\d)/g, '') : text;
 
 const charsOf = ({ line, start, end }: Span) => line.chars.slice(start, end);
 
@@ -90,21 +106,24 @@ async function lookAgain(
   // Past the line's own ends there may be a character that the detector clipped.
   // The label before a code is read too: a cut through print would leave half a character.
   const opening = findLabels(line).findLast(
-    label => label.end <= code.start && label.end > code.start - 4,
+    label => label.end <= code.start && label.end > code.start - LABEL_GAP,
   );
   const start = opening
     ? Math.max(opening.start, line.text.lastIndexOf(' ', opening.end - 1) + 1)
     : code.start;
   const from =
     start === 0
-      ? -0.4 * step
-      : Math.min(between(start), line.chars[start]!.at - 0.4 * step);
+      ? -HALF_CHAR * step
+      : Math.min(between(start), line.chars[start]!.at - HALF_CHAR * step);
   // The first reading may have broken the code off, so a short rest of the line is read too.
-  const isNearEnd = 1 - line.chars[code.end - 1]!.at < 6 * step;
+  const isNearEnd = 1 - line.chars[code.end - 1]!.at < SHORT_REST * step;
   const to =
     isNearEnd || code.end === line.chars.length
-      ? 1 + 0.4 * step
-      : Math.max(between(code.end), line.chars[code.end - 1]!.at + 0.5 * step);
+      ? 1 + HALF_CHAR * step
+      : Math.max(
+          between(code.end),
+          line.chars[code.end - 1]!.at + HALF_CHAR * step,
+        );
   const patch = {
     ...slicePatch(line.patch, from, to),
     thickness: line.patch.thickness * trim,
@@ -116,7 +135,7 @@ async function lookAgain(
   });
   const likeness = (other: Span) => similarity(textOf(other), textOf(code));
   const match = bestOf(findCodes(again, findLabels(again)), likeness);
-  return match && likeness(match) >= 0.3 ? charsOf(match) : undefined;
+  return match && likeness(match) >= SAME_CODE ? charsOf(match) : undefined;
 }
 
 async function spell(
@@ -159,7 +178,7 @@ export async function readCode(
   // Plates often repeat a value, on a tear-off sticker or in a second language.
   const isCopy = (other: Span) =>
     plainKey(textOf(other)).length === plainKey(textOf(best)).length &&
-    similarity(textOf(other), textOf(best)) >= 0.85;
+    similarity(textOf(other), textOf(best)) >= SAME_PRINT;
   const { spellings, agreeing } = await spell(
     kind,
     image,
@@ -168,38 +187,28 @@ export async function readCode(
   );
   const [spelling, ...others] = spellings;
   const runnerUp = candidates.find(other => !isCopy(other));
-  const contest = runnerUp && runnerUp.score > best.score - 0.04 ? DISPUTED : 1;
+  const contest = runnerUp && runnerUp.score > best.score - TIE ? DISPUTED : 1;
   const isMisfit =
     kind === 'serial' &&
     settleSerial({ ...context, serial: spelling!.text }).format === 'misfit';
   const alternatives = [
-    ...others.map(({ text, chance }) => ({
-      text,
-      chance: chance * best.score,
-    })),
-    ...(runnerUp
-      ? [
-          {
-            text: textOf(runnerUp),
-            chance: runnerUp.score * (1.02 - best.score * contest),
-          },
-        ]
+    ...(runnerUp && runnerUp.score >= OFFERED.code * best.score
+      ? [textOf(runnerUp)]
       : []),
+    ...others
+      .filter(({ chance }) => chance * best.score >= OFFERED.spelling)
+      .map(({ text }) => text),
   ];
-  const placed = Math.min(contest, best.score + 0.08);
+  const placed = Math.min(contest, best.score + PLACE_BONUS);
   return {
-    value: spelling!.text,
+    value: closeUp(spelling!.text),
     placed,
     confidence: Math.min(
       placed,
       agreeing < 2 ? DISPUTED : 1,
-      spelling!.chance ** (CALIBRATION * (isMisfit ? 3 : 1)),
+      spelling!.chance ** (CALIBRATION * (isMisfit ? MISFIT_POWER : 1)),
     ),
-    alternatives: alternatives
-      .filter(({ chance }) => chance >= 0.03)
-      .sort((a, b) => b.chance - a.chance)
-      .slice(0, MAX_ALTERNATIVES)
-      .map(({ text }) => text),
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVES),
     patch: patchOf(best),
   };
 }

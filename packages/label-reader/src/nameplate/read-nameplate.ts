@@ -17,11 +17,13 @@ import { layOut } from './candidates';
 import { readCapacity } from './capacity';
 import { describePhoto, findProblem } from './describe-photo';
 import { readEquipmentType } from './equipment-type';
+import { DISPUTED } from './evidence';
 import { contextOf, identify, type Identity } from './identify';
+import { isClear } from './labels';
 import { readMadeDate } from './made-date';
 import { type FieldName, mergeField, mergeReadings } from './merge-readings';
-import { type Finding, NOT_FOUND } from './plate-line';
-import { type CodeFinding, DISPUTED } from './read-code';
+import { bestOf, type Finding, NOT_FOUND } from './plate-line';
+import type { CodeFinding } from './read-code';
 import { similarity } from './similarity';
 import { boxAround, glance, lookCloser, type Survey, viewOf } from './survey';
 import { toField } from './to-field';
@@ -46,6 +48,7 @@ export interface PlateScan {
 
 /** The longer side of the copy that lines are read from. */
 const READ_SIDE = 2048;
+const MAINS = /[56]0 ?HZ|\d ?VAC|VOLTS|\d{3} ?V\b/;
 const CODE_KINDS = ['model', 'serial'] as const;
 
 function prefersFirst(first: CodeFinding, second: CodeFinding): boolean {
@@ -147,9 +150,10 @@ export async function scanNameplate({
     known('brand', printed),
     knownModel,
   );
-  const brand =
-    (printed.confidence < 0.35 && brandBySerial(serial.value, module.value)) ||
-    printed;
+  const brand = bestOf(
+    [printed, brandBySerial(serial.value, module.value)],
+    ({ confidence }) => confidence,
+  )!;
   const [knownBrand, knownType] = [
     known('brand', brand),
     known('systemType', systemType),
@@ -165,15 +169,19 @@ export async function scanNameplate({
   // Any text has words and numbers that could pass for a brand or a code.
   const isPlate =
     layout.labels.some(
-      ({ kind, strength }) =>
-        (kind === 'model' || kind === 'serial') && strength >= 0.8,
+      label => /model|serial/.test(label.kind) && isClear(label),
     ) ||
-    [brand, model, serial, systemType].some(finding => !needsReview(finding));
+    lines.some(({ text }) => MAINS.test(text)) ||
+    [model, serial, systemType].some(finding => !needsReview(finding));
 
   const report = <Value>(finding: Finding<Value>) =>
     toField<Value>(image, isPlate ? finding : NOT_FOUND, strips);
   const read: NameplateReading = {
-    brand: await report(brand),
+    brand: await toField(
+      image,
+      isPlate || !needsReview(brand) ? brand : NOT_FOUND,
+      strips,
+    ),
     model: await report(model),
     serial: await report(serial),
     mfgDate: {

@@ -15,16 +15,18 @@ import type { Point } from '../image/patch';
 import type { Raster } from '../image/raster';
 import type { TextLine } from '../ocr/read-text';
 
-import { readBrand, titleCase } from './brand';
+import { readBrand } from './brand';
 import { type CodeKind, layOut, rankCodes } from './candidates';
 import { readCapacity } from './capacity';
 import { findProblem } from './describe-photo';
 import { readEquipmentType } from './equipment-type';
+import { DISPUTED } from './evidence';
 import { readPointedDate } from './made-date';
 import { type Finding, NOT_FOUND, patchOf, type Span } from './plate-line';
-import { type CodeContext, DISPUTED, readCode } from './read-code';
+import { type CodeContext, readCode } from './read-code';
 import { centreOf, distanceTo, linesAtTap, linesInBox } from './spot-lines';
 import { toField } from './to-field';
+import { titleCase } from './unknown-maker';
 
 export interface SpotRequest extends PlateSpot {
   path: string;

@@ -13,7 +13,7 @@ import { detectLines } from '../ocr/detect';
 import { findReadingAngle } from '../ocr/orient';
 import { MIN_LINE_CONFIDENCE, type TextLine } from '../ocr/read-text';
 
-import { readBrand } from './brand';
+import { readKnownBrand } from './brand';
 import { chooseCodes, layOut } from './candidates';
 import { readEquipmentType } from './equipment-type';
 import { textOf, tidyLine } from './plate-line';
@@ -107,7 +107,7 @@ function promise(patch: Patch, anchors: Patch[]): number {
 }
 
 function isNamed(lines: TextLine[], model: string): boolean {
-  const brand = readBrand(lines, model);
+  const brand = readKnownBrand(lines, model);
   return (
     brand.confidence >= SURE &&
     readEquipmentType(lines, brand.value, model).systemType.confidence >= SURE
