@@ -65,9 +65,11 @@ export function mismatchOf(
 ): string | null {
   if (!writtenFor) return null;
   const { brand, models } = writtenFor;
+  const named =
+    models.length > 2 ? `${models[0]} and others` : models.join(', ');
   return brand
-    ? `This manual names ${[brand, ...models.slice(0, 1)].join(' ')}, not ${asset.brand}.`
-    : `This manual names ${models.join(', ')}, not ${asset.model}.`;
+    ? `This manual names ${brand}, not ${asset.brand}.`
+    : `This manual names ${named}, not ${asset.model}.`;
 }
 
 /** The maker's interval for replacing a part takes the place of a typical one. */

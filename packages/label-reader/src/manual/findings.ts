@@ -7,7 +7,7 @@ import { findFilterSizes } from '../part-label/filter-size';
 import type { ManualInterval } from './intervals';
 import type { WrittenFor } from './models';
 import type { Mention, PageText } from './page-text';
-import { kindOf, namesPart, type PartKind } from './part-words';
+import { kindOf, namesPart, type PartKind, UNNAMED } from './part-words';
 
 export interface ManualFindings {
   parts: (Omit<Mention, 'evidence'> & { kind: PartKind })[];
@@ -40,7 +40,7 @@ export function toParts(mentions: Mention[]): ManualFindings['parts'] {
     .filter(mention => chosen.has(mention))
     .map(({ partNumber, description, page, maker, discontinued }) => ({
       partNumber,
-      description: description || 'Replacement part',
+      description: description || UNNAMED,
       kind: kindOf(description),
       page,
       ...(maker && { maker }),

@@ -86,6 +86,14 @@ Water filter    XQWF`,
   ]);
 });
 
+test("a drawing's keys are no part numbers", async () => {
+  const found = await find(`
+Item No.    Part No.     Description
+101A        550-1011     Gas valve
+101B        550-1012     Igniter`);
+  expect(listed(found)).toEqual(['550-1011 Gas valve', '550-1012 Igniter']);
+});
+
 test("a lone number counts only in the format of the manual's others", async () => {
   const lone = 'Condensate trap    71Q80\nFan terminal    TX-1042';
   const list = `

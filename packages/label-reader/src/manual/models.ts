@@ -1,9 +1,10 @@
-import { countBy, maxBy, uniq } from 'es-toolkit';
+import { countBy, maxBy, medianBy, uniq } from 'es-toolkit';
 
 import {
   type Brand,
   findBrand,
   findBrandsInText,
+  findModelFamilies,
   modelKey,
   plainKey,
 } from '@home-equipment/equipment-catalog';
@@ -26,6 +27,8 @@ const MODEL_LIST =
   /\bmodels?\b(?: ?(?:nos?\b\.?|numbers?|names?|#))?[\s:]*((?:[A-Z\d*][A-Z\d*./-]{3,}(?:[\s,&]|and\b)*){1,40})/gi;
 const FAMILY_LETTERS = 3;
 const SERIES_LETTERS = 5;
+const DOCUMENT_NUMBER = /(?:-.+){3}|^\d+-/;
+const TITLE_SIZE = 1.4;
 const MAX_MODELS_NAMED = 6;
 const PAGES_AT_EACH_END = 3;
 
@@ -42,18 +45,32 @@ export function fitsModel(heading: string, model: string): boolean {
   });
 }
 
-/** The models on a cover: those after the word "model", and those that come as a family. */
-export function coverModels({ text }: PageText): string[] {
+/** The models on a cover: those after the word "model", in a title's large type, in a family, or known to the catalogue. */
+export function coverModels({ text, runs }: PageText): string[] {
   const codesIn = (words: string): string[] =>
-    uniq(words.split(/[\s,]+/).map(trimCode)).filter(
-      word => isCode(word) && /[A-Z]/.test(word),
-    );
+    uniq(
+      words
+        .replace(/(?<=[A-Z]) - (?=\d)/g, '-')
+        .split(/[\s,]+/)
+        .map(trimCode),
+    ).filter(word => isCode(word) && /[A-Z]/.test(word));
   const codes = codesIn(text);
   const familyOf = (code: string): string => code.slice(0, FAMILY_LETTERS);
+  const usualHeight = medianBy(runs, run => run[4]);
   const families = countBy(codes, familyOf);
   return uniq([
     ...[...text.matchAll(MODEL_LIST)].flatMap(match => codesIn(match[1]!)),
-    ...codes.filter(code => families[familyOf(code)]! > 2),
+    ...runs.flatMap(([title, , , , height]) =>
+      height > usualHeight * TITLE_SIZE &&
+      /^\S+$/.test(title) &&
+      !DOCUMENT_NUMBER.test(title)
+        ? codesIn(title)
+        : [],
+    ),
+    ...codes.filter(
+      code =>
+        families[familyOf(code)]! > 2 || findModelFamilies(code).length > 0,
+    ),
   ]);
 }
 
@@ -66,7 +83,9 @@ export function coverSeries({ text }: PageText): string[] {
 /** A manual shortens models to a series, or puts stars for the letters that vary. */
 function namesModel(text: string, model: string): boolean {
   const key = modelKey(model);
-  return (text.match(/[A-Z\d*][A-Z\d*./-]{2,30}/g) ?? []).some(word => {
+  return (
+    text.replaceAll(' - ', '-').match(/[A-Z\d*][A-Z\d*./-]{2,30}/g) ?? []
+  ).some(word => {
     const printed = word.replace(/[./-]/g, '');
     const start = printed.slice(0, Math.min(key.length, SERIES_LETTERS));
     return (
@@ -96,7 +115,9 @@ function otherBrand(pages: PageText[], brand: string): Brand | undefined {
   const weigh = ({
     brand: { name },
     isCover,
-  }: (typeof named)[number]): number => counts[name]! + Number(isCover);
+    via,
+  }: (typeof named)[number]): number =>
+    counts[name]! + Number(isCover || via !== 'name');
   const likeliest = maxBy(named, weigh);
   return likeliest && weigh(likeliest) > 1 ? likeliest.brand : undefined;
 }

@@ -1,5 +1,8 @@
 export type PartKind = 'filter' | 'wear' | 'critical' | 'accessory';
 
+/** For a number whose page does not say what it is. */
+export const UNNAMED = 'Replacement part';
+
 const FILTER =
   'filter element|air cleaner element|filter|cartridge|strainer|media|air cleaner|membrane';
 const WEAR =
@@ -54,8 +57,8 @@ export const isConsumable = (name: string): boolean =>
   ['filter', 'wear'].includes(kindOf(name));
 
 const NOT_A_PART = [
-  // A range, a length with its fraction, a fuse's rating and a section's number.
-  /^\d*[01]-\d{1,3}00$|^0-\d+$|AL?\d{3}V$|^\d\d?-+\d\d?\/\d+$|^\d0{4,}$|-\.|^\d\d?(?:\.\d\d?)+$/,
+  // A range, a length with its fraction, a fuse's rating, two terminals and a section's number.
+  /^\d*[01]-\d{1,3}00$|^0-\d+$|AL?\d{3}V$|^\d\d?-+\d\d?\/\d+$|^\d0{4,}$|[-.A-Z]\.|^T\d+\.\d+A|^[A-Z]{1,3}\d\/[A-Z]{1,3}\d$|^\d\d?(?:\.\d\d?)+$/,
   // A screw's thread, a slogan that OCR ran together, and a connector on a circuit board.
   /^(?:M|ST)[\d.]+X[\d.X]+$|EVERY\d|\d(?:MONTHS?|GALLONS?|MICRONS?)$|^(?:SW|TB|CN|JP)\d{1,4}[A-Z]?$/i,
   /^[\d.]+(?:V|VAC|A|W|HZ)(?:[-/][\d.]+(?:V|VAC|A|W|HZ))+$/i,

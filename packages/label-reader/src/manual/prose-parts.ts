@@ -8,6 +8,7 @@ import {
   namesPart,
   PART_NOUN,
   splitPair,
+  UNNAMED,
 } from './part-words';
 
 /** OCR can join a number to the word before it, as in "DuraHeatDH-145". */
@@ -36,7 +37,7 @@ const LIST_JOINT =
 const PLUG_MAKER =
   /\b(NGK|Champion|(?:Nippon)?denso|Bosch|Autolite|Torch|Brisk)[\s®:#-]*$/i;
 const ORDERING =
-  /\b(?:order|purchase|replace\w*|available|use|using|genuine)\b/i;
+  /\b(?:order|ask for|purchase|replace\w*|available|use|using|genuine)\b/i;
 const WHOLE_UNIT = /\b(?:this|your) \S+ $|\bmodel\b[^a-z]*$/i;
 const NEAR_WORDS = 5;
 const CONTEXT = 110;
@@ -44,9 +45,9 @@ const MAX_HEADING = 50;
 const CAPTION = /\bfig(?:ure)?\b\.? ?\d/i;
 const OTHER_NUMBER =
   /\b(?:manual|guide|instructions?|form|document|literature|publication|bulletin|sheet|drawing|patents?|serial|ANSI|ULC?|CSA|NFPA|ASTM|EN|DIN|standard|code|error|fault|box|FCC ID|IC|connector|terminals?)\b[^a-z]*(?:part|p\/?n)?[^a-z]*(?:nos?|numbers?)?[^a-z]*$/i;
-const REVISION = /^[\s,(-]*(?:rev|revision|issue|edition)\b/i;
+const REVISION = /^[\s,(-]*(?:rev|revision|issue|edition|\d\d?\/\d\d)\b/i;
 const FILLER =
-  /^.*\b(?:the|an?|your|this|with|of|to|or|and|use|using|replace|order|install|is|be|for|from|on|in|only|new|each|by|genuine|optional)\s+/i;
+  /^.*\b(?:the|an?|your|this|with|of|to|or|and|use|using|replace|order|install|is|be|for|from|on|in|only|new|each|by|genuine|optional|replaced|current)\s+/i;
 
 type Naming = Pick<Mention, 'evidence'> & { name: string };
 
@@ -84,7 +85,7 @@ function captionedName(
 ): string | undefined {
   const name = nearestName(before, after);
   if (isCode(code.replaceAll(' ', '')))
-    return name ?? (ORDERING.test(before) ? 'Replacement part' : undefined);
+    return name ?? (ORDERING.test(before) ? UNNAMED : undefined);
   return name && isConsumable(name) && SHORT_CUE.test(before)
     ? name
     : undefined;
@@ -118,7 +119,8 @@ function nameOf(
     return undefined;
   if (
     preceding &&
-    (isDistinctCode(code) || (sign && code.length > 4 && isCode(code)))
+    (isDistinctCode(code) ||
+      ((sign || /kit$/i.test(preceding)) && code.length > 4 && isCode(code)))
   )
     return as('named', preceding);
   // Before a critical part's name, a number is as a rule a model: "36J22 gas valves".
@@ -183,8 +185,8 @@ export function findProseParts(sentences: string[], page: number): Mention[] {
     // In a list of accessories, the name stands on the line above "Part Number".
     const heading = sentences[place - 1] ?? '';
     const isHeaded =
-      /^(?:order )?(?:part|p\/n)\b/i.test(own) &&
-      heading.length < MAX_HEADING &&
+      /^(?:order |ask for |use )?(?:part|p\/n)\b/i.test(own) &&
+      (heading.length < MAX_HEADING || ORDERING.test(heading)) &&
       namesPart(heading);
     const sentence = isHeaded ? `${heading} ${own}` : own;
     return listsIn(sentence).flatMap(list => {

@@ -10,6 +10,7 @@ import {
   namesPart,
   shapeOf,
   splitPair,
+  UNNAMED,
 } from './part-words';
 import { DISCONTINUED, isPartName, namesOf, tidyName } from './row-names';
 import {
@@ -35,10 +36,11 @@ const PARTS_TITLE =
 const ACCESSORIES_TITLE = /^.{0,30}accessories.{0,20}$/im;
 const SOLD_AS = /\b(?:kit|replacement|filter)s?\b/i;
 const SUBJECT_FILLER =
-  /^applicable |\b(?:part|order|catalog) ?(?:n[o0]\b\.?|numbers?|#)(?: for\b)?/gi;
+  /^applicable |\b(?:part|order|catalog) ?(?:n[o0]\b\.?|numbers?|#)(?: for\b)?|\bnumbers?$/gi;
 const MODEL_HEADING = /^(?:for |fits |used on |unit )?models?\b.{0,8}$/i;
 const OTHER_HEADING =
   /\b(?:error|fault|alert|alarm|status|display|terminals?|connectors?|ASTM|AHRI|standards?|serial|symbol|drawing|manual|document|literature|form)\b/i;
+const KEY_HEADING = /\b(?:item|ref|key|illus|pos)/i;
 const FOOTER = /\brev\b|printed in|©/i;
 const MIN_UNHEADED_ROWS = 3;
 const MAX_BARE_NAME = 32;
@@ -181,12 +183,14 @@ function readColumn(
     : judgeUnheaded(column, names, subject, isPartsPage);
   return column.entries.flatMap((entry, at) => {
     const row = rowText(rows[entry.row]!);
-    // One wide heading can span both the models and their number.
+    // A short code beside a long one is the drawing's key, or a model under the same wide heading.
     const isOutdone =
       last &&
       !isDistinct(entry) &&
       rows[entry.row]!.some(
-        cell => isDistinctCode(cell.text) && overlap(cell, last) > 0,
+        cell =>
+          isDistinctCode(cell.text) &&
+          (overlap(cell, last) > 0 || KEY_HEADING.test(heading)),
       );
     if (!evidence[at] || isOutdone || FOOTER.test(row)) return [];
     return splitPair(entry.text).map(partNumber => ({
@@ -204,7 +208,7 @@ function readColumn(
 function callouts({ runs, page }: PageText): Listed[] {
   const labels = runs.flatMap(([text]) => {
     const [, partNumber = '', description = ''] =
-      /^(\S{5,}) ([A-Z][A-Za-z ,/&-]{2,32})$/.exec(text) ?? [];
+      /^(\S{5,}) ([A-Z][A-Za-z ,/&-]{2,32}):?$/.exec(text) ?? [];
     return isCode(partNumber)
       ? [{ partNumber, description, page, evidence: 'named' as const }]
       : [];
@@ -243,7 +247,7 @@ export function forModel(listed: Listed[], model?: string | null): Listed[] {
     return one.model && models.size < all.size
       ? {
           ...one,
-          description: `${one.description} (for ${[...models].join(', ')})`,
+          description: `${one.description || UNNAMED} (for ${[...models].join(', ')})`,
         }
       : one;
   });

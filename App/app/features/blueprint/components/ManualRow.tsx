@@ -27,7 +27,7 @@ export default function ManualRow({ blueprint, manual }: Props): ReactElement {
       iconColor={DOCUMENT_LOOKS[manual.kind].iconColor}
       lines={2}
       title={documentTitle(manual)}
-      subtitle={waiting ?? (mismatch ? `${mismatch} ${found}` : found)}
+      subtitle={waiting ?? mismatch ?? found}
       tone={mismatch ? 'warning' : open.length ? 'accent' : 'neutral'}
       onPress={() =>
         navigation.navigate('ManualParts', {
