@@ -33,7 +33,7 @@ export async function furnish(call: Call): Promise<void> {
   ): Promise<string> {
     const documentId = await create('document', fields);
     const query = { propertyId: fields.propertyId, documentId };
-    await call(uploadFile, { query, file });
+    await call(uploadFile, { query, files: [file] });
     return documentId;
   }
 

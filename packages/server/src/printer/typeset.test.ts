@@ -7,6 +7,7 @@ test('right-to-left words stay one run, with numbers and Latin in their places',
   expect(textsOf('Unit דוד שמש')).toEqual(['Unit ', 'דוד שמש']);
   expect(textsOf('דוד שמש 150 ליטר')).toEqual([' ליטר', '150', 'דוד שמש ']);
   expect(textsOf('سخان Rheem')).toEqual(['Rheem', 'سخان ']);
+  expect(textsOf('בית · 12 Maple St')).toEqual(['בית', ' · ', '12 Maple St']);
 });
 
 test('brackets in a right-to-left run are mirrored', () => {

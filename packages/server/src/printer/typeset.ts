@@ -69,6 +69,9 @@ export function wrap(
 /** A line's runs from left to right. `whole` is the text that it was cut from, whose first letter gives the direction. */
 export function runsOf(line: string, whole: string): Run[] {
   if (!RIGHT_TO_LEFT.test(line)) return [{ text: line, isRightToLeft: false }];
+  // A report joins separate values with this dot, and each keeps its own place and direction.
+  const values = line.split(/( · )/);
+  if (values.length > 1) return values.flatMap(value => runsOf(value, value));
   const opening = /\p{L}/u.exec(whole)?.[0] ?? '';
   const embedding = bidi.getEmbeddingLevels(
     line,
