@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { PART_FACTS } from '../facts/fits';
+import { DATASET_TITLES } from '../facts/fits/datasets';
 import type { PartFact } from '../facts/fits/shapes';
 import { plainKey } from '../phrases';
 
@@ -20,6 +21,11 @@ export const wordsOf = (list: string | undefined): string[] =>
 
 const SITE = /^https?:\/\/(?:www\.)?(github\.com\/[^/]+\/[^/]+|[^/]+)/;
 
+function titleOf(url: string): string {
+  const site = SITE.exec(url)?.[1] ?? url;
+  return DATASET_TITLES[site.replace('github.com/', '')] ?? site;
+}
+
 export function toPart(fact: PartFact, url = fact.source): CatalogPart {
   const { maker, partNumber, boxName, slot, detail, size, note } = fact;
   return {
@@ -32,7 +38,7 @@ export function toPart(fact: PartFact, url = fact.source): CatalogPart {
     size,
     note,
     replaces: wordsOf(fact.replaces),
-    source: { title: SITE.exec(url)?.[1] ?? url, url },
+    source: { title: titleOf(url), url },
   };
 }
 

@@ -164,6 +164,13 @@ export const APPLIANCES_TEMPLATES: Record<string, PartSlotFact[]> = {
       whereToFind: 'In the manual’s parts list.',
     },
     {
+      slot: 'idler-pulley',
+      kind: 'wear',
+      name: 'Idler pulley',
+      purpose: 'Keeps the belt tight.',
+      whereToFind: 'In the manual’s parts list.',
+    },
+    {
       slot: 'thermal-fuse',
       kind: 'critical',
       name: 'Thermal fuse',
@@ -172,15 +179,24 @@ export const APPLIANCES_TEMPLATES: Record<string, PartSlotFact[]> = {
     },
   ],
   'gas-dryer': [COMMON.igniter, COMMON.gasValve],
-  'electric-dryer': [COMMON.heatingElement],
+  'electric-dryer': [
+    COMMON.heatingElement,
+    {
+      slot: 'thermal-cutoff',
+      kind: 'critical',
+      name: 'Heater thermal cut-off',
+      purpose: 'Shuts the element off if it overheats.',
+      whereToFind: 'On its rim, on the heater housing.',
+    },
+  ],
   range: [
     COMMON.bulb,
     COMMON.doorGasket,
     COMMON.temperatureSensor,
     COMMON.controlBoard,
   ],
-  'gas-range': [COMMON.igniter],
-  'electric-range': [COMMON.heatingElement],
+  'gas-range': [{ ...COMMON.igniter, name: 'Oven igniter' }],
+  'electric-range': [{ ...COMMON.heatingElement, name: 'Bake element' }],
   'wall-oven': [
     COMMON.bulb,
     COMMON.doorGasket,
