@@ -34,7 +34,7 @@ const WHOLE_DOLLARS =
   /(?<=\$ ?)(\d{1,3}(?:[,\s]\d{3})+|\d{1,6})(?![\d,]|\.\S| \d)/;
 const MONEY = new RegExp(`${WITH_CENTS.source}|${WHOLE_DOLLARS.source}`, 'g');
 const CURRENCY = /(?:[$€£]|USD|CAD|EUR) ?-?$/;
-const TOTAL = '(?:t[o0a]?ta?[l1i]|[fi1]otal|totaa?l)';
+const TOTAL = '(?:t[o0a]?ta?[l1i]|^tota\\W|[fi1]otal|totaa?l)';
 const SECTION = '(?:merchandise|parts|labou?r|materials?|equipment)';
 /** Tried in order on a label in lower case without its spaces, which OCR often drops. */
 const ROLES: [Role, RegExp][] = [
@@ -81,9 +81,10 @@ function roleOf(label: string, row: ReadRun[]): Role {
   const squeezed = label.slice(-40).toLowerCase().replace(/\s/g, '');
   const role = ROLES.find(([, pattern]) => pattern.test(squeezed))?.[0];
   if (role !== 'total') return role ?? 'item';
-  // A table of suggested tips has a total on each row.
+  // A table of suggested tips has a total on each row, or a row of totals.
   const text = rowText(row);
-  return /\d ?%/.test(text) && !/gst|vat|tax/i.test(text) ? 'tip' : role;
+  const isTable = /\d ?%/.test(text) || (text.match(MONEY) ?? []).length > 2;
+  return isTable && !/gst|vat|tax/i.test(text) ? 'tip' : role;
 }
 
 /** A label can also stand above its amount, as on invoices, or be set off by a curl in the paper. */

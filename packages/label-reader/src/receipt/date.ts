@@ -78,7 +78,7 @@ const FORMS: [
 const OTHER_DATE =
   /expir|valid|until|thru|through|due(?! ?(?:up)?on ?receipt)|return|polic|warrant|deliver|arriv|shipped|next|before|\bby\b|ends|since|printed|\bsent\b/i;
 const OWN_DATE =
-  /(?:invoice|order|sale|purchase|transaction|receipt)\s*date|order\s*placed|date\s*(?:of ?(?:issue|invoice|purchase|sale)|issued|paid)|^date:?$/i;
+  /(?:invoice|order|sale|purchase|transaction|receipt)\s*date|order\s*placed|date\s*(?:of ?(?:issue|invoice|purchase|sale)|issued|paid)/i;
 const STATES =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
 const MONTH_FIRST_PLACE = new RegExp(
@@ -154,11 +154,13 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
           ? -4
           : (OWN_DATE.test(label)
               ? 4
-              : OTHER_DATE.test(label)
-                ? -4
-                : /date/i.test(label)
-                  ? 2
-                  : 0) + (hasTime(row) ? 2 : 0);
+              : /^date ?:$/i.test(label)
+                ? 3
+                : OTHER_DATE.test(label)
+                  ? -4
+                  : /date/i.test(label)
+                    ? 2
+                    : 0) + (hasTime(row) ? 2 : 0);
         // A reading against the receipt's own order is a sign of a misread digit.
         const isOpen =
           dayFirst === null ? dates.length > 1 : dates[0] !== ordered[0];

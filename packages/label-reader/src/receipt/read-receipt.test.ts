@@ -73,6 +73,48 @@ test.each([
   ],
   ['a refund', 'SUBTOTAL  -20.00|SALES TAX  -1.40|TOTAL  -$21.40', -2140],
   ['a trailing minus', 'SUBTOTAL  20.00-|TAX  1.40-|TOTAL  21.40-', -2140],
+  [
+    'thousands set off by a space',
+    'Subtotal  $1 100.00|Tax  $134.56|Total  $1 234.56',
+    123456,
+  ],
+  ['thousands set off by a thin space', 'Total  1\u202f234,56', 123456],
+  ['thousands set off by a dot', 'Total EUR  1.234,56', 123456],
+  [
+    'a price that equals the change',
+    'Fitting @14.00  56.00|Tube  80.00|Net Amt:  136.00|Received  150.00|Change  14.00',
+    13600,
+  ],
+  [
+    'an older debt',
+    'Subtotal  100.00|Tax  10.00|Total  110.00|Previous balance  500.00|Total due  610.00',
+    11000,
+  ],
+  [
+    'totals of parts and labour',
+    'Total Parts  $210.00|Total Labor  $480.00|Tax  $14.70|Total  $704.70',
+    70470,
+  ],
+  [
+    'work that is called a change',
+    'Filter change  25.00|Heat exchanger  900.00|Total  925.00|Cash  950.00',
+    92500,
+  ],
+  [
+    'a deposit in per cent',
+    'Total  $9,000|Deposit 50%  $4,500|Balance due  $4,500',
+    900000,
+  ],
+  [
+    'a total before tax',
+    'TOTAL  35.94|TAX MN 7.375%  2.65|TOTAL SALE  38.59|Discover  38.59|Rebate amount  3.95',
+    3859,
+  ],
+  [
+    'a gift card',
+    'SUBTOTAL:  2.99|TAX:  0.25|INVOICE 18934 TOTAL:  3.24|MERCH/GIFT CARDS:  3.24|BEGINNING BAL  50.00|ENDING BAL  46.76',
+    324,
+  ],
   ['a heading above', 'Labor  150.00|Amount Due|$1,250.00', 125000],
 ])('the total is found beside %s', (_case, text, cents) => {
   const total = findTotal(rowsOf(text));
@@ -87,6 +129,57 @@ test('an amount that nothing calls the total is marked for review', () => {
 });
 
 test.each([
+  [
+    'what is left after a deposit',
+    'Furnace  4,500.00|Deposit  2,000.00|Balance due  2,500.00',
+    250000,
+  ],
+  ['a count that may be thousands', 'TOTAL 3 149.00', 314900],
+  [
+    'a row of totals with tips',
+    'Amount:  $5.76|Gratuity:  15%  18%  20%|Total:  6.62  6.80  6.91',
+    576,
+  ],
+  ['a total that is torn off', 'SUBTOTAL  302.09|TAX  4.62|TOTAL', 30671],
+])('%s is marked for review', (_case, text, cents) => {
+  expect(findTotal(rowsOf(text))).toMatchObject({
+    value: cents,
+    confidence: 0.45,
+  });
+});
+
+test('a scanned total that its subtotal and tax deny is marked, with their sum', () => {
+  const rows = rowsOf('SUBTOTAL  40.00|TAX  2.50|TOTAL  47.50').map(row =>
+    row.map(run => ({ ...run, line: { chars: [] } })),
+  );
+  expect(findTotal(rows)).toMatchObject({
+    confidence: 0.45,
+    alternatives: [4250],
+  });
+});
+
+test.each([
+  [
+    'Global Wholesaler|Azure Interior|4557 De Silva St|www.azure-interior.com',
+    'Azure Interior',
+  ],
+  [
+    `INVOICE|Bill to|Pat Lee|${'1.00|'.repeat(9)}Make checks payable to Reyes & Sons LLC`,
+    'Reyes & Sons',
+  ],
+])('the vendor of "%s" is %s', (text, vendor) => {
+  expect(findVendor(rowsOf(text)).value).toBe(vendor);
+});
+
+test.each([
+  ['AM Dining Rm|Date: 09/08/2017', '2017-09-08'],
+  [
+    '0621000521234503/14/25 10:22 AM|POLICY EXPIRES ON|06/12/2025',
+    '2025-03-14',
+  ],
+  ['REG 3- 27/10/2009 10:52', '2009-10-27'],
+  ['DueDate: 04/30/2026|Date: 03/31/2026', '2026-03-31'],
+  ['3/15/25, 9:14 AM  Your order|March 14, 2025', '2025-03-14'],
   ['Dayton, OH 45402|03/04/26 10:42', '2026-03-04'],
   ['VAT No 123|03/04/2026 10:42', '2026-04-03'],
   ['03/04/26|Return by 06/25/26', '2026-03-04'],

@@ -34,6 +34,7 @@ interface ReadSheet {
 /** Of a longer document, the first pages and the last are read. */
 const MAX_PAGES = 4;
 const MAX_ATTACHMENTS = 2;
+const MAX_ROWS_RESCANNED = 120;
 const DETECT_SIDE = 1440;
 const CLOSER_SIDE = 1920;
 
@@ -83,6 +84,8 @@ async function readPart(
   const read: ReadSheet[] = [];
   for (const sheet of sheets) read.push(await firstLook(sheet));
   const first = await fieldsOf(read);
+  // A second scan of a very long receipt could outlast the time limit.
+  if (read[0]!.rows.length > MAX_ROWS_RESCANNED) return first;
   if (![first.vendor, first.date, first.total].some(needsReview)) return first;
   const second = await fieldsOf(
     read.with(0, await closerLook(sheets[0]!, read[0]!)),

@@ -1,6 +1,6 @@
 import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { editDistance, similarity } from '../nameplate/similarity';
+import { similarity } from '../nameplate/similarity';
 import {
   type Found,
   legibility,
@@ -9,34 +9,38 @@ import {
 } from '../pdf/scanned-text';
 import { overlap, rowText } from '../pdf/text-run';
 
-/** Chains whose name is a logo that reads badly, known also by their address on the web. */
-const CHAINS: [string, RegExp][] = [
-  ['The Home Depot', /home ?depot|how ?doers|more ?saving\W*more ?doing/i],
-  ["Lowe's", /\blowe'?s(?:\b|home)/i],
-  ['Menards', /\bmenards/i],
-  ['Harbor Freight Tools', /harbor ?freight/i],
-  ['Tractor Supply Co.', /tractor ?supply/i],
-  ['Walmart', /\bwal[-* ]?mart/i],
-  ['Costco', /\bcostco/i],
-  ['Best Buy', /\bbest ?buy(?:\.com| ?#)|welcome ?to ?best ?buy/i],
-  ['Target', /target\.com|expect ?more\W*pay ?less/i],
-  ['Amazon', /\bamazon\.com/i],
-  ['SupplyHouse', /\bsupplyhouse\.com/i],
-];
+import {
+  chainCalled,
+  CHAINS,
+  domainsOf,
+  matchesDomain,
+  payeesOf,
+} from './vendor-clues';
+
 const GREETING =
   /^\W*(?:welcome\s*to|thank\s*you\s*for\s*(?:shopping|choosing|visiting|dining)\s*(?:at|with)?|sold\s*by:?|from:)\s*/i;
 const NOT_A_NAME =
-  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|\byour?\b|copy\W*$|details\W*$|rewards|\?|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|\b[A-Z]{2},? ?\d{5}|\bqty\b|^(?:back|help)$/i;
+  /invoice|receipt|^\W*(?:welcome|thank|order|estimate|statement|customer|merchant|copy|duplicate|cash|sale\b|table|server|guest|check|date|page|store\b|tel|phone|fax|paid|us\W*$|dine|take ?out|to ?go)|\byour?\b|copy\W*$|details\W*$|rewards|\?|survey|feedback|chance|www\.|\.com|@|\d[.:]\d\d|\d{3}\W{1,2}\d{4}|\d\/\d|\b[A-Z]{2},? ?\d{5}|\bqty\b|^\W*(?:due|terms|total|subtotal|amount|balance|description|subject|sent|logo|quote|bill ?to|ship ?to|work ?order|lic(?:ense)?)\b|^(?:back|help)$/i;
 const COMPANY = /(?:\b(?:inc|llc|ltd|corp|co)|sdn\W*bhd|s\/b)\b/i;
 const TRADE =
-  /hardware|supply|plumbing|heating|cooling|hvac|electric|appliance|roofing|lumber|services|mechanical|trading|enterprise|market|restaurant/i;
+  /hardware|supply|plumbing|heating|cooling|hvac|electric|appliance|roofing|lumber|services|mechanical|trading|enterprise|market|restaurant|construction|contracting|remodeling|refrigeration|conditioning|handyman|repair/i;
 const CUSTOMER =
   /^(?:bill(?:ed)?|ship|sold) ?to\b|^(?:customer|service address)/i;
 const LEGAL_FORM = /[\s,.]*(?:\b(?:inc|llc|ltd)\b|s[dio]n\W*bh\w?).*$/i;
 const STREET =
   /^\d+ ?\w.* ?(?:st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b/i;
+const TOWN = /[a-z],? [A-Z]{2}$/;
 const TRADE_WORDS = TRADE.source.split('|').filter(word => word.length > 6);
 const HEAD_ROWS = 9;
+
+const isName = (text: string): boolean =>
+  /\p{L}{3}/u.test(text) &&
+  text.length <= 60 &&
+  !NOT_A_NAME.test(text) &&
+  !STREET.test(text);
+
+const withoutLegalForm = (name: string): string =>
+  name.replace(LEGAL_FORM, '') || name;
 
 /** Mends a long trade word that has one letter misread. */
 function mend(name: string): string {
@@ -51,15 +55,6 @@ function mend(name: string): string {
     return word === word.toUpperCase()
       ? known.toUpperCase()
       : known.charAt(0).toUpperCase() + known.slice(1);
-  });
-}
-
-/** The chain whose logo was read as `name`: a long one may have a letter wrong or an emblem beside it. */
-function chainCalled(name: string): string | undefined {
-  const read = plainKey(name);
-  return CHAINS.map(([chain]) => chain).find(chain => {
-    const key = plainKey(chain);
-    return editDistance(key, read) <= (key.length > 5 ? 1 : 0);
   });
 }
 
@@ -84,6 +79,18 @@ export function findVendor(rows: ReadRun[][]): Found {
   const usualHeight = heights[heights.length >> 1] ?? 1;
   const head = rows.slice(0, HEAD_ROWS);
   const customer = head.flat().find(run => CUSTOMER.test(run.text));
+  const domains = domainsOf(rows);
+  const payees = payeesOf(rows).map(({ text }) =>
+    plainKey(withoutLegalForm(text)),
+  );
+  /** Whether the receipt gives the name again, as its web address or as whom to pay. */
+  const isEchoed = (name: string): boolean => {
+    const bare = withoutLegalForm(name);
+    return (
+      payees.includes(plainKey(bare)) ||
+      domains.some(domain => matchesDomain(bare, domain))
+    );
+  };
   const names = head
     .flatMap((row, index) => {
       // Large print is often found a word at a time.
@@ -114,6 +121,8 @@ export function findVendor(rows: ReadRun[][]): Found {
         (COMPANY.test(value) ? 2.5 : 0) +
         (TRADE.test(value) ? 1.5 : 0) +
         (GREETING.test(run.text) ? 2 : 0) +
+        (isEchoed(value) ? 3 : 0) -
+        (TOWN.test(value) && !COMPANY.test(value) ? 3 : 0) +
         (rows[index + 1]?.some(
           below => STREET.test(below.text) && overlap(below, run) > 0,
         )
@@ -127,13 +136,7 @@ export function findVendor(rows: ReadRun[][]): Found {
         10 * (1 - (run.line?.confidence ?? 1));
       return { value, score, run };
     })
-    .filter(
-      ({ value }) =>
-        /\p{L}{3}/u.test(value) &&
-        value.length <= 60 &&
-        !NOT_A_NAME.test(value) &&
-        !STREET.test(value),
-    )
+    .filter(({ value }) => isName(value))
     .sort((a, b) => b.score - a.score);
   // A logo gives a fragment of the name, which plain print below it often gives whole.
   const fragment = names[0]?.value.toLowerCase() ?? '';
@@ -154,23 +157,42 @@ export function findVendor(rows: ReadRun[][]): Found {
       .find(({ text }) => pattern.test(text));
     if (run) return { value, confidence: 0.9, run };
   }
+  // A name that is only in the logo still stands where the invoice asks for payment.
+  const payee = payeesOf(rows).find(({ text }) => isName(text));
+  if (payee && !(best && (isEchoed(best.value) || isFirm)))
+    return {
+      value: withoutLegalForm(payee.text),
+      confidence: 0.5,
+      alternatives: best ? [best.value] : [],
+      run: payee,
+    };
   if (!best) return NOT_FOUND;
-  const read = best.value.replace(LEGAL_FORM, '') || best.value;
+  const read = withoutLegalForm(best.value);
   const confirmed =
-    chainCalled(read) ?? signOffName(read, rows.slice(HEAD_ROWS));
+    chainCalled(read) ??
+    signOffName(read, rows.slice(HEAD_ROWS)) ??
+    (domains.some(domain => plainKey(domain) === plainKey(read))
+      ? read
+      : undefined);
   // A logo of several lines, or a name that wraps, is more than the line that was picked.
-  const isFragment = others.some(
+  const lineAbove = others.find(
     ({ run }) =>
       Math.min(run.height, best.run.height) > 1.4 * usualHeight &&
       run.y < best.run.y &&
       best.run.y - run.y < 1.5 * run.height,
   );
+  const whole =
+    lineAbove &&
+    overlap(lineAbove.run, best.run) > 0 &&
+    !read.includes(lineAbove.value)
+      ? `${lineAbove.value} ${read}`
+      : read;
   const isSure =
-    !isFragment &&
+    !lineAbove &&
     best.score > 1.5 &&
     best.score - (others[0]?.score ?? 0) > 0.5;
   return {
-    value: confirmed ?? read,
+    value: confirmed ?? whole,
     confidence: confirmed
       ? 0.9
       : Math.min(isSure ? 0.9 : 0.5, legibility(best.run, best.run.text) ** 2),
