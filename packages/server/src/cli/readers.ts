@@ -6,7 +6,7 @@ export function addReaderCommands(program: Command): void {
   program
     .command('read-plate')
     .description('Read nameplate photos, and print one line of JSON for each.')
-    .argument('<file...>', 'JPEG, PNG, WebP or HEIC photos')
+    .argument('<file...>', 'photos')
     .action((files: string[]) =>
       printReadings(files, async (pool, path) => ({
         fields: await pool.run('readNameplate', { path }),

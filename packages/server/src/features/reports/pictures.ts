@@ -4,6 +4,7 @@ import {
   type Document,
   PREVIEW_EDGES,
 } from '@home-equipment/data/entities/document';
+import { hasPages } from '@home-equipment/data/file-types';
 import { ReaderError } from '@home-equipment/label-reader';
 
 import type { Report } from '../../printer';
@@ -51,6 +52,8 @@ export async function addPicture(
   const { fileKey } = document;
   if (!fileKey)
     return report.note(`${caption}: the file has not been uploaded yet.`);
+  if (!hasPages(document))
+    return report.note(`${caption}: the file cannot be shown.`);
   const pages = document.pageCount ?? 1;
   for (let page = 1; page <= Math.min(pages, MOST_PAGES); page += 1) {
     try {

@@ -8,8 +8,8 @@ import type { FileToIndex } from './indexing';
 export function unindexedFiles(db: Database): Promise<FileToIndex[]> {
   return queryRows<FileToIndex>(
     db,
-    sql`select distinct key as "fileKey", coalesce((record->>'pageCount')::int, 1) as "pageCount"
+    sql`select distinct key as "fileKey", (record->>'pageCount')::int as "pageCount"
       from stored_files join records on type = 'document' and record->>'fileKey' = key
-      where record->>'problem' is null and not exists (select from indexed_files where file_key = key)`,
+      where record->>'pageCount' is not null and not exists (select from indexed_files where file_key = key)`,
   );
 }

@@ -1,4 +1,5 @@
 import { searchDocuments } from '@home-equipment/data/api/search';
+import { hasPages } from '@home-equipment/data/file-types';
 
 import type { Api } from '../../http/api';
 import type { Job } from '../../jobs';
@@ -29,7 +30,11 @@ export async function addSearch(api: Api, services: Services): Promise<void> {
 
   services.writeHooks.push(async (changes, writer) => {
     for (const { before, after } of changesTo('document', changes)) {
-      if (!after?.fileKey || after.fileKey === before?.fileKey || after.problem)
+      if (
+        !after?.fileKey ||
+        after.fileKey === before?.fileKey ||
+        !hasPages(after)
+      )
         continue;
       await indexing.enqueue(
         { fileKey: after.fileKey, pageCount: after.pageCount ?? 1 },
