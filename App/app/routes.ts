@@ -95,6 +95,8 @@ export const ROUTES = {
     receiptId: id.optional(),
   }),
   EditTask: modal({ assetId: id, taskId: id.optional() }),
+  MarkDone: modal({ propertyId: id.optional() }),
+  Replacements: page({ propertyId: id }),
 
   Partners: page(),
   EditPartner: modal({ partnerId: id.optional() }),

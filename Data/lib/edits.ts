@@ -1,4 +1,5 @@
 // How a change is written down on a device, and how two of them merge.
+import { isEqual, memoize, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { id, instant } from './fields';
@@ -8,7 +9,8 @@ import {
   RECORD_TYPES,
   type RecordType,
 } from './records';
-import { parseOrRefuse } from './refusal';
+import { parseOrRefuse, Refusal } from './refusal';
+import { defaultsOf } from './shape';
 
 export const edit = z.object({
   /** An edit applies once, however often it is sent. */
@@ -27,24 +29,17 @@ export type Fields = Record<string, unknown>;
 /** When each field last changed, in epoch milliseconds. A field not listed dates from the record's creation. */
 export type Stamps = Record<string, number>;
 
-const changeSchemas = new Map<RecordType, z.ZodObject>();
-
 /** The fields that an update may carry. Defaults are dropped, or they would reset what it leaves out. */
-export function changeSchemaOf(type: RecordType): z.ZodObject {
-  let schema = changeSchemas.get(type);
-  if (!schema) {
-    const { fields, fixed } = entityOf(type);
-    const changeable = Object.entries(fields)
-      .filter(([name]) => !fixed.includes(name))
-      .map(([name, field]) => [
-        name,
-        z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
-      ]);
-    schema = z.object(Object.fromEntries(changeable));
-    changeSchemas.set(type, schema);
-  }
-  return schema;
-}
+export const changeSchemaOf = memoize((type: RecordType): z.ZodObject => {
+  const { fields, fixed } = entityOf(type);
+  const changeable = Object.entries(fields)
+    .filter(([name]) => !fixed.includes(name))
+    .map(([name, field]) => [
+      name,
+      z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
+    ]);
+  return z.object(Object.fromEntries(changeable));
+});
 
 /** The record that a create edit makes, before the server adds what only it knows. */
 export function newRecord(
@@ -55,20 +50,44 @@ export function newRecord(
     updatedAt,
   }: Pick<Edit, 'type' | 'recordId' | 'fields' | 'updatedAt'>,
   userId: string,
+  /** Given for an edit that was checked when it was queued, perhaps by another release. */
+  checked: Fields = parseOrRefuse(entityOf(type).input, fields),
 ): AnyRecord {
-  const { input, serverFields } = entityOf(type);
+  const { record: stored } = entityOf(type);
   const record: AnyRecord = {
     id: recordId,
     createdAt: updatedAt,
     updatedAt,
     byUserId: userId,
-    ...parseOrRefuse(input, fields),
+    ...defaultsOf(type),
+    ...checked,
   };
-  for (const [name, field] of Object.entries(serverFields)) {
-    if (field instanceof z.ZodDefault) record[name] = field.def.defaultValue;
-  }
-  if (type === 'property' || type === 'partner') record.ownerId ??= userId;
+  if ('ownerId' in stored.shape) record.ownerId ??= userId;
   return record;
+}
+
+/** A server of an earlier release can then take a new record that makes no use of a newer field. */
+export function withoutDefaults(type: RecordType, fields: Fields): Fields {
+  const defaults = defaultsOf(type);
+  return pickBy(fields, (value, name) => !isEqual(value, defaults[name]));
+}
+
+export function unknownToServer(what: string): Refusal {
+  return new Refusal(
+    400,
+    'unknown_field',
+    `This server does not know ${what}. If the app is newer than the server, update the server and try again.`,
+  );
+}
+
+/** Dropping such a field would lose what a user entered. */
+export function refuseUnknownFields(type: RecordType, fields: Fields): void {
+  const { record, retired = [] } = entityOf(type);
+  const unknown = Object.keys(fields).find(
+    name => !Object.hasOwn(record.shape, name) && !retired.includes(name),
+  );
+  if (unknown !== undefined)
+    throw unknownToServer(`the field ${JSON.stringify(unknown.slice(0, 60))}`);
 }
 
 /** The valid fields of `wanted` that differ from the record's. */

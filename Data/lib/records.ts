@@ -53,6 +53,11 @@ export interface TypedRecord {
   record: AnyRecord;
 }
 
+/** False for a type that only a later release knows. */
+export function isRecordType(type: string): type is RecordType {
+  return (RECORD_TYPES as string[]).includes(type);
+}
+
 export function entityOf(type: RecordType): Entity {
   return ENTITIES[type] as unknown as Entity;
 }

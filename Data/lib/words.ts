@@ -7,9 +7,37 @@ export function countOf(
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-/** Models, serials and part numbers compare without case, spaces or punctuation. */
+const LATIN_ACCENTS = /([A-Z])\p{M}+/gu;
+const NOT_IN_WORDS = /[^\p{L}\p{M}\p{N}]+/gu;
+const ASCII = /^[ -~]*$/;
+
+/** In capitals, without Latin accents. Other scripts keep their marks, which tell their letters apart. */
+function folded(text: string): string {
+  const capitals = text.toUpperCase();
+  if (ASCII.test(capitals)) return capitals;
+  return capitals
+    .normalize('NFD')
+    .replace(LATIN_ACCENTS, '$1')
+    .replace(/×/g, 'X')
+    .normalize();
+}
+
+/** The form in which codes and names are compared: without case, accents, spaces or punctuation. */
 export function plainCode(code: string): string {
-  return code.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  return folded(code).replace(NOT_IN_WORDS, '');
+}
+
+/** A text's words, each as `plainCode` gives it. */
+export function plainWords(text: string): string[] {
+  return folded(text).split(NOT_IN_WORDS).filter(Boolean);
+}
+
+/** A user's text as part of a file's name, safe on any disk and in any archive. */
+export function safeFileName(text: string): string {
+  return text
+    .normalize()
+    .replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, ' ')
+    .replace(/^[ .]+|[ .]+$/g, '');
 }
 
 /** The word for a number is at that number less one. */

@@ -14,10 +14,10 @@ import { createStore } from '@app/redux/store';
 import { FakeServer } from '../../test/data/fakeServer';
 import { install } from '../../test/data/sqlite';
 import { phone } from '../../test/phone';
+import { searchRecords } from '../features/search/searchRecords';
 
 import { DataProvider, useDevice, useSession } from '.';
 import { listRefused } from './engine/refused';
-import { searchRecords } from './engine/search';
 
 /** Starts offline, beside the server as that phone last knew it. */
 async function startOnSavedPhone(release) {

@@ -51,6 +51,40 @@ const MIGRATIONS: string[][] = [
       position INTEGER PRIMARY KEY, acknowledged_at TEXT NOT NULL, data TEXT NOT NULL)`,
     'CREATE INDEX acknowledged_by_time ON acknowledged (acknowledged_at)',
   ],
+  [
+    'DROP INDEX tasks_by_due',
+    'ALTER TABLE records DROP COLUMN task_due',
+    'DROP INDEX assets_by_kind',
+    'ALTER TABLE records DROP COLUMN asset_kind',
+    `ALTER TABLE records ADD COLUMN asset_kind TEXT AS (
+      json_extract(data, '$.brand', '$.model', '$.typeKey'))`,
+    "CREATE INDEX assets_by_kind ON records (type, asset_kind, property_id, id) WHERE type = 'asset'",
+    // The later of an asset's two warranties. Only assets that have one are in the index.
+    `ALTER TABLE records ADD COLUMN warranty_end TEXT AS (nullif(max(
+      coalesce(data ->> 'warrantyEndDate', ''), coalesce(data ->> 'laborWarrantyEndDate', '')), ''))`,
+    "CREATE INDEX assets_by_warranty ON records (warranty_end) WHERE type = 'asset' AND warranty_end IS NOT NULL",
+    `CREATE INDEX assets_by_age ON records
+      (property_id, data ->> 'typeKey', coalesce(data ->> 'mfgDate', data ->> 'installDate'), id)
+      WHERE type = 'asset' AND data ->> 'retiredOn' IS NULL`,
+    // Each task's standing, worked out from its asset's records. The triggers note which assets are out of date.
+    `CREATE TABLE task_standings (
+      id TEXT PRIMARY KEY, asset_id TEXT NOT NULL, property_id TEXT NOT NULL, place TEXT NOT NULL,
+      state TEXT NOT NULL, due TEXT NOT NULL, last_done TEXT) WITHOUT ROWID`,
+    'CREATE INDEX standings_by_due ON task_standings (state, due, place, id, property_id)',
+    'CREATE INDEX standings_by_asset ON task_standings (asset_id)',
+    'CREATE TABLE stale_assets (id TEXT PRIMARY KEY) WITHOUT ROWID',
+    ...[
+      ['INSERT', 'new'],
+      ['DELETE', 'old'],
+    ].map(
+      ([
+        event,
+        row,
+      ]) => `CREATE TRIGGER stale_after_${event} AFTER ${event} ON records
+        WHEN ${row}.type IN ('asset', 'lifecycleTask', 'serviceEntry', 'part')
+        BEGIN INSERT OR IGNORE INTO stale_assets VALUES (coalesce(${row}.asset_id, ${row}.id)); END`,
+    ),
+  ],
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

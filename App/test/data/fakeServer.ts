@@ -1,4 +1,4 @@
-// Answers the app's API calls in screen tests. It stores edits and files and checks no rule: script a refusal.
+// Answers the app's API calls in screen tests. Edits have their real effects, but it checks no role or plan: script a refusal.
 import axios, { AxiosError } from 'axios';
 
 import { getAccount, signOut } from '@home-equipment/data/api/auth';
@@ -8,14 +8,17 @@ import {
   linkFiles,
   uploadFile,
 } from '@home-equipment/data/api/files';
-import { sync } from '@home-equipment/data/api/sync';
+import { PROTOCOL, sync } from '@home-equipment/data/api/sync';
+import { today } from '@home-equipment/data/dates';
 import { newRecord } from '@home-equipment/data/edits';
 import type { Account } from '@home-equipment/data/entities/account';
 import { fileDetails } from '@home-equipment/data/entities/document';
 import { newId } from '@home-equipment/data/ids';
+import { playEdit } from '@home-equipment/data/play-edit';
 import { idsIn, type RecordType } from '@home-equipment/data/records';
 import { notFound, Refusal } from '@home-equipment/data/refusal';
-import { planDeletion } from '@home-equipment/data/rules/deletion';
+import { upToDate } from '@home-equipment/data/up-to-date';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import { phone } from '../phone';
 
@@ -105,7 +108,11 @@ export class FakeServer {
       this.account.user.id,
     );
     if (type === 'property') made.isPrimary = !this.all('property').length;
-    return this.put(type, { ...made, ...fields });
+    const { typeKey: _, ...record } = made;
+    return this.put(
+      type,
+      upToDate({ type, record: { ...record, ...fields } }, CATALOG_FACTS),
+    );
   }
 
   change(id: string, fields) {
@@ -141,7 +148,11 @@ export class FakeServer {
     this.log = [...backup];
     this.epoch = epoch;
     for (const { type, id, record } of backup) {
-      if (record) this.records.set(id, { type, record });
+      if (record)
+        this.records.set(id, {
+          type,
+          record: upToDate({ type, record }, CATALOG_FACTS),
+        });
       else this.records.delete(id);
     }
   }
@@ -201,29 +212,39 @@ export class FakeServer {
     return record;
   }
 
-  private async apply({ type, action, recordId: id, fields, updatedAt }) {
-    const target = this.records.get(id);
-    if (action === 'create') {
-      if (!target) this.add(type, { ...fields, id, updatedAt });
-      if (this.files.has(id)) this.addFile(id, this.files.get(id));
-      return undefined;
-    }
-    if (!target) return notFound();
-    if (action === 'update')
-      return void this.change(id, { ...fields, updatedAt });
-    const { deleted, changed } = await planDeletion(
-      target,
-      this.records.get(target.record.propertyId)?.record,
-      async (of, field, ids) =>
-        this.all(of).filter(one =>
-          idsIn(one[field]).some(to => ids.includes(to)),
-        ),
-    );
-    for (const one of changed) this.put(one.type, one.record);
-    for (const { type, record } of deleted) {
-      this.records.delete(record.id);
-      this.log.push({ feed: 'account', type, id: record.id, record: null });
-    }
+  private readonly store = {
+    get: async (_type, id) => this.records.get(id)?.record,
+    find: async (type, field, ids) =>
+      this.all(type).filter(one =>
+        idsIn(one[field]).some(to => ids.includes(to)),
+      ),
+    hasAny: async type => this.all(type).length > 0,
+    put: (type, record) => this.put(type, record),
+    drop: ({ type, record: { id } }) => {
+      this.records.delete(id);
+      this.log.push({ feed: 'account', type, id, record: null });
+    },
+  };
+
+  private async apply(edit) {
+    const { action, recordId: id } = edit;
+    if (action !== 'create' && !this.records.has(id)) return notFound();
+    const {
+      store,
+      account: { user },
+    } = this;
+    const now = this.now();
+    const context = {
+      store,
+      catalog: CATALOG_FACTS,
+      author: user,
+      owner: user,
+      now,
+      day: today(now),
+    };
+    await playEdit(edit, user.id, async () => context, store);
+    if (action === 'create' && this.files.has(id))
+      this.addFile(id, this.files.get(id));
     return undefined;
   }
 
@@ -239,6 +260,7 @@ export class FakeServer {
     const changes = this.log.slice(from, from + this.pageSize);
     const to = from + changes.length;
     return {
+      protocol: PROTOCOL.current,
       restarted,
       refused,
       changes,

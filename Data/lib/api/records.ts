@@ -44,14 +44,14 @@ export function recordEndpoints(type: RecordType): RecordEndpoints {
       method: 'POST',
       path,
       summary: `Create one ${type}`,
-      body: input.extend({ id: id.optional(), ...stamp }),
+      body: input.extend({ id: id.optional(), ...stamp }).loose(),
       response: record,
     },
     update: {
       ...one,
       method: 'PATCH',
       summary: `Change fields of one ${type}`,
-      body: changeSchemaOf(type).extend(stamp),
+      body: changeSchemaOf(type).extend(stamp).loose(),
     },
     remove: {
       ...one,

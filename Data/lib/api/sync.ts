@@ -4,10 +4,26 @@ import { edit } from '../edits';
 import { account } from '../entities/account';
 import { id } from '../fields';
 import { LIMITS } from '../limits';
-import { type AnyRecord, RECORD_TYPES } from '../records';
+import type { AnyRecord, RecordType } from '../records';
 import { refusalBody } from '../refusal';
 
 import type { Endpoint } from './endpoint';
+
+/**
+ * Raised only where two releases would misread each other; a new field or entity needs no raise.
+ * Each side names the oldest number that it can work with.
+ */
+export const PROTOCOL = {
+  current: 2,
+  oldestApp: 1,
+  /** A server of protocol 1 drops unknown fields without a word. */
+  oldestServer: 2,
+};
+
+const protocol = z.number().int().default(1);
+
+/** It may be one that only the other side's release knows. */
+const recordType = z.string().max(60) as z.ZodType<RecordType, RecordType>;
 
 const cursor = z.object({
   /** Renewed when the server is restored from a backup. */
@@ -18,7 +34,7 @@ const cursor = z.object({
 
 const change = z.object({
   feed: z.string(),
-  type: z.enum(RECORD_TYPES),
+  type: recordType,
   id: z.string(),
   /** The whole record. Null where it was deleted, or may no longer be read. */
   record: z.custom<AnyRecord>(value => typeof value === 'object').nullable(),
@@ -31,14 +47,16 @@ export const sync = {
   path: '/api/sync',
   summary: 'Push queued edits, then pull the changes since a cursor',
   body: z.object({
+    protocol,
     cursor: cursor.nullable().default(null),
     edits: z
       .array(z.unknown())
       .max(LIMITS.syncEdits, `Send at most ${LIMITS.syncEdits} edits at once`)
-      .pipe(z.array(edit))
+      .pipe(z.array(edit.extend({ type: recordType })))
       .default([]),
   }),
   response: z.object({
+    protocol,
     /**
      * The cursor was from another epoch. No edit was applied, and the changes start afresh:
      * pull them all, then send again whatever the server no longer knows.

@@ -57,3 +57,11 @@ export type Membership = z.infer<typeof membership>;
 export type UsageCounter = z.infer<typeof usageCounter>;
 export type Owner = z.infer<typeof owner>;
 export type Account = z.infer<typeof account>;
+
+/** How other people see a user. */
+export function displayName({
+  name,
+  email,
+}: Pick<User, 'name' | 'email'>): string {
+  return name || email;
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   calendarDate,
+  cents,
   id,
   orNull,
   partialDate,
@@ -29,8 +30,18 @@ export const asset = declareEntity({
     mfgDate: orNull(partialDate),
     /** Null where the date was typed or imported. */
     mfgDateSource: orNull(z.enum(['printed', 'serial'])),
-    installDate: orNull(calendarDate),
+    installDate: orNull(partialDate),
+    /** A retired unit keeps its record, and has no reminders or recall warnings. */
+    retiredOn: orNull(calendarDate),
+    priceCents: orNull(cents),
+    seller: text().default(''),
+    /** The end of the warranty on parts. */
     warrantyEndDate: orNull(calendarDate),
+    laborWarrantyEndDate: orNull(calendarDate),
+    warrantyContact: text().default(''),
+    warrantyDocumentId: orNull(id),
+    /** The keys of the catalogue's tasks that are not to be offered again. */
+    declinedTasks: z.array(text()).max(200).default([]),
     place: text().default(''),
     notes: text(10_000).default(''),
     nameplatePhotoId: orNull(id),
@@ -38,13 +49,19 @@ export const asset = declareEntity({
     /** The scan that filled this asset in. An unused one makes it an AI asset, while a slot is free. */
     scanId: orNull(id),
   },
-  serverFields: { aiAsset: z.boolean().default(false) },
+  serverFields: {
+    aiAsset: z.boolean().default(false),
+    /** The catalogue's type that `systemType` named when it was written. */
+    typeKey: orNull(z.string()),
+  },
   references: {
     ...IN_PROPERTY,
     nameplatePhotoId: { to: 'document', onDelete: 'clear' },
+    warrantyDocumentId: { to: 'document', onDelete: 'clear' },
     partnerId: { to: 'partner', onDelete: 'clear' },
   },
   fixed: ['propertyId'],
+  usedOnce: ['scanId'],
 });
 
 export type Asset = z.infer<typeof asset.record>;

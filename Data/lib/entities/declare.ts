@@ -14,6 +14,8 @@ export interface Reference {
   to: string;
   /** What happens to this record when the one that it refers to is deleted. */
   onDelete: 'delete' | 'clear';
+  /** A target with these values lives as long as a record holds it, and no longer. */
+  holds?: Record<string, unknown>;
 }
 
 interface Declaration<Fields, ServerFields> {
@@ -27,6 +29,10 @@ interface Declaration<Fields, ServerFields> {
   references: Record<string, Reference>;
   /** Fields that keep the value that the record was made with. */
   fixed: string[];
+  /** Fields of earlier releases. Stored records and queued edits lose them, and are not refused for them. */
+  retired?: string[];
+  /** Fields that the server takes once, so a record that is sent again leaves them out. */
+  usedOnce?: string[];
   /** Made through its own route, never by a client's edit. */
   madeByServer?: boolean;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, orNull, text } from '../fields';
 import { extensionOfMime, withoutExtension } from '../file-types';
+import { safeFileName } from '../words';
 
 import { declareEntity, ON_ASSET } from './declare';
 
@@ -56,8 +57,6 @@ export function fileNameOf({
   mime,
 }: Pick<Document, 'title' | 'kind' | 'mime'>): string {
   const extension = extensionOfMime(mime);
-  const stem = withoutExtension(title)
-    .replace(/[^\p{L}\p{N} _-]+/gu, ' ')
-    .trim();
+  const stem = safeFileName(withoutExtension(title).replaceAll('.', ' '));
   return `${[...(stem || kind)].slice(0, 60).join('')}${extension ? `.${extension}` : ''}`;
 }

@@ -42,7 +42,11 @@ export const receipt = declareEntity({
   },
   references: {
     ...ON_ASSET,
-    documentId: { to: 'document', onDelete: 'clear' },
+    documentId: {
+      to: 'document',
+      onDelete: 'clear',
+      holds: { kind: 'receipt' },
+    },
     serviceEntryId: { to: 'serviceEntry', onDelete: 'clear' },
   },
   fixed: ['propertyId'],

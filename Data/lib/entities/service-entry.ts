@@ -14,16 +14,22 @@ export const serviceEntry = declareEntity({
     costCents: orNull(cents),
     /** Null where the household did the work itself. */
     partnerId: orNull(id),
+    /** The parts that were replaced. */
     partIds: z.array(id).max(100).default([]),
+    /** The tasks that were done. */
+    taskIds: z.array(id).max(100).default([]),
   },
   serverFields: {
     /** Who logged it. Null once that account is deleted. */
     byName: orNull(z.string()),
+    /** Who did it, once that partner is deleted. */
+    formerPartnerName: orNull(z.string()),
   },
   references: {
     ...ON_ASSET,
     partnerId: { to: 'partner', onDelete: 'clear' },
     partIds: { to: 'part', onDelete: 'clear' },
+    taskIds: { to: 'lifecycleTask', onDelete: 'clear' },
   },
   fixed: ['propertyId', 'assetId'],
 });

@@ -33,6 +33,8 @@ export const serviceRequest = declareEntity({
     propertyId: id,
     assetId: id,
     partnerId: orNull(id),
+    /** Whom it was for, once that partner is deleted. */
+    formerPartnerName: orNull(z.string()),
     ...requestDetails.shape,
     /** `draft` while its e-mail is on the way. */
     status: z.enum(['draft', 'sent', 'acknowledged', 'closed', 'failed']),

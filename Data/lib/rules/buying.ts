@@ -4,7 +4,8 @@ import type { LifecycleTask } from '../entities/lifecycle-task';
 import type { Part } from '../entities/part';
 
 import { type BlueprintPart, isIdentified, partKey } from './blueprint';
-import { dueAt } from './due';
+import type { TaskStanding } from './due';
+import { replacesItsPart } from './task-parts';
 
 export type Purchase = Pick<
   Part,
@@ -35,32 +36,29 @@ export function shopUrl(shop: Shop, purchase: Purchase): string {
   return SHOPS[shop].search + encodeURIComponent(searchWords(purchase));
 }
 
+/** The tasks that replace a part. */
 export function tasksOfPart(
   part: Pick<BlueprintPart, 'id' | 'assetId' | 'slot'>,
   tasks: LifecycleTask[],
 ): LifecycleTask[] {
-  return tasks.filter(({ assetId, partId, partSlot }) =>
-    partId
-      ? partId === part.id
-      : assetId === part.assetId && partSlot !== null && partSlot === part.slot,
+  return tasks.filter(
+    task =>
+      replacesItsPart(task) &&
+      (task.partId
+        ? task.partId === part.id
+        : task.assetId === part.assetId && task.partSlot === part.slot),
   );
 }
 
-const NEEDS_NO_NEW_PART = /^(inspect|check|clean|test)\b/i;
-
-/** When it is next to be replaced. */
+/** When it is next to be replaced. `standings` come soonest first. */
 export function partDueAt(
   part: BlueprintPart,
-  asset: Asset,
-  tasks: LifecycleTask[],
+  standings: TaskStanding[],
 ): CalendarDate | undefined {
-  return tasksOfPart(part, tasks)
-    .filter(
-      task =>
-        !NEEDS_NO_NEW_PART.test(task.title) || /replace/i.test(task.title),
-    )
-    .map(task => dueAt(task, asset))
-    .sort()[0];
+  return standings.find(
+    ({ task, state }) =>
+      state !== 'stopped' && tasksOfPart(part, [task]).length,
+  )?.due;
 }
 
 export interface DuePart {

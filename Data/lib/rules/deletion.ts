@@ -1,20 +1,15 @@
-import { type Asset, assetTitle } from '../entities/asset';
-import type { Property } from '../entities/property';
+import { effectsOf } from '../effects';
+import type { Reference } from '../entities/declare';
+import type { RecordStore } from '../entities/effect-types';
 import {
   type AnyRecord,
   entityOf,
+  propertyIdOf,
   RECORD_TYPES,
   type RecordType,
   type TypedRecord,
   withoutIds,
 } from '../records';
-
-/** Finds the records of `type` whose `field` holds one of `ids`. */
-export type FindReferrers = (
-  type: RecordType,
-  field: string,
-  ids: string[],
-) => Promise<AnyRecord[]>;
 
 export interface DeletionPlan {
   /** The target and all that goes with it. */
@@ -23,70 +18,98 @@ export interface DeletionPlan {
   changed: TypedRecord[];
 }
 
-function referencesTo(
-  target: RecordType,
-  onDelete: 'delete' | 'clear',
-): { type: RecordType; field: string }[] {
-  return RECORD_TYPES.flatMap(type =>
-    Object.entries(entityOf(type).references)
-      .filter(([, to]) => to.to === target && to.onDelete === onDelete)
-      .map(([field]) => ({ type, field })),
-  );
-}
+const REFERENCES = RECORD_TYPES.flatMap(type =>
+  Object.entries(entityOf(type).references).map(([field, reference]) => ({
+    ...(reference as Reference & { to: RecordType }),
+    type,
+    field,
+  })),
+);
 
-/** What deleting a record takes with it. `property` is the one that holds it; a partner has none. */
+/** What deleting a record takes with it. */
 export async function planDeletion(
   target: TypedRecord,
-  property: Pick<Property, 'kind'> | undefined,
-  findReferrers: FindReferrers,
+  store: Pick<RecordStore, 'get' | 'find'>,
 ): Promise<DeletionPlan> {
+  const propertyId = propertyIdOf(target);
+  const property = await store.get('property', propertyId);
   const deleted = new Map([[target.record.id, target]]);
   const changed = new Map<string, TypedRecord>();
-  const idsOf = (type: RecordType): string[] =>
-    [...deleted.values()]
-      .filter(one => one.type === type)
-      .map(one => one.record.id);
-  const keep = ({ type, record }: TypedRecord, fields: object): void => {
-    deleted.delete(record.id);
-    const latest = changed.get(record.id)?.record ?? record;
-    changed.set(record.id, { type, record: { ...latest, ...fields } });
+  const deletedOf = (type: RecordType): AnyRecord[] =>
+    [...deleted.values()].flatMap(one => (one.type === type ? one.record : []));
+  const find = async (
+    { type, field }: (typeof REFERENCES)[number],
+    targets: AnyRecord[],
+  ): Promise<TypedRecord[]> => {
+    const ids = targets.map(record => record.id);
+    const found = ids.length
+      ? await store.find(type, field, ids, propertyId)
+      : [];
+    return found.map(record => ({ type, record }));
+  };
+  const outlive = ({ type }: TypedRecord): object | null | undefined =>
+    effectsOf(type).outlive?.(target, property);
+
+  const keep = (one: TypedRecord): void => {
+    deleted.delete(one.record.id);
+    changed.set(one.record.id, one);
   };
 
   // Every record names its property and its asset itself, so one level reaches them all.
-  for (const { type, field } of referencesTo(target.type, 'delete')) {
-    for (const record of await findReferrers(type, field, [target.record.id])) {
-      deleted.set(record.id, { type, record });
+  for (const reference of REFERENCES) {
+    if (reference.to !== target.type || reference.onDelete !== 'delete')
+      continue;
+    for (const one of await find(reference, [target.record])) {
+      if (outlive(one)) keep(one);
+      else deleted.set(one.record.id, one);
     }
   }
-  if (target.type === 'property')
+  if (target.record.id === propertyId)
     return { deleted: [...deleted.values()], changed: [] };
 
-  if (target.type === 'asset') {
-    // A rental's receipts are its tax ledger, which outlives the equipment.
-    const formerAssetName = assetTitle(target.record as Asset);
-    for (const one of property?.kind === 'rental'
-      ? [...deleted.values()]
-      : []) {
-      if (one.type === 'receipt') keep(one, { assetId: null, formerAssetName });
+  for (const reference of REFERENCES) {
+    const { type, field, to, holds } = reference;
+    if (!holds) continue;
+    for (const holder of deletedOf(type)) {
+      const held = await store.get(to, holder[field] as string | null);
+      if (
+        held &&
+        Object.keys(holds).every(
+          name => (held as AnyRecord)[name] === holds[name],
+        )
+      )
+        deleted.set(held.id, { type: to, record: held });
     }
-    for (const receipt of await findReferrers(
-      'receipt',
-      'documentId',
-      idsOf('document'),
-    )) {
-      const image = deleted.get(receipt.documentId as string);
-      if (image && !deleted.has(receipt.id)) keep(image, { assetId: null });
+    const atRisk = deletedOf(to).filter(({ id }) => id !== target.record.id);
+    for (const { record: holder } of await find(reference, atRisk)) {
+      const held = deleted.get(holder[field] as string);
+      if (held && !deleted.has(holder.id)) keep(held);
     }
   }
 
-  const gone = new Set(deleted.keys());
-  for (const goneType of new Set([...deleted.values()].map(one => one.type))) {
-    for (const { type, field } of referencesTo(goneType, 'clear')) {
-      for (const record of await findReferrers(type, field, idsOf(goneType))) {
-        if (gone.has(record.id)) continue;
-        keep({ type, record }, { [field]: withoutIds(record[field], gone) });
-      }
+  for (const reference of REFERENCES) {
+    if (reference.onDelete !== 'clear') continue;
+    for (const one of await find(reference, deletedOf(reference.to))) {
+      if (!deleted.has(one.record.id)) keep(one);
     }
   }
-  return { deleted: [...deleted.values()], changed: [...changed.values()] };
+  const gone = new Set(deleted.keys());
+  const cleared = [...changed.values()].map(one => {
+    const record = { ...one.record, ...outlive(one) };
+    for (const field in entityOf(one.type).references)
+      record[field] = withoutIds(record[field], gone);
+    return { type: one.type, record };
+  });
+  return { deleted: [...deleted.values()], changed: cleared };
+}
+
+/** Deletes a record, and returns all that went. */
+export async function deleteRecord(
+  target: TypedRecord,
+  store: RecordStore,
+): Promise<TypedRecord[]> {
+  const { deleted, changed } = await planDeletion(target, store);
+  for (const { type, record } of changed) store.put(type, record as never);
+  for (const one of deleted) store.drop(one);
+  return deleted;
 }

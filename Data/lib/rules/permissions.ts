@@ -1,6 +1,6 @@
 // Who may do what. Anything that is not granted here is refused.
 import type { Edit } from '../edits';
-import type { Role } from '../entities/account';
+import type { Membership, Role } from '../entities/account';
 import type { Property } from '../entities/property';
 import type { RecordType, TypedRecord } from '../records';
 import { Refusal } from '../refusal';
@@ -13,6 +13,22 @@ export type Action = Edit['action'];
 export interface Actor {
   userId: string;
   role: Role;
+}
+
+/** The role that a user's shares give in a property or, without one, the better of those in the owner's account. */
+export function roleIn(
+  userId: string,
+  shares: Iterable<Membership>,
+  ownerId: string,
+  propertyId: string | null,
+): Role | null {
+  if (ownerId === userId) return 'owner';
+  const roles = [...shares]
+    .filter(share =>
+      propertyId ? share.propertyId === propertyId : share.ownerId === ownerId,
+    )
+    .map(share => share.role);
+  return roles.includes('member') ? 'member' : (roles[0] ?? null);
 }
 
 /** `own` grants an action on records that the user made. */
@@ -47,6 +63,11 @@ export function canRead(actor: Actor, { type, record }: TypedRecord): boolean {
   const isPrivate =
     type === 'chatMessage' || (isReceipt && actor.role === 'employee');
   return !isPrivate || record.byUserId === actor.userId;
+}
+
+/** Whether an edit can take a record of this type out of a reader's sight, as filing a document as a receipt does. */
+export function canTurnPrivate(type: RecordType): boolean {
+  return type === 'document';
 }
 
 /** `authorId` is the `byUserId` of the record to update or delete. */

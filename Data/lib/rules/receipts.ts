@@ -1,14 +1,11 @@
 import type { Asset } from '../entities/asset';
 import type { Receipt, TaxCategory } from '../entities/receipt';
-import { plainCode } from '../words';
+import { plainCode, plainWords } from '../words';
 
 type Purchase = Pick<Receipt, 'vendor' | 'date' | 'totalCents'>;
 
 function plainVendor(vendor: string): string {
-  return vendor
-    .toLowerCase()
-    .replace(/^\s*the\s/, '')
-    .replace(/[\s.,'’&#-]/g, '');
+  return plainCode(vendor.replace(/^\s*the\s/i, ''));
 }
 
 /** The same day and total at one vendor, whose name may be shortened: "Ace" and "ACE Hardware". */
@@ -48,8 +45,7 @@ export function suggestAsset(
   assets: AssetClues[],
 ): string | null {
   const lines = text.split('\n').map(plainCode);
-  const wordsOf = (words: string): string =>
-    ` ${words.toLowerCase().replace(/[^a-z0-9]+/g, ' ')} `;
+  const wordsOf = (words: string): string => ` ${plainWords(words).join(' ')} `;
   const words = wordsOf(text);
   const byCode = assets.filter(({ codes }) =>
     codes

@@ -8,6 +8,7 @@ import {
   shoppingList,
   shoppingText,
 } from '@home-equipment/data/rules/buying';
+import { taskStandings } from '@home-equipment/data/rules/due';
 import {
   identityChanges,
   manualSuggestions,
@@ -23,7 +24,7 @@ const fridge = {
   ...place,
   brand: 'LG',
   model: 'LRFXC2406D',
-  systemType: 'Refrigerator',
+  typeKey: 'refrigerator',
 };
 const stored = (slot, fields) => ({
   ...part.input.parse({
@@ -45,7 +46,7 @@ const listed = PART_FACTS.flatMap(fact =>
   modelsOf(fact).map(model => ({
     brand: fact.maker,
     model,
-    systemType: fact.type.split(' ')[0],
+    typeKey: fact.type.split(' ')[0],
   })),
 );
 const anyType = fc.constantFrom('', ...EQUIPMENT_TYPES.map(type => type.name));
@@ -56,7 +57,7 @@ const anyAsset = fc
       fc.constant({}),
       fc.record({ model: fc.string() }),
       fc.record({ brand: fc.constantFrom('Unknown', 'Acme', 'LG') }),
-      fc.record({ systemType: anyType }),
+      fc.record({ typeKey: anyType }),
     ),
     fc.constantFrom('', '', '1', '02'),
   )
@@ -222,12 +223,18 @@ test('a part is due for its replacement, not for an inspection', () => {
     assetId: place.id,
     partSlot: 'water-filter',
     lastDoneAt: '2026-01-01',
+    months: [],
   });
   const tasks = [
     task('Inspect the filter', 10),
     task('Replace the filter', 30),
   ];
-  expect(partDueAt(filterOf(fridge, []), fridge, tasks)).toBe('2026-01-31');
+  expect(
+    partDueAt(
+      filterOf(fridge, []),
+      taskStandings({ assets: [fridge], tasks, entries: [], parts: [] }),
+    ),
+  ).toBe('2026-01-31');
 });
 
 test('a blueprint of some slots has those and the stored parts, as the whole one shows them', () => {

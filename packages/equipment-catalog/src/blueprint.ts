@@ -57,15 +57,15 @@ function bestFirst(builtIn: ListedFit[], loaded: ListedFit[]): ListedFit[] {
 
 /** An asset's parts: its type's template and the catalogue's fits, under what its owner entered. */
 export function blueprintOf(
-  asset: Pick<Asset, 'id' | 'propertyId' | 'brand' | 'model' | 'systemType'>,
+  asset: Pick<Asset, 'id' | 'propertyId' | 'brand' | 'model' | 'typeKey'>,
   storedParts: Part[],
   { loadedFits = [], withDismissed = false, onlySlots }: BlueprintOptions = {},
 ): BlueprintPart[] {
-  const { brand, model, systemType } = asset;
-  const builtIn = findFits({ brand, model, type: systemType });
+  const { brand, model, typeKey } = asset;
+  const builtIn = findFits({ brand, model, type: typeKey });
   const fits = bestFirst(builtIn, loadedFits);
 
-  const slots = partTemplate(findEquipmentType(systemType) ?? builtIn[0]?.type);
+  const slots = partTemplate(findEquipmentType(typeKey) ?? builtIn[0]?.type);
   for (const { slot } of fits) {
     if (slots.some(known => known.slot === slot)) continue;
     const variant = builtIn.find(fit => fit.slot === slot)?.type;

@@ -9,7 +9,14 @@ import { modelKey } from './model-keys';
 
 export interface MaintenanceTask extends Pick<
   TaskFact,
-  'key' | 'title' | 'intervalDays' | 'slot'
+  | 'key'
+  | 'title'
+  | 'howTo'
+  | 'intervalDays'
+  | 'months'
+  | 'once'
+  | 'slot'
+  | 'replacesPart'
 > {
   /** oem only when this unit's own maker states the interval. */
   basis: 'oem' | 'typical';
@@ -37,8 +44,12 @@ export function maintenanceTasks({
   return [...chosen.values()].map(fact => ({
     key: fact.key,
     title: fact.title,
+    howTo: fact.howTo,
     intervalDays: fact.intervalDays,
+    months: fact.months,
+    once: fact.once,
     slot: fact.slot,
+    replacesPart: fact.replacesPart,
     basis: isOwn(fact) ? 'oem' : 'typical',
     source: sourceOf(fact.source),
   }));

@@ -1,14 +1,6 @@
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toUpperCase();
-}
+import { plainCode, plainWords } from '@home-equipment/data/words';
 
-/** Capitals and digits only: the form in which names, models and serials are compared. */
-export function plainKey(text: string): string {
-  return fold(text).replace(/[^A-Z0-9]/g, '');
-}
+export { plainCode as plainKey };
 
 export interface Phrase<Meaning> {
   text: string;
@@ -23,7 +15,7 @@ export function toPhrase<Meaning>(
   meaning: Meaning,
   runOnFrom = Infinity,
 ): Phrase<Meaning> {
-  const key = plainKey(text);
+  const key = plainCode(text);
   return { text, key, meaning, mayRunOn: key.length >= runOnFrom };
 }
 
@@ -34,7 +26,7 @@ export function findPhrases<Meaning>(
 ): Phrase<Meaning>[] {
   const wordEdges = new Set([0]);
   let joined = '';
-  for (const word of fold(text).split(/[^A-Z0-9]+/)) {
+  for (const word of plainWords(text)) {
     joined += word;
     wordEdges.add(joined.length);
   }

@@ -25,6 +25,7 @@ import { log, logFault } from './log';
 import { createMailer } from './mail';
 import { BUILT_WEB_APP } from './paths';
 import { openPrinter } from './printer';
+import { upgradeRecords } from './records/upgrade';
 import { newSecret } from './secrets';
 import type { Services } from './services';
 import { type Environment, readSettings, serverSettings } from './settings';
@@ -160,6 +161,7 @@ export async function startServer(
       writeHooks: [],
       publicUrl: () => settings.PUBLIC_URL ?? url(),
     };
+    await upgradeRecords(db);
     const api = createApi(app, token => userOfSession(services, token));
     for (const addFeature of [...FEATURES, ...extraFeatures])
       await addFeature(api, services);

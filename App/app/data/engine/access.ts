@@ -9,6 +9,7 @@ import type { Refusal } from '@home-equipment/data/refusal';
 import {
   type Action,
   readOnlyRefusal,
+  roleIn,
   writeRefusal,
 } from '@home-equipment/data/rules/permissions';
 import { type Feature, hasFeature } from '@home-equipment/data/rules/plans';
@@ -34,13 +35,7 @@ export function accessTo(
   property: Property | undefined,
   now: Date,
 ): Access | null {
-  const roles = memberships
-    .filter(one =>
-      property ? one.propertyId === property.id : one.ownerId === ownerId,
-    )
-    .map(one => one.role);
-  const sharedRole = roles.includes('member') ? 'member' : roles[0];
-  const role = ownerId === user.id ? 'owner' : sharedRole;
+  const role = roleIn(user.id, memberships, ownerId, property?.id ?? null);
   const owner = owners.find(one => one.id === ownerId);
   if (!role || !owner) return null;
 

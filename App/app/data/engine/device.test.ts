@@ -3,6 +3,8 @@ import { sync } from '@home-equipment/data/api/sync';
 import { newId } from '@home-equipment/data/ids';
 import { Refusal } from '@home-equipment/data/refusal';
 
+import { searchRecords } from '@app/features/search/searchRecords';
+
 import { FakeServer, makeAccount } from '../../../test/data/fakeServer';
 import { openTestDevice } from '../../../test/data/openTestDevice';
 import { pickFiles } from '../../../test/data/pickFiles';
@@ -11,7 +13,6 @@ import { OfflineError } from '../api/client';
 
 import { countRecordsBy } from './queries';
 import { listRefused } from './refused';
-import { searchRecords } from './search';
 
 async function setUp(account = makeAccount(), options = {}) {
   const server = new FakeServer(account).install();

@@ -8,7 +8,10 @@ import {
   type RecordType,
 } from '@home-equipment/data/records';
 import { notFound } from '@home-equipment/data/refusal';
-import type { DeletionPlan } from '@home-equipment/data/rules/deletion';
+import {
+  type DeletionPlan,
+  planDeletion,
+} from '@home-equipment/data/rules/deletion';
 
 import type { Sql } from '../../db/connection';
 import type { CallApi } from '../api/client';
@@ -20,6 +23,7 @@ import { listRecords, type RecordQuery } from './queries';
 import { discardRefused, retryRefused } from './refused';
 import { readSetting, writeSetting } from './rows';
 import { type Lock, SyncRunner } from './syncRunner';
+import { upgradeRecords } from './upgrade';
 import { Uploads } from './uploads';
 import { applyWrites, type CreateOptions, type Write } from './writes';
 
@@ -97,6 +101,7 @@ export class Device {
 
   static async open(settings: DeviceSettings): Promise<Device> {
     const device = new Device(settings);
+    await upgradeRecords(settings.database, settings.account);
     await device.reload(['account', 'property']);
     return device;
   }
@@ -160,11 +165,16 @@ export class Device {
 
   previewDeletion(type: RecordType, id: string): Promise<DeletionPlan> {
     return this.context.database.transaction(async sql => {
-      const overlay = new Overlay(sql, this.context.userId);
+      const overlay = new Overlay(sql, this.account.get());
       const record = await overlay.get(type, id);
       if (!record) throw notFound();
-      return overlay.planDeletion({ type, record });
+      return planDeletion({ type, record }, overlay);
     });
+  }
+
+  /** For a feature that keeps a table worked out from the records. */
+  derive<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.context.database.transaction(work);
   }
 
   /** A note stays on this device, with the account's data. Its name starts with its feature's and a colon. */
@@ -189,7 +199,7 @@ export class Device {
 
   discardRefused(id: string): Promise<void> {
     return this.change(sql =>
-      discardRefused(sql, this.context.userId, id).then(() => RECORD_TYPES),
+      discardRefused(sql, this.account.get(), id).then(() => RECORD_TYPES),
     );
   }
 

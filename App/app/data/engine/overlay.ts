@@ -1,16 +1,20 @@
-import { type Edit, newRecord } from '@home-equipment/data/edits';
+import { today } from '@home-equipment/data/dates';
+import type { Edit } from '@home-equipment/data/edits';
+import type { Account } from '@home-equipment/data/entities/account';
+import type {
+  RecordStore,
+  WriteContext,
+} from '@home-equipment/data/entities/effect-types';
 import type { Property } from '@home-equipment/data/entities/property';
+import { playEdit } from '@home-equipment/data/play-edit';
 import {
-  type AnyRecord,
   entityOf,
   propertyIdOf,
+  type RecordOf,
   type RecordType,
   type TypedRecord,
 } from '@home-equipment/data/records';
-import {
-  type DeletionPlan,
-  planDeletion,
-} from '@home-equipment/data/rules/deletion';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import type { Sql } from '../../db/connection';
 
@@ -27,7 +31,7 @@ export async function liftOverlay(sql: Sql): Promise<void> {
 }
 
 /** Lays edits over the records within one transaction, in memory until `flush`. */
-export class Overlay {
+export class Overlay implements RecordStore {
   /** The types of the records that it changed. */
   readonly touched = new Set<RecordType>();
   private readonly known = new Map<string, TypedRecord | null>();
@@ -35,7 +39,7 @@ export class Overlay {
 
   constructor(
     private readonly sql: Sql,
-    private readonly userId: string,
+    private readonly account: Account,
   ) {}
 
   /** Reads at once the records that these edits name. */
@@ -50,58 +54,82 @@ export class Overlay {
     );
   }
 
-  async get(type: RecordType, id: string): Promise<AnyRecord | undefined> {
+  async get<Type extends RecordType>(
+    type: Type,
+    id: string | null,
+  ): Promise<RecordOf<Type> | undefined> {
+    if (!id) return undefined;
     if (!this.known.has(id)) await this.load([id]);
     const found = this.known.get(id);
-    return found?.type === type ? found.record : undefined;
+    return found?.type === type ? (found.record as RecordOf<Type>) : undefined;
   }
 
-  async propertyOf(target: TypedRecord): Promise<Property | undefined> {
-    const id = propertyIdOf(target);
-    return id ? ((await this.get('property', id)) as Property) : undefined;
-  }
-
-  async ownsAProperty(): Promise<boolean> {
+  async find<Type extends RecordType>(
+    type: Type,
+    field: string,
+    ids: string[],
+    propertyId: string | null,
+  ): Promise<RecordOf<Type>[]> {
     await this.flush();
-    const where = { ownerId: this.userId };
-    return (await countRecords(this.sql, 'property', where)) > 0;
+    const isParent = entityOf(type).references[field]?.onDelete === 'delete';
+    const { condition, params } = conditionOf(
+      type,
+      isParent ? { [field]: ids } : { propertyId: propertyId ?? undefined },
+    );
+    // json_each reads one id and a list of them alike.
+    const found = await selectTyped(
+      this.sql,
+      `${condition} AND EXISTS (SELECT 1 FROM json_each(data, ?) AS held WHERE held.value ${IN_LIST})`,
+      [...params, `$.${field}`, JSON.stringify(ids)],
+    );
+    return found.map(one => one.record as RecordOf<Type>);
   }
 
-  async planDeletion(target: TypedRecord): Promise<DeletionPlan> {
+  /** Only the user's own account gains records that ask this. */
+  async hasAny(type: RecordType): Promise<boolean> {
     await this.flush();
-    const property = await this.propertyOf(target);
-    return planDeletion(target, property, async (type, field, ids) => {
-      const isParent = entityOf(type).references[field]?.onDelete === 'delete';
-      const { condition, params } = conditionOf(
-        type,
-        isParent ? { [field]: ids } : { propertyId: property?.id },
-      );
-      // json_each reads one id and a list of them alike.
-      const found = await selectTyped(
-        this.sql,
-        `${condition} AND EXISTS (SELECT 1 FROM json_each(data, ?) AS held WHERE held.value ${IN_LIST})`,
-        [...params, `$.${field}`, JSON.stringify(ids)],
-      );
-      return found.map(one => one.record);
-    });
+    const where = { ownerId: this.account.user.id };
+    return (await countRecords(this.sql, type, where as never)) > 0;
   }
 
-  /** An edit whose record or parent is gone shows nothing: a delete wins. Returns the ids that it deleted. */
+  put<Type extends RecordType>(type: Type, record: RecordOf<Type>): void {
+    this.note({ type, record }, { type, record });
+  }
+
+  drop(gone: TypedRecord): void {
+    this.note(gone, null);
+  }
+
+  async placeOf(
+    target: TypedRecord,
+  ): Promise<{ ownerId: string; property: Property | undefined }> {
+    const property = await this.get('property', propertyIdOf(target));
+    const ownerId = property?.ownerId ?? (target.record.ownerId as string);
+    return { ownerId, property };
+  }
+
+  async contextOf(target: TypedRecord, now: Date): Promise<WriteContext> {
+    const { user, owners } = this.account;
+    const { ownerId } = await this.placeOf(target);
+    return {
+      store: this,
+      catalog: CATALOG_FACTS,
+      author: user,
+      owner: owners.find(one => one.id === ownerId) ?? user,
+      now,
+      day: today(now),
+    };
+  }
+
+  /** Returns the ids that it deleted. */
   async apply(edit: Edit): Promise<string[]> {
-    const { type, action, fields, updatedAt } = edit;
-    const record = await this.get(type, edit.recordId);
-    if (action === 'create') {
-      if (!record) await this.create(edit);
-    } else if (record && action === 'update') {
-      const latest = updatedAt > record.updatedAt ? { updatedAt } : {};
-      this.put({ type, record: { ...record, ...fields, ...latest } });
-    } else if (record) {
-      const { deleted, changed } = await this.planDeletion({ type, record });
-      for (const one of changed) this.put(one);
-      for (const one of deleted) this.put(one, null);
-      return deleted.map(one => one.record.id);
-    }
-    return [];
+    const deleted = await playEdit(
+      edit,
+      this.account.user.id,
+      target => this.contextOf(target, new Date(edit.updatedAt)),
+      this,
+    );
+    return deleted.map(one => one.record.id);
   }
 
   async flush(): Promise<void> {
@@ -123,17 +151,7 @@ export class Overlay {
     );
   }
 
-  private async create(edit: Edit): Promise<void> {
-    for (const link of linksOf(edit.type, edit.fields)) {
-      if (link.isParent && !(await this.get(link.type, link.id))) return;
-    }
-    const record = newRecord(edit, this.userId);
-    if (edit.type === 'property')
-      record.isPrimary = !(await this.ownsAProperty());
-    this.put({ type: edit.type, record });
-  }
-
-  private put(row: TypedRecord, value: TypedRecord | null = row): void {
+  private note(row: TypedRecord, value: TypedRecord | null): void {
     this.known.set(row.record.id, value);
     this.unsaved.add(row.record.id);
     this.touched.add(row.type);

@@ -1,4 +1,5 @@
 import type { Edit } from '@home-equipment/data/edits';
+import type { Account } from '@home-equipment/data/entities/account';
 import { newId } from '@home-equipment/data/ids';
 import type { RecordType } from '@home-equipment/data/records';
 
@@ -86,12 +87,12 @@ export async function requeue(sql: Sql, edits: Edit[]): Promise<void> {
 /** Lays the whole queue over the server's records. Returns the types that it changed. */
 export async function replayQueue(
   sql: Sql,
-  userId: string,
+  account: Account,
 ): Promise<Set<RecordType>> {
   const edits = (await readQueue(sql))
     .filter(queued => queued.refusal?.reason !== BROUGHT_BACK.reason)
     .map(queued => queued.edit);
-  const overlay = new Overlay(sql, userId);
+  const overlay = new Overlay(sql, account);
   await overlay.preload(edits);
   for (const edit of edits) await overlay.apply(edit);
   await overlay.flush();

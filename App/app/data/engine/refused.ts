@@ -1,5 +1,6 @@
 // What the server would not take stays on the device until the user retries, fixes or discards it.
 import type { Edit } from '@home-equipment/data/edits';
+import type { Account } from '@home-equipment/data/entities/account';
 import type { AnyRecord, RecordType } from '@home-equipment/data/records';
 
 import type { Sql } from '../../db/connection';
@@ -91,7 +92,7 @@ export async function retryRefused(sql: Sql, id?: string): Promise<void> {
 /** Forgets a change, and shows the server's values again. */
 export async function discardRefused(
   sql: Sql,
-  userId: string,
+  account: Account,
   id: string,
 ): Promise<void> {
   const edits = await refusedEdits(sql);
@@ -111,7 +112,7 @@ export async function discardRefused(
   );
   await dropUploads(sql, [id, ...gone]);
   await liftOverlay(sql);
-  await replayQueue(sql, userId);
+  await replayQueue(sql, account);
 }
 
 /** Saving a record fixes what was refused of it: the refused edits go out again with the new values in them. */

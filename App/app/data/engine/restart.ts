@@ -1,13 +1,17 @@
 // After the server is restored from a backup, the device may hold the only copy of a record or of a change.
+import { omit, pick } from 'es-toolkit';
+
 import type { Edit, Fields } from '@home-equipment/data/edits';
+import { effectsOf } from '@home-equipment/data/effects';
 import { newId } from '@home-equipment/data/ids';
 import {
-  type AnyRecord,
   entityOf,
+  isRecordType,
   propertyIdOf,
   RECORD_TYPES,
   type TypedRecord,
 } from '@home-equipment/data/records';
+import { asStored } from '@home-equipment/data/up-to-date';
 
 import type { Sql } from '../../db/connection';
 
@@ -15,6 +19,7 @@ import { IN_LIST, selectJson } from './lists';
 import { BROUGHT_BACK, enqueue } from './queue';
 import { postponeForwardLinks } from './references';
 import { selectTyped } from './rows';
+import { requeueLostFiles } from './uploadRows';
 
 /** In place of a feed, until the fresh pull brings the record again. */
 const UNCONFIRMED = '?';
@@ -25,11 +30,13 @@ const REMEMBERED_MS = 360 * 24 * 60 * 60_000;
 /** An edit without its values, which may be lost to this user by the time that it is sent again. */
 type Trace = Omit<Edit, 'fields'> & { names: string[] };
 
-/** A scan is usable once, and the restored server may never have seen it. */
-function valuesOf(record: AnyRecord, names: string[]): Fields {
-  return Object.fromEntries(
-    names.filter(name => name !== 'scanId').map(name => [name, record[name]]),
-  );
+/** With the fields of a later release too, which the server may know. It ignores those that only it sets. */
+function valuesOf({ type, record }: TypedRecord): Fields {
+  const { usedOnce = [], serverFields } = entityOf(type);
+  return omit<Fields, string>(asStored(record), [
+    ...usedOnce,
+    ...Object.keys(serverFields),
+  ]);
 }
 
 /** Takes accepted edits off the queue. A create needs no trace: its record is one. */
@@ -72,10 +79,10 @@ async function requeueUpdates(sql: Sql): Promise<void> {
   const known = await selectTyped(sql, `id ${IN_LIST}`, [
     JSON.stringify(traces.map(trace => trace.recordId)),
   ]);
-  const records = new Map(known.map(({ record }) => [record.id, record]));
+  const records = new Map(known.map(one => [one.record.id, one]));
   const edits = traces.flatMap(({ names, ...edit }): Edit | [] => {
     const record = records.get(edit.recordId);
-    return record ? { ...edit, fields: valuesOf(record, names) } : [];
+    return record ? { ...edit, fields: pick(valuesOf(record), names) } : [];
   });
   await enqueue(sql, edits, 'front');
 }
@@ -105,13 +112,14 @@ export async function doubtAllRecords(sql: Sql): Promise<void> {
   await sql("UPDATE edits SET state = 'pending' WHERE state = 'accepted'");
 }
 
-function creationOf({ type, record }: TypedRecord): Edit {
+function creationOf(target: TypedRecord): Edit {
+  const { type, record } = target;
   return {
     id: newId(),
     type,
     recordId: record.id,
     action: 'create',
-    fields: valuesOf(record, Object.keys(entityOf(type).fields)),
+    fields: valuesOf(target),
     updatedAt: record.createdAt,
   };
 }
@@ -123,33 +131,23 @@ export async function resendUnconfirmed(
 ): Promise<void> {
   const unknown = await selectTyped(sql, 'feed = ?', [UNCONFIRMED]);
   const properties = await sql<{ id: string }>(
-    "SELECT id FROM records WHERE type = 'property' AND (feed != ? OR data ->> 'ownerId' = ?)",
+    "SELECT id FROM records WHERE id = property_id AND (feed != ? OR data ->> 'ownerId' = ?)",
     [UNCONFIRMED, userId],
   );
   const usable = new Set(properties.map(property => property.id));
   const mine = unknown.filter(one => {
     const propertyId = propertyIdOf(one);
-    if (entityOf(one.type).madeByServer) return false;
+    if (!isRecordType(one.type) || entityOf(one.type).madeByServer)
+      return false;
     return propertyId
       ? usable.has(propertyId)
       : [one.record.ownerId, one.record.byUserId].includes(userId);
   });
   const rank = ({ type, record }: TypedRecord): number =>
-    record.isPrimary ? -1 : RECORD_TYPES.indexOf(type);
+    effectsOf(type).goesFirst?.(record) ? -1 : RECORD_TYPES.indexOf(type);
   mine.sort((one, other) => rank(one) - rank(other));
   await enqueue(sql, postponeForwardLinks(mine.map(creationOf)), 'front');
-
-  const LOST = `document_id IN (SELECT id FROM records WHERE feed = ? OR (type = 'document' AND data ->> 'fileKey' IS NULL))`;
-  await sql(
-    `UPDATE uploads SET state = 'queued', retry_at = 0 WHERE state = 'sent' AND ${LOST}`,
-    [UNCONFIRMED],
-  );
-  await sql(
-    `INSERT OR IGNORE INTO uploads (document_id, property_id, files, state, kept_at)
-     SELECT document_id, property_id, json_array(json(file)), 'queued', 0
-     FROM downloads JOIN records ON id = document_id WHERE variant = 'original' AND ${LOST}`,
-    [UNCONFIRMED],
-  );
+  await requeueLostFiles(sql, UNCONFIRMED);
   await sql('DELETE FROM records WHERE feed = ?', [UNCONFIRMED]);
   await holdDeletes(sql);
 }

@@ -1,5 +1,7 @@
 // Records and settings as rows.
 import { propertyIdOf, type TypedRecord } from '@home-equipment/data/records';
+import { upToDate } from '@home-equipment/data/up-to-date';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import type { Sql, SqlValue } from '../../db/connection';
 
@@ -11,15 +13,19 @@ export async function putRows(
   rows: (TypedRecord & { feed: string | null })[],
 ): Promise<void> {
   if (!rows.length) return;
-  const values = rows.map(row => [
-    row.record.id,
-    row.type,
-    row.feed,
-    propertyIdOf(row),
-    row.record.assetId ?? null,
-    searchTextOf(row),
-    row.record,
-  ]);
+  const values = rows.map(row => {
+    const { type, feed } = row;
+    const record = upToDate(row, CATALOG_FACTS);
+    return [
+      record.id,
+      type,
+      feed,
+      propertyIdOf(row),
+      record.assetId ?? null,
+      searchTextOf({ type, record }),
+      record,
+    ];
+  });
   await sql(
     `INSERT OR REPLACE INTO records
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6

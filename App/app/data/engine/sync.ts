@@ -1,8 +1,9 @@
 import type { ResponseOf } from '@home-equipment/data/api/endpoint';
-import { type Cursor, sync } from '@home-equipment/data/api/sync';
+import { type Cursor, PROTOCOL, sync } from '@home-equipment/data/api/sync';
 import type { Edit } from '@home-equipment/data/edits';
 import { LIMITS } from '@home-equipment/data/limits';
 import { RECORD_TYPES } from '@home-equipment/data/records';
+import { Refusal } from '@home-equipment/data/refusal';
 
 import type { Sql } from '../../db/connection';
 
@@ -20,10 +21,20 @@ interface Position {
   cursor: Cursor | null;
   /** The server was restored, and the fresh pull has not ended yet. */
   isRestarting: boolean;
+  /** The server's, as of its last answer. */
+  protocol?: number;
 }
 
 /** Keeps a batch of long notes under the size that proxies commonly allow, even at 3 bytes a character. */
 const BATCH_CHARACTERS = 300_000;
+
+function serverTooOld(): Refusal {
+  return new Refusal(
+    426,
+    'update_server',
+    'The server is too old for this app. Whoever runs it must update it. Your changes stay on this device until then.',
+  );
+}
 
 async function nextBatch(sql: Sql): Promise<Edit[]> {
   const queued = await readQueue(
@@ -112,7 +123,7 @@ async function takeAnswer(
         account.serverTime,
       );
     if (!hasMore && isRestarting) await resendUnconfirmed(sql, userId);
-    const replayed = await replayQueue(sql, userId);
+    const replayed = await replayQueue(sql, account);
     await settleUploads(sql);
 
     const isBroad =
@@ -124,7 +135,11 @@ async function takeAnswer(
       topics.add(topic);
   }
 
-  const position: Position = { cursor, isRestarting: isRestarting && hasMore };
+  const position: Position = {
+    cursor,
+    isRestarting: isRestarting && hasMore,
+    protocol: answer.protocol,
+  };
   const clockOffset = Date.parse(account.serverTime) - clock();
   await Promise.all([
     writeSetting(sql, 'position', position),
@@ -137,17 +152,23 @@ async function takeAnswer(
 /** Pushes and pulls until nothing is left of either. */
 export async function syncRecords(context: Context): Promise<void> {
   const { database, api } = context;
-  const ask = (cursor: Cursor | null, edits: Edit[]): Promise<Answer> =>
-    api.call(sync, { body: { cursor, edits } });
+  async function ask(cursor: Cursor | null, edits: Edit[]): Promise<Answer> {
+    const body = { protocol: PROTOCOL.current, cursor, edits };
+    const answer = await api.call(sync, { body });
+    if (answer.protocol < PROTOCOL.oldestServer) throw serverTooOld();
+    return answer;
+  }
   let nextPage: Promise<Answer> | undefined;
   for (let mustAsk = true; ;) {
     const [position, batch] = await Promise.all([
       readSetting<Position>(database.sql, 'position'),
       nextBatch(database.sql),
     ]);
-    const from = position ?? { cursor: null, isRestarting: false };
-    // Queued edits may need records that have yet to be sent again.
-    const waiting = from.isRestarting ? [] : batch;
+    const from: Position = position ?? { cursor: null, isRestarting: false };
+    // Queued edits may need records that have yet to be sent again, and a server that is too old would mangle them.
+    const mustWait =
+      from.isRestarting || (from.protocol ?? 0) < PROTOCOL.oldestServer;
+    const waiting = mustWait ? [] : batch;
     if (!mustAsk && !waiting.length) return;
     const edits = nextPage ? [] : waiting;
     const answer: Answer = await (nextPage ?? ask(from.cursor, edits));

@@ -79,3 +79,21 @@ export async function settleUploads(sql: Sql): Promise<void> {
     [JSON.stringify(DOCUMENT_GONE)],
   );
 }
+
+/** After a restore: queues each kept file whose document has no file on the server, or is in `unknownFeed`. */
+export async function requeueLostFiles(
+  sql: Sql,
+  unknownFeed: string,
+): Promise<void> {
+  const LOST = `document_id IN (SELECT id FROM records WHERE feed = ? OR (type = 'document' AND data ->> 'fileKey' IS NULL))`;
+  await sql(
+    `UPDATE uploads SET state = 'queued', retry_at = 0 WHERE state = 'sent' AND ${LOST}`,
+    [unknownFeed],
+  );
+  await sql(
+    `INSERT OR IGNORE INTO uploads (document_id, property_id, files, state, kept_at)
+     SELECT document_id, property_id, json_array(json(file)), 'queued', 0
+     FROM downloads JOIN records ON id = document_id WHERE variant = 'original' AND ${LOST}`,
+    [unknownFeed],
+  );
+}

@@ -4,7 +4,9 @@ import {
   edit as editSchema,
   newRecord,
   nextStamp,
+  withoutDefaults,
 } from '@home-equipment/data/edits';
+import { effectsOf } from '@home-equipment/data/effects';
 import type { Account } from '@home-equipment/data/entities/account';
 import { newId } from '@home-equipment/data/ids';
 import {
@@ -14,7 +16,6 @@ import {
   type TypedRecord,
 } from '@home-equipment/data/records';
 import { notFound, parseOrRefuse, Refusal } from '@home-equipment/data/refusal';
-import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import type { Sql } from '../../db/connection';
 
@@ -66,15 +67,13 @@ async function authorise(
   for (const link of linksOf(type, fields)) {
     if (!(await overlay.get(link.type, link.id))) throw notFound();
   }
-  const property = await overlay.propertyOf(target);
-  const ownerId = property?.ownerId ?? (record.ownerId as string);
+  const { ownerId, property } = await overlay.placeOf(target);
   const access = accessTo(account, ownerId, property, now);
   if (!access) throw notFound();
-  const isAnotherProperty =
-    type === 'property' && !property && (await overlay.ownsAProperty());
-  const refusal = isAnotherProperty
-    ? featureRefusal(access.owner, 'manyProperties', now)
-    : access.whyNot(action, type, record);
+  const admit = action === 'create' ? effectsOf(type).admit : undefined;
+  const refusal =
+    access.whyNot(action, type, record) ??
+    (await admit?.(await overlay.contextOf(target, now)));
   if (refusal) throw refusal;
 }
 
@@ -87,7 +86,8 @@ async function check(writer: Writer, draft: Edit): Promise<Edit | null> {
     const { input, madeByServer } = entityOf(type);
     if (madeByServer)
       throw new Refusal(400, 'invalid', `Only the server makes a ${type}.`);
-    const edit = { ...draft, fields: parseOrRefuse(input, draft.fields) };
+    const fields = withoutDefaults(type, parseOrRefuse(input, draft.fields));
+    const edit = { ...draft, fields };
     const made = newRecord(edit, writer.account.user.id);
     await authorise(writer, edit, { type, record: made });
     return edit;
@@ -110,7 +110,7 @@ export async function applyWrites(
   account: Account,
   now: Date,
 ): Promise<Set<RecordType>> {
-  const overlay = new Overlay(sql, account.user.id);
+  const overlay = new Overlay(sql, account);
   const drafts = writes.map(write => draftEdit(write, now));
   await overlay.preload(drafts);
   const wanted: Edit[] = [];

@@ -6,11 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {
-  RECORD_TYPES,
-  type RecordOf,
-  type RecordType,
-} from '@home-equipment/data/records';
+import type { RecordOf, RecordType } from '@home-equipment/data/records';
 
 import { useDevice } from '../contexts';
 import type { Topic } from '../engine/context';
@@ -23,11 +19,6 @@ import {
   type RecordQuery,
   type Where,
 } from '../engine/queries';
-import {
-  searchRecords,
-  type SearchResults,
-  type SearchScope,
-} from '../engine/search';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -131,17 +122,5 @@ export function useCountsBy<Type extends RecordType>(
     [type],
     ({ sql }) => countRecordsBy(sql, type, field, where),
     options,
-  );
-}
-
-export function useSearch(
-  text: string,
-  scope?: SearchScope,
-): UseQueryResult<SearchResults> {
-  return useDeviceQuery(
-    ['search', text, scope],
-    [...RECORD_TYPES, 'notes'],
-    ({ sql }) => searchRecords(sql, text, scope),
-    { keepPrevious: true },
   );
 }

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import { scanPartLabel } from '@home-equipment/data/api/scans';
-import { today } from '@home-equipment/data/dates';
 
 import InterfaceProvider from '@app/components/InterfaceProvider';
 import { answerQuestion } from '@app/components/test/prompts';
@@ -116,37 +115,6 @@ test('an empty blueprint asks for the type, and then says that the type has no u
   await save(app);
   await find('No usual parts are known for this type of equipment.');
   expect(screen.queryByText('Set the equipment type')).not.toBeOnTheScreen();
-});
-
-test('logging a new filter names the part and moves its reminder, also when the date is corrected', async () => {
-  const { server, open, on } = setUp();
-  server.add('lifecycleTask', {
-    ...on,
-    title: 'Replace the filter',
-    intervalDays: 90,
-    partSlot: 'air-filter',
-    lastDoneAt: '2020-01-01',
-  });
-  const app = await open('Asset', { ...on, tab: 'service' });
-  await press('Replaced filter');
-  await field('Work done');
-  await save(app);
-  const [filter] = server.all('part');
-  expect(filter.slot).toBe('air-filter');
-  expect(server.all('serviceEntry')).toMatchObject([{ partIds: [filter.id] }]);
-  expect(server.all('lifecycleTask')).toMatchObject([{ lastDoneAt: today() }]);
-
-  await press('Air filter');
-  await field('Work done');
-  fireEvent(
-    screen.UNSAFE_getAllByProps({ label: 'Date', value: today() })[0],
-    'change',
-    '2024-05-01',
-  );
-  await save(app);
-  expect(server.all('lifecycleTask')).toMatchObject([
-    { lastDoneAt: '2024-05-01' },
-  ]);
 });
 
 test('saving an entry keeps a receipt that was attached on another device meanwhile', async () => {

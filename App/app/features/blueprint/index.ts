@@ -13,8 +13,9 @@ export {
   readBlueprint,
   default as useBlueprint,
 } from './hooks/useBlueprint';
+export { type FoundPart, searchBlueprints } from './queries';
 export { codeOf } from './wording';
-export { markReplaced } from './writes';
+export { storePart } from './writes';
 
 export const screens = {
   Part: PartScreen,

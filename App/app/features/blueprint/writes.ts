@@ -1,14 +1,11 @@
 import type { CalendarDate } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
-import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { PartFields } from '@home-equipment/data/entities/part';
 import {
   blankSlot,
   type BlueprintPart,
 } from '@home-equipment/data/rules/blueprint';
-import { tasksOfPart } from '@home-equipment/data/rules/buying';
 import type { PartSuggestion } from '@home-equipment/data/rules/part-suggestions';
-import { lastDoneOn } from '@home-equipment/data/rules/reminders';
 
 import type { Write } from '@app/data';
 
@@ -40,38 +37,16 @@ export function acceptSuggestion(
   ];
 }
 
-/** Stores a part, so that a log entry can name it, and counts its tasks from `date`. A corrected entry gives its `formerDate`. */
-export function markReplaced(
-  part: BlueprintPart,
-  tasks: LifecycleTask[],
-  date: CalendarDate,
-  formerDate?: CalendarDate,
-): Write[] {
-  return [
-    ...changePart(part, {}),
-    ...tasksOfPart(part, tasks)
-      .filter(
-        ({ lastDoneAt }) =>
-          !lastDoneAt || lastDoneAt < date || lastDoneAt === formerDate,
-      )
-      .map((task): Write => ({
-        action: 'update',
-        type: 'lifecycleTask',
-        id: task.id,
-        fields: lastDoneOn(task, date),
-      })),
-  ];
+/** Stores a part, so that a log entry can name it. */
+export function storePart(part: BlueprintPart): Write[] {
+  return changePart(part, {});
 }
 
-export function replacePart(
-  part: BlueprintPart,
-  tasks: LifecycleTask[],
-  date: CalendarDate,
-): Write[] {
+export function replacePart(part: BlueprintPart, date: CalendarDate): Write[] {
   const { id, propertyId, assetId, description, partNumber, size } = part;
   const code = partNumber || size;
   return [
-    ...markReplaced(part, tasks, date),
+    ...storePart(part),
     {
       action: 'create',
       type: 'serviceEntry',

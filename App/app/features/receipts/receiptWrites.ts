@@ -59,10 +59,3 @@ export function writesToSave(
     writes.push({ action: 'delete', type: 'document', id: before.documentId });
   return writes;
 }
-
-export function writesToDelete({ id, documentId }: Receipt): Write[] {
-  const writes: Write[] = [{ action: 'delete', type: 'receipt', id }];
-  if (documentId)
-    writes.push({ action: 'delete', type: 'document', id: documentId });
-  return writes;
-}

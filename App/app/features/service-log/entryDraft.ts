@@ -12,7 +12,7 @@ import { id } from '@home-equipment/data/fields';
 import { newId } from '@home-equipment/data/ids';
 
 import type { Device, Write } from '@app/data';
-import { type Blueprint, markReplaced } from '@app/features/blueprint';
+import { type Blueprint, storePart } from '@app/features/blueprint';
 
 export const entryForm = serviceEntry.input.extend({
   photoIds: id.array(),
@@ -64,6 +64,7 @@ export async function loadDraft(
     costCents: null,
     partnerId: vendor?.id ?? null,
     partIds: partId ? [partId] : [],
+    taskIds: [],
   };
   return {
     id: draftId,
@@ -85,19 +86,13 @@ export function writesToSave(
   { id: entryId, saved, photos, receipts: receiptsBefore }: EntryDraft,
   { photoIds, receiptIds, ...fields }: EntryValues,
   receipts: Receipt[],
-  { parts, tasks }: Pick<Blueprint, 'parts' | 'tasks'>,
+  { parts }: Pick<Blueprint, 'parts'>,
 ): Write[] {
   const { propertyId, assetId } = fields;
-  const replaced = parts.flatMap(part => {
-    const formerDate = saved?.partIds.includes(part.id)
-      ? saved.date
-      : undefined;
-    return fields.partIds.includes(part.id) && formerDate !== fields.date
-      ? markReplaced(part, tasks, fields.date, formerDate)
-      : [];
-  });
   const writes: Write[] = [
-    ...replaced,
+    ...parts
+      .filter(part => fields.partIds.includes(part.id))
+      .flatMap(storePart),
     saved
       ? {
           action: 'update',

@@ -10,7 +10,6 @@ import { addBilling } from './billing';
 import { addBlueprint } from './blueprint';
 import { addFiles } from './files';
 import { addFleet } from './fleet';
-import { addLifecycle } from './lifecycle';
 import { addOperator } from './operator';
 import { addPrivacy } from './privacy';
 import { addProperties } from './properties';
@@ -41,7 +40,6 @@ export const FEATURES: ((
   addReceipts,
   addReports,
   addBlueprint,
-  addLifecycle,
   addRequests,
   addRecalls,
   addAssistant,

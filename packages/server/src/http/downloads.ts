@@ -2,6 +2,8 @@ import type { Readable } from 'node:stream';
 
 import type { FastifyReply } from 'fastify';
 
+import { safeFileName } from '@home-equipment/data/words';
+
 import { logFault } from '../log';
 
 import { logContextOf } from './caller';
@@ -19,7 +21,7 @@ export function sendDownload(
   reply: FastifyReply,
   { name, mime, body, size }: Download,
 ): FastifyReply {
-  const safeName = name.replace(/[^\p{L}\p{N} ._-]+/gu, '_');
+  const safeName = safeFileName(name);
   // Once an answer has begun, a failure can only break it off, so the log must say why.
   if (typeof body === 'object' && 'pipe' in body)
     body.on('error', error =>

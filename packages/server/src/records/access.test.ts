@@ -16,8 +16,8 @@ function fieldsFor(type, ids, word) {
   const place = {
     propertyId: ids.property,
     assetId: ids.asset,
-    date: '2026-01-02',
   };
+  const date = '2026-01-02';
   return {
     property: { name: word, lat: 1, lng: 1, kind: 'rental' },
     partner: { name: word, email: 'partner@example.com' },
@@ -29,9 +29,9 @@ function fieldsFor(type, ids, word) {
     },
     part: { ...place, kind: 'filter', description: word },
     lifecycleTask: { ...place, title: word, intervalDays: 90 },
-    serviceEntry: { ...place, description: word },
+    serviceEntry: { ...place, date, description: word },
     document: { ...place, kind: 'manual', title: word },
-    receipt: { ...place, vendor: word, totalCents: 1 },
+    receipt: { ...place, date, vendor: word, totalCents: 1 },
   }[type];
 }
 const CLIENT_TYPES = RECORD_TYPES.filter(type => !entityOf(type).madeByServer);

@@ -5,7 +5,11 @@ import type { Membership, User } from '@home-equipment/data/entities/account';
 import type { Property } from '@home-equipment/data/entities/property';
 import type { RecordOf, RecordType } from '@home-equipment/data/records';
 import { notFound } from '@home-equipment/data/refusal';
-import { type Actor, canRead } from '@home-equipment/data/rules/permissions';
+import {
+  type Actor,
+  canRead,
+  roleIn,
+} from '@home-equipment/data/rules/permissions';
 
 import { batched } from '../database/batched';
 import type { Database } from '../database/open';
@@ -89,25 +93,27 @@ export async function loadAccess(
   return access;
 }
 
-/** The user's role in another account as a whole: the better one, if they have both. */
+function actorIn(
+  { userId, memberships: shares }: Access,
+  ownerId: string,
+  propertyId: string | null,
+): Actor | null {
+  const role = roleIn(userId, shares.values(), ownerId, propertyId);
+  return role && { userId, role };
+}
+
+/** The user's role in an account as a whole. */
 export function actorInAccount(access: Access, ownerId: string): Actor | null {
-  const { userId } = access;
-  if (ownerId === userId) return { userId, role: 'owner' };
-  const roles = [...access.memberships.values()]
-    .filter(share => share.ownerId === ownerId)
-    .map(share => share.role);
-  if (!roles.length) return null;
-  return { userId, role: roles.includes('member') ? 'member' : 'employee' };
+  return actorIn(access, ownerId, null);
 }
 
 export function actorFor(
   access: Access,
   { id, ownerId, propertyId }: Place,
 ): Actor | null {
-  if (ownerId === access.userId || access.sharedPartners.has(id))
-    return actorInAccount(access, ownerId);
-  const role = propertyId && access.memberships.get(propertyId)?.role;
-  return role ? { userId: access.userId, role } : null;
+  const isInSight =
+    propertyId || ownerId === access.userId || access.sharedPartners.has(id);
+  return isInSight ? actorIn(access, ownerId, propertyId) : null;
 }
 
 export function isReadable(

@@ -5,6 +5,7 @@ import type {
   Owner,
   User,
 } from '@home-equipment/data/entities/account';
+import { displayName } from '@home-equipment/data/entities/account';
 import { notFound } from '@home-equipment/data/refusal';
 import { scanPeriodStart } from '@home-equipment/data/rules/plans';
 
@@ -14,7 +15,7 @@ import { isAnyKey, prepareSelect } from '../database/prepared';
 import { users } from '../database/tables';
 
 import type { Access } from './access';
-import { displayName, toUser } from './users';
+import { toUser } from './users';
 
 /** The `period` of the owner's current usage counter. */
 export function usagePeriod(owner: User, now: Date): string {

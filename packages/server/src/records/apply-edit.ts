@@ -1,4 +1,5 @@
 // The one write path for clients: authorise, validate, apply. Sync, the per-entity routes and imports all use it.
+import { todayIn } from '@home-equipment/data/dates';
 import {
   changeSchemaOf,
   clampStamp,
@@ -6,13 +7,16 @@ import {
   type Fields,
   mergeFields,
   newRecord,
+  refuseUnknownFields,
+  unknownToServer,
 } from '@home-equipment/data/edits';
-import type { Property } from '@home-equipment/data/entities/property';
+import { effectsOf, writeWithEffects } from '@home-equipment/data/effects';
+import type { WriteContext } from '@home-equipment/data/entities/effect-types';
 import { id as idSchema } from '@home-equipment/data/fields';
 import {
-  type AnyRecord,
   entityOf,
   idsIn,
+  isRecordType,
   propertyIdOf,
   withoutIds,
 } from '@home-equipment/data/records';
@@ -21,11 +25,10 @@ import {
   type Actor,
   writeRefusal,
 } from '@home-equipment/data/rules/permissions';
-import { featureRefusal } from '@home-equipment/data/rules/plans';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import { type Access, actorFor, actorInAccount, isReadable } from './access';
 import type { RecordRow } from './queries';
-import { displayName } from './users';
 import type { RecordWriter } from './writer';
 
 export type Change = Omit<Edit, 'id'>;
@@ -35,9 +38,13 @@ export async function loadForEdits(
   writer: RecordWriter,
   edits: Change[],
 ): Promise<void> {
-  const referenced = edits.flatMap(({ type, fields }) =>
-    Object.keys(entityOf(type).references).flatMap(name => idsIn(fields[name])),
-  );
+  const referenced = edits
+    .filter(edit => isRecordType(edit.type))
+    .flatMap(({ type, fields }) =>
+      Object.keys(entityOf(type).references).flatMap(name =>
+        idsIn(fields[name]),
+      ),
+    );
   await writer.load([
     ...edits.map(edit => edit.recordId),
     ...[...new Set(referenced)].flatMap(
@@ -55,32 +62,71 @@ export async function applyEdit(
   access: Access,
   edit: Change,
 ): Promise<void> {
+  const { type, action } = edit;
+  if (!isRecordType(type)) throw unknownToServer('that kind of record');
+  refuseUnknownFields(type, edit.fields);
   const row = writer.row(edit.recordId);
-  if (!row && edit.action === 'create') return create(writer, access, edit);
+  if (!row && action === 'create') return create(writer, access, edit);
 
-  const actor = row?.type === edit.type && actorFor(access, row);
+  const actor = row?.type === type && actorFor(access, row);
   if (!row || !actor || (row.record && !isReadable(access, row)))
     throw notFound();
-  // A delete wins, and the first create stands. The sender gets the row again, to replace its own.
-  if (!row.record || edit.action === 'create') return writer.put(row);
-
-  authorise(writer, actor, edit, row);
-  if (edit.action === 'delete') return writer.remove(row.id);
-
-  const { fixed } = entityOf(edit.type);
   const { record } = row;
-  const moved = fixed.find(
+  const canReturn = effectsOf(type).canReturn?.(record ?? edit.fields);
+  if (action === 'create' && !record && canReturn)
+    return create(writer, access, edit);
+
+  // A delete wins, and the first create stands. The sender gets the row again, to replace its own.
+  const isRepeat = action === 'create' && !isUntouchedExtra(row);
+  if (isRepeat && canReturn) writer.remade.add(row.id);
+  // What a device made and took back offline was never the record that another device made.
+  const isTakenBack = action === 'delete' && writer.remade.delete(row.id);
+  if (!record || isRepeat || isTakenBack) return writer.put(row);
+
+  authorise(writer, actor, action === 'delete' ? action : 'update', row);
+  if (action === 'delete') return writer.remove(row.id);
+
+  const moved = entityOf(type).fixed.find(
     name => name in edit.fields && edit.fields[name] !== record[name],
   );
   if (moved)
     throw new Refusal(400, 'invalid', `${moved}: This cannot be changed`);
-  const fields = parseOrRefuse(changeSchemaOf(edit.type), edit.fields);
+  const fields = parseOrRefuse(changeSchemaOf(type), edit.fields);
   checkReferences(writer, access, row, fields);
   const stamp = clampStamp(edit.updatedAt, writer.now, record);
-  writer.put({
-    ...row,
-    ...mergeFields({ record, stamps: row.stamps }, fields, stamp),
-  });
+  const merged = mergeFields({ record, stamps: row.stamps }, fields, stamp);
+  await writeWithEffects(
+    { type, record: merged.record },
+    record,
+    contextOf(writer, access, row, stamp),
+    after => writer.put({ ...row, record: after, stamps: merged.stamps }),
+  );
+}
+
+/** Made only as another write's effect. A device's own version of it may hold a user's changes. */
+function isUntouchedExtra({ type, record, stamps }: RecordRow): boolean {
+  return (
+    record?.byUserId === null &&
+    !Object.keys(stamps).length &&
+    !entityOf(type).madeByServer
+  );
+}
+
+function contextOf(
+  writer: RecordWriter,
+  { userId }: Access,
+  { ownerId }: RecordRow,
+  stamp: string,
+): WriteContext {
+  const author = writer.owner(userId);
+  return {
+    store: writer.storeOf(ownerId),
+    catalog: CATALOG_FACTS,
+    author,
+    owner: writer.owner(ownerId),
+    now: writer.now,
+    day: todayIn(author.timeZone, new Date(stamp)),
+  };
 }
 
 async function create(
@@ -109,6 +155,8 @@ async function create(
     ? actorFor(access, parent)
     : actorInAccount(access, ownerId);
   if (!actor) throw notFound();
+  const deleted = writer.row(record.id);
+  if (deleted && deleted.propertyId !== propertyId) throw notFound();
 
   const row: RecordRow = {
     id: record.id,
@@ -119,27 +167,29 @@ async function create(
     stamps: {},
   };
   checkReferences(writer, access, row, record);
-  authorise(writer, actor, edit, row);
-  if (type === 'property') await admitProperty(writer, record);
-  if (type === 'serviceEntry')
-    record.byName = displayName(writer.owner(access.userId));
+  authorise(writer, actor, 'create', row);
+  const context = contextOf(writer, access, row, record.createdAt);
+  const refusal = await effectsOf(type).admit?.(context);
+  if (refusal) throw refusal;
   // So that later edits in this batch can refer to it.
-  if (type === 'partner' && actor.role !== 'owner')
+  if (!propertyId && actor.role !== 'owner')
     access.sharedPartners.set(record.id, ownerId);
-  writer.put(row);
+  await writeWithEffects({ type, record }, null, context, after =>
+    writer.put({ ...row, record: after }),
+  );
 }
 
 function authorise(
   writer: RecordWriter,
   actor: Actor,
-  { action, type }: Change,
+  action: Change['action'],
   row: RecordRow,
 ): void {
   const refusal = writeRefusal(
     {
       actor,
       action,
-      type,
+      type: row.type,
       authorId: row.record?.byUserId,
       owner: writer.owner(row.ownerId),
       property: writer.get('property', row.propertyId),
@@ -173,18 +223,4 @@ function checkReferences(
       fields[name] = withoutIds(fields[name], new Set([id]));
     }
   }
-}
-
-async function admitProperty(
-  writer: RecordWriter,
-  record: AnyRecord,
-): Promise<void> {
-  const property = record as Property;
-  const owner = writer.owner(property.ownerId);
-  const hasOther = await writer.hasProperty(owner.id);
-  const refusal =
-    hasOther && featureRefusal(owner, 'manyProperties', writer.now);
-  if (refusal) throw refusal;
-  property.isPrimary = !hasOther;
-  property.companyId = owner.companyId;
 }

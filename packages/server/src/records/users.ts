@@ -37,11 +37,6 @@ export function toUser(row: UserRow, now: Date): User {
   };
 }
 
-/** How other people see a user. */
-export function displayName(user: Pick<User, 'name' | 'email'>): string {
-  return user.name || user.email;
-}
-
 export async function getUser(
   db: Database,
   id: string,

@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { User } from '@home-equipment/data/entities/account';
-import type { Property } from '@home-equipment/data/entities/property';
+import type { RecordStore } from '@home-equipment/data/entities/effect-types';
 import {
   type AnyRecord,
   propertyIdOf,
@@ -9,7 +9,7 @@ import {
   type RecordType,
 } from '@home-equipment/data/records';
 import { notFound } from '@home-equipment/data/refusal';
-import { planDeletion } from '@home-equipment/data/rules/deletion';
+import { deleteRecord } from '@home-equipment/data/rules/deletion';
 
 import type { Database } from '../database/open';
 import { prepareSql } from '../database/prepared';
@@ -82,6 +82,8 @@ export class RecordWriter {
   readonly now: Date;
   /** Runs once the transaction has committed. */
   readonly afterCommit: (() => Promise<void> | void)[] = [];
+  /** Records that an edit here made again, though they existed. */
+  readonly remade = new Set<string>();
   private readonly owners: Map<string, UserRow>;
   private readonly rows = new Map<string, RecordRow | undefined>();
   private readonly unsaved = new Set<string>();
@@ -119,15 +121,48 @@ export class RecordWriter {
       : undefined;
   }
 
-  /** Whether the owner has any property. It asks the database only while none is in memory. */
-  async hasProperty(ownerId: string): Promise<boolean> {
+  /** One owner's records, as effects and deletions see them. */
+  storeOf(ownerId: string): RecordStore {
+    return {
+      get: async (type, id) => {
+        await this.load(id ? [id] : []);
+        const isOwn = id && this.rows.get(id)?.ownerId === ownerId;
+        return isOwn ? this.get(type, id) : undefined;
+      },
+      find: async (type, name, ids, propertyId) => {
+        await this.save();
+        const rows = await listRows(this.tx, type, {
+          ownerId,
+          propertyId: propertyId ?? undefined,
+          where: holdsAnyId(name, ids),
+        });
+        for (const row of rows) this.rows.set(row.id, row);
+        return rows.map(row => row.record);
+      },
+      hasAny: type => this.hasAny(type, ownerId),
+      put: (type, record) => {
+        const row = this.rows.get(record.id);
+        if (row?.record && row.ownerId === ownerId)
+          this.put({ ...row, record });
+        else this.create(type, ownerId, record);
+      },
+      drop: ({ record: { id } }) =>
+        this.put({
+          ...(this.rows.get(id) as RecordRow),
+          record: null,
+          stamps: {},
+        }),
+    };
+  }
+
+  /** It asks the database only while none is in memory. */
+  private async hasAny(type: RecordType, ownerId: string): Promise<boolean> {
     for (const row of this.rows.values()) {
-      if (row?.type === 'property' && row.ownerId === ownerId && row.record)
+      if (row?.type === type && row.ownerId === ownerId && row.record)
         return true;
     }
     await this.save();
-    const found = await listRows(this.tx, 'property', { ownerId, limit: 1 });
-    return found.length > 0;
+    return (await listRows(this.tx, type, { ownerId, limit: 1 })).length > 0;
   }
 
   /** Stores a row. Storing an unchanged one sends it to every device again. */
@@ -175,30 +210,8 @@ export class RecordWriter {
     await this.load([id]);
     const target = this.rows.get(id);
     if (!target?.record) return;
-    const { type, record, ownerId, propertyId } = target;
-    await this.load(propertyId ? [propertyId] : []);
-    await this.save();
-    const property: Property | undefined = this.get('property', propertyId);
-    const { deleted, changed } = await planDeletion(
-      { type, record },
-      property,
-      async (ofType, name, ids) => {
-        if (!ids.length) return [];
-        const rows = await listRows(this.tx, ofType, {
-          ownerId,
-          propertyId: propertyId ?? undefined,
-          where: holdsAnyId(name, ids),
-        });
-        for (const row of rows) this.rows.set(row.id, row);
-        return rows.map(row => row.record);
-      },
-    );
-    const rowOf = (one: AnyRecord): RecordRow =>
-      this.rows.get(one.id) as RecordRow;
-    for (const one of deleted)
-      this.put({ ...rowOf(one.record), record: null, stamps: {} });
-    for (const one of changed)
-      this.put({ ...rowOf(one.record), record: one.record });
+    const { type, record, ownerId } = target;
+    await deleteRecord({ type, record }, this.storeOf(ownerId));
   }
 
   /** Writes what is in memory to the transaction, so that a query sees it. */

@@ -9,7 +9,6 @@ import type { NameplateReading } from '@home-equipment/data/readings';
 import FormModal from '@app/components/FormModal';
 import { useDevice, type Write } from '@app/data';
 import { AttachedPhoto } from '@app/features/documents';
-import { useAddAssets } from '@app/features/lifecycle';
 import useLeave from '@app/hooks/useLeave';
 import { successFeedback } from '@app/modules/haptics';
 
@@ -48,7 +47,6 @@ export default function AssetForm({
   cardRoute = 'Asset',
 }: Props): ReactElement {
   const device = useDevice();
-  const addAssets = useAddAssets();
   const leave = useLeave();
   const container = useContext(NavigationContainerRefContext);
   const [id] = useState(() => asset?.id ?? newId());
@@ -86,7 +84,10 @@ export default function AssetForm({
         propertyId,
         nameplatePhotoId: photoId,
       };
-      await addAssets([{ id, fields }], photo);
+      await device.write([
+        { action: 'create', type: 'asset', id, fields },
+        ...photo,
+      ]);
     }
     successFeedback();
     leave();

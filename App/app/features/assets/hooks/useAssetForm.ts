@@ -20,6 +20,8 @@ const fields = asset.input.omit({
   partnerId: true,
   nameplatePhotoId: true,
   scanId: true,
+  retiredOn: true,
+  declinedTasks: true,
 });
 const IN_FUTURE = 'This date is in the future';
 
@@ -59,7 +61,12 @@ const BLANK: Omit<AssetValues, 'module'> = {
   mfgDate: null,
   mfgDateSource: null,
   installDate: null,
+  priceCents: null,
+  seller: '',
   warrantyEndDate: null,
+  laborWarrantyEndDate: null,
+  warrantyContact: '',
+  warrantyDocumentId: null,
   place: '',
   notes: '',
 };

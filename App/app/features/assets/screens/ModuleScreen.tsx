@@ -13,6 +13,7 @@ import {
   usePages,
   usePropertyAccess,
 } from '@app/data';
+import { DUE_TOPICS, readStandings } from '@app/features/lifecycle';
 import useActionMenu from '@app/hooks/useActionMenu';
 import type { ScreenProps } from '@app/routes';
 import { MODULE_LOOKS } from '@app/theme';
@@ -30,7 +31,7 @@ export default function ModuleScreen({
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
   const { items, isLoading, loadMore } = usePages(
     ['module', propertyId, module],
-    ['asset', 'lifecycleTask'],
+    DUE_TOPICS,
     async (_, limit) => {
       const assets = await device.list('asset', {
         where: { propertyId, module },
@@ -38,10 +39,11 @@ export default function ModuleScreen({
         limit,
       });
       const tasks = groupBy(
-        await device.list('lifecycleTask', {
-          where: { assetId: assets.map(asset => asset.id) },
-        }),
-        task => task.assetId,
+        await readStandings(
+          device.sql,
+          assets.map(asset => asset.id),
+        ),
+        ({ task }) => task.assetId,
       );
       return assets.map(asset => ({ asset, tasks: tasks[asset.id] ?? [] }));
     },

@@ -80,7 +80,7 @@ export default function BlueprintTab({
                 key={part.id}
                 part={part}
                 canEdit={canEdit}
-                due={partDueAt(part, asset, blueprint.tasks)}
+                due={partDueAt(part, blueprint.standings)}
               />
             ))}
           </Group>

@@ -11,6 +11,7 @@ import {
   type ListedFit,
 } from '@home-equipment/data/rules/blueprint';
 import { partDueAt } from '@home-equipment/data/rules/buying';
+import { lastReplaced } from '@home-equipment/data/rules/due';
 
 import DetailRow from '@app/components/DetailRow';
 import Group from '@app/components/Group';
@@ -31,7 +32,7 @@ import PartFacts from './PartFacts';
 export default function PartDetails({
   part,
   asset,
-  tasks,
+  standings,
 }: Blueprint & { part: BlueprintPart }): ReactElement {
   const navigation = useNavigation();
   const save = useTapWrite();
@@ -47,10 +48,9 @@ export default function PartDetails({
     : stored && access?.can('delete', 'part', stored);
   const { data: entries } = useRecords('serviceEntry', {
     where: { assetId },
-    orderBy: '-date',
   });
-  const replacedOn = entries?.find(entry => entry.partIds.includes(id))?.date;
-  const due = partDueAt(part, asset, tasks);
+  const replacedOn = lastReplaced(id, entries ?? []) ?? undefined;
+  const due = partDueAt(part, standings);
   const isKnown = isIdentified(part);
   const edit = (): void =>
     navigation.navigate('EditPart', { assetId, partId: id });
@@ -158,7 +158,7 @@ export default function PartDetails({
             icon="autorenew"
             title="Replaced today"
             onPress={() =>
-              save(replacePart(part, tasks, today), 'Added to the service log')
+              save(replacePart(part, today), 'Added to the service log')
             }
           />
         )}

@@ -5,10 +5,11 @@ import { twinSuggestions } from '@home-equipment/data/rules/part-suggestions';
 import Button from '@app/components/Button';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { listTwinIds, modelName, useDeviceQuery } from '@app/data';
+import { useDeviceQuery } from '@app/data';
 
 import type { Blueprint } from '../hooks/useBlueprint';
 import useTapWrite from '../hooks/useTapWrite';
+import { listTwinIds, modelName } from '../queries';
 import { codeOf } from '../wording';
 import { acceptSuggestion } from '../writes';
 

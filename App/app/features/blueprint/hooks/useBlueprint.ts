@@ -5,31 +5,31 @@ import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
+import type { TaskStanding } from '@home-equipment/data/rules/due';
 import {
   blueprintOf,
   type BlueprintOptions,
 } from '@home-equipment/equipment-catalog/blueprint';
 
-import {
-  type Device,
-  fitsNote,
-  modelName,
-  readLoadedFits,
-  useDevice,
-  useDeviceQuery,
-} from '@app/data';
+import { type Device, useDevice, useDeviceQuery } from '@app/data';
+import { readStandings } from '@app/features/lifecycle';
+
+import { fitsNote, modelName, readLoadedFits } from '../queries';
 
 export interface Blueprint {
   asset: Asset;
   /** Dismissed ones too. */
   parts: BlueprintPart[];
   tasks: LifecycleTask[];
+  /** Of those tasks, soonest first. */
+  standings: TaskStanding[];
 }
 
 export const BLUEPRINT_TOPICS = [
   'asset',
   'part',
   'lifecycleTask',
+  'serviceEntry',
   'notes',
 ] as const;
 
@@ -39,19 +39,20 @@ export async function readBlueprints(
   onlySlots?: BlueprintOptions['onlySlots'],
 ): Promise<Blueprint[]> {
   const where = { assetId: assetIds };
-  const [assets, stored, tasks, loaded] = await Promise.all([
+  const [assets, stored, standings, loaded] = await Promise.all([
     device.list('asset', { where: { id: assetIds } }),
     device
       .list('part', { where })
       .then(all => groupBy(all, one => one.assetId)),
-    device
-      .list('lifecycleTask', { where })
-      .then(all => groupBy(all, one => one.assetId)),
+    readStandings(device.sql, assetIds).then(all =>
+      groupBy(all, one => one.asset.id),
+    ),
     readLoadedFits(device.sql),
   ]);
   return assets.map(asset => ({
     asset,
-    tasks: tasks[asset.id] ?? [],
+    tasks: standings[asset.id]?.map(({ task }) => task) ?? [],
+    standings: standings[asset.id] ?? [],
     parts: blueprintOf(asset, stored[asset.id] ?? [], {
       loadedFits: loaded.get(modelName(asset)),
       withDismissed: true,

@@ -20,11 +20,11 @@ import Row from '@app/components/Row';
 import SegmentedTabs from '@app/components/SegmentedTabs';
 import {
   type Device,
-  listDueTasks,
   useDeviceQuery,
   useProperties,
   useToday,
 } from '@app/data';
+import { listDueTasks } from '@app/features/lifecycle';
 import usePending from '@app/hooks/usePending';
 import { shareText } from '@app/modules/share';
 import { dotted } from '@app/utils/dotted';
@@ -47,7 +47,9 @@ async function readDueParts(
   device: Device,
   until: CalendarDate,
 ): Promise<DuePart[]> {
-  const dueTasks = (await listDueTasks(device.sql, { until }))
+  const dueTasks = (
+    await listDueTasks(device, { states: ['tracked', 'noRecord'], until })
+  )
     .map(({ task }) => task)
     .filter(task => task.partId || task.partSlot);
   const blueprints = await readBlueprints(
@@ -55,9 +57,9 @@ async function readDueParts(
     [...new Set(dueTasks.map(task => task.assetId))],
     new Set(dueTasks.map(task => task.partSlot)),
   );
-  return blueprints.flatMap(({ asset, parts, tasks }) =>
+  return blueprints.flatMap(({ asset, parts, standings }) =>
     parts.flatMap(part => {
-      const due = partDueAt(part, asset, tasks);
+      const due = partDueAt(part, standings);
       return due && due <= until && !part.dismissed ? { part, asset, due } : [];
     }),
   );

@@ -9,6 +9,7 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useSyncStatus } from '@app/data';
 import { FleetTools } from '@app/features/fleet';
+import { NeedsAttention } from '@app/features/lifecycle';
 import { PropertyBanners } from '@app/features/properties';
 import { LastRecallCheck, RecallBanners } from '@app/features/recalls';
 import { PendingInvitations } from '@app/features/sharing';
@@ -39,6 +40,7 @@ export default function Overview({
         />
       )}
       <PropertyBanners property={property} />
+      <NeedsAttention propertyId={propertyId} />
       <Equipment
         propertyId={propertyId}
         canAdd={!!access?.can('create', 'asset')}

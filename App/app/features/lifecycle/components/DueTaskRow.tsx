@@ -1,21 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import {
-  describeDue,
-  type DueTask,
-} from '@home-equipment/data/rules/reminders';
+import { addDays } from '@home-equipment/data/dates';
+import { isOverdue, type TaskStanding } from '@home-equipment/data/rules/due';
+import { describeDue } from '@home-equipment/data/rules/reminders';
 
 import AppText from '@app/components/AppText';
 import Button from '@app/components/Button';
 import Row from '@app/components/Row';
-import { usePropertyAccess, useToday } from '@app/data';
+import { useDevice, usePropertyAccess, useToday } from '@app/data';
+import useActionMenu from '@app/hooks/useActionMenu';
+import useToast from '@app/hooks/useToast';
 
 import { useMarkDone } from '../hooks/useMarkDone';
 
+/** A done row leaves its place, so a second tap would land on the next one. */
+const DOUBLE_TAP_MS = 900;
+const lastTaps = new WeakMap<object, number>();
+
+const DAYS_AGO = [
+  { label: 'Today', value: 0 },
+  { label: 'About a month ago', value: 30 },
+  { label: 'About 6 months ago', value: 182 },
+  { label: 'About a year ago', value: 365 },
+  { label: 'Pick a date…', value: -1 },
+];
+
 interface Props {
-  item: DueTask;
+  item: TaskStanding;
   note: string;
   onPress?: () => void;
+}
+
+function whenOf(
+  { task, state, due, lastDone }: TaskStanding,
+  today: string,
+): string {
+  if (state === 'tracked') return describeDue(due, today);
+  if (state === 'noRecord') return 'No record of when it was last done';
+  return task.onceOn && lastDone ? 'Done' : 'No reminders';
 }
 
 export default function DueTaskRow({
@@ -23,21 +46,56 @@ export default function DueTaskRow({
   note,
   onPress,
 }: Props): ReactElement {
-  const { task, due } = item;
+  const { task, state, lastDone } = item;
+  const navigation = useNavigation();
+  const device = useDevice();
   const today = useToday();
   const access = usePropertyAccess(task.propertyId);
+  const choose = useActionMenu();
+  const toast = useToast();
   const markDone = useMarkDone();
   const canMark =
-    task.lastDoneAt !== today && access?.can('update', 'lifecycleTask', task);
-  const when = describeDue(due, today);
+    state !== 'stopped' &&
+    lastDone !== today &&
+    access?.can('create', 'serviceEntry');
+  const when = whenOf(item, today);
+
+  async function done(): Promise<void> {
+    const sinceLast = Date.now() - (lastTaps.get(device) ?? 0);
+    if (sinceLast >= 0 && sinceLast < DOUBLE_TAP_MS) return;
+    lastTaps.set(device, Date.now());
+    await markDone([item]);
+  }
+
+  async function sayWhen(): Promise<void> {
+    const days = await choose({
+      title: `${task.title}: when was it last done?`,
+      options: DAYS_AGO,
+    });
+    if (days === undefined) return;
+    if (days === 0) return markDone([item]);
+    if (days < 0)
+      return navigation.navigate('EditTask', {
+        assetId: task.assetId,
+        taskId: task.id,
+      });
+    await device.update('lifecycleTask', task.id, {
+      lastDoneAt: addDays(today, -days),
+    });
+  }
+
+  const [label, name, act] =
+    state === 'noRecord'
+      ? (['When?', 'Say when it was done', sayWhen] as const)
+      : (['Done', 'Mark done', done] as const);
   return (
     <Row
       title={task.title}
       subtitle={when}
       accessibilityLabel={`${task.title}, ${when}, ${note}`}
-      tone={due < today ? 'danger' : undefined}
+      tone={isOverdue(item, today) ? 'danger' : undefined}
       badge={
-        task.lastDoneAt === today
+        lastDone === today
           ? { label: 'Done today', tone: 'success', icon: 'check' }
           : undefined
       }
@@ -48,9 +106,13 @@ export default function DueTaskRow({
           <Button
             small
             variant="secondary"
-            label="Done"
-            accessibilityLabel={`Mark done: ${task.title}`}
-            onPress={() => markDone(item)}
+            label={label}
+            accessibilityLabel={`${name}: ${task.title}`}
+            onPress={() =>
+              act().catch((error: Error) =>
+                toast(error.message, { tone: 'danger' }),
+              )
+            }
           />
         ) : undefined
       }

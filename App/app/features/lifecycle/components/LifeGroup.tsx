@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { ageOf, formatAge } from '@home-equipment/data/rules/age';
-import {
-  type TypicalLife,
-  typicalLife,
-} from '@home-equipment/equipment-catalog';
+import { formatLife, lifeStage } from '@home-equipment/data/rules/life';
+import { typicalLife } from '@home-equipment/equipment-catalog';
 
 import AppText from '@app/components/AppText';
 import CustomRow from '@app/components/CustomRow';
@@ -14,35 +12,13 @@ import Group from '@app/components/Group';
 import ProgressBar from '@app/components/ProgressBar';
 import Row from '@app/components/Row';
 import { useToday } from '@app/data';
-import type { Tone } from '@app/theme';
 
-function stageOf(
-  years: number,
-  { minYears, maxYears }: TypicalLife,
-): { tone: Tone; text: string } {
-  if (years >= maxYears)
-    return {
-      tone: 'danger',
-      text: 'Past its typical life. Plan for a replacement.',
-    };
-  if (years >= minYears)
-    return {
-      tone: 'warning',
-      text: 'At the age when such units are often replaced.',
-    };
-  return { tone: 'success', text: 'Within its typical life.' };
-}
-
-function formatLife({ minYears, maxYears }: TypicalLife): string {
-  return minYears === maxYears
-    ? `About ${maxYears} years`
-    : `${minYears} to ${maxYears} years`;
-}
+import { LIFE_STAGES } from '../wording';
 
 export default function LifeGroup({ asset }: { asset: Asset }): ReactElement {
   const age = ageOf(asset, useToday());
-  const life = typicalLife(asset.systemType);
-  const stage = age && life && stageOf(age.months / 12, life);
+  const life = typicalLife(asset.typeKey);
+  const stage = age && life && LIFE_STAGES[lifeStage(age, life)];
   return (
     <Group
       header="Life"

@@ -3,25 +3,31 @@ import type { ReactElement } from 'react';
 
 import { formatDate } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
-import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
-import { formatInterval } from '@home-equipment/data/rules/due';
+import {
+  formatSchedule,
+  type TaskStanding,
+} from '@home-equipment/data/rules/due';
+import { upkeepOnOffer } from '@home-equipment/data/rules/starting-tasks';
+import { countOf } from '@home-equipment/data/words';
+import { maintenanceTasks } from '@home-equipment/equipment-catalog';
 
 import Group from '@app/components/Group';
-import { usePropertyAccess } from '@app/data';
+import { useDeviceQuery, usePropertyAccess } from '@app/data';
+import { dotted } from '@app/utils/dotted';
 
-import { useDueTasks } from '../hooks/useDueTasks';
+import { DUE_TOPICS, readStandings } from '../standings';
 
 import DueTaskRow from './DueTaskRow';
 import LifeGroup from './LifeGroup';
-import SuggestedTasks from './SuggestedTasks';
+import TaskOffer from './TaskOffer';
 
 const BASIS = { oem: " (maker's interval)", typical: ' (typical)', user: '' };
 
-function noteOf({ intervalDays, source, lastDoneAt }: LifecycleTask): string {
-  const last = lastDoneAt
-    ? `Last done ${formatDate(lastDoneAt)}`
-    : 'When was it last done?';
-  return `${formatInterval(intervalDays)}${BASIS[source]} · ${last}`;
+function noteOf({ task, lastDone }: TaskStanding): string {
+  return dotted(
+    formatSchedule(task) + BASIS[task.source],
+    lastDone && `Last done ${formatDate(lastDone)}`,
+  );
 }
 
 export default function LifecycleTab({
@@ -31,14 +37,40 @@ export default function LifecycleTab({
 }): ReactElement {
   const navigation = useNavigation();
   const access = usePropertyAccess(asset.propertyId);
-  const { data: items, isPending } = useDueTasks(asset.id);
+  const { data: items = [], isPending } = useDeviceQuery(
+    ['standings', asset.id],
+    DUE_TOPICS,
+    ({ sql }) => readStandings(sql, [asset.id]),
+  );
   const canEdit = access?.can('create', 'lifecycleTask');
   const edit = (taskId?: string): void =>
     navigation.navigate('EditTask', { assetId: asset.id, taskId });
-  const hasGuess = items?.some(({ task }) => !task.lastDoneAt);
+  const offered = upkeepOnOffer(
+    asset,
+    items.map(({ task }) => task),
+    maintenanceTasks,
+  );
+  const rowsOf = (wanted: TaskStanding['state']): ReactElement[] =>
+    items
+      .filter(({ state }) => state === wanted)
+      .map(item => (
+        <DueTaskRow
+          key={item.task.id}
+          item={item}
+          note={noteOf(item)}
+          onPress={() => edit(item.task.id)}
+        />
+      ));
   return (
     <>
-      {items?.length === 0 && <SuggestedTasks asset={asset} />}
+      {canEdit && !isPending && offered.length > 0 && (
+        <TaskOffer
+          title={`${countOf(offered.length, 'recommended task')} for this equipment`}
+          message={offered.map(one => one.title).join('\n')}
+          assetIds={[asset.id]}
+          isInPlan={Boolean(access?.has('automaticTasks'))}
+        />
+      )}
       <Group
         header="Tasks"
         action={
@@ -47,19 +79,14 @@ export default function LifecycleTab({
         loading={isPending}
         empty="No tasks yet. Add one to be reminded of regular upkeep."
         footer={
-          hasGuess && canEdit
-            ? 'Open a task to say when it was last done. Until then, its due date is an estimate.'
+          items.length
+            ? 'Open a task to see how it is done, or to change it.'
             : undefined
         }
       >
-        {items?.map(item => (
-          <DueTaskRow
-            key={item.task.id}
-            item={item}
-            note={noteOf(item.task)}
-            onPress={canEdit ? () => edit(item.task.id) : undefined}
-          />
-        ))}
+        {rowsOf('tracked')}
+        {rowsOf('noRecord')}
+        {rowsOf('stopped')}
       </Group>
       <LifeGroup asset={asset} />
     </>

@@ -13,7 +13,7 @@ import {
   remindersByDay,
 } from '@home-equipment/data/rules/reminders';
 
-import { listDueDays, useDeviceQuery, useRecords, useToday } from '@app/data';
+import { useDeviceQuery, useRecords, useToday } from '@app/data';
 import {
   onNotificationPress,
   replaceScheduled,
@@ -21,8 +21,9 @@ import {
 import type { ScheduledNotification } from '@app/modules/notifications.types';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { DUE_TOPICS } from '../hooks/useDueTasks';
+import { listDueDays } from '../dueLists';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { DUE_TOPICS } from '../standings';
 
 /** Enough to fill the 64 notifications that a phone keeps, with a fortnight's lead. */
 const DUE_DAYS = 80;
@@ -34,12 +35,15 @@ function taskNotifications(
   dueDays: DueDay[],
   today: CalendarDate,
 ): ScheduledNotification[] {
-  return remindersByDay(dueDays, today).map(({ day, title, body }) => ({
-    id: `tasks-${day}`,
-    title,
-    body,
-    at: morningOf(day),
-  }));
+  return remindersByDay(dueDays, today).map(
+    ({ day, title, body, assetId }) => ({
+      id: `tasks-${day}`,
+      title,
+      body,
+      at: morningOf(day),
+      ...(assetId && { data: { assetId, tab: 'lifecycle' } }),
+    }),
+  );
 }
 
 /** A warning that is not dismissed comes up the morning after it was found, and again after a week. */
@@ -71,8 +75,8 @@ export default function ReminderScheduler(): null {
   const { data: dueDays } = useDeviceQuery(
     ['dueDays', today],
     DUE_TOPICS,
-    ({ sql }) =>
-      listDueDays(sql, {
+    device =>
+      listDueDays(device, {
         after: today,
         days: DUE_DAYS,
         tasksPerDay: MOST_REMINDER_LINES,
@@ -93,8 +97,12 @@ export default function ReminderScheduler(): null {
 
   useEffect(
     () =>
-      onNotificationPress(({ assetId }) => {
-        if (assetId) navigation.navigate('Asset', { assetId });
+      onNotificationPress(({ assetId, tab }) => {
+        if (assetId)
+          navigation.navigate('Asset', {
+            assetId,
+            tab: tab ? 'lifecycle' : undefined,
+          });
         else
           navigation.dispatch(
             CommonActions.navigate(

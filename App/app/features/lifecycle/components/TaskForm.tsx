@@ -1,82 +1,119 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { xor } from 'es-toolkit';
 
 import { formatDate } from '@home-equipment/data/dates';
 import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
+import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
+import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
+import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 import {
-  type LifecycleTask,
-  lifecycleTask,
-} from '@home-equipment/data/entities/lifecycle-task';
-import { dueAt } from '@home-equipment/data/rules/due';
-import { lastDoneOn } from '@home-equipment/data/rules/reminders';
+  isOverdue,
+  MONTH_NAMES,
+  taskStandings,
+} from '@home-equipment/data/rules/due';
+import { upkeepOfTask } from '@home-equipment/data/rules/starting-tasks';
+import { titleMeansReplacing } from '@home-equipment/data/rules/task-parts';
+import { maintenanceTasks } from '@home-equipment/equipment-catalog';
 
+import AppText from '@app/components/AppText';
+import ChoiceField from '@app/components/ChoiceField';
+import CustomRow from '@app/components/CustomRow';
 import DateField from '@app/components/DateField';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import NumberField from '@app/components/NumberField';
 import Row from '@app/components/Row';
+import SwitchField from '@app/components/SwitchField';
 import TextField from '@app/components/TextField';
 import { useDevice, usePropertyAccess, useToday } from '@app/data';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
 
-const taskForm = lifecycleTask.input.pick({
-  title: true,
-  intervalDays: true,
-  lastDoneAt: true,
-});
+import {
+  draftOf,
+  fieldsOf,
+  partNamedBy,
+  REPEATS,
+  taskSchemaOn,
+} from '../taskDraft';
 
 interface Props {
   asset: Asset;
   task: LifecycleTask | null;
+  parts: BlueprintPart[];
+  entries: ServiceEntry[];
 }
 
-export default function TaskForm({ asset, task }: Props): ReactElement {
+export default function TaskForm({
+  asset,
+  task,
+  parts,
+  entries,
+}: Props): ReactElement {
   const device = useDevice();
   const access = usePropertyAccess(asset.propertyId);
   const today = useToday();
   const confirm = useConfirm();
   const leave = useLeave();
-
-  const { control, handleSubmit, formState } = useForm({
-    // A browser lets a date be typed past the field's limit.
-    resolver: zodResolver(
-      taskForm.refine(({ lastDoneAt }) => !lastDoneAt || lastDoneAt <= today, {
-        path: ['lastDoneAt'],
-        error: 'Enter today or an earlier day',
-      }),
-    ),
-    defaultValues: {
-      title: task?.title ?? '',
-      intervalDays: task?.intervalDays,
-      lastDoneAt: task?.lastDoneAt ?? null,
-    },
+  const schema = taskSchemaOn(today);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: draftOf(task),
   });
-  const timing = taskForm
-    .omit({ title: true })
-    .safeParse(useWatch({ control })).data;
-  const due = timing && dueAt({ createdAt: today, ...task, ...timing }, asset);
+  const { control, setValue, getValues } = form;
+  const values = useWatch({ control });
+  const { title = '', repeats, months = [], partId } = values;
 
-  const save = handleSubmit(async values => {
-    if (task) {
-      const changes = changedFields('lifecycleTask', task, {
-        ...values,
-        ...lastDoneOn(task, values.lastDoneAt),
-      });
-      // A changed interval is no longer the maker's or the trade's.
-      if ('intervalDays' in changes) changes.source = 'user';
-      await device.update('lifecycleTask', task.id, changes);
-    } else {
+  // A new task's title suggests its part, until the user picks another.
+  const suggested = useRef<string | null>(null);
+  useEffect(() => {
+    if (task || getValues('partId') !== suggested.current) return;
+    suggested.current = partNamedBy(title, parts)?.id ?? null;
+    setValue('partId', suggested.current);
+    setValue('replacesPart', titleMeansReplacing(title));
+  }, [task, title, parts, getValues, setValue]);
+
+  const place = { propertyId: asset.propertyId, assetId: asset.id };
+  const valid = schema.safeParse({ ...values, title: '-' }).data;
+  const edited = valid && {
+    ...place,
+    trackedFrom: today,
+    ...task,
+    ...fieldsOf(valid, parts, task),
+  };
+  const [standing] = taskStandings({
+    assets: [asset],
+    tasks: edited ? [edited as LifecycleTask] : [],
+    entries,
+    parts,
+  });
+  const upkeep = task && upkeepOfTask(task, asset, maintenanceTasks);
+  const disabled = !access?.can(
+    task ? 'update' : 'create',
+    'lifecycleTask',
+    task ?? undefined,
+  );
+  const field = { control, disabled };
+
+  const save = form.handleSubmit(async submitted => {
+    const fields = fieldsOf(submitted, parts, task);
+    if (task)
+      await device.update(
+        'lifecycleTask',
+        task.id,
+        changedFields('lifecycleTask', task, fields),
+      );
+    else
       await device.create('lifecycleTask', {
-        ...values,
-        propertyId: asset.propertyId,
-        assetId: asset.id,
+        ...fields,
+        ...place,
+        trackedFrom: today,
       });
-    }
     leave();
   });
 
@@ -88,45 +125,126 @@ export default function TaskForm({ asset, task }: Props): ReactElement {
       destructive: true,
     };
     if (!task || !(await confirm(question))) return;
-    await device.delete('lifecycleTask', task.id);
+    const declinedTasks = [
+      ...asset.declinedTasks,
+      ...(upkeep ? [upkeep.key] : []),
+    ];
+    await device.write([
+      { action: 'delete', type: 'lifecycleTask', id: task.id },
+      {
+        action: 'update',
+        type: 'asset',
+        id: asset.id,
+        fields: upkeep ? { declinedTasks } : {},
+      },
+    ]);
     leave();
   });
 
   return (
     <FormModal
       title={task ? 'Edit task' : 'New task'}
-      dirty={formState.isDirty}
-      onSave={save}
+      dirty={form.formState.isDirty}
+      onSave={disabled ? undefined : save}
       error={remove.error}
     >
+      {upkeep && (
+        <Group header="How to do it" footer={`Source: ${upkeep.source.title}`}>
+          <CustomRow>
+            <AppText variant="subhead">{upkeep.howTo}</AppText>
+          </CustomRow>
+        </Group>
+      )}
       <Group>
         <TextField
-          control={control}
+          {...field}
           name="title"
           label="Task"
           placeholder="Replace the air filter"
         />
-        <NumberField
-          control={control}
-          name="intervalDays"
-          label="Repeat every"
-          unit="days"
+        <ChoiceField
+          {...field}
+          name="repeats"
+          label="Repeats"
+          options={REPEATS}
         />
+        {repeats === 'interval' && (
+          <NumberField
+            {...field}
+            name="intervalDays"
+            label="Repeat every"
+            unit="days"
+          />
+        )}
+        {repeats === 'once' && (
+          <DateField {...field} name="onceOn" label="Due on" required />
+        )}
         <DateField
-          control={control}
+          {...field}
           name="lastDoneAt"
           label="Last done"
           max={today}
-          hint="When was it last done? A rough date will do."
+          hint="For work that is not in the log. A rough date will do."
         />
       </Group>
-      {due && (
+      {repeats === 'months' && (
+        <Group header="Months">
+          {MONTH_NAMES.map((name, index) => (
+            <Row
+              key={name}
+              title={name}
+              multiple
+              checked={months.includes(index + 1)}
+              disabled={disabled}
+              onPress={() =>
+                setValue('months', xor(months, [index + 1]), {
+                  shouldDirty: true,
+                })
+              }
+            />
+          ))}
+        </Group>
+      )}
+      {parts.length > 0 && (
         <Group>
-          <Row
-            title="Next due"
-            detail={formatDate(due)}
-            tone={due < today ? 'danger' : undefined}
+          <ChoiceField
+            {...field}
+            name="partId"
+            label="Part"
+            noneLabel="None"
+            options={parts
+              .filter(part => !part.dismissed || part.id === partId)
+              .map(part => ({ value: part.id, label: part.description }))}
           />
+          {!!partId && (
+            <SwitchField
+              {...field}
+              name="replacesPart"
+              label="Replaces this part"
+              hint="The part then goes on the shopping list."
+            />
+          )}
+        </Group>
+      )}
+      {standing && (
+        <Group>
+          {standing.lastDone && standing.lastDone !== values.lastDoneAt && (
+            <Row
+              title="Last in the log"
+              detail={formatDate(standing.lastDone)}
+            />
+          )}
+          {standing.state !== 'stopped' && (
+            <Row
+              title={
+                standing.state === 'noRecord'
+                  ? 'No record; first due'
+                  : 'Next due'
+              }
+              detail={formatDate(standing.due)}
+              tone={isOverdue(standing, today) ? 'danger' : undefined}
+            />
+          )}
         </Group>
       )}
       {task && access?.can('delete', 'lifecycleTask', task) && (

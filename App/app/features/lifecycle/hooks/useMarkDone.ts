@@ -1,68 +1,41 @@
-import { addDays, formatDate, today } from '@home-equipment/data/dates';
 import {
-  doneEntryId,
-  type DueTask,
-  lastDoneOn,
-} from '@home-equipment/data/rules/reminders';
+  type CalendarDate,
+  formatDate,
+  today,
+} from '@home-equipment/data/dates';
+import { dueAfter, type TaskStanding } from '@home-equipment/data/rules/due';
 
-import { type Device, useDevice } from '@app/data';
+import { useDevice } from '@app/data';
 import useToast from '@app/hooks/useToast';
 
-async function partsUsed(device: Device, { task }: DueTask): Promise<string[]> {
-  if (task.partId) return [task.partId];
-  if (!task.partSlot) return [];
-  const parts = await device.list('part', {
-    where: { assetId: task.assetId, slot: task.partSlot },
-  });
-  return parts.filter(part => !part.dismissed).map(part => part.id);
+import { logDone } from '../writes';
+
+function wordsFor(items: TaskStanding[], date: CalendarDate): string {
+  const [{ task }] = items as [TaskStanding];
+  if (items.length > 1) return `${items.length} tasks logged as done.`;
+  const next = task.onceOn
+    ? ''
+    : ` Next due ${formatDate(dueAfter(task, date))}.`;
+  return `Logged: ${task.title}.${next}`;
 }
 
-/** Logs the work, and counts the next interval from today. */
-export function useMarkDone(): (item: DueTask) => Promise<void> {
+/** Logs the work, by default as today's, and offers one Undo for all of it. */
+export function useMarkDone(): (
+  items: TaskStanding[],
+  date?: CalendarDate,
+) => Promise<void> {
   const device = useDevice();
   const toast = useToast();
-  const report = (error: Error): void =>
-    toast(error.message, { tone: 'danger' });
 
-  return async item => {
-    const { id, propertyId, assetId, title, intervalDays, lastDoneAt } =
-      item.task;
-    const date = today(device.now());
-    const entryId = doneEntryId(item);
-    const undo = (): Promise<unknown> =>
+  return async (items, date = today(device.now())) => {
+    const takeBack = await logDone(device, items, date);
+    const undo = (): Promise<void> =>
       device
-        .write([
-          { action: 'delete', type: 'serviceEntry', id: entryId },
-          {
-            action: 'update',
-            type: 'lifecycleTask',
-            id,
-            fields: lastDoneOn({ ...item.task, lastDoneAt: date }, lastDoneAt),
-          },
-        ])
-        .catch(report);
-    try {
-      const partIds = await partsUsed(device, item);
-      await device.write([
-        {
-          action: 'create',
-          type: 'serviceEntry',
-          id: entryId,
-          fields: { propertyId, assetId, date, description: title, partIds },
-        },
-        {
-          action: 'update',
-          type: 'lifecycleTask',
-          id,
-          fields: { lastDoneAt: date },
-        },
-      ]);
-      toast(`Logged. Next due ${formatDate(addDays(date, intervalDays))}.`, {
-        tone: 'success',
-        action: { label: 'Undo', onPress: undo },
-      });
-    } catch (error) {
-      report(error as Error);
-    }
+        .write(takeBack)
+        .catch((error: Error) => toast(error.message, { tone: 'danger' }));
+    toast(wordsFor(items, date), {
+      tone: 'success',
+      action: { label: 'Undo', onPress: undo },
+    });
   };
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
+
 import FormLoader from '@app/components/FormLoader';
 import { useDevice } from '@app/data';
 import type { ScreenProps } from '@app/routes';
@@ -17,7 +19,12 @@ export default function EditTaskScreen({
       load={async () => {
         const asset = await device.get('asset', assetId);
         const task = taskId ? await device.get('lifecycleTask', taskId) : null;
-        return asset && (task || !taskId) ? { asset, task } : null;
+        if (!asset || (taskId && !task)) return null;
+        const where = { assetId };
+        const stored = await device.list('part', { where });
+        const parts = blueprintOf(asset, stored, { withDismissed: true });
+        const entries = await device.list('serviceEntry', { where });
+        return { asset, task, parts, entries };
       }}
     >
       {loaded => <TaskForm {...loaded} />}

@@ -29,11 +29,7 @@ import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
 
 import useReceiptReader from '../hooks/useReceiptReader';
-import {
-  type ReceiptValues,
-  writesToDelete,
-  writesToSave,
-} from '../receiptWrites';
+import { type ReceiptValues, writesToSave } from '../receiptWrites';
 
 import ReadFields from './ReadFields';
 import ReceiptFile from './ReceiptFile';
@@ -129,7 +125,7 @@ export default function ReceiptEditor({
       destructive: true,
     });
     if (!isSure || !saved) return;
-    await device.write(writesToDelete(saved));
+    await device.delete('receipt', saved.id);
     leave();
   });
 

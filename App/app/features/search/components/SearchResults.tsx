@@ -8,12 +8,13 @@ import { formatCents } from '@home-equipment/data/money';
 import Banner from '@app/components/Banner';
 import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
-import { useRecords, useSearch } from '@app/data';
+import { useRecords } from '@app/data';
 import { DOCUMENT_LOOKS, documentTitle } from '@app/features/documents';
 import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 import usePageMatches from '../hooks/usePageMatches';
+import useSearch from '../hooks/useSearch';
 
 import ResultGroup from './ResultGroup';
 import Snippet from './Snippet';

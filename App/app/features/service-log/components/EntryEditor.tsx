@@ -26,6 +26,7 @@ import { type EntryDraft, entryForm, writesToSave } from '../entryDraft';
 import EntryParts from './EntryParts';
 import EntryPhotos from './EntryPhotos';
 import EntryReceipts from './EntryReceipts';
+import EntryTasks from './EntryTasks';
 
 export default function EntryEditor({
   draft,
@@ -56,10 +57,14 @@ export default function EntryEditor({
   const { control } = form;
   const {
     partIds = [],
+    taskIds = [],
     photoIds = [],
     receiptIds = [],
   } = useWatch({ control });
-  const toggle = (name: 'partIds' | 'photoIds' | 'receiptIds', id: string) =>
+  const toggle = (
+    name: 'partIds' | 'taskIds' | 'photoIds' | 'receiptIds',
+    id: string,
+  ) =>
     form.setValue(name, xor(form.getValues(name) ?? [], [id]), {
       shouldDirty: true,
     });
@@ -131,7 +136,7 @@ export default function EntryEditor({
           control={control}
           name="partnerId"
           label="Done by"
-          noneLabel="Ourselves"
+          noneLabel={saved?.formerPartnerName ?? 'Ourselves'}
           options={partners.map(one => ({ value: one.id, label: one.name }))}
           disabled={disabled}
         />
@@ -154,6 +159,12 @@ export default function EntryEditor({
         partIds={partIds}
         disabled={disabled}
         onToggle={id => toggle('partIds', id)}
+      />
+      <EntryTasks
+        tasks={blueprint?.standings ?? []}
+        taskIds={taskIds}
+        disabled={disabled}
+        onToggle={id => toggle('taskIds', id)}
       />
       {saved && access?.can('delete', 'serviceEntry', saved) && (
         <Group>

@@ -57,7 +57,10 @@ export default function Timeline({
       <Row
         key={entry.id}
         title={entry.description}
-        subtitle={dotted(formatDate(entry.date), partner?.name)}
+        subtitle={dotted(
+          formatDate(entry.date),
+          partner?.name ?? entry.formerPartnerName,
+        )}
         detail={cost === null ? undefined : formatCents(cost)}
         lines={3}
         onPress={() =>

@@ -9,7 +9,7 @@ import {
 import type { Property } from '@home-equipment/data/entities/property';
 import type { Recall } from '@home-equipment/data/entities/recall';
 import { type Age, ageOf } from '@home-equipment/data/rules/age';
-import { dueAt } from '@home-equipment/data/rules/due';
+import { isOverdue, taskStandings } from '@home-equipment/data/rules/due';
 
 import type { Services } from '../../services';
 import { lastRecallCheck } from '../recalls/status';
@@ -51,8 +51,15 @@ export async function loadDossier(
 ): Promise<Dossier> {
   const date = todayIn(owner.timeZone, now());
   const checkedAt = await lastRecallCheck(db);
-  const assetsOf = groupBy(await list('asset'), one => one.propertyId);
-  const tasksOf = groupBy(await list('lifecycleTask'), one => one.assetId);
+  const assets = await list('asset');
+  const assetsOf = groupBy(assets, one => one.propertyId);
+  const standings = taskStandings({
+    assets,
+    tasks: await list('lifecycleTask'),
+    entries: await list('serviceEntry'),
+    parts: await list('part'),
+  });
+  const tasksOf = groupBy(standings, one => one.asset.id);
   // Dismissing a warning hides its banner. The insurer is still told.
   const recallsOf = groupBy(await list('recall'), one => one.assetId);
 
@@ -67,9 +74,8 @@ export async function loadDossier(
       Boolean(checkedAt),
     ),
     overdue: (tasksOf[asset.id] ?? [])
-      .map(task => ({ title: task.title, due: dueAt(task, asset) }))
-      .filter(({ due }) => due < date)
-      .sort((a, b) => a.due.localeCompare(b.due)),
+      .filter(standing => isOverdue(standing, date))
+      .map(({ task, due }) => ({ title: task.title, due })),
   });
   const { compare } = new Intl.Collator('en', { numeric: true });
   return {

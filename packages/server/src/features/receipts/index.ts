@@ -13,12 +13,8 @@ import type { Services } from '../../services';
 import { loadBlueprints } from '../blueprint/blueprints';
 import { runScan } from '../scans/run-scan';
 
-import { removeImagesOfDeletedReceipts } from './images';
-
 export function addReceipts(api: Api, services: Services): void {
   const { db, reader, now } = services;
-
-  services.writeHooks.push(removeImagesOfDeletedReceipts);
 
   api.route(scanReceipt, async ({ userId, reply, body: { documentId } }) => {
     const { reading } = await runScan(services, {

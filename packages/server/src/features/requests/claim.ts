@@ -104,6 +104,7 @@ export async function claim(
     id,
     propertyId: asset.propertyId,
     partnerId: partner.id,
+    formerPartnerName: null,
     status: 'draft',
     failure: null,
     createdAt: earlier?.createdAt ?? now.toISOString(),

@@ -1,5 +1,6 @@
 import { type CalendarDate, formatDate } from '@home-equipment/data/dates';
 import type { User } from '@home-equipment/data/entities/account';
+import { displayName } from '@home-equipment/data/entities/account';
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { Partner } from '@home-equipment/data/entities/partner';
 import type { Property } from '@home-equipment/data/entities/property';
@@ -11,7 +12,6 @@ import {
 import { ageOf, formatAge } from '@home-equipment/data/rules/age';
 
 import type { Mail } from '../../mail';
-import { displayName } from '../../records/users';
 
 export interface Letter {
   request: ServiceRequest;

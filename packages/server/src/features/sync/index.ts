@@ -1,6 +1,7 @@
 import { lt } from 'drizzle-orm';
 
-import { sync } from '@home-equipment/data/api/sync';
+import { PROTOCOL, sync } from '@home-equipment/data/api/sync';
+import { Refusal } from '@home-equipment/data/refusal';
 
 import { appliedEdits } from '../../database/tables';
 import type { Api } from '../../http/api';
@@ -22,7 +23,14 @@ export async function addSync(api: Api, services: Services): Promise<void> {
 
   api.route(
     sync,
-    async ({ userId, body: { cursor, edits } }) => {
+    async ({ userId, body: { protocol, cursor, edits } }) => {
+      if (protocol < PROTOCOL.oldestApp) {
+        throw new Refusal(
+          426,
+          'update_app',
+          'This app is too old for its server. Update the app. Your changes stay on this device until then.',
+        );
+      }
       const { epoch } = installation;
       const restarted = cursor !== null && cursor.epoch !== epoch;
       const refused =
@@ -39,6 +47,7 @@ export async function addSync(api: Api, services: Services): Promise<void> {
         lastChanges,
       );
       return {
+        protocol: PROTOCOL.current,
         restarted,
         refused,
         changes,

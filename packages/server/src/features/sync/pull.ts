@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Change, Cursor } from '@home-equipment/data/api/sync';
+import { canTurnPrivate } from '@home-equipment/data/rules/permissions';
 
 import type { Database } from '../../database/open';
 import {
@@ -102,8 +103,8 @@ export async function pullChanges(
     room -= rows.length;
     for (const row of rows) {
       const readable = isReadable(access, row);
-      // A document that becomes someone's receipt must leave employees' devices.
-      if (readable || !row.record || (row.type === 'document' && from > 0)) {
+      // What has become private must leave the devices that hold it.
+      if (readable || !row.record || (canTurnPrivate(row.type) && from > 0)) {
         changes.push({
           feed: feed.name,
           type: row.type,

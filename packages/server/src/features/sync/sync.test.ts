@@ -177,7 +177,8 @@ test("a rental's receipts outlive their asset; a residence's do not", async () =
       ...place,
       description: 'Repair',
     });
-    const image = await user.create('document', { ...place, kind: 'receipt' });
+    const { date: _, ...on } = place;
+    const image = await user.create('document', { ...on, kind: 'receipt' });
     await user.create('receipt', {
       ...place,
       vendor: 'Shop',

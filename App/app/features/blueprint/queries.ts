@@ -13,11 +13,14 @@ import {
 } from '@home-equipment/equipment-catalog';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
-import type { Sql, SqlValue } from '../../db/connection';
-
-import { IN_LIST, selectJson } from './lists';
-import { conditionOf, listRecords } from './queries';
-import { searchTextOf } from './searchText';
+import {
+  conditionOf,
+  IN_LIST,
+  listRecords,
+  searchTextOf,
+  selectJson,
+} from '@app/data';
+import type { Sql, SqlValue } from '@app/db/connection';
 
 export type FoundPart = PartFields & { id: string };
 
@@ -29,7 +32,7 @@ interface Place {
 type Model = Pick<Asset, 'brand' | 'model'>;
 
 /** Units with the same brand, model and type. */
-interface Kind extends Model, Pick<Asset, 'systemType'> {
+interface Kind extends Model, Pick<Asset, 'typeKey'> {
   /** Its `modelName`, once something has needed it. */
   name?: string;
   /** The parts of a unit that has none stored, once a search has needed them. */
@@ -45,7 +48,7 @@ const FITS_NOTE = 'blueprint:fits:';
 
 /** By their text in the `asset_kind` column. */
 const kinds = new Map<string, Kind>();
-const slotsByType = new Map<string, Slot[]>();
+const slotsByType = new Map<string | null, Slot[]>();
 
 /** The same for every spelling of a model. Empty where the brand or model is unknown. */
 export function modelName({ brand, model }: Model): string {
@@ -61,12 +64,12 @@ export function fitsNote(model: Model): `${string}:${string}` {
 function kindOf(text: string): Kind {
   let kind = kinds.get(text);
   if (!kind) {
-    const [brand, model, systemType] = JSON.parse(text) as [
+    const [brand, model, typeKey] = JSON.parse(text) as [
       string,
       string,
-      string,
+      string | null,
     ];
-    kind = { brand, model, systemType };
+    kind = { brand, model, typeKey };
     kinds.set(text, kind);
   }
   return kind;
@@ -126,11 +129,11 @@ function computeSlots(kind: Kind, loadedFits?: ListedFit[]): Slot[] {
 }
 
 function builtInSlots(kind: Kind): Slot[] {
-  const { brand, model, systemType } = kind;
-  if (findFits({ brand, model, type: systemType }).length)
+  const { brand, model, typeKey } = kind;
+  if (findFits({ brand, model, type: typeKey }).length)
     return computeSlots(kind);
-  const slots = slotsByType.get(systemType) ?? computeSlots(kind);
-  slotsByType.set(systemType, slots);
+  const slots = slotsByType.get(typeKey) ?? computeSlots(kind);
+  slotsByType.set(typeKey, slots);
   return slots;
 }
 

@@ -1,11 +1,14 @@
 import type { RecordOf } from '@home-equipment/data/records';
 
-import type { Sql } from '../../db/connection';
-
-import { type FoundPart, searchBlueprints } from './blueprints';
-import { selectJson } from './lists';
-import { conditionOf } from './queries';
-import { SEARCHED, type SearchedType, wordsOf } from './searchText';
+import {
+  conditionOf,
+  SEARCHED,
+  type SearchedType,
+  selectJson,
+  wordsOf,
+} from '@app/data';
+import type { Sql } from '@app/db/connection';
+import { type FoundPart, searchBlueprints } from '@app/features/blueprint';
 
 /** Parts include those that a blueprint shows, but that have no record yet. */
 export type SearchResults = {

@@ -3,16 +3,16 @@ import fc from 'fast-check';
 import { addDays } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import { slotPartId } from '@home-equipment/data/rules/blueprint';
-import { dueTasks } from '@home-equipment/data/rules/reminders';
+import { taskStandings } from '@home-equipment/data/rules/due';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
-import { FakeServer } from '../../../test/data/fakeServer';
-import { openTestDevice } from '../../../test/data/openTestDevice';
+import { listRecords } from '@app/data';
+import { fitsNote, listTwinIds } from '@app/features/blueprint/queries';
+import { listDueDays, listDueTasks } from '@app/features/lifecycle/dueLists';
+import { searchRecords } from '@app/features/search/searchRecords';
 
-import { fitsNote, listTwinIds } from './blueprints';
-import { listDueDays, listDueTasks } from './dueTasks';
-import { listRecords } from './queries';
-import { searchRecords } from './search';
+import { FakeServer } from './fakeServer';
+import { openTestDevice } from './openTestDevice';
 
 const DISHWASHER = {
   brand: 'Smeg',
@@ -172,25 +172,34 @@ test('the order and counts of due tasks follow the due date rule', async () => {
     });
   }
   await device.syncNow();
-  const all = dueTasks(server.all('lifecycleTask'), server.all('asset'));
+  const all = taskStandings({
+    assets: server.all('asset'),
+    tasks: server.all('lifecycleTask'),
+    entries: [],
+    parts: [],
+  });
   const middle = all[60].due;
 
-  expect(await listDueTasks(device.sql, {})).toEqual(all);
-  expect(await listDueTasks(device.sql, { limit: 70 })).toEqual(
-    all.slice(0, 70),
-  );
-  expect(await listDueTasks(device.sql, { until: middle })).toEqual(
+  expect(await listDueTasks(device, {})).toEqual(all);
+  expect(await listDueTasks(device, { limit: 70 })).toEqual(all.slice(0, 70));
+  expect(await listDueTasks(device, { until: middle })).toEqual(
     all.filter(({ due }) => due <= middle),
   );
   const dates = [...new Set(all.map(({ due }) => due))].filter(
     due => due > middle,
   );
   expect(
-    await listDueDays(device.sql, { after: middle, days: 25, tasksPerDay: 2 }),
+    await listDueDays(device, { after: middle, days: 25, tasksPerDay: 2 }),
   ).toEqual(
     dates.slice(0, 25).map(due => {
       const items = all.filter(item => item.due === due);
-      return { due, count: items.length, items: items.slice(0, 2) };
+      return {
+        due,
+        count: items.length,
+        items: items
+          .slice(0, 2)
+          .map(({ task, asset }) => ({ title: task.title, asset, due })),
+      };
     }),
   );
 });

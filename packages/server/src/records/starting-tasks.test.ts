@@ -1,7 +1,7 @@
 import { addDays, todayIn } from '@home-equipment/data/dates';
-import { dueAt } from '@home-equipment/data/rules/due';
+import { taskStandings } from '@home-equipment/data/rules/due';
 
-import { startTestServer } from '../../../test/harness';
+import { startTestServer } from '../../test/harness';
 
 let server;
 beforeAll(async () => {
@@ -21,16 +21,48 @@ async function addFurnace(fields = {}, place = {}) {
   return { user, asset, tasks: await user.list('lifecycleTask') };
 }
 
-test('an old unit starts from today, and a new one from its install date', async () => {
-  const old = await addFurnace({ installDate: '2009-05-01' });
-  expect(old.tasks.find(isFilterTask)).toMatchObject({
-    source: 'typical',
-    lastDoneAt: null,
+test('tasks count from the install date, and an old unit has no record', async () => {
+  const standing = async installDate => {
+    const { asset, tasks } = await addFurnace({ installDate });
+    return taskStandings({
+      assets: [asset],
+      tasks: tasks.filter(isFilterTask),
+      entries: [],
+      parts: [],
+    })[0];
+  };
+  expect(await standing('2009')).toMatchObject({
+    state: 'noRecord',
+    due: '2009-04-01',
   });
-  expect(dueAt(old.tasks.find(isFilterTask), old.asset)).toBe(daysFromNow(90));
-  const fresh = await addFurnace({ installDate: daysFromNow(-30) });
-  expect(dueAt(fresh.tasks.find(isFilterTask), fresh.asset)).toBe(
-    daysFromNow(60),
+  expect(await standing(daysFromNow(-30))).toMatchObject({
+    state: 'tracked',
+    due: daysFromNow(60),
+  });
+  expect(await standing(null)).toMatchObject({
+    state: 'tracked',
+    due: daysFromNow(90),
+  });
+});
+
+test("a maker's interval lasts only while the brand and the task stay as they were", async () => {
+  const { user, asset, tasks } = await addFurnace({
+    brand: 'LG',
+    systemType: 'Refrigerator',
+  });
+  const { id } = tasks.find(
+    task => task.source === 'oem' && task.partSlot === 'water-filter',
+  );
+  const sourceAfter = async (type, recordId, fields) => {
+    await user.update(type, recordId, fields);
+    return (await user.get('lifecycleTask', id)).source;
+  };
+  expect(await sourceAfter('asset', asset.id, { brand: 'Acme' })).toBe(
+    'typical',
+  );
+  expect(await sourceAfter('asset', asset.id, { brand: 'LG' })).toBe('oem');
+  expect(await sourceAfter('lifecycleTask', id, { title: 'Wipe it' })).toBe(
+    'user',
   );
 });
 

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { addDays, type CalendarDate } from '@home-equipment/data/dates';
+import { assetTitle } from '@home-equipment/data/entities/asset';
+import { countOf } from '@home-equipment/data/words';
+
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
+import { type Device, useDeviceQuery, useToday } from '@app/data';
+import { dotted } from '@app/utils/dotted';
+
+import {
+  countDueTasks,
+  listDueTasks,
+  listWarrantyEnds,
+  SOON_DAYS,
+} from '../dueLists';
+import { listOutlooks, withAssets } from '../replacements';
+import { DUE_TOPICS } from '../standings';
+
+import WarrantyRow from './WarrantyRow';
+
+const MOST_NAMED = 2;
+
+async function readAttention(
+  device: Device,
+  propertyId: string,
+  today: CalendarDate,
+) {
+  const late = { propertyId, until: addDays(today, -1) };
+  const outlooks = await listOutlooks(device, propertyId, today);
+  const ageing = outlooks.filter(one => one.stage !== 'within');
+  const [overdueCount, [oldest], warranties, firstAgeing] = await Promise.all([
+    countDueTasks(device, late),
+    listDueTasks(device, { ...late, limit: 1 }),
+    listWarrantyEnds(device, today, {
+      propertyId,
+      until: addDays(today, SOON_DAYS),
+    }),
+    withAssets(device, ageing.slice(0, MOST_NAMED)),
+  ]);
+  return {
+    overdueCount,
+    oldest,
+    warranties,
+    ageingCount: ageing.length,
+    firstAgeing,
+  };
+}
+
+/** A few rows at most, and nothing while all is well. */
+export default function NeedsAttention({
+  propertyId,
+}: {
+  propertyId: string;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { data } = useDeviceQuery(
+    ['attention', propertyId, today],
+    DUE_TOPICS,
+    device => readAttention(device, propertyId, today),
+  );
+  if (!data) return null;
+  const { overdueCount, oldest, warranties, ageingCount, firstAgeing } = data;
+  const [warranty] = warranties;
+  const toReminders = (): void => navigation.navigate('Reminders');
+  return (
+    <Group header="Needs attention">
+      {oldest && (
+        <Row
+          icon="bell"
+          iconColor="red"
+          title={`${countOf(overdueCount, 'task')} overdue`}
+          subtitle={dotted(oldest.task.title, assetTitle(oldest.asset))}
+          lines={1}
+          onPress={toReminders}
+        />
+      )}
+      {warranty && warranties.length === 1 && <WarrantyRow {...warranty} />}
+      {warranties.length > 1 && (
+        <Row
+          icon="shield-check"
+          iconColor="orange"
+          title={`${warranties.length} warranties end within ${SOON_DAYS} days`}
+          onPress={toReminders}
+        />
+      )}
+      {ageingCount > 0 && (
+        <Row
+          icon="timer-sand"
+          iconColor="orange"
+          title={`${countOf(ageingCount, 'unit')} may need replacing`}
+          subtitle={firstAgeing.map(one => assetTitle(one.asset)).join(', ')}
+          lines={1}
+          onPress={() => navigation.navigate('Replacements', { propertyId })}
+        />
+      )}
+    </Group>
+  );
+}

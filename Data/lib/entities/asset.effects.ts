@@ -1,0 +1,77 @@
+import { isEqual, pick } from 'es-toolkit';
+
+import { hasFeature } from '../rules/plans';
+import { type StartingTask, startingTasks } from '../rules/starting-tasks';
+
+import type { Asset } from './asset';
+import type { Effects, WriteContext } from './effect-types';
+
+const DECIDES_UPKEEP = ['brand', 'model', 'typeKey', 'installDate'] as const;
+const TIMING = ['title', 'intervalDays', 'months', 'onceOn', 'source'] as const;
+
+function addTasks(
+  tasks: StartingTask[],
+  { createdAt }: Asset,
+  { store, owner, now }: WriteContext,
+): void {
+  if (!hasFeature(owner, 'automaticTasks', now)) return;
+  // The asset's own stamp, so that edits which a device queued for its copy of a task still win.
+  const made = { createdAt, updatedAt: createdAt, byUserId: null };
+  for (const task of tasks) store.put('lifecycleTask', { ...task, ...made });
+}
+
+/** A corrected unit's tasks follow the catalogue, as far as its owner has not made them their own. */
+async function reviseTasks(
+  after: Asset,
+  before: Asset,
+  context: WriteContext,
+): Promise<void> {
+  const { store, catalog, day } = context;
+  const { id, propertyId } = after;
+  const earlier = startingTasks(before, day, catalog.upkeepOf);
+  const current = startingTasks(after, day, catalog.upkeepOf);
+  const tasks = await store.find('lifecycleTask', 'assetId', [id], propertyId);
+  const entries = await store.find('serviceEntry', 'assetId', [id], propertyId);
+
+  for (const task of tasks) {
+    const was = earlier.find(one => one.id === task.id);
+    const is = current.find(one => one.id === task.id);
+    if (!was || task.source === 'user') continue;
+    const isUnused =
+      task.createdAt === task.updatedAt &&
+      !task.lastDoneAt &&
+      !entries.some(entry => entry.taskIds.includes(task.id));
+    if (!is && isUnused) store.drop({ type: 'lifecycleTask', record: task });
+    else if (task.intervalDays === was.intervalDays) {
+      const timing = is ? pick(is, TIMING) : { source: 'typical' as const };
+      if (task.source === was.source)
+        store.put('lifecycleTask', { ...task, ...timing });
+    }
+  }
+  const known = new Set([...earlier, ...tasks].map(task => task.id));
+  addTasks(
+    current.filter(task => !known.has(task.id)),
+    after,
+    context,
+  );
+}
+
+export const assetEffects: Effects<Asset> = {
+  upgrade: ({ typeKey, systemType = '' }, catalog) =>
+    typeKey === undefined ? { typeKey: catalog.typeKeyOf(systemType) } : {},
+
+  follow: ({ systemType }, before, { catalog }) =>
+    systemType === before?.systemType
+      ? {}
+      : { typeKey: catalog.typeKeyOf(systemType) },
+
+  async spread(after, before, context) {
+    const { day, catalog } = context;
+    if (!before)
+      addTasks(startingTasks(after, day, catalog.upkeepOf), after, context);
+    else if (
+      !isEqual(pick(after, DECIDES_UPKEEP), pick(before, DECIDES_UPKEEP))
+    )
+      await reviseTasks(after, before, context);
+  },
+};
