@@ -128,11 +128,12 @@ export class Downloads {
     documentId: string,
     variant: FileVariant,
   ): Promise<LocalFile | null> {
-    // A PDF that this device sent is the original. A photo is not: the server's copy has no GPS tags.
+    // A PDF that this device sent is the original, unless the server trimmed it. A photo is not: the server's copy has no GPS tags.
     const [row] = await this.context.database.sql<{ file: string }>(
       `SELECT file FROM downloads WHERE document_id = ?1 AND variant = ?2
        UNION ALL SELECT files -> 0 FROM uploads WHERE document_id = ?1 AND ?2 = 'original'
-         AND ${IS_SENT_WHOLE} AND files -> 0 ->> 'mime' = 'application/pdf'`,
+         AND ${IS_SENT_WHOLE} AND files -> 0 ->> 'mime' = 'application/pdf'
+         AND coalesce(files -> 0 ->> 'size', 0) IN (0, (SELECT data ->> 'size' FROM records WHERE id = ?1))`,
       [documentId, variant],
     );
     return this.locate(row && JSON.parse(row.file));

@@ -8,6 +8,8 @@ export interface KeptFile {
   key: string;
   name: string;
   mime: string;
+  /** As it was picked. */
+  size?: number;
 }
 
 export interface Upload {

@@ -63,12 +63,13 @@ export class Uploads {
     const { database, fileStore, folder, clock } = this.context;
     refuseOversized(picked);
     const documentId = newId();
-    const files = picked.map(({ name, mime, uri }, page) => ({
+    const files = picked.map(({ name, mime, size, uri }, page) => ({
       uri,
       kept: {
         key: `${folder}/${documentId}/${page}-${safeFileName(name)}`,
         name: safeFileName(name),
         mime,
+        size,
       },
     }));
     // The row comes first, so that a sweep finds the files of a copy that was cut short.
