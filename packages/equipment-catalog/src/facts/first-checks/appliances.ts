@@ -304,7 +304,7 @@ export const APPLIANCES_CHECKS: CheckTable[] = [
         symptoms: ['broken', 'noStart', 'noHeat', 'noise', 'noSpin'],
         steps:
           'Check the outlet and the breaker, shut the door firmly, and heat a cup of water for two minutes on full power. Never open its case: it holds a lethal charge even when unplugged.',
-        whenToCall: 'or replace it, if the water stays cold',
+        whenToCall: 'if the water stays cold, or replace it',
         source: MICROWAVES,
       },
     ],

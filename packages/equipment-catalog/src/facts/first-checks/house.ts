@@ -32,7 +32,7 @@ export const HOUSE_CHECKS: CheckTable[] = [
         steps:
           'A single chirp every minute or so most often means a low battery. Put in a new one, hold the test button, and vacuum the dust from its vents. If it still chirps, it may have reached the end of its life: check the date on its back, and replace it.',
         whenToCall:
-          'on 911, from outside, if it sounds a full alarm and not a chirp',
+          'at once if it sounds a full alarm and not a chirp: get out, and dial 911',
         slots: ['battery'],
         source: ALARMS,
       },

@@ -1,45 +1,47 @@
+import { eq, sql } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
+
 import { askAssistant } from '@home-equipment/data/api/assistant';
 import { todayIn } from '@home-equipment/data/dates';
 import type { ChatMessage } from '@home-equipment/data/entities/chat-message';
 import { derivedId, newId } from '@home-equipment/data/ids';
 import { readOnlyRefusal } from '@home-equipment/data/rules/permissions';
 import { aiRefusal } from '@home-equipment/data/rules/plans';
-import { safetySteps } from '@home-equipment/data/rules/safety';
 
+import type { Database } from '../../database/open';
 import { limitRate } from '../../database/rate-limit';
+import { records } from '../../database/tables';
 import type { Api } from '../../http/api';
-import { getPropertyAccess, loadAccess } from '../../records/access';
+import {
+  type Access,
+  getPropertyAccess,
+  listReadable,
+  loadAccess,
+} from '../../records/access';
+import { field } from '../../records/queries';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
 
-import { findAnswer, toQuestion } from './answer';
-import { type Home, openHome } from './home';
-import { openModel, type Reword } from './model';
+import { findAnswer } from './answer';
+import { openHome } from './home';
+import { openModel } from './model';
+import type { Earlier } from './questions';
+import { keepCopies } from './record-copies';
 import { type Reply, replyOf } from './reply';
 
 const QUESTIONS = { what: 'questions', most: 200, perMinutes: 60 };
 
-async function replyTo(
-  text: string,
-  home: Home,
-  reword: Reword | undefined,
-): Promise<Reply> {
-  const [latest] = (await home.list('chatMessage')).sort((a, b) =>
-    b.createdAt.localeCompare(a.createdAt),
-  );
-  const question = toQuestion(text, home, latest?.citedAssetIds ?? []);
-  const findings = await findAnswer(question);
-  const steps = safetySteps(text);
-  // Safety steps never wait for a model, and are never put in its words.
-  if (steps)
-    return replyOf([
-      { text: steps },
-      ...findings.filter(({ request }) => request && question.namesAssets),
-    ]);
-  const reply = replyOf(findings);
-  return reword
-    ? { ...reply, text: await reword(question, reply.text) }
-    : reply;
+async function lastExchange(
+  db: Database,
+  access: Access,
+  propertyId: string,
+): Promise<Earlier> {
+  const messages = await listReadable(db, access, 'chatMessage', {
+    propertyId,
+    where: sql`${records.id} in (select id from records where property_id = ${propertyId} and type = 'chatMessage'
+      and ${eq(field('byUserId'), access.userId)} order by ${field('createdAt')} desc limit 2)`,
+  });
+  return keyBy(messages, message => message.role);
 }
 
 export async function addAssistant(
@@ -47,6 +49,7 @@ export async function addAssistant(
   services: Services,
 ): Promise<void> {
   const reword = await openModel(services.env);
+  const copyOf = keepCopies(services.db);
 
   api.route(
     askAssistant,
@@ -66,11 +69,19 @@ export async function addAssistant(
       await limitRate(services, QUESTIONS, userId);
       const home = await openHome(
         db,
+        copyOf,
         access,
         propertyId,
         todayIn(owner.timeZone, now()),
       );
-      const reply = await replyTo(text, home, reword);
+      const { findings, question } = await findAnswer(
+        text,
+        home,
+        await lastExchange(db, access, propertyId),
+      );
+      const reply = replyOf(findings);
+      if (reword && question)
+        reply.text = await reword(text, question, reply.text);
 
       return writeAsUser(services, userId, async (writer, current) => {
         // The property may have gone while a model was answering.

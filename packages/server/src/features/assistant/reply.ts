@@ -1,7 +1,12 @@
+import { uniqBy } from 'es-toolkit';
+
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { ChatMessage } from '@home-equipment/data/entities/chat-message';
+import type { Partner } from '@home-equipment/data/entities/partner';
 
 import type { Home } from './home';
+import type { Periods } from './language/period';
+import type { Subject } from './language/subject';
 
 export type Reply = Pick<
   ChatMessage,
@@ -12,15 +17,22 @@ export type Reply = Pick<
   | 'suggestedRequests'
 >;
 
+/** One thing that a message asks. */
 export interface Question {
-  /** In lower case. */
+  /** Its words, spelled right, with a placeholder for each name. */
   text: string;
+  /** Those of its words that its intent does not account for. */
+  unexplained: string[];
   home: Home;
-  /** The assets that it names, else all of them. */
+  /** The units that it names, else all of them. */
   assets: Asset[];
   namesAssets: boolean;
-  /** The part that it is about, in lower case. */
-  partName?: string;
+  missing?: Subject['missing'];
+  part?: { said: string; words: string[] };
+  /** Empty where it names a trade that no partner has. */
+  partners?: Partner[];
+  periods?: Periods;
+  code?: string;
 }
 
 /** One line of a reply, with what backs it. */
@@ -32,41 +44,60 @@ export interface Finding {
   request?: Reply['suggestedRequests'][number];
 }
 
+/** No findings means that the topic does not know. */
 export type Topic = (question: Question) => Finding[] | Promise<Finding[]>;
 
-const MOST_LINES = 12;
+const MOST_LISTED = 16;
 
-function labelOf(asset: Asset): string {
-  return `${assetTitle(asset)}${asset.place && ` (${asset.place})`}: `;
+export function titleOf(asset: Asset): string {
+  return `${assetTitle(asset)}${asset.place && ` (${asset.place})`}`;
 }
 
 export function about(
-  asset: Asset,
+  asset: Asset | undefined,
   text: string,
   extras?: Partial<Finding>,
 ): Finding {
-  return { text: labelOf(asset) + text, asset, ...extras };
+  return {
+    text: asset ? `${titleOf(asset)}: ${text}` : text,
+    asset,
+    ...extras,
+  };
+}
+
+/** Words only the items that are shown, and counts the rest. */
+export function listed<Item>(
+  items: Item[],
+  describe: (item: Item) => Finding,
+  most = MOST_LISTED,
+): Finding[] {
+  const more = items.length - most;
+  return [
+    ...items.slice(0, most).map(item => describe(item)),
+    ...(more > 0 ? [{ text: `And ${more} more.` }] : []),
+  ];
 }
 
 /** A unit is named once for a run of lines about it. */
 function lineOf({ text, asset }: Finding, earlier?: Finding): string {
-  const label = asset && asset === earlier?.asset ? labelOf(asset) : '';
+  const label = asset && asset === earlier?.asset ? `${titleOf(asset)}: ` : '';
   if (!label || !text.startsWith(label)) return text;
   return text.slice(label.length).replace(/^./, first => first.toUpperCase());
 }
 
 export function replyOf(findings: Finding[]): Reply {
-  const shown = findings.slice(0, MOST_LINES);
-  const lines = shown.map((finding, at) => lineOf(finding, shown[at - 1]));
-  if (findings.length > shown.length)
-    lines.push(
-      `And ${findings.length - shown.length} more. Name a unit or a part to narrow it down.`,
-    );
+  const shown = uniqBy(findings, ({ text, asset }) => `${asset?.id} ${text}`);
   return {
-    text: lines.join('\n'),
+    text: shown.map((finding, at) => lineOf(finding, shown[at - 1])).join('\n'),
     citedAssetIds: [...new Set(shown.flatMap(({ asset }) => asset?.id ?? []))],
     citedPages: shown.flatMap(({ page }) => page ?? []),
-    suggestedParts: shown.flatMap(({ part }) => part ?? []),
-    suggestedRequests: shown.flatMap(({ request }) => request ?? []),
+    suggestedParts: uniqBy(
+      shown.flatMap(({ part }) => part ?? []),
+      part => JSON.stringify(part),
+    ),
+    suggestedRequests: uniqBy(
+      shown.flatMap(({ request }) => request ?? []),
+      request => request.assetId,
+    ),
   };
 }

@@ -1,42 +1,86 @@
+import { partition } from 'es-toolkit';
+
 import { formatDate } from '@home-equipment/data/dates';
+import {
+  type Asset,
+  assetTitle,
+  UNKNOWN,
+} from '@home-equipment/data/entities/asset';
+import { formatCents } from '@home-equipment/data/money';
 import {
   AGE_SOURCE_NAMES,
   ageOf,
   formatAge,
 } from '@home-equipment/data/rules/age';
+import { ascending } from '@home-equipment/data/rules/order';
+import { countOf } from '@home-equipment/data/words';
 import { decodeCapacity } from '@home-equipment/equipment-catalog';
 
-import { about, type Topic } from '../reply';
-import { typeOf } from '../subject';
+import { typeOf } from '../language/names';
+import { about, listed, type Topic } from '../reply';
+
+export const datedFrom = (asset: Asset): string =>
+  asset.mfgDate ?? asset.installDate ?? '';
 
 export const age: Topic = ({ text, assets, home }) => {
-  const direction = /newest|youngest/.test(text) ? 1 : -1;
-  return assets
-    .map(asset => ({ asset, known: ageOf(asset, home.today) }))
-    .sort(
-      (a, b) =>
-        Number(!a.known) - Number(!b.known) ||
-        direction * ((a.known?.months ?? 0) - (b.known?.months ?? 0)),
-    )
-    .map(({ asset, known }) => {
-      if (!known)
-        return about(
-          asset,
-          'its age is not known. Add a manufacture or install date.',
-        );
-      const installed =
-        asset.mfgDate && asset.installDate
-          ? ` Installed ${formatDate(asset.installDate)}.`
-          : '';
+  const [dated, undated] = partition(assets, asset =>
+    Boolean(datedFrom(asset)),
+  );
+  const isNewestFirst = /new(er|est)|young/.test(text);
+  dated.sort(
+    (a, b) => ascending(datedFrom(a), datedFrom(b)) * (isNewestFirst ? -1 : 1),
+  );
+  const describe = (asset: Asset): ReturnType<typeof about> => {
+    const known = ageOf(asset, home.today);
+    if (!known)
       return about(
         asset,
-        `${formatAge(known)}, going by ${AGE_SOURCE_NAMES[known.source]} (${formatDate(known.since)}).${installed}`,
+        'its age is not known. Add a manufacture or install date.',
       );
-    });
+    const installed =
+      asset.mfgDate && asset.installDate
+        ? ` Installed ${formatDate(asset.installDate)}.`
+        : '';
+    return about(
+      asset,
+      `${formatAge(known)}, going by ${AGE_SOURCE_NAMES[known.source]} (${formatDate(known.since)}).${installed}`,
+    );
+  };
+  if (dated.length < 2) return listed([...dated, ...undated], describe);
+  const heading = { text: isNewestFirst ? 'Newest first:' : 'Oldest first:' };
+  return [
+    heading,
+    ...(/(old|new|young)est/.test(text)
+      ? dated.slice(0, 3).map(describe)
+      : listed([...dated, ...undated], describe)),
+  ];
+};
+
+export const purchase: Topic = ({ text, assets, namesAssets }) => {
+  const latestFirst = [...assets].sort((a, b) =>
+    ascending(b.installDate ?? '', a.installDate ?? ''),
+  );
+  const asksPrice = /much|cost|pay|paid|price/.test(text);
+  const asksSeller = /\b(who|where|store)\b/.test(text);
+  return listed(namesAssets ? assets : latestFirst, asset => {
+    const { installDate, mfgDate, seller, priceCents } = asset;
+    const facts = [
+      installDate
+        ? `installed ${formatDate(installDate)}.`
+        : `no install date is recorded.${mfgDate ? ` It was made ${formatDate(mfgDate)}.` : ''}`,
+      seller
+        ? `Bought from ${seller}.`
+        : asksSeller && 'No seller or installer is recorded.',
+      priceCents === null
+        ? asksPrice && 'No purchase price is recorded.'
+        : `It cost ${formatCents(priceCents)}.`,
+    ];
+    return about(asset, facts.filter(Boolean).join(' '));
+  });
 };
 
 export const size: Topic = ({ assets }) =>
-  assets.map(asset => {
+  listed(assets, asset => {
     if (asset.capacity) return about(asset, `${asset.capacity}.`);
     const coded = decodeCapacity({
       brand: asset.brand,
@@ -51,53 +95,40 @@ export const size: Topic = ({ assets }) =>
     );
   });
 
-export const warranty: Topic = ({ assets, home }) =>
-  [...assets]
-    .sort((a, b) => Number(!a.warrantyEndDate) - Number(!b.warrantyEndDate))
-    .map(asset => {
-      const end = asset.warrantyEndDate;
-      if (!end) return about(asset, 'no warranty end date is recorded.');
-      return about(
-        asset,
-        `${end < home.today ? 'the warranty ended on' : 'under warranty until'} ${formatDate(end)}.`,
-      );
-    });
-
 export const identity: Topic = ({ assets }) =>
-  assets.map(asset =>
-    about(
-      asset,
-      `${asset.brand}, model ${asset.model}, ${asset.serial ? `serial ${asset.serial}` : 'no serial recorded'}.`,
-    ),
-  );
+  listed(assets, asset => {
+    const { brand, model, serial, systemType } = asset;
+    const facts = [
+      `${brand === UNKNOWN ? 'no brand recorded,' : brand} ${systemType.toLowerCase()}`.trim(),
+      model === UNKNOWN ? 'no model recorded' : `model ${model}`,
+      serial ? `serial ${serial}` : 'no serial recorded',
+    ];
+    return about(asset, `${facts.join(', ')}.`);
+  });
 
 export const place: Topic = ({ assets }) =>
-  assets.map(asset =>
-    about(
-      asset,
-      asset.place
-        ? `its place is recorded as ${asset.place}.`
-        : 'no place is recorded.',
-    ),
+  listed(assets, asset => ({
+    text: `${assetTitle(asset)}: ${asset.place ? `its place is ${asset.place}` : 'no place is recorded'}.`,
+    asset,
+  }));
+
+export const notes: Topic = ({ assets }) =>
+  listed(
+    assets.filter(asset => asset.notes),
+    asset => about(asset, `your notes say: ${asset.notes.slice(0, 500)}`),
   );
 
-export const recalls: Topic = async ({ assets, home }) => {
-  const matches = await home.list('recall');
-  const found = assets.flatMap(asset =>
-    matches
-      .filter(({ assetId }) => assetId === asset.id)
-      .map(recall =>
-        about(
-          asset,
-          `may be affected by recall ${recall.recallNumber}, "${recall.title}". ${recall.remedy}`,
-        ),
+export const inventory: Topic = ({ assets }) => [
+  { text: `${countOf(assets.length, 'unit')} on record:` },
+  ...listed(
+    assets,
+    asset =>
+      about(
+        asset,
+        asset.model === UNKNOWN
+          ? 'no model recorded.'
+          : `${asset.brand} ${asset.model}.`,
       ),
-  );
-  return found.length
-    ? found
-    : [
-        {
-          text: 'No recall match is on record. That is no guarantee, so check cpsc.gov/Recalls too.',
-        },
-      ];
-};
+    25,
+  ),
+];

@@ -1,10 +1,15 @@
 import type { Finding, Question } from '../reply';
 
+import { tellingWords } from './matching';
+
 /** The best pages of the documents in question that hold these words. */
 export async function quotePages(
-  { assets, namesAssets, home }: Question,
-  words: string,
+  question: Question,
+  words = [...tellingWords(question), ...(question.part?.words ?? [])].join(
+    ' ',
+  ),
 ): Promise<Finding[]> {
+  const { assets, namesAssets, home } = question;
   const assetIds = namesAssets
     ? assets.slice(0, 3).map(({ id }) => id)
     : [undefined];
@@ -16,7 +21,7 @@ export async function quotePages(
     .slice(0, 3)
     .map(({ documentId, assetId, title, page, snippet }) => ({
       text: `${title || 'A document'}, page ${page}: "${snippet}"`,
-      asset: assets.find(({ id }) => id === assetId),
+      asset: home.assetOf(assetId),
       page: { documentId, title: title || 'Document', page },
     }));
 }

@@ -1,45 +1,53 @@
+import { uniqBy } from 'es-toolkit';
+
 import type { Asset } from '@home-equipment/data/entities/asset';
-import type { PartFields } from '@home-equipment/data/entities/part';
 import {
   type BlueprintPart,
   FIT_LABELS,
   isIdentified,
+  numbersOf,
 } from '@home-equipment/data/rules/blueprint';
 
-import { about, type Finding, type Question, type Topic } from '../reply';
-import { askedIn } from '../subject';
-import { closest } from '../words';
+import { stemsOf } from '../language/words';
+import {
+  about,
+  type Finding,
+  listed,
+  type Question,
+  type Topic,
+} from '../reply';
 
-export interface UnitPart {
+import { bestOf, partScore } from './matching';
+
+interface UnitPart {
   asset: Asset;
   part: BlueprintPart;
 }
 
-export async function partsOf({ assets, home }: Question): Promise<UnitPart[]> {
-  const blueprints = await Promise.all(assets.map(home.blueprintOf));
-  return assets.flatMap((asset, index) => {
-    const all = blueprints[index] ?? [];
-    const known = new Set(
-      all.filter(isIdentified).map(part => part.description.toLowerCase()),
-    );
-    return all
-      .filter(
-        part =>
-          isIdentified(part) || !known.has(part.description.toLowerCase()),
-      )
-      .map(part => ({ asset, part }));
-  });
-}
+/** A blueprint is slow to make, and a longer answer would not be read. */
+const MOST_UNITS = 40;
 
 export function describePart({ asset, part }: UnitPart): Finding {
-  const { description, maker, partNumber, size, fit, template } = part;
+  const { description, maker, partNumber, size, fit, template, alternatives } =
+    part;
   if (!isIdentified(part)) {
+    const choice = alternatives
+      .map(one => one.boxName ?? one.partNumber)
+      .join(', ');
     const where = template?.whereToFind
       ? ` Where to look: ${template.whereToFind}`
       : '';
-    return about(asset, `${description}, part number not known.${where}`);
+    return about(
+      asset,
+      `${description}, part number not known.${choice && ` ${FIT_LABELS.range}: ${choice}.`}${where}`,
+    );
   }
-  const known = [partNumber && `${maker} ${partNumber}`.trim(), size]
+  const boxName = part.listing?.boxName;
+  const known = [
+    partNumber && `${maker} ${partNumber}`.trim(),
+    boxName && `sold as ${boxName}`,
+    size,
+  ]
     .filter(Boolean)
     .join(', ');
   return about(
@@ -51,46 +59,64 @@ export function describePart({ asset, part }: UnitPart): Finding {
   );
 }
 
-const wordsFor = ({ description, slot, partNumber }: PartFields): string =>
-  `${description} ${slot ?? ''} ${partNumber}`;
-
-/** The parts that a question names by their last word or number: "filter", where "air" alone would not. */
-export async function namedParts(question: Question): Promise<string[]> {
-  const { assets, home } = question;
-  const ids = new Set(assets.map(({ id }) => id));
-  // Units of one type have the same kinds of part, and a blueprint is slow to make.
-  const oneOfEachType = new Map(assets.map(one => [one.systemType, one]));
-  const blueprints = await Promise.all(
-    [...oneOfEachType.values()].map(home.blueprintOf),
+/** What a code or a symptom points to: each part that can be bought, and the others by name. */
+export async function partsInSlots(
+  { home }: Question,
+  asset: Asset,
+  slots: string[],
+): Promise<Finding[]> {
+  if (!slots.length) return [];
+  const all = await home.partsOf([asset]);
+  const found = slots.flatMap(slot =>
+    all.filter(({ part }) => part.slot === slot),
   );
-  const stored = (await home.list('part')).filter(part =>
-    ids.has(part.assetId),
-  );
-  const asked = askedIn(question);
-  const named = closest(
-    asked,
-    [...stored, ...blueprints.flat()],
-    part => `${part.description.split(' ').at(-1)} ${part.partNumber}`,
-  );
-  return closest(asked, named, wordsFor).map(part =>
-    part.description.toLowerCase(),
-  );
+  if (!found.length) return [];
+  const names = [
+    ...new Set(found.map(({ part }) => part.description.toLowerCase())),
+  ];
+  return [
+    about(asset, `It points to: ${names.join(', ')}.`),
+    ...found.filter(({ part }) => isIdentified(part)).map(describePart),
+  ];
 }
 
-export const parts: Topic = async question => {
-  const all = await partsOf(question);
-  const named = closest(askedIn(question), all, ({ part }) => wordsFor(part));
-  const wantsFilter = /filter|cartridge/.test(question.text);
-  const found = named.length
-    ? named
-    : all.filter(({ part }) => !wantsFilter || part.kind === 'filter');
-  if (!found.length)
+export const parts: Topic = async ({
+  assets,
+  namesAssets,
+  part: wanted,
+  home,
+}) => {
+  const all = uniqBy(
+    (await home.partsOf(assets.slice(0, MOST_UNITS))).sort(
+      (a, b) => Number(isIdentified(b.part)) - Number(isIdentified(a.part)),
+    ),
+    ({ asset, part }) =>
+      `${asset.id} ${part.description.toLowerCase()} ${isIdentified(part) ? '' : part.id}`,
+  );
+  const named = wanted
+    ? bestOf(all, ({ part }) =>
+        partScore(
+          wanted,
+          stemsOf([part.description, part.kind, ...numbersOf(part)].join(' ')),
+        ),
+      )
+    : all;
+  const identified = named.filter(({ part }) => isIdentified(part));
+  const shown =
+    identified.length && (wanted || !namesAssets) ? identified : named;
+  if (!shown.length)
     return [
       {
-        text: "I don't know any parts for that. Add them on the asset's Blueprint tab.",
+        text: `I don't know: no ${wanted?.said ?? 'part'} is on the blueprint for that. Add it on the asset's Blueprint tab.`,
       },
     ];
-  return found
-    .sort((a, b) => Number(isIdentified(b.part)) - Number(isIdentified(a.part)))
-    .map(describePart);
+  const more =
+    assets.length > MOST_UNITS
+      ? [
+          {
+            text: `That is from ${MOST_UNITS} of ${assets.length} units. Name a place to narrow it down.`,
+          },
+        ]
+      : [];
+  return [...listed(shown, describePart), ...more];
 };
