@@ -14,10 +14,6 @@ import useToast from '@app/hooks/useToast';
 
 import { useMarkDone } from '../hooks/useMarkDone';
 
-/** A done row leaves its place, so a second tap would land on the next one. */
-const DOUBLE_TAP_MS = 900;
-const lastTaps = new WeakMap<object, number>();
-
 const DAYS_AGO = [
   { label: 'Today', value: 0 },
   { label: 'About a month ago', value: 30 },
@@ -60,13 +56,6 @@ export default function DueTaskRow({
     access?.can('create', 'serviceEntry');
   const when = whenOf(item, today);
 
-  async function done(): Promise<void> {
-    const sinceLast = Date.now() - (lastTaps.get(device) ?? 0);
-    if (sinceLast >= 0 && sinceLast < DOUBLE_TAP_MS) return;
-    lastTaps.set(device, Date.now());
-    await markDone([item]);
-  }
-
   async function sayWhen(): Promise<void> {
     const days = await choose({
       title: `${task.title}: when was it last done?`,
@@ -87,7 +76,7 @@ export default function DueTaskRow({
   const [label, name, act] =
     state === 'noRecord'
       ? (['When?', 'Say when it was done', sayWhen] as const)
-      : (['Done', 'Mark done', done] as const);
+      : (['Done', 'Mark done', () => markDone([item])] as const);
   return (
     <Row
       title={task.title}
