@@ -60,20 +60,25 @@ function otherNumberTest(
   };
 }
 
-/** Tells whether the catalogue has a number, or the manual's surer numbers have its format. */
+/** Tells whether the catalogue has a number, or the manual's surer numbers share its format or its first letters. */
 function familiarityTest(mentions: Mention[]): (mention: Mention) => boolean {
-  // Plain digits are a format only together with how they start.
-  const formatOf = (number: string): string =>
-    shapeOf(number) + (/[A-Z]/.test(number) ? '' : number.slice(0, 2));
+  const traitsOf = (number: string): string[] => [
+    // Plain digits are a format only together with how they start.
+    ...(isDistinctCode(number)
+      ? [shapeOf(number) + (/[A-Z]/.test(number) ? '' : number.slice(0, 2))]
+      : []),
+    ...(/^[A-Z]{3}.{3}/.test(number) ? [`${number.slice(0, 3)}*`] : []),
+  ];
   const surer = mentions.filter(({ evidence }) => evidence !== 'near');
-  const formats = countBy(
-    uniq(surer.map(({ partNumber }) => partNumber)),
-    formatOf,
+  const counts = countBy(
+    uniq(surer.map(({ partNumber }) => partNumber)).flatMap(traitsOf),
+    trait => trait,
   );
   return ({ partNumber, evidence }) =>
     evidence !== 'near' ||
-    (isDistinctCode(partNumber) &&
-      (formats[formatOf(partNumber)] ?? 0) >= MIN_NUMBERS_OF_A_FORMAT) ||
+    traitsOf(partNumber).some(
+      trait => (counts[trait] ?? 0) >= MIN_NUMBERS_OF_A_FORMAT,
+    ) ||
     (/[A-Z]|.{6}/.test(partNumber) && Boolean(findPart(partNumber)));
 }
 

@@ -94,6 +94,21 @@ Item No.    Part No.     Description
   expect(listed(found)).toEqual(['550-1011 Gas valve', '550-1012 Igniter']);
 });
 
+test("a footnote's mark is dropped, and letters like the others' are a number", async () => {
+  const found = await find(
+    `
+Part Number     Description
+QAYSF1165(a)    Filter cabinet
+QAYVENT200      Vent kit`,
+    'Hang it with the bracket QAYHANG.',
+  );
+  expect(listed(found)).toEqual([
+    'QAYSF1165 Filter cabinet',
+    'QAYVENT200 Vent kit',
+    'QAYHANG Bracket',
+  ]);
+});
+
 test("a lone number counts only in the format of the manual's others", async () => {
   const lone = 'Condensate trap    71Q80\nFan terminal    TX-1042';
   const list = `

@@ -66,7 +66,7 @@ const NOT_A_PART = [
   /^(?:1[-.])?\d{3}[-.]\d{3}[-.]\d{4}$|^1-8\d\d-/,
   /^(?:19|20)\d\d(?:-(?:19|20)\d\d)?$|^\d\d?[/-]\d\d?[/-](?:\d\d|(?:19|20)\d\d)$/,
   /^[\d./-]+(?:X[\d./-]+)+$|^\d+\.\d+$|^\d{1,3}\/\d{1,3}$|^\d\d?-\d\d?(?:\/\d+)?$|^\d+\/\d+\//i,
-  /^(?:(?:ANSI|ULC?|CSA|CAN|NFPA|NSF|ISO|IEC|ASTM|ASME|NEMA|SAE|DIN|MERV|REV|FIG)[-./]?)+[A-Z]?\d|^(?:EN|BS)-?\d{3,5}(?:[-/].*)?$|^Z\d+\.\d|^RS-?(?:232|485)$|^R-?(?:22|32|134A|290|410A|454B|600A)$|^(?:[12]?[05])W-?[2-6]0$|^IP\d\d$/i,
+  /^(?:(?:ANSI|ULC?|CSA|CAN|NFPA|NSF|ISO|IEC|ASTM|ASME|NEMA|SAE|DIN|MERV|REV|FIG)[-./]?)+[A-Z]?\d|^(?:EN|BS)-?\d{3,5}(?:[-/].*)?$|^Z\d+\.\d|^RS-?(?:232|485)$|^(?:R|HC?FC)-?(?:22|32|134A|290|410A|454B|600A)$|^(?:[12]?[05])W-?[2-6]0$|^IP\d\d$/i,
 ];
 
 /** Could be a part number, where something else says that it is one. */

@@ -44,7 +44,7 @@ const CONTEXT = 110;
 const MAX_HEADING = 50;
 const CAPTION = /\bfig(?:ure)?\b\.? ?\d/i;
 const OTHER_NUMBER =
-  /\b(?:manual|guide|instructions?|form|document|literature|publication|bulletin|sheet|drawing|patents?|serial|ANSI|ULC?|CSA|NFPA|ASTM|EN|DIN|standard|code|error|fault|box|FCC ID|IC|connector|terminals?)\b[^a-z]*(?:part|p\/?n)?[^a-z]*(?:nos?|numbers?)?[^a-z]*$/i;
+  /\b(?:refer to|manual|guide|instructions?|form|document|literature|publication|bulletin|sheet|drawing|patents?|serial|ANSI|ULC?|CSA|NFPA|ASTM|EN|DIN|standard|code|error|fault|box|FCC ID|IC|connector|terminals?)\b[^a-z]*(?:part|p\/?n)?[^a-z]*(?:nos?|numbers?)?[^a-z]*$/i;
 const REVISION = /^[\s,(-]*(?:rev|revision|issue|edition|\d\d?\/\d\d)\b/i;
 const FILLER =
   /^.*\b(?:the|an?|your|this|with|of|to|or|and|use|using|replace|order|install|is|be|for|from|on|in|only|new|each|by|genuine|optional|replaced|current)\s+/i;

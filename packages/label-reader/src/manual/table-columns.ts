@@ -31,6 +31,7 @@ export const NUMBER_HEADING =
   /\b(?:part|kit|order(?:ing)?|re-?order|catalog(?:ue)?|cat|stock|spare|service|article|art|material|BOM|item|product|OEM|ref(?:erence)?|replacement)s?\.?[ -]?(?:n[or0°]s?\b\.?|numbers?|num\b|#|codes?)|\bP\/N\b|^(?:part|PN|SKU|code|number|article)$/i;
 const MAX_ROWS_WITHOUT_NUMBER = 14;
 const MAX_HEADING = 48;
+const FOOTNOTE = /(?<=[A-Z\d])(?: ?\([a-z]\))+$/;
 const SPACED_DIGITS = /^\d{2,4}(?: \d{2,4}){2,3}$/;
 
 export function piecesOf(run: TextRun, pattern: RegExp): TextRun[] {
@@ -43,11 +44,14 @@ export function piecesOf(run: TextRun, pattern: RegExp): TextRun[] {
   }));
 }
 
-/** Dot leaders part cells as gaps do. */
+/** Dot leaders part cells as gaps do. A footnote's mark is no part of a cell. */
 export function rowsOf(page: PageText): Row[] {
   return groupRows(
     textRunsOf(page).flatMap(run =>
-      piecesOf(run, /(?:[^\s.]|(?<!\S)\.(?=\d))(?:(?!\.{2}|(?: \.){2}).)*/g),
+      piecesOf(
+        { ...run, text: run.text.replace(FOOTNOTE, '') },
+        /(?:[^\s.]|(?<!\S)\.(?=\d))(?:(?!\.{2}|(?: \.){2}).)*/g,
+      ),
     ),
   );
 }

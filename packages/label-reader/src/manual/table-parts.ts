@@ -44,6 +44,7 @@ const KEY_HEADING = /\b(?:item|ref|key|illus|pos)/i;
 const FOOTER = /\brev\b|printed in|©/i;
 const MIN_UNHEADED_ROWS = 3;
 const MAX_BARE_NAME = 32;
+const MIN_UNNAMED_ROWS = 4;
 const HEADING_LINES = 3;
 
 /** The lines of a column's heading, which stand close over one another. */
@@ -105,15 +106,28 @@ const fillsCell = ({ text, cell }: Entry): boolean =>
 const isDistinct = ({ text }: Entry): boolean =>
   isDistinctCode(text.replaceAll(' ', ''));
 
+/** Many numbers of one format need no names, where no column of models shows them to be whole units. */
+function isSeries({ entries }: Column, headings: Row): boolean {
+  const shapes = countBy(entries.filter(isDistinct), ({ text }) =>
+    shapeOf(text),
+  );
+  return (
+    Math.max(...Object.values(shapes)) >= MIN_UNNAMED_ROWS &&
+    !headings.some(
+      ({ text }) => MODEL_HEADING.test(text) || NAME_HEADING.test(text),
+    )
+  );
+}
+
 /** Under a heading such as "Part No.", any number counts. A table of whole units, or of ratings, names few parts. */
 function judgeHeaded(
   column: Column,
   names: string[],
   isVouched: boolean,
 ): Evidence[] {
+  const shapes = countBy(column.entries, ({ text }) => shapeOf(text));
   if (!isVouched && names.filter(namesPart).length < names.length / 4)
     return [];
-  const shapes = countBy(column.entries, ({ text }) => shapeOf(text));
   return column.entries.map((entry, at) => {
     const isNamed = isPartName(names[at]!);
     const isAlike = shapes[shapeOf(entry.text)]! > 1;
@@ -139,8 +153,14 @@ function judgeUnheaded(
     ? named >= Math.max(2, distinct / 3)
     : named >= Math.max(MIN_UNHEADED_ROWS, distinct / 2);
   return column.entries.map((entry, at) => {
-    if (!isDistinct(entry)) return undefined;
     const isNamed = isPartName(names[at]!);
+    if (!isDistinct(entry))
+      return isList &&
+        isNamed &&
+        entry.text.length > 4 &&
+        entry.text === entry.cell.text
+        ? 'named'
+        : undefined;
     if (isList && isNamed) return 'named';
     if (!fillsCell(entry)) return undefined;
     if (isList ? shapes[shapeOf(entry.text)]! > 1 : SOLD_AS.test(subject))
@@ -179,7 +199,13 @@ function readColumn(
   const names = namesOf(rows, column);
   const subject = subjectOf(heading);
   const evidence = isHeaded
-    ? judgeHeaded(column, names, Boolean(subject) || (isPartsPage && !isModels))
+    ? judgeHeaded(
+        column,
+        names,
+        Boolean(subject) ||
+          (isPartsPage && !isModels) ||
+          isSeries(column, rows[last!.row]!),
+      )
     : judgeUnheaded(column, names, subject, isPartsPage);
   return column.entries.flatMap((entry, at) => {
     const row = rowText(rows[entry.row]!);
