@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { difference, union, xor } from 'es-toolkit';
+import { difference, groupBy, partition, union, xor } from 'es-toolkit';
 import { z } from 'zod';
 
 import { calendarDate } from '@home-equipment/data/fields';
 import type { TaskStanding } from '@home-equipment/data/rules/due';
+import { plainCode } from '@home-equipment/data/words';
 
 import DateField from '@app/components/DateField';
 import FormModal from '@app/components/FormModal';
@@ -44,7 +45,20 @@ export default function DoneTogetherForm({
     await markDone(chosen, date);
     leave();
   });
-  const titles = [...new Set(items.map(({ task }) => task.title))];
+  const [sets, singles] = partition(
+    Object.values(groupBy(items, ({ task }) => plainCode(task.title))),
+    alike => alike.length > 1,
+  );
+  const rowOf = (item: TaskStanding): ReactElement => (
+    <Row
+      key={item.task.id}
+      title={item.task.title}
+      subtitle={whereIs(item.asset, properties)}
+      multiple
+      checked={chosen.includes(item)}
+      onPress={() => setChosen(xor(chosen, [item]))}
+    />
+  );
 
   return (
     <FormModal title="Mark done" dirty={chosen.length > 0} onSave={save}>
@@ -58,31 +72,21 @@ export default function DoneTogetherForm({
         />
       </Group>
       {!items.length && <Group empty="Nothing is due soon." />}
-      {titles.map(title => {
-        const alike = items.filter(({ task }) => task.title === title);
+      {sets.map(alike => {
         const isAll = !difference(alike, chosen).length;
         const all = {
           label: isAll ? 'None' : `All ${alike.length}`,
           onPress: () => setChosen((isAll ? difference : union)(chosen, alike)),
         };
         return (
-          <Group
-            key={title}
-            header={title}
-            action={alike.length > 1 ? all : undefined}
-          >
-            {alike.map(item => (
-              <Row
-                key={item.task.id}
-                title={whereIs(item.asset, properties)}
-                multiple
-                checked={chosen.includes(item)}
-                onPress={() => setChosen(xor(chosen, [item]))}
-              />
-            ))}
+          <Group key={alike[0]?.task.id} header="Like tasks" action={all}>
+            {alike.map(rowOf)}
           </Group>
         );
       })}
+      <Group header={sets.length ? 'Other tasks' : undefined}>
+        {singles.flat().map(rowOf)}
+      </Group>
     </FormModal>
   );
 }
