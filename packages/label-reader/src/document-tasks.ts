@@ -3,11 +3,12 @@ import { findManualParts } from './manual/find-manual-parts';
 import { readPages } from './manual/read-pages';
 import { readPartLabel } from './part-label/read-part-label';
 import { readReceipt } from './receipt/read-receipt';
-import { prepareUpload } from './upload/prepare-upload';
+import { preparePage, prepareUpload } from './upload/prepare-upload';
 import { renderPreview } from './upload/render-preview';
 
 /** Work that a user waits for. */
 export const documentTasks = {
+  preparePage,
   prepareUpload,
   renderPreview,
   readReceipt,

@@ -43,6 +43,7 @@ const LANE_OF: Record<InteractiveTaskName, 'scans' | 'files'> = {
   readPlateSpot: 'scans',
   readReceipt: 'scans',
   readPartLabel: 'scans',
+  preparePage: 'files',
   prepareUpload: 'files',
   renderPreview: 'files',
 };

@@ -9,6 +9,7 @@ import {
   type Document,
   fileNameOf,
 } from '@home-equipment/data/entities/document';
+import { hasPages } from '@home-equipment/data/file-types';
 import { notFound, Refusal } from '@home-equipment/data/refusal';
 
 import { isAnyId } from '../../database/sql';
@@ -81,8 +82,9 @@ export async function addFiles(api: Api, services: Services): Promise<void> {
     const links: Record<string, string> = {};
     for (const row of await findRows(db, documentIds)) {
       if (row.type !== 'document' || !isReadable(access, row)) continue;
-      const { fileKey, problem } = row.record as Document;
-      if (!fileKey || (problem && variant !== 'original')) continue;
+      const document = row.record as Document;
+      if (!document.fileKey || (variant !== 'original' && !hasPages(document)))
+        continue;
       links[row.id] = await signLink(services, {
         userId,
         documentId: row.id,

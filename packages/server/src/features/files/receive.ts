@@ -6,6 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { MAX_PHOTOS_PER_DOCUMENT } from '@home-equipment/data/api/files';
+import { extensionOfName } from '@home-equipment/data/file-types';
 import { LIMITS } from '@home-equipment/data/limits';
 import { Refusal } from '@home-equipment/data/refusal';
 import { type TakeTurn, takeTurns } from '@home-equipment/label-reader';
@@ -59,7 +60,13 @@ async function saveParts(
   };
   try {
     for await (const part of request.files({ limits })) {
-      const file = path.join(folder, `part-${paths.length}`);
+      // A text file is known only by its extension.
+      const ext = extensionOfName(part.filename);
+      const file = path.format({
+        dir: folder,
+        name: `part-${paths.length}`,
+        ext,
+      });
       paths.push(file);
       await pipeline(part.file, counted, createWriteStream(file));
     }

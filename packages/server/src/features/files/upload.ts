@@ -24,6 +24,7 @@ import type { RecordWriter } from '../../records/writer';
 import type { Services } from '../../services';
 
 import type { RequireStorage } from './allowance';
+import { prepare } from './prepare';
 import { dropUploads, releaseFiles } from './sweep';
 import { storedFiles, uploads } from './tables';
 
@@ -198,7 +199,7 @@ export async function acceptUpload(
   requireStorage: RequireStorage,
   upload: Upload,
 ): Promise<FileDetails> {
-  const { db, folder, reader, now } = services;
+  const { db, folder, now } = services;
   const { userId } = upload;
   const { owner, earlier, isLost } = await admit(
     services,
@@ -213,11 +214,7 @@ export async function acceptUpload(
     const paths = await upload.receive(scratch);
     const file = path.join(scratch, 'prepared');
     // It goes on if its sender leaves, who then finds it done at the next try.
-    const { sha256, ...facts } = await reader.run(
-      'prepareUpload',
-      { paths, outPath: file },
-      { account: userId },
-    );
+    const { sha256, ...facts } = await prepare(services, userId, paths, file);
     const details = fileDetails.parse({
       ...facts,
       fileKey: `${owner.id}/${sha256}`,
