@@ -8,6 +8,7 @@ import { drawPlate } from '../packages/label-reader/test/draw-plate';
 import { makeManual } from '../packages/label-reader/test/make-manual';
 import { HOME } from '../packages/server/test/harness';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { button, chooseFiles } from './steps';
 
@@ -97,6 +98,7 @@ test('a search opens an added manual at the page with the words', async ({
     await pdf('Owners_guide.pdf'),
     await pdf('Warranty.pdf', [['Terms']], { userPassword: 'secret' }),
   ]);
+  await expectAccessible(page, 'AddDocuments', 'picked');
   await button(page, 'Save').click();
   await expect(page.getByText(/^Manual · 3 pages · \d+ KB$/)).toBeVisible();
   await expect(page.getByText(/This PDF has a password/)).toBeVisible();
@@ -104,7 +106,10 @@ test('a search opens an added manual at the page with the words', async ({
   await button(page, /^Search$/).click();
   await page.getByRole('searchbox').last().fill('flashing pressure switch');
   // The server reads the manual in the background.
-  await button(page, /Owners guide.*Page 2/).click({ timeout: 60_000 });
+  const found = button(page, /Owners guide.*Page 2/);
+  await expect(found).toBeVisible({ timeout: 60_000 });
+  await expectAccessible(page, 'Search', 'found');
+  await found.click();
   await expect(page.getByRole('img', { name: 'Page 2 of 3' })).toBeInViewport();
   const pageNumber = page.getByLabel('Page number');
   await expect(pageNumber).toHaveValue('2');

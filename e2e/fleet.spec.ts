@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { chooseCsv, press, see } from './steps';
 
@@ -37,6 +38,7 @@ test('acceptance 8: a 5-row CSV with one missing model makes 4 assets and lists 
   await press(page, 'Batch add');
   await importCsv(page);
   await page.getByLabel('Date order').selectOption('day-first');
+  await expectAccessible(page, 'ImportCsv', 'preview');
   expect(await owner.list('asset')).toEqual([]);
   await press(page, 'Import 4');
   await expect(page.getByText('4 assets added')).toBeVisible();
@@ -83,6 +85,7 @@ test('the grid adds its valid rows and keeps the others to fix', async ({
   await press(page, 'Save');
   await expect(page.getByLabel('Brand, row 1')).toHaveValue('Lennox');
   await expect(page.getByText('Model: Enter the model.')).toBeVisible();
+  await expectAccessible(page, 'BatchGrid', 'errors');
   await page.getByLabel('Model, row 1').fill('ML180');
   await press(page, 'Save');
   await expect(page.getByLabel('Brand, row 1')).toBeHidden();

@@ -2,6 +2,7 @@ import { scanNameplate } from '@home-equipment/data/api/scans';
 
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import {
   choosePhoto,
@@ -49,6 +50,7 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
   await expect(
     page.getByRole('img', { name: 'Serial on the plate' }),
   ).toBeVisible();
+  await expectAccessible(page, 'ReviewScan', 'read');
   await field(page, 'Model').fill('GMVC960803BNAA');
   await press(page, 'Save');
   await see(page, 'Mar 2019, from the date on the nameplate');
@@ -126,10 +128,11 @@ test('a file that is no photo gets a clear error and costs no scan', async ({
   await openScanner({ page, server, signIn });
   await choosePhoto(page, 'Choose photo', Buffer.from('not a picture'));
   await see(page, 'This file cannot be read');
+  await expectAccessible(page, 'Scan', 'wrong file');
   await see(page, '0/10');
 });
 
-test('with no signal, the photo is kept, and a missing module is scrolled into sight', async ({
+test('with no signal, the photo is kept, and a missing module is scrolled into sight; it is read later', async ({
   page,
   server,
   signIn,
@@ -138,6 +141,8 @@ test('with no signal, the photo is kept, and a missing module is scrolled into s
   await openScanner({ page, server, signIn });
   await see(page, '0/10');
   await page.context().setOffline(true);
+  await see(page, 'No connection');
+  await expectAccessible(page, 'Scan', 'offline');
   await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
   await see(page, 'Your photo is kept');
   await field(page, 'Brand').fill('Unknown');
@@ -146,7 +151,15 @@ test('with no signal, the photo is kept, and a missing module is scrolled into s
   await expect(field(page, 'Module')).not.toBeInViewport();
   await press(page, 'Save');
   await expect(page.getByRole('alert')).toBeInViewport();
+  await expectAccessible(page, 'ReviewScan', 'errors');
   await field(page, 'Module').selectOption('hvac');
   await press(page, 'Save');
   await see(page, 'Scan another');
+
+  await page.context().setOffline(false);
+  await press(page, 'Read this photo');
+  await see(page, 'Empty fields are filled in', { timeout: 60_000 });
+  await expectAccessible(page, 'ReadPhoto', 'read');
+  await press(page, 'Save');
+  await see(page, PLATE.serial);
 });

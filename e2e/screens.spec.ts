@@ -1,21 +1,67 @@
-// Every screen outside the asset's own, with long names and real data, under the accessibility check.
+// Every screen, opened at its address with long names and real data, under the accessibility check.
+// States that take steps to reach are checked in their feature's own journey.
+import { createRequire } from 'node:module';
+
+import { chunk } from 'es-toolkit';
+
 import { nameCompany, sendInvitation } from '@home-equipment/data/api/sharing';
 
 import {
   recallRecord,
   startFakeFeed,
 } from '../packages/integration-cpsc/test/fake-feed';
+import { drawPlate } from '../packages/label-reader/test/draw-plate';
+import { makeManual } from '../packages/label-reader/test/make-manual';
 import { runRecallCheck } from '../packages/server/src/features/recalls/daily-check';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { chooseCsv, openTab, press, see } from './steps';
+import { openTab, press, see } from './steps';
 
-test.describe.configure({ mode: 'parallel', timeout: 240_000 });
+// Node takes the app's files for CommonJS.
+const require = createRequire(import.meta.url);
+const { addressOf } = require('../App/app/navigation/addresses.ts');
+const { ROUTE_NAMES } = require('../App/app/routes.ts');
+
+test.describe.configure({ mode: 'parallel', timeout: 300_000 });
 
 const LONG_NAME = 'Saint-Barthélemy Apartments, North Building';
 
-async function furnish(server) {
+// A browser opens the shop in a tab of its own. Reading a photo costs a scan, so the scanner's journey checks it.
+const VISITED = ROUTE_NAMES.filter(
+  name => !['Shop', 'ReadPhoto'].includes(name),
+);
+
+/** Words that show that a screen has its data. */
+const LOADED = {
+  Home: 'may be affected by a recall',
+  Reminders: 'Replace the water filter',
+  Module: 'overdue since',
+  Asset: 'suggestions to review',
+  EditAsset: 'Manufacture date',
+  ScannedAsset: 'Scan another',
+  Part: 'Buy at Amazon',
+  EditPart: 'Quantity',
+  ManualParts: 'HS-40712',
+  ShoppingList: 'LT1000P',
+  EditDocument: 'Kind',
+  Receipts: 'Lakeside Heating',
+  EditReceipt: 'Delete receipt',
+  EditServiceEntry: 'Delete entry',
+  NewServiceEntry: 'Work done',
+  EditTask: 'Next due',
+  Partners: '1 asset',
+  EditPartner: 'Refrigerator in',
+  Request: 'Preferred date',
+  SwitchProperty: 'With a recall warning',
+  TaxLedger: '$12,345.50',
+  People: /^Open until/,
+  EditPerson: 'Remove access',
+  EditCompany: 'Company name',
+  Plans: 'No store here',
+};
+
+async function newLandlord(server) {
   const owner = await server.newUser({ plan: 'fleet' });
   const home = await owner.newProperty({
     name: 'Oak Duplex',
@@ -29,199 +75,182 @@ async function furnish(server) {
     phone: '612-555-0100',
     email: 'dispatch.office@lakeside-heating.example.com',
   });
-  const furnace = await owner.newAsset(home, {
+  const fridge = await owner.newAsset(home, {
+    name: 'Refrigerator in the downstairs mother-in-law apartment, behind the pantry',
+    module: 'appliances',
+    brand: 'LG',
+    model: 'LRFXC2406D',
+    systemType: 'Refrigerator',
+    mfgDate: '2009-03',
+    place: 'Unit 2',
+    warrantyEndDate: '2150-01-01',
+    partnerId: partner.id,
+  });
+  await owner.newAsset(home, {
     name: 'Basement furnace',
     brand: 'Northwind',
     model: 'NW80A-060',
-    systemType: 'Furnace',
-    mfgDate: '2009-03',
-    place: 'Unit 2',
-    partnerId: partner.id,
   });
   await owner.newAsset(other, {
     module: 'plumbing',
     systemType: 'Water heater',
   });
-  const onFurnace = { propertyId: home.id, assetId: furnace.id };
-  await owner.create('lifecycleTask', {
-    ...onFurnace,
-    title: 'Clear the condensate trap',
-    intervalDays: 90,
-    lastDoneAt: '2025-01-01',
-  });
-  await owner.create('serviceEntry', {
-    ...onFurnace,
-    date: '2025-02-03',
-    description: 'Replaced the igniter',
-    costCents: 18500,
-  });
-  await owner.create('receipt', {
-    ...onFurnace,
-    date: '2025-03-01',
-    vendor: partner.name,
-    totalCents: 1234550,
-    taxCategory: 'cleaning_maintenance',
-  });
-  return { owner, home, other };
-}
-
-test('signing in, the first property and a free account', async ({
-  page,
-  server,
-}) => {
-  await page.goto('/');
-  await expectAccessible(page, 'SignIn');
-  await page.getByLabel('E-mail address').fill('new@example.com');
-  await press(page, 'Send sign-in link');
-  await see(page, "Look at the server's console");
-  await expectAccessible(page, 'SignIn', 'code');
-  await page
-    .getByLabel('Code', { exact: true })
-    .fill(/code: (\d{6})/.exec(server.printed.at(-1))[1]);
-  await page.route('**/api/sync', route => route.abort());
-  await press(page, 'Sign in');
-  await see(page, 'Your records have not arrived');
-  await expectAccessible(page, 'Status');
-  await page.unroute('**/api/sync');
-  await page.reload();
-
-  await press(page, 'Create property');
-  await see(page, 'Enter a name');
-  await expectAccessible(page, 'FirstProperty');
-  await page.getByLabel('Name', { exact: true }).fill('Maple Street');
-  await press(page, 'Create property');
-  await openTab(page, 'Reminders');
-  await see(page, 'Nothing is due');
-  await expectAccessible(page, 'Reminders', 'empty');
-  await openTab(page, 'Assistant');
-  await expectAccessible(page, 'Assistant', 'locked');
-
-  await openTab(page, 'Settings');
-  await expectAccessible(page, 'Settings');
-  await press(page, 'Sign out');
-  await expectAccessible(page, 'Settings', 'menu');
-  await press(page, 'Cancel');
-  await press(page, /^Plan,/);
-  await see(page, 'No store here');
-  await expectAccessible(page, 'Plans');
-  await press(page, 'Back');
-  await press(page, 'Delete account');
-  await expectAccessible(page, 'DeleteAccount');
-  await press(page, 'Back');
-  await press(page, /^Add your name/);
-  await page.getByLabel('Name', { exact: true }).fill('Sam');
-  await expectAccessible(page, 'Profile');
-  await press(page, 'Cancel');
-  await expectAccessible(page, 'Profile', 'question');
-});
-
-test('upkeep, requests, partners and the assistant', async ({
-  page,
-  server,
-  signIn,
-}) => {
-  const { owner } = await furnish(server);
   const feed = await startFakeFeed([recallRecord()]);
   await runRecallCheck(server.services, { feedUrl: feed.url }).finally(
     feed.close,
   );
+  return { owner, home, other, partner, fridge };
+}
+
+/** Adds one record of each kind, and gives what routes ask for, under their names for it. */
+async function furnish(server, { owner, home, partner, fridge }) {
+  const on = { propertyId: home.id, assetId: fridge.id };
+  const add = async (type, fields) =>
+    (await owner.create(type, { ...on, ...fields })).id;
+  const file = async (bytes, fields) =>
+    (await owner.newDocument(home, bytes, { ...on, ...fields })).id;
+  const role = 'employee';
+  const employee = await server.newUser();
+  await owner.call(nameCompany, {
+    body: { name: 'Minnehaha Property Management' },
+  });
+  await owner.share(home, employee, role);
+  await owner.call(sendInvitation, {
+    body: {
+      email: `weekend.${employee.email}`,
+      role,
+      propertyIds: [home.id],
+    },
+  });
+  return {
+    ...on,
+    role,
+    module: 'appliances',
+    type: 'quote',
+    userId: employee.id,
+    partnerId: partner.id,
+    documentId: await file(await makeManual(), { kind: 'manual' }),
+    photoId: await file(
+      await drawPlate({ brand: 'LG', model: fridge.model, serial: '903KR001' }),
+      { kind: 'photo' },
+    ),
+    partId: await add('part', {
+      kind: 'wear',
+      description: 'Door gasket',
+      partNumber: 'AB-100',
+    }),
+    taskId: await add('lifecycleTask', {
+      title: 'Replace the water filter',
+      intervalDays: 180,
+      partSlot: 'water-filter',
+      lastDoneAt: '2020-01-01',
+    }),
+    entryId: await add('serviceEntry', {
+      date: '2025-02-03',
+      description: 'Replaced the ice maker',
+      costCents: 18500,
+    }),
+    receiptId: await add('receipt', {
+      date: '2025-03-01',
+      vendor: partner.name,
+      totalCents: 1234550,
+      taxCategory: 'cleaning_maintenance',
+    }),
+  };
+}
+
+for (const names of chunk(VISITED, Math.ceil(VISITED.length / 3))) {
+  test(`the screens from ${names[0]} to ${names.at(-1)}`, async ({
+    page,
+    server,
+    signIn,
+  }) => {
+    const landlord = await newLandlord(server);
+    const given = await furnish(server, landlord);
+    const open = (name, params) =>
+      page.goto(
+        addressOf({ routes: [{ name, params: { ...given, ...params } }] }),
+      );
+    await signIn(landlord.owner);
+    await see(page, LOADED.Home);
+
+    for (const name of names) {
+      await open(name, name === 'Photo' && { documentId: given.photoId });
+      if (name in LOADED) await see(page, LOADED[name], { timeout: 60_000 });
+      if (name === 'Document')
+        await expect(
+          page.getByRole('img', { name: 'Page 1 of 3' }),
+        ).toBeVisible();
+      await expectAccessible(page, name);
+      if (name === 'ManualParts') {
+        await press(page, /^Reject Blower motor/);
+        await see(page, 'Undo');
+        await expectAccessible(page, name, 'rejected');
+      }
+      for (const tab of name === 'Asset'
+        ? ['Service', 'Documents', 'Lifecycle']
+        : []) {
+        await openTab(page, tab);
+        await expectAccessible(page, name, tab);
+      }
+    }
+  });
+}
+
+test('a landlord follows a recall, an answer and a partner across properties', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const { owner, fridge } = await newLandlord(server);
   await signIn(owner);
-  await see(page, 'may be affected by a recall');
   await press(page, 'Switch property');
-  await see(page, 'With a recall warning');
-  await expectAccessible(page, 'SwitchProperty');
   await page.getByRole('radio', { name: /^Saint-Barthélemy/ }).click();
   await see(page, 'Recall warnings at 1 other property');
   await press(page, 'See which');
   await page.getByRole('radio', { name: /^Oak Duplex/ }).click();
 
-  await openTab(page, 'Reminders');
-  await see(page, 'Clear the condensate trap');
-  await expectAccessible(page, 'Reminders');
-  await press(page, /^Clear the condensate trap/);
-  await press(page, 'Request quote');
-  await expect(
-    page.getByRole('button', { name: 'Send request' }),
-  ).toBeInViewport({ ratio: 1 });
-  await expectAccessible(page, 'Asset', 'request sheet');
-  await press(page, 'Send request');
-  await see(page, /^Failed$/);
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expectAccessible(page, 'Asset', 'lifecycle');
-  await press(page, /^Clear the condensate trap/);
-  await see(page, 'Next due');
-  await expectAccessible(page, 'EditTask');
-  await press(page, 'Cancel');
-
   await openTab(page, 'Assistant');
   await page
     .getByRole('textbox', { name: 'Question' })
-    .fill('Should I repair or replace the furnace?');
+    .fill('Should I repair or replace the refrigerator?');
   await press(page, 'Ask');
   await see(page, 'Request replacement quote');
-  await expectAccessible(page, 'Assistant');
+  await expectAccessible(page, 'Assistant', 'answer');
   await press(page, /^Request replacement quote/);
   await see(page, 'Preferred date');
-  await expectAccessible(page, 'Request');
-  await press(page, 'Cancel');
 
-  await openTab(page, 'Settings');
-  await press(page, 'Service partners');
-  await see(page, '1 asset');
-  await expectAccessible(page, 'Partners');
+  await page.goto('/settings/partners');
   await press(page, /^Lakeside Heating/);
-  await see(page, 'Basement furnace');
-  await expectAccessible(page, 'EditPartner');
   await page
     .getByLabel('Property', { exact: true })
     .selectOption({ label: LONG_NAME });
   await page.getByRole('checkbox', { name: 'Acme Water heater' }).click();
   await press(page, 'Save');
   await see(page, '2 assets');
+
+  await page.goto(`/asset/${fridge.id}`);
+  await see(page, 'Serviced by');
+  await context.setOffline(true);
+  await owner.remove('asset', fridge.id);
+  await context.setOffline(false);
+  await see(page, 'This asset is gone');
+  await expectAccessible(page, 'Asset', 'gone');
 });
 
-test('properties, people and a refused change', async ({
+test('a refused change is opened and fixed', async ({
   page,
   context,
   server,
   signIn,
 }) => {
-  const { owner, home } = await furnish(server);
-  await owner.call(nameCompany, {
-    body: { name: 'Minnehaha Property Management' },
-  });
-  await owner.share(
-    home,
-    await server.newUser({ email: 'caretaker@example.com' }),
-    'employee',
-  );
-  await owner.call(sendInvitation, {
-    body: {
-      email: 'weekend.caretaker@minnehaha-properties.example.com',
-      role: 'employee',
-      propertyIds: [home.id],
-    },
-  });
+  const { owner } = await newLandlord(server);
   await signIn(owner);
-
   await openTab(page, 'Settings');
-  await press(page, 'Team');
-  await see(page, /^Open until/);
-  await expectAccessible(page, 'People');
-  await press(page, /^Company/);
-  await expectAccessible(page, 'EditCompany');
-  await press(page, 'Cancel');
-  await press(page, /^caretaker/);
-  await expectAccessible(page, 'EditPerson');
-  await press(page, 'Cancel');
-  await press(page, 'Back');
-
   await press(page, /^Properties/);
-  await expectAccessible(page, 'Properties');
   await press(page, /^Saint-Barthélemy/);
-  await expectAccessible(page, 'Property');
   await press(page, 'Edit');
-  await expectAccessible(page, 'EditProperty');
   await context.setOffline(true);
   await page.getByLabel('Address', { exact: true }).fill('9 Harbor Road');
   await press(page, 'Save');
@@ -232,7 +261,7 @@ test('properties, people and a refused change', async ({
   await press(page, 'Back');
   await press(page, 'Sync, 1 not accepted');
   await see(page, /^Edited property/);
-  await expectAccessible(page, 'Sync');
+  await expectAccessible(page, 'Sync', 'refused');
 
   await owner.setPlan('fleet');
   await press(page, 'Sync now');
@@ -247,33 +276,4 @@ test('properties, people and a refused change', async ({
   expect(await owner.list('property')).toContainEqual(
     expect.objectContaining({ address: '11 Harbor Road' }),
   );
-});
-
-test('the fleet tools', async ({ page, server, signIn }) => {
-  await signIn((await furnish(server)).owner);
-  await press(page, 'Tax ledger');
-  await see(page, '$12,345.50');
-  await expectAccessible(page, 'TaxLedger');
-  await press(page, 'Back');
-  await press(page, 'Insurance dossier');
-  await expectAccessible(page, 'Dossier');
-  await press(page, 'Back');
-  await press(page, 'Batch add');
-  await expectAccessible(page, 'BatchAdd');
-
-  await press(page, /^Type in a grid/);
-  await page.getByLabel('Brand, row 1').fill('Lennox');
-  await press(page, 'Save');
-  await see(page, /Enter the model/);
-  await expectAccessible(page, 'BatchGrid');
-  await press(page, 'Cancel');
-  await press(page, 'Discard');
-
-  await press(page, /^Import a CSV file/);
-  await chooseCsv(
-    page,
-    'Brand,Model,Module,Installed,Cost\nCarrier,59SC5A060E141112,HVAC,04/05/2019,1\nBosch,,Appliances,,2\n',
-  );
-  await see(page, '1 asset to add');
-  await expectAccessible(page, 'ImportCsv');
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { drawReceipt } from '../packages/label-reader/test/draw-receipt';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { choosePhoto, exactButton, field, press } from './steps';
 
@@ -143,8 +144,10 @@ test('a duplicate receipt is pointed out; a receipt starts an entry, and is dele
   await typeReceipt(page);
   await press(page, 'Save and log service');
   await expect(page.getByText('Possible duplicate')).toBeVisible();
+  await expectAccessible(page, 'EditReceipt', 'duplicate');
   await press(page, 'Save anyway');
   await field(page, 'Work done').fill('New filter');
+  await expectAccessible(page, 'NewServiceEntry', 'with a receipt');
   await expect(field(page, 'Date')).toHaveValue('2025-03-14');
   await press(page, 'Save');
   await expect(exactButton(page, /^New filter/)).toContainText('$42.50');
@@ -205,6 +208,7 @@ test("acceptance 9: a photographed receipt is filled in, and reaches that year's
   });
   await expect(field(page, 'Date')).toHaveValue('2025-03-14');
   await expect(field(page, 'Total')).toHaveValue('$42.50');
+  await expectAccessible(page, 'EditReceipt', 'read');
   await press(page, 'Save');
   await expect(exactButton(page, /^ace hardware/i)).toContainText('Furnace');
 

@@ -4,8 +4,9 @@ import {
   sendInvitation,
 } from '@home-equipment/data/api/sharing';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { openTab, press, see } from './steps';
+import { exactButton, openTab, press, see } from './steps';
 
 test('an owner invites an employee to one property, then removes them', async ({
   page,
@@ -66,4 +67,38 @@ test('someone with no property accepts an invitation, then leaves', async ({
   await press(page, /^Leave .*Maple Street/);
   await press(page, /^Leave$/);
   await expect.poll(() => guest.list('property')).toEqual([]);
+});
+
+test('an employee, who becomes read-only', async ({ page, server, signIn }) => {
+  const user = await server.newUser({ plan: 'fleet' });
+  const home = await user.newProperty();
+  const { id: assetId } = await user.newAsset(home, {
+    name: 'Furnace',
+    systemType: 'Furnace',
+  });
+  await user.create('part', {
+    propertyId: home.id,
+    assetId,
+    kind: 'wear',
+    description: 'Fan belt',
+  });
+  const employee = await server.newUser();
+  await user.share(home, employee, 'employee');
+  await signIn(employee);
+  await press(page, /^Furnace/);
+  await press(page, /^Fan belt/);
+  await see(page, 'Replaced today');
+  await expect(exactButton(page, 'Delete part')).toBeHidden();
+
+  await user.setPlan('pro');
+  await page.goto('/');
+  await press(page, /^Furnace/);
+  await expect(exactButton(page, 'Fan belt, No number yet')).toBeVisible();
+  await see(page, 'This property is read-only');
+  await expect(
+    exactButton(page, /^(Edit|Delete asset|Add a part)$/),
+  ).toBeHidden();
+  await expectAccessible(page, 'Asset', 'read-only');
+  await openTab(page, 'Scan');
+  await see(page, 'Equipment cannot be added here');
 });

@@ -1,3 +1,4 @@
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { openTab, press, see, shown } from './steps';
 
@@ -12,15 +13,26 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
   page,
   server,
 }) => {
+  await page.goto('/');
+  await expectAccessible(page, 'SignIn');
   await askForMail(page, 'first@example.com');
   await page.getByLabel('Code', { exact: true }).fill('12');
   await press(page, 'Sign in');
   await see(page, 'Enter the six digits');
+  await expectAccessible(page, 'SignIn', 'code');
   await page
     .getByLabel('Code', { exact: true })
     .fill(/code: (\d{6})/.exec(server.printed.at(-1))[1]);
+  await page.route('**/api/sync', route => route.abort());
   await press(page, 'Sign in');
+  await see(page, 'Your records have not arrived');
+  await expectAccessible(page, 'Status');
+  await page.unroute('**/api/sync');
+  await page.reload();
 
+  await press(page, 'Create property');
+  await see(page, 'Enter a name');
+  await expectAccessible(page, 'FirstProperty');
   await page.getByLabel('Name', { exact: true }).fill('Maple Street');
   await press(page, 'Lock home base');
   await see(page, 'Location found');
@@ -33,13 +45,14 @@ test('acceptance 1: locking the home base starts a 30-day trial', async ({
     '0/10',
   ])
     await see(page, text);
+  await expectAccessible(page, 'Home', 'empty');
   await openTab(page, 'Settings');
   await see(page, 'Trial, 30 days left');
-  await openTab(page, 'Home');
   await page.goto('/');
   await shown(page, 'Property details').click();
   await press(page, 'Re-lock home base');
   await see(page, 'Move the home base here?');
+  await expectAccessible(page, 'Property', 'question');
   await press(page, 'Cancel');
   await press(page, 'Delete property');
   await press(page, 'Delete');
@@ -81,6 +94,11 @@ test.describe('with location denied', () => {
       .poll(() => user.list('property'))
       .toMatchObject([{ lockedAt: null, lat: null }]);
     await see(page, 'Not started');
+    await openTab(page, 'Reminders');
+    await see(page, 'Nothing is due');
+    await expectAccessible(page, 'Reminders', 'empty');
+    await openTab(page, 'Assistant');
+    await expectAccessible(page, 'Assistant', 'locked');
   });
 });
 
@@ -100,8 +118,10 @@ test('the link signs in both the tab that it opens and the one that asked', asyn
 
   await openTab(page, 'Settings');
   await press(page, 'Sign out');
+  await expectAccessible(page, 'Settings', 'menu');
   await press(page, 'On this device');
   await see(second, 'Send sign-in link');
+  await expect(page).toHaveURL('/');
 });
 
 test('a landlord switches and edits properties, and another link leaves them signed in', async ({

@@ -8,6 +8,7 @@ import { runRecallCheck } from '../packages/server/src/features/recalls/daily-ch
 import { createMailer } from '../packages/server/src/mail';
 import { startMailbox } from '../packages/server/test/mailbox';
 
+import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { press, see, shown } from './steps';
 
@@ -89,6 +90,10 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
   server.services.mailer = createMailer(mailbox.env, () => {});
   try {
     await press(page, 'Request quote');
+    await expect(
+      page.getByRole('button', { name: 'Send request' }),
+    ).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page, 'Asset', 'request sheet');
     await page.getByLabel('Message').fill('The blower rattles');
     await press(page, 'Send request');
     await expect(shown(page, /^Sent$/)).toHaveCount(1);
@@ -100,9 +105,9 @@ test('acceptance 6: a quote request is sent, and with no network fails with Retr
     await press(page, 'Send request');
     await see(page, /^Failed$/);
     await context.setOffline(false);
-    await page.goto('/');
-    await press(page, /Basement furnace/);
+    await page.reload();
     await see(page, /^Failed$/);
+    await expectAccessible(page, 'Asset', 'failed request');
     expect(mailbox.received).toHaveLength(1);
 
     await press(page, 'Retry');
