@@ -52,7 +52,8 @@ export const signInWithCode = {
     code: z
       .string()
       .trim()
-      .regex(/^\d{6}$/, 'Enter the six digits'),
+      // Only the review account's code is longer.
+      .regex(/^\d{6,40}$/, 'Enter the six digits'),
     timeZone: timeZone.default('UTC'),
   }),
   response: session,

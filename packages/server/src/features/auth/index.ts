@@ -20,6 +20,7 @@ import { hashOf, newSecret } from '../../secrets';
 import type { Services } from '../../services';
 
 import { NOT_ADMITTED, openAdmission } from './admission';
+import { reviewAccountOf } from './review-account';
 import { openSession } from './sessions';
 import { sessions, signInRequests } from './tables';
 
@@ -41,6 +42,7 @@ const CODE_GUESSES = {
 export async function addAuth(api: Api, services: Services): Promise<void> {
   const { db, now, mailer, installation } = services;
   const admission = openAdmission(services);
+  const review = reviewAccountOf(services.env);
   const newExpiry = (): number => now().getTime() + LIFE_MINUTES * 60_000;
   const hashCode = (email: string, code: string): string =>
     createHmac('sha256', installation.signingKey)
@@ -66,7 +68,11 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
       .returning();
     if (!spent) throw new Refusal(400, 'sign_in_failed', failure);
     await admission.require(spent.email);
-    const user = await findOrCreateUser(db, spent.email, timeZone, now());
+    return signIn(spent.email, timeZone);
+  }
+
+  async function signIn(email: string, timeZone: string): Promise<Session> {
+    const user = await findOrCreateUser(db, email, timeZone, now());
     // An account that the operator made has had no device to learn its time zone from.
     if (user.timeZone === 'UTC')
       await db.update(users).set({ timeZone }).where(eq(users.id, user.id));
@@ -75,6 +81,7 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
 
   api.route(requestSignIn, async ({ body: { email }, request }) => {
     await limitRate(services, PER_NETWORK, request.ip);
+    if (email === review?.email) return { sentTo: 'email' as const };
     await limitRate(services, PER_ADDRESS, email);
     const send = async (text: string) => ({
       sentTo: await mailer.sendOrPrint({
@@ -119,6 +126,8 @@ export async function addAuth(api: Api, services: Services): Promise<void> {
     signInWithCode,
     async ({ body: { email, code, timeZone }, request }) => {
       await limitRate(services, PER_NETWORK, request.ip);
+      if (email === review?.email && review.hasCode(code))
+        return signIn(email, timeZone);
       await limitRate(services, CODE_GUESSES, email);
       const tried = await db
         .update(signInRequests)
