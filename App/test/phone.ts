@@ -66,9 +66,15 @@ const initialState = () => ({
     givenName?: string;
     familyName?: string;
   } | null,
-  storeProducts: [] as { id: string; title: string; displayPrice: string }[],
+  storeProducts: [] as {
+    id: string;
+    title: string;
+    displayPrice: string;
+    months?: number;
+    freeWeeks?: number;
+  }[],
   storeAnswer: 'purchase' as 'purchase' | 'cancel' | 'defer' | 'fail',
-  /** From before anyone listened. The library replays them. */
+  /** From earlier calls. They arrive before the next purchase starts. */
   missedStoreErrors: [] as { code: string }[],
   purchases: [] as {
     productId: string;

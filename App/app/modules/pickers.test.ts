@@ -1,6 +1,6 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
-import { launchImageLibrary } from 'react-native-image-picker';
 
+import { nativePicker } from '../../test/mocks/imagePicker';
 import { phone } from '../../test/phone';
 
 import { pickPhotos, takePhoto } from './camera';
@@ -28,9 +28,9 @@ test('says why there is no camera', async () => {
 });
 
 test("reports the picker's own failure", async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValueOnce({ errorCode: 'others' });
+  nativePicker.launchImageLibrary.mockImplementationOnce((_, done) =>
+    done({ errorCode: 'others' }),
+  );
   await expect(pickPhotos()).rejects.toMatchObject({ reason: 'failed' });
 });
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { initConnection, requestPurchase } from 'react-native-iap';
 
+import { nativeStore } from '../../test/mocks/inAppPurchases';
 import { phone } from '../../test/phone';
 
 import { storePurchases } from './storePurchases';
@@ -14,10 +14,31 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 test('lists and sells only what the store knows', async () => {
-  expect(await storePurchases.products(['pro', 'other'])).toEqual([PRO]);
+  expect(await storePurchases.products(['pro', 'other'])).toEqual([
+    { id: 'pro', title: 'PRO', price: '$1 a month' },
+  ]);
   await expect(storePurchases.buy('other', 'me')).rejects.toMatchObject({
     reason: 'unavailable',
   });
+});
+
+test.each([
+  ['ios', { months: 6 }, '$1 every 6 months'],
+  ['android', {}, '$1 a month'],
+  [
+    'android',
+    { months: 3, freeWeeks: 2 },
+    'Free for 2 weeks, then $1 every 3 months',
+  ],
+] as const)('on %s, %j costs %s', async (system, terms, price) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  phone.storeProducts = [{ ...PRO, ...terms }];
+  expect(await storePurchases.products(['pro'])).toMatchObject([{ price }]);
+});
+
+test('a downgrade at Apple waits for the next renewal', async () => {
+  await storePurchases.buy('fleet', 'me');
+  expect(await storePurchases.buy('pro', 'me')).toEqual({ status: 'pending' });
 });
 
 test('leaves a purchase unfinished until told, and restores it', async () => {
@@ -51,9 +72,7 @@ test('replaces the current subscription on Google Play', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   await storePurchases.buy('pro', 'me');
   await storePurchases.buy('fleet', 'me');
-  expect(
-    jest.mocked(requestPurchase).mock.lastCall[0].request.google,
-  ).toMatchObject({
+  expect(nativeStore.requestPurchase.mock.lastCall[0].google).toMatchObject({
     obfuscatedAccountId: 'me',
     subscriptionOffers: [{ sku: 'fleet', offerToken: 'offer-fleet' }],
     purchaseToken: 'token-pro',
@@ -75,7 +94,7 @@ test('buying again what Apple has sold already ends with that purchase', async (
 
 test('gives up on a store that never answers', async () => {
   jest.useFakeTimers();
-  jest.mocked(initConnection).mockReturnValueOnce(new Promise(() => {}));
+  nativeStore.initConnection.mockReturnValueOnce(new Promise(() => {}));
   const asking = storePurchases.products(['pro']);
   jest.advanceTimersByTime(30_000);
   jest.useRealTimers();

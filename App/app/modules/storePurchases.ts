@@ -19,6 +19,7 @@ import {
 } from 'react-native-iap';
 
 import { DeviceError } from './DeviceError';
+import { priceInWords } from './storePrices';
 import type {
   PurchaseOutcome,
   StorePurchase,
@@ -26,6 +27,10 @@ import type {
 } from './storePurchases.types';
 
 const TIMEOUT_MS = 30_000;
+const MANAGE_URLS = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
 
 const ourStore = (): StorePurchase['store'] =>
   Platform.OS === 'ios' ? 'apple' : 'google';
@@ -184,12 +189,15 @@ export const storePurchases: StorePurchases = {
   get store() {
     return ourStore();
   },
+  get manageUrl() {
+    return MANAGE_URLS[ourStore()];
+  },
   products: ids =>
     withStore(async () =>
-      (await subscriptions(ids)).map(({ id, title, displayPrice }) => ({
-        id,
-        title,
-        displayPrice,
+      (await subscriptions(ids)).map(product => ({
+        id: product.id,
+        title: product.title,
+        price: priceInWords(product),
       })),
     ),
   buy: (productId, accountToken) =>

@@ -1,8 +1,8 @@
 export interface StoreProduct {
   id: string;
   title: string;
-  /** In the store's own currency and format, such as "$4.99". */
-  displayPrice: string;
+  /** In the store's own currency, with its period, such as "$4.99 a month". */
+  price: string;
 }
 
 export interface StorePurchase {
@@ -24,6 +24,8 @@ export type PurchaseOutcome =
 export interface StorePurchases {
   /** Null in the browser. */
   store: StorePurchase['store'] | null;
+  /** The store's page where a subscription is changed or cancelled. */
+  manageUrl?: string;
   /** Leaves out ids that the store does not know. */
   products(ids: string[]): Promise<StoreProduct[]>;
   /** `accountToken` is a UUID that the store signs into the purchase, to tie it to one account. */

@@ -1,8 +1,10 @@
 import { phone } from '../phone';
 
-export default {
-  setRNConfiguration() {},
-  getCurrentPosition(found, failed, { enableHighAccuracy }) {
+export const nativeLocator = {
+  addListener() {},
+  removeListeners() {},
+  setConfiguration() {},
+  getCurrentPosition({ enableHighAccuracy }, found, failed) {
     const { position, locationAllowed } = phone;
     if (!locationAllowed) return failed({ code: 1 });
     if (!position || (position.indoors && enableHighAccuracy))

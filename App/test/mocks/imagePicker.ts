@@ -1,6 +1,6 @@
 import { phone } from '../phone';
 
-async function choose() {
+function choose() {
   const files = phone.photoChoices.shift();
   if (!files) return { didCancel: true };
   return {
@@ -13,7 +13,9 @@ async function choose() {
   };
 }
 
-export const launchImageLibrary = jest.fn(choose);
-export const launchCamera = jest.fn(async () =>
-  phone.hasCamera ? choose() : { errorCode: 'camera_unavailable' },
-);
+export const nativePicker = {
+  launchImageLibrary: jest.fn((_options, done) => done(choose())),
+  launchCamera: jest.fn((_options, done) =>
+    done(phone.hasCamera ? choose() : { errorCode: 'camera_unavailable' }),
+  ),
+};

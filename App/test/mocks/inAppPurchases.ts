@@ -1,76 +1,114 @@
-import { phone } from '../phone';
+// The native half of react-native-iap, after its RnIap.nitro.ts. The library's own JavaScript runs on top.
+import { Platform } from 'react-native';
 
-export const { ErrorCode } = jest.requireActual(
-  '../../../node_modules/react-native-iap/src/types',
-);
+import { phone } from '../phone';
 
 const updateListeners = new Set<(purchase: object) => void>();
 const errorListeners = new Set<(error: object) => void>();
-const listenTo =
-  (listeners, missed = () => []) =>
-  listener => {
-    listeners.add(listener);
-    void Promise.resolve().then(() => missed().forEach(listener));
-    return { remove: () => listeners.delete(listener) };
-  };
+const REFUSALS = {
+  cancel: 'user-cancelled',
+  defer: 'deferred-payment',
+  fail: 'service-error',
+};
+
 const purchaseOf = ({ productId, token, finished }) => ({
   id: token,
+  transactionId: token,
+  transactionDate: 1,
+  store: Platform.OS === 'ios' ? 'apple' : 'google',
+  platform: Platform.OS,
   productId,
+  quantity: 1,
+  isAutoRenewing: true,
   purchaseToken: token,
   purchaseState: 'purchased',
   isAcknowledgedAndroid: !!finished,
 });
-const REFUSALS = {
-  cancel: ErrorCode.UserCancelled,
-  defer: ErrorCode.DeferredPayment,
-  fail: ErrorCode.ServiceError,
-};
 
-export const purchaseUpdatedListener = listenTo(updateListeners);
-export const purchaseErrorListener = listenTo(errorListeners, () =>
-  phone.missedStoreErrors.splice(0),
-);
-export const initConnection = jest.fn(async () => true);
-export const restorePurchases = async () => {};
-export const getAvailablePurchases = async () =>
-  phone.purchases.map(purchaseOf);
-export const getPendingTransactionsIOS = async () =>
-  phone.purchases.filter(one => !one.finished).map(purchaseOf);
+function productOf({ months = 1, freeWeeks, ...product }) {
+  const phases = [
+    ...(freeWeeks
+      ? [
+          {
+            billingPeriod: `P${freeWeeks}W`,
+            formattedPrice: 'Free',
+            recurrenceMode: 2,
+            billingCycleCount: 1,
+          },
+        ]
+      : []),
+    {
+      billingPeriod: `P${months}M`,
+      formattedPrice: product.displayPrice,
+      recurrenceMode: 1,
+      billingCycleCount: 0,
+    },
+  ];
+  return {
+    ...product,
+    description: '',
+    type: 'subs',
+    platform: Platform.OS,
+    subscriptionPeriodNumberIOS: months,
+    subscriptionPeriodUnitIOS: 'month',
+    subscriptionOffers: JSON.stringify([
+      {
+        offerTokenAndroid: `offer-${product.id}`,
+        pricingPhasesAndroid: { pricingPhaseList: phases },
+      },
+    ]),
+  };
+}
 
-export const fetchProducts = async ({ skus }) =>
-  phone.storeProducts
-    .filter(({ id }) => skus.includes(id))
-    .map(product => ({
-      ...product,
-      subscriptionOffers: [{ offerTokenAndroid: `offer-${product.id}` }],
-    }));
+export const nativeStore = {
+  initConnection: jest.fn(async () => true),
+  syncIOS: async () => true,
+  addPurchaseUpdatedListener(listener) {
+    updateListeners.add(listener);
+    return 1;
+  },
+  removePurchaseUpdatedListener: () => updateListeners.clear(),
+  addPurchaseErrorListener: listener => void errorListeners.add(listener),
+  removePurchaseErrorListener: listener => errorListeners.delete(listener),
+  getAvailablePurchases: async ({ android }) =>
+    android?.type === 'in-app' ? [] : phone.purchases.map(purchaseOf),
+  getPendingTransactionsIOS: async () =>
+    phone.purchases.filter(one => !one.finished).map(purchaseOf),
 
-export const requestPurchase = jest.fn(
-  async ({ request: { apple, google } }) => {
+  async fetchProducts(skus) {
+    for (const error of phone.missedStoreErrors.splice(0))
+      errorListeners.forEach(listener => listener(error));
+    return phone.storeProducts
+      .filter(({ id }) => skus.includes(id))
+      .map(productOf);
+  },
+
+  requestPurchase: jest.fn(async ({ apple, google }) => {
     await Promise.resolve();
     if (phone.storeAnswer !== 'purchase') {
-      return errorListeners.forEach(listener =>
-        listener({ code: REFUSALS[phone.storeAnswer] }),
-      );
+      const error = { code: REFUSALS[phone.storeAnswer], message: '' };
+      return errorListeners.forEach(listener => listener(error));
     }
     const productId = apple?.sku ?? google.skus[0];
-    // On iOS the library announces each transaction once.
-    if (apple && phone.purchases.some(one => one.productId === productId))
+    // Apple announces each transaction once, and a downgrade only at the next renewal.
+    if (
+      apple &&
+      phone.purchases.some(one => [productId, 'fleet'].includes(one.productId))
+    )
       return;
-    const accountToken = apple?.appAccountToken ?? google?.obfuscatedAccountId;
     const purchase = {
       productId,
-      accountToken,
+      accountToken: apple?.appAccountToken ?? google?.obfuscatedAccountId,
       token: `token-${productId}`,
       finished: false,
     };
     phone.purchases = [purchase];
     updateListeners.forEach(listener => listener(purchaseOf(purchase)));
-  },
-);
+  }),
 
-export async function finishTransaction({ purchase }) {
-  phone.purchases.find(
-    ({ token }) => token === purchase.purchaseToken,
-  ).finished = true;
-}
+  async finishTransaction({ ios, android }) {
+    const finished = ios?.transactionId ?? android.purchaseToken;
+    phone.purchases.find(({ token }) => token === finished).finished = true;
+    return true;
+  },
+};

@@ -22,6 +22,8 @@ export const getStores = {
     productIds: z.record(paidPlan, z.string()),
     /** Whether this is the demo, where plans are switched for nothing. */
     isDemo: z.boolean().default(false),
+    termsUrl: z.string().optional(),
+    privacyUrl: z.string().optional(),
   }),
 } satisfies Endpoint;
 

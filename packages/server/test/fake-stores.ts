@@ -58,7 +58,7 @@ export function makeSigner() {
   };
 }
 
-/** `sold` maps a reference to `{ productId, accountId, endsAt, refunded, environment }`. */
+/** `sold` maps a reference to `{ productId, accountId, endsAt, refunded, environment, playState }`. */
 export async function startFakeStores() {
   const { root, sign } = makeSigner();
   const sold = new Map();
@@ -96,7 +96,7 @@ export async function startFakeStores() {
     return [
       200,
       {
-        subscriptionState: `SUBSCRIPTION_STATE_${sale.refunded ? 'EXPIRED' : 'ACTIVE'}`,
+        subscriptionState: `SUBSCRIPTION_STATE_${sale.playState ?? (sale.refunded ? 'EXPIRED' : 'ACTIVE')}`,
         lineItems: [
           { productId: sale.productId, expiryTime: new Date(sale.endsAt) },
         ],
@@ -131,6 +131,8 @@ export async function startFakeStores() {
     tokenOf: (store, reference) =>
       store === 'apple' ? signed(reference) : reference,
     env: {
+      TERMS_URL: 'https://example.com/terms',
+      PRIVACY_URL: 'https://example.com/privacy',
       APP_STORE_KEY_FILE: file(
         'key.p8',
         pem(generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey),

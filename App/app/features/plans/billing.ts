@@ -5,9 +5,10 @@ import type { Plan } from '@home-equipment/data/entities/account';
 export type PurchaseResult = 'purchased' | 'cancelled' | 'pending';
 
 export interface Offer {
-  /** A plan with no price is not on sale. */
+  /** With their periods. A plan with no price is not on sale. */
   prices: Partial<Record<Plan, string>>;
   isDemo: boolean;
+  links?: Partial<Record<'manage' | 'terms' | 'privacy', string>>;
 }
 
 /** A failure is thrown, with a message for the user. */

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -60,6 +60,33 @@ test('a store purchase is finished only once the server has recorded it', async 
   await find('You are on PRO.');
   expect(phone.purchases).toMatchObject([{ finished: true }]);
 });
+
+test.each([
+  ['ios', 'https://apps.apple.com/account/subscriptions'],
+  ['android', 'https://play.google.com/store/account/subscriptions'],
+] as const)(
+  'on %s, a price has its period, terms, privacy policy and a way to manage it',
+  async (system, manageUrl) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    const opened = jest
+      .spyOn(Linking, 'openURL')
+      .mockClear()
+      .mockResolvedValue(true);
+    const termsUrl = 'https://example.com/terms';
+    const privacyUrl = 'https://example.com/privacy';
+    await openPlans({ stores: ['apple', 'google'], termsUrl, privacyUrl });
+    await find('$4.99 a month');
+    for (const row of ['Terms of use', 'Privacy policy', 'Manage subscription'])
+      await fireEvent.press(await find(row));
+    await waitFor(() =>
+      expect(opened.mock.calls.flat()).toEqual([
+        termsUrl,
+        privacyUrl,
+        manageUrl,
+      ]),
+    );
+  },
+);
 
 test('nothing is sold that the server cannot verify', async () => {
   await openPlans({ stores: [] });

@@ -48,10 +48,8 @@ export function createStoreBilling(device: Device): Billing {
   return {
     getPlan,
     async getOffer() {
-      const { stores, productIds, isDemo } = await device.callApi(
-        getStores,
-        {},
-      );
+      const { stores, productIds, isDemo, termsUrl, privacyUrl } =
+        await device.callApi(getStores, {});
       if (isDemo) {
         const prices = PLANS.map(plan => [plan, 'No charge']);
         return { prices: Object.fromEntries(prices), isDemo };
@@ -60,9 +58,14 @@ export function createStoreBilling(device: Device): Billing {
       const products = await storePurchases.products(Object.values(productIds));
       const prices = PAID_PLANS.map(plan => [
         plan,
-        products.find(({ id }) => id === productIds[plan])?.displayPrice,
+        products.find(({ id }) => id === productIds[plan])?.price,
       ]);
-      return { prices: Object.fromEntries(prices), isDemo };
+      const links = {
+        manage: storePurchases.manageUrl,
+        terms: termsUrl,
+        privacy: privacyUrl,
+      };
+      return { prices: Object.fromEntries(prices), isDemo, links };
     },
     async purchase(plan) {
       const { productIds, isDemo } = await device.callApi(getStores, {});

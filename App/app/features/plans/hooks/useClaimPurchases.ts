@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useDevice } from '@app/data';
+import { logFailure } from '@app/log';
 
 import { claimUnfinished } from '../storeBilling';
 
@@ -10,7 +11,10 @@ export default function useClaimPurchases(): void {
   const device = useDevice();
   useEffect(() => {
     // The store keeps what fails here for the next try, and Restore shows the reason.
-    const claim = (): void => void claimUnfinished(device).catch(() => {});
+    const claim = (): void =>
+      void claimUnfinished(device).catch(error =>
+        logFailure('Claiming purchases', error),
+      );
     claim();
     const foreground = AppState.addEventListener('change', state => {
       if (state === 'active') claim();

@@ -11,10 +11,12 @@ import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import { useAccount, useDevice, useNow } from '@app/data';
 import useToast from '@app/hooks/useToast';
+import { logFailure } from '@app/log';
 import type { ScreenProps } from '@app/routes';
 
 import { BillingContext } from '../billing';
 import PlanContents from '../components/PlanContents';
+import StoreLinks from '../components/StoreLinks';
 import { trialStatus } from '../planWords';
 import { createStoreBilling } from '../storeBilling';
 
@@ -60,6 +62,7 @@ export default function PlansScreen({
           'The store has yet to finish this. Your plan changes once it has.',
         );
     },
+    onError: error => logFailure('Changing the plan', error),
     onSettled: () => current.refetch(),
   });
 
@@ -67,15 +70,10 @@ export default function PlansScreen({
   const isDemo = offer.data?.isDemo;
   const feature = route.params?.feature;
   const needed = feature && featureRefusal({ ...user, plan }, feature, now);
-  const action = (
-    wanted: Plan | 'restore',
-    title: string,
-    detail?: string,
-  ): ReactElement => (
+  const action = (wanted: Plan | 'restore', title: string): ReactElement => (
     <Row
       button
       title={title}
-      detail={detail}
       busy={change.isPending && change.variables === wanted}
       disabled={change.isPending}
       onPress={() => change.mutate(wanted)}
@@ -123,7 +121,7 @@ export default function PlansScreen({
         />
       )}
       {PLANS.map(one => {
-        const price = one !== plan && offer.data?.prices[one];
+        const price = offer.data?.prices[one];
         const verb =
           !isDemo && PLANS.indexOf(one) > PLANS.indexOf(plan)
             ? 'Upgrade'
@@ -131,15 +129,24 @@ export default function PlansScreen({
         return (
           <Group key={one} title={PLAN_NAMES[one]}>
             <PlanContents plan={one} />
-            {price ? action(one, `${verb} to ${PLAN_NAMES[one]}`, price) : null}
+            {price ? (
+              <Row
+                title={price}
+                subtitle={isDemo ? undefined : 'Renews until you cancel'}
+              />
+            ) : null}
+            {price && one !== plan
+              ? action(one, `${verb} to ${PLAN_NAMES[one]}`)
+              : null}
           </Group>
         );
       })}
       {offer.data && !isDemo && (
-        <Group footer="A subscription renews until you cancel it in the store. On a smaller plan all your data stays, and extra properties become read-only.">
+        <Group footer="Your store account is charged when you confirm, and again for each period unless you cancel at least 24 hours before it starts. On a smaller plan all your data stays, and extra properties become read-only.">
           {action('restore', 'Restore purchases')}
         </Group>
       )}
+      <StoreLinks links={offer.data?.links} />
     </Page>
   );
 }

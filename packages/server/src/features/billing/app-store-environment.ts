@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Environment } from '@apple/app-store-server-library';
+import type {
+  Environment,
+  VerificationException,
+} from '@apple/app-store-server-library';
 import type { z } from 'zod';
 
 import type { appStoreSettings } from './settings';
@@ -13,8 +16,8 @@ import {
 type Settings = z.infer<typeof appStoreSettings>;
 
 interface AppStoreEnvironment {
-  /** Undefined unless Apple signed this transaction, for this app, in this environment. */
-  subscriptionIdOf(token: string): Promise<string | undefined>;
+  /** Fails, and says why, unless Apple signed this transaction, for this app, in this environment. */
+  subscriptionIdOf(token: string): Promise<string>;
   lookUp(id: string): Promise<Subscription>;
 }
 
@@ -23,12 +26,24 @@ const API_URLS = {
   Sandbox: 'https://api.storekit-sandbox.apple.com',
 };
 
+const LIKELY_CAUSES: Record<string, string> = {
+  VERIFICATION_FAILURE:
+    'Apple did not sign it, or APP_STORE_ROOT_FILE is not Apple Root CA - G3',
+  INVALID_APP_IDENTIFIER: 'it is for another app than APP_STORE_BUNDLE_ID',
+  INVALID_ENVIRONMENT: 'it is from another environment',
+};
+
 export async function openEnvironment(
   settings: Settings,
   name: Settings['APP_STORE_ENVIRONMENT'],
 ): Promise<AppStoreEnvironment> {
-  const { AppStoreServerAPIClient, SignedDataVerifier, Status } =
-    await import('@apple/app-store-server-library');
+  const {
+    APIException,
+    AppStoreServerAPIClient,
+    SignedDataVerifier,
+    Status,
+    VerificationStatus,
+  } = await import('@apple/app-store-server-library');
 
   // The library has no option for a timeout or an address.
   class Client extends AppStoreServerAPIClient {
@@ -64,30 +79,48 @@ export async function openEnvironment(
     settings.APP_STORE_APP_ID,
   );
 
+  // The library's errors have a number, and no message.
+  function explain({ status }: VerificationException): never {
+    const code = VerificationStatus[status];
+    throw new Error(
+      `${code}: ${LIKELY_CAUSES[code] ?? 'it is not a signed transaction'}.`,
+    );
+  }
+
   return {
-    subscriptionIdOf: token =>
-      verifier.verifyAndDecodeTransaction(token).then(
-        transaction => transaction.originalTransactionId,
-        () => undefined,
-      ),
+    async subscriptionIdOf(token) {
+      const { originalTransactionId } = await verifier
+        .verifyAndDecodeTransaction(token)
+        .catch(explain);
+      if (!originalTransactionId) throw new Error('It names no subscription.');
+      return originalTransactionId;
+    },
     async lookUp(id) {
-      const { data = [] } = await client.getAllSubscriptionStatuses(id);
+      const { data = [] } = await client
+        .getAllSubscriptionStatuses(id)
+        .catch((error: unknown) => {
+          if (!(error instanceof APIException)) throw error;
+          const { httpStatusCode, apiError } = error;
+          throw new Error(
+            `Apple answered ${httpStatusCode}, error code ${apiError ?? 'none'}. A 401 means that the key or its ids are wrong.`,
+          );
+        });
       const latest = data
         .flatMap(group => group.lastTransactions ?? [])
         .find(one => one.originalTransactionId === id);
       if (!latest?.signedTransactionInfo) throw unknownPurchase();
-      const transaction = await verifier.verifyAndDecodeTransaction(
-        latest.signedTransactionInfo,
-      );
+      const transaction = await verifier
+        .verifyAndDecodeTransaction(latest.signedTransactionInfo)
+        .catch(explain);
       let until =
         latest.status === Status.ACTIVE ? transaction.expiresDate : undefined;
       if (
         latest.status === Status.BILLING_GRACE_PERIOD &&
         latest.signedRenewalInfo
       ) {
-        const renewal = await verifier.verifyAndDecodeRenewalInfo(
-          latest.signedRenewalInfo,
-        );
+        const renewal = await verifier
+          .verifyAndDecodeRenewalInfo(latest.signedRenewalInfo)
+          .catch(explain);
         until = renewal.gracePeriodExpiresDate;
       }
       return {

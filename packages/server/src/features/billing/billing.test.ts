@@ -10,6 +10,7 @@ import {
 
 import { makeSigner, startFakeStores } from '../../../test/fake-stores';
 import { startTestServer } from '../../../test/harness';
+import { log } from '../../log';
 import { getUser } from '../../records/users';
 
 import { openShop } from '.';
@@ -24,7 +25,9 @@ beforeAll(async () => {
   stores = await startFakeStores();
   server = await startTestServer({
     ...stores.env,
-    APP_STORE_TESTERS: 'one@example.com, Review@example.com',
+    APP_STORE_TESTERS: 'one@example.com, Two@example.com',
+    REVIEW_EMAIL: 'review@example.com',
+    REVIEW_CODE: '8301745592610473',
   });
   shop = await openShop(stores.env);
 }, 120_000);
@@ -110,11 +113,78 @@ describe.each(['apple', 'google'])('%s', store => {
   }, 60_000);
 });
 
-test("Apple's sandbox gives a plan to named testers only, and is asked again later", async () => {
+test('a Play subscription that was paused for three months, and then on hold, gives its plan again', async () => {
+  const { user, sale, claim } = await sell('google');
+  await claim();
+  for (const [day, playState] of [
+    [11, 'PAUSED'],
+    [65, 'PAUSED'],
+    [100, 'ON_HOLD'],
+    [150, 'ON_HOLD'],
+  ]) {
+    sale.playState = playState;
+    server.setDaysAhead(day);
+    await recheckSubscriptions(server.services, shop);
+    expect(await planOf(user)).toBe('free');
+  }
+  Object.assign(sale, { playState: 'ACTIVE', endsAt: inDays(180) });
+  await recheckSubscriptions(server.services, shop);
+  expect(await planOf(user)).toBe('pro');
+}, 60_000);
+
+test('a downgrade at Apple takes effect at the renewal', async () => {
+  const { user, sale, claim } = await sell('apple', { productId: 'fleet' });
+  await claim();
+  Object.assign(sale, { productId: 'pro', endsAt: inDays(40) });
+  server.setDaysAhead(10);
+  await recheckSubscriptions(server.services, shop);
+  expect(await planOf(user)).toBe('pro');
+}, 60_000);
+
+test('a downgrade at Google is a new purchase, and the old one ends', async () => {
+  const { user, sale, claim } = await sell('google', { productId: 'fleet' });
+  await claim();
+  sale.playState = 'EXPIRED';
+  await (await sell('google', {}, user)).claim();
+  server.setDaysAhead(2);
+  await recheckSubscriptions(server.services, shop);
+  expect(await planOf(user)).toBe('pro');
+}, 60_000);
+
+test("the log says why Apple's verification failed, or its API", async () => {
+  const logged = jest.spyOn(log, 'error').mockImplementation(() => {});
+  const { user, claim } = await sell('apple');
+  const foreign = await makeSigner().sign({ environment: 'Production' });
+  await user.send(recordPurchase, { body: { store: 'apple', token: foreign } });
+  expect(logged.mock.lastCall[0].fault).toContain('APP_STORE_ROOT_FILE');
+  stores.isDown = true;
+  await claim();
+  expect(JSON.stringify(logged.mock.calls)).toContain('Apple answered 500');
+  expect(JSON.stringify(logged.mock.calls)).not.toContain(foreign);
+}, 60_000);
+
+test('plans are sold only with terms and a privacy policy, and never to anyone for nothing', async () => {
+  const { body } = await (await server.newUser()).send(getStores, {});
+  expect(body).toMatchObject({
+    termsUrl: stores.env.TERMS_URL,
+    privacyUrl: stores.env.PRIVACY_URL,
+  });
+  await expect(openShop({ ...stores.env, PRIVACY_URL: '' })).rejects.toThrow(
+    'PRIVACY_URL',
+  );
+  await expect(
+    openShop({ ...stores.env, APP_STORE_TESTERS: '*' }),
+  ).rejects.toThrow('REVIEW_EMAIL');
+}, 60_000);
+
+test("Apple's sandbox gives a plan to named testers and the review account only, and is asked again later", async () => {
   const free = { environment: 'Sandbox' };
   const stranger = await sell('apple', free);
   expect((await stranger.claim()).body.reason).toBe('test_purchase');
   expect(await planOf(stranger.user)).toBe('free');
+
+  const tester = await server.newUser({ email: 'two@example.com' });
+  expect((await (await sell('apple', free, tester)).claim()).status).toBe(200);
 
   const reviewer = await server.newUser({ email: 'review@example.com' });
   const { sale, claim } = await sell('apple', free, reviewer);

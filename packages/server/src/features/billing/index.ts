@@ -30,6 +30,8 @@ export async function openShop(env: Environment): Promise<Shop> {
   if (settings.PLAY_KEY_FILE) clients.set('google', await openPlay(env));
   return {
     clients,
+    termsUrl: settings.TERMS_URL,
+    privacyUrl: settings.PRIVACY_URL,
     productIds: {
       pro: settings.STORE_PRODUCT_PRO,
       fleet: settings.STORE_PRODUCT_FLEET,
@@ -43,6 +45,8 @@ export async function addBilling(api: Api, services: Services): Promise<void> {
   api.route(getStores, async () => ({
     stores: [...shop.clients.keys()],
     productIds: shop.productIds,
+    termsUrl: shop.termsUrl,
+    privacyUrl: shop.privacyUrl,
     isDemo: api.endpoints.includes(switchDemoPlan),
   }));
 

@@ -13,6 +13,7 @@ import {
 
 // A cancelled subscription runs to the end of what was paid for.
 const PAID_STATES = /^SUBSCRIPTION_STATE_(ACTIVE|IN_GRACE_PERIOD|CANCELED)$/;
+const SUSPENDED_STATES = /^SUBSCRIPTION_STATE_(PAUSED|ON_HOLD)$/;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
 const serviceAccount = z.object({
@@ -71,6 +72,7 @@ export async function openPlay(env: Environment): Promise<StoreClient> {
       return {
         productId: item.productId,
         accountId: externalAccountIdentifiers?.obfuscatedExternalAccountId,
+        isSuspended: SUSPENDED_STATES.test(subscriptionState),
         paidUntil:
           (PAID_STATES.test(subscriptionState) && item.expiryTime) || null,
       };

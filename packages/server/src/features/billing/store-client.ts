@@ -8,6 +8,8 @@ export interface Subscription {
   accountId: string | undefined;
   /** Null unless it is paid for, or in the store's grace period. */
   paidUntil: Date | null;
+  /** Paused, or waiting for a payment: the store may bill it again, however long ago it ended. */
+  isSuspended?: boolean;
 }
 
 export interface StoreClient {

@@ -10,6 +10,7 @@ import { id } from '@home-equipment/data/fields';
 import { Refusal } from '@home-equipment/data/refusal';
 
 import { users } from '../../database/tables';
+import { logFault } from '../../log';
 import { writeForOwner } from '../../records/write';
 import type { Services } from '../../services';
 
@@ -26,6 +27,8 @@ const RECOVERY_MS = 60 * DAY_MS;
 export interface Shop {
   clients: Map<Store, StoreClient>;
   productIds: Record<PaidPlan, string>;
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 type Claim = Pick<
@@ -58,11 +61,17 @@ export async function checkSubscription(
   claim: Claim,
 ): Promise<void> {
   const { userId } = claim;
-  const { productId, accountId, paidUntil } = await clientFor(shop, claim.store)
+  const { productId, accountId, paidUntil, isSuspended } = await clientFor(
+    shop,
+    claim.store,
+  )
     .lookUp(claim.reference)
     .catch((error: Error) => {
       if (error instanceof Refusal) throw error;
-      console.error(`The ${claim.store} store failed:`, error.message);
+      logFault('A store could not be asked', error, {
+        store: claim.store,
+        account: userId,
+      });
       throw new Refusal(
         503,
         'store_unavailable',
@@ -89,7 +98,10 @@ export async function checkSubscription(
         target: [subscriptions.store, subscriptions.reference],
         set: {
           ...state,
-          endsAt: sql`least(${subscriptions.endsAt}, excluded.ends_at)`,
+          // A suspended one has always just ended, so that every run asks about it.
+          endsAt: isSuspended
+            ? now
+            : sql`least(${subscriptions.endsAt}, excluded.ends_at)`,
           ...paid,
         },
         setWhere: eq(subscriptions.userId, userId),
@@ -139,7 +151,10 @@ export async function recheckSubscriptions(
     );
   for (const claim of due) {
     await checkSubscription(services, shop, claim).catch((error: Error) =>
-      console.error('A subscription was not checked:', error.message),
+      logFault('A subscription was not checked', error, {
+        store: claim.store,
+        account: claim.userId,
+      }),
     );
   }
 }

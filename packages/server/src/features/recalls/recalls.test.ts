@@ -34,6 +34,20 @@ async function ownerOf(model, plan = 'pro') {
 }
 
 // These run in order, on one copy of the feed.
+test('a feed that hangs holds up no request, and ends as a failed check', async () => {
+  const { ask } = await ownerOf('NW11');
+  feed.failure = 'silence';
+  const hanging = runRecallCheck(server.services, {
+    feedUrl: feed.url,
+    retryDelayMs: 0,
+    timeoutMs: 500,
+  }).catch(error => error);
+  while (!feed.requests.length) await sleep(20);
+  expect((await ask()).body.succeededAt).toBeNull();
+  expect((await hanging).message).toMatch(/in time/);
+  expect((await ask()).body.failure).toMatch(/in time/);
+}, 60_000);
+
 test('an outage is never a successful check, and the next check finds the recall', async () => {
   const { ask, recalls } = await ownerOf('NW80A-060');
   feed.failure = 'outage';
