@@ -9,10 +9,12 @@ import { AppRegistry } from 'react-native';
 
 import { name } from './app.json';
 import App from './app/App';
+import { logUncaughtErrors } from './app/log';
 import { config } from './app/modules/config';
 import { startCrashReports } from './app/modules/crashReports';
 import { receiveNotificationPresses } from './app/modules/notifications';
 
+logUncaughtErrors();
 startCrashReports(config.sentryDsn);
 receiveNotificationPresses();
 AppRegistry.registerComponent(name, () => App);

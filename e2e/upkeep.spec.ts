@@ -54,7 +54,7 @@ test('acceptance 5: Done logs the service and moves the due date on', async ({
     .first()
     .click();
   await expect(shown(page, 'Typical life').first()).toBeVisible();
-  await press(page, /When was it last done/);
+  await press(page, /^Flush the tank/);
   await page.getByLabel('Last done', { exact: true }).fill(addDays(today, 1));
   await press(page, 'Save');
   await see(page, 'Enter today or an earlier day');

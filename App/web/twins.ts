@@ -31,8 +31,12 @@ export type Twins = [
     typeof import('@app/modules/connectivity.web')
   >,
   Twin<
-    typeof import('@app/modules/crashReports'),
-    typeof import('@app/modules/crashReports.web')
+    typeof import('@app/modules/appFacts'),
+    typeof import('@app/modules/appFacts.web')
+  >,
+  Twin<
+    typeof import('@app/modules/logFile'),
+    typeof import('@app/modules/logFile.web')
   >,
   Twin<
     typeof import('@app/modules/filePicker'),

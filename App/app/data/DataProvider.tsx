@@ -13,6 +13,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { signOut } from '@home-equipment/data/api/auth';
 
 import { oneAtATime } from '@app/db/turns';
+import { logFailure } from '@app/log';
 import {
   readSecret,
   removeSecret,
@@ -66,7 +67,7 @@ function SessionProvider({ children }: PropsWithChildren): ReactElement {
       if (!token) return void onSessionEnded();
       return runDevice(
         current,
-        createApi({ serverUrl, token, onSessionEnded }),
+        createApi({ onFailure: logFailure, serverUrl, token, onSessionEnded }),
       );
     });
     opening.then(
@@ -82,7 +83,9 @@ function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const { running, error } =
     opened?.session === current ? opened : ({} as Partial<Opened>);
   const controls = useMemo<SessionControls>(() => {
-    const callApi = running?.device.callApi ?? createApi({ serverUrl }).call;
+    const callApi =
+      running?.device.callApi ??
+      createApi({ onFailure: logFailure, serverUrl }).call;
     const unopened = error ? 'error' : 'loading';
     return {
       status: !current ? 'signedOut' : running ? 'ready' : unopened,

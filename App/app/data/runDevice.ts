@@ -5,6 +5,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { connect } from '@app/db/connect';
 import { openDatabase } from '@app/db/database';
+import { logFailure } from '@app/log';
 import { watchConnection } from '@app/modules/connectivity';
 import { fileStore } from '@app/modules/fileStore';
 import type { StoredSession } from '@app/redux/sessionSlice';
@@ -50,7 +51,7 @@ export async function runDevice(
   // A failure is shown in the sync status, and the timer tries again.
   const syncQuietly = (): void => {
     device.tick();
-    device.sync.everything().catch(() => {});
+    device.sync.everything().catch(error => logFailure('Sync', error));
   };
 
   const device: Device = await Device.open({

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { logFailure } from '@app/log';
+
 interface Pending {
   run: () => Promise<void>;
   pending: boolean;
@@ -21,6 +23,7 @@ export default function usePending(task: (() => unknown) | undefined): Pending {
     try {
       await task?.();
     } catch (reason) {
+      void logFailure('An action', reason);
       setError(
         (reason instanceof Error && reason.message) ||
           'Something went wrong. Try again.',

@@ -1,4 +1,6 @@
-import { captureException, type ErrorEvent, init } from '@sentry/react-native';
+import { type ErrorEvent, init } from '@sentry/react-native';
+
+import { appFacts } from './appFacts';
 
 const BUILD_FACTS = [
   'event_id',
@@ -12,17 +14,15 @@ const BUILD_FACTS = [
   'debug_meta',
 ] as const;
 
-let started = false;
-
 /** Keeps the kind of error and where in the code it happened. Anything else could hold a user's words. */
 function withoutUserContent(event: ErrorEvent): ErrorEvent {
-  const { os, device } = event.contexts ?? {};
+  const { system, systemVersion, model } = appFacts();
   return {
     ...Object.fromEntries(BUILD_FACTS.map(key => [key, event[key]])),
     type: undefined,
     contexts: {
-      os: { name: os?.name, version: os?.version },
-      device: { model: device?.model },
+      os: { name: system, version: systemVersion },
+      device: { model },
     },
     exception: {
       values: event.exception?.values?.map(
@@ -50,8 +50,12 @@ function withoutUserContent(event: ErrorEvent): ErrorEvent {
 /** Does nothing without a DSN. */
 export function startCrashReports(dsn: string): void {
   if (!dsn) return;
+  // With its native part off, Sentry learns none of these by itself.
+  const { release, build } = appFacts();
   init({
     dsn,
+    release,
+    dist: build,
     beforeSend: withoutUserContent,
     maxBreadcrumbs: 0,
     sendDefaultPii: false,
@@ -64,10 +68,4 @@ export function startCrashReports(dsn: string): void {
     // Native reports would bypass beforeSend, and can quote an error's message.
     enableNative: false,
   });
-  started = true;
-}
-
-/** For an error that was caught but should not have happened. */
-export function reportError(error: unknown): void {
-  if (started) captureException(error);
 }

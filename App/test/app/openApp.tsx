@@ -9,8 +9,9 @@ import { type FakeServer, storeFor } from '../data/renderWithData';
 
 export const PATIENT = { timeout: 60_000 };
 
-/** The whole app, signed in and synced. */
-export async function openApp(server: FakeServer) {
+/** The whole app, signed in and synced. With an earlier launch's store, it starts again on that device. */
+export async function openApp(server: FakeServer, earlier?) {
+  const store = earlier ?? (await storeFor(server));
   // Sync and uploads change the screen in their own time, which no act() can wrap.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   let device, queries;
@@ -21,7 +22,7 @@ export async function openApp(server: FakeServer) {
   }
   const Probe = () => useSession().status === 'ready' && <Ready />;
   render(
-    <DataProvider store={await storeFor(server)}>
+    <DataProvider store={store}>
       <InterfaceProvider>
         <RootNavigator />
         <Probe />
@@ -42,6 +43,7 @@ export async function openApp(server: FakeServer) {
   }
   await settle();
   return {
+    store,
     navigation,
     settle,
     sync: () => act(() => device.sync.everything()),

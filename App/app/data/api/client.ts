@@ -48,6 +48,8 @@ export interface ApiSettings {
   serverUrl: string;
   token?: string;
   onSessionEnded?: () => void;
+  /** `route` is the path's pattern, with no ids in it. */
+  onFailure?: (route: string, failure: unknown) => unknown;
 }
 
 type AnyRequest = { params?: unknown; query?: unknown; body?: unknown };
@@ -74,6 +76,7 @@ export function createApi({
   serverUrl,
   token,
   onSessionEnded,
+  onFailure,
 }: ApiSettings): Api {
   const headers: Api['headers'] = token
     ? { Authorization: `Bearer ${token}` }
@@ -107,6 +110,8 @@ export function createApi({
     };
     const { data } = await axios.request(config).catch((error: unknown) => {
       const failure = failureOf(error);
+      if (!axios.isCancel(error))
+        onFailure?.(`${endpoint.method} ${endpoint.path}`, failure);
       const isSignedOut = failure instanceof Refusal && failure.status === 401;
       if (isSignedOut && !endpoint.isPublic) onSessionEnded?.();
       throw failure;

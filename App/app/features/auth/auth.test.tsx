@@ -118,3 +118,15 @@ test.each([
     expect(success).toBe(can);
   },
 );
+
+test.each([
+  [30, false],
+  [31, true],
+])('Android API level %i finds a .local name: %s', (level, finds) => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(level);
+  const { success } = serverAddress.safeParse('https://nas.local:4280');
+  system.restore();
+  version.mockRestore();
+  expect(success).toBe(finds);
+});

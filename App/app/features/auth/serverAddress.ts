@@ -14,6 +14,15 @@ function isBlocked(address: string): boolean {
   return Platform.OS === 'android' && !__DEV__;
 }
 
+/** Android looks up .local names from version 12 (API level 31). */
+function isUnknownName(address: string): boolean {
+  return (
+    Platform.OS === 'android' &&
+    Platform.Version < 31 &&
+    /^https?:\/\/[^/:]+\.local([/:]|$)/i.test(address)
+  );
+}
+
 export const serverAddress = z
   .string()
   .trim()
@@ -21,5 +30,9 @@ export const serverAddress = z
   .refine(
     address => !isBlocked(address),
     'This phone needs https:// here, or a name that ends in .local or .home.arpa',
+  )
+  .refine(
+    address => !isUnknownName(address),
+    'Android finds .local names only from version 12. Use another name for the server',
   )
   .transform(address => address.replace(/\/+$/, ''));

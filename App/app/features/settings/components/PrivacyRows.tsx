@@ -7,7 +7,8 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
 import { useDevice } from '@app/data';
-import { shareFile } from '@app/modules/share';
+import { logAsText } from '@app/log';
+import { shareFile, shareText } from '@app/modules/share';
 
 export default function PrivacyRows(): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +28,13 @@ export default function PrivacyRows(): ReactElement {
         icon="folder-zip"
         iconColor="indigo"
         task={exportData}
+      />
+      <TaskRow
+        title="Share the app's log"
+        subtitle="What failed lately, with none of your records"
+        icon="text-box-outline"
+        iconColor="grey"
+        task={async () => shareText(await logAsText(), 'Home Equipment log')}
       />
       <Row
         title="Delete account"
