@@ -1,5 +1,5 @@
 // How a change is written down on a device, and how two of them merge.
-import { isEqual, memoize, pickBy } from 'es-toolkit';
+import { isEqual, mapValues, memoize, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { id, instant } from './fields';
@@ -125,6 +125,30 @@ export function clampStamp(
   return new Date(
     Math.max(0, Math.min(Date.parse(stamp), latest)),
   ).toISOString();
+}
+
+/** Servers' clocks may differ by this much. */
+export const CLOCK_SLACK_MS = 60_000;
+
+/** Stamps that a fast clock left would beat every edit until their time came. They yield to the edit stamped `arriving`. */
+export function withoutFutureStamps(
+  current: { record: AnyRecord; stamps: Stamps },
+  arriving: string,
+  now: Date,
+): { record: AnyRecord; stamps: Stamps } {
+  const { record, stamps } = current;
+  const latest = now.getTime() + CLOCK_SLACK_MS;
+  if (Date.parse(record.updatedAt) <= latest) return current;
+  const instead = Date.parse(clampStamp(arriving, now));
+  const corrected = (stamp: number): number =>
+    stamp > latest ? instead : stamp;
+  const createdAt = new Date(
+    corrected(Date.parse(record.createdAt)),
+  ).toISOString();
+  return {
+    record: { ...record, createdAt, updatedAt: now.toISOString() },
+    stamps: mapValues(stamps, corrected),
+  };
 }
 
 /** The later stamp wins, field by field; on a tie, the later arrival. */

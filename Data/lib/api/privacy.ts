@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailAddress } from '../fields';
+import { emailAddress, id } from '../fields';
 
 import { done, type Endpoint } from './endpoint';
 
@@ -23,4 +23,14 @@ export const deleteAccount = {
     'Delete the account with its records and files, confirmed by its e-mail address',
   body: z.object({ email: emailAddress }),
   response: done,
+} satisfies Endpoint;
+
+export const findErasedAccounts = {
+  method: 'POST',
+  path: '/api/erased-accounts',
+  summary:
+    'Ask which of the accounts that a device holds data of have been deleted',
+  isPublic: true,
+  body: z.object({ ids: z.array(id).max(100) }),
+  response: z.object({ ids: z.array(id) }),
 } satisfies Endpoint;

@@ -25,11 +25,17 @@ const protocol = z.number().int().default(1);
 /** It may be one that only the other side's release knows. */
 const recordType = z.string().max(60) as z.ZodType<RecordType, RecordType>;
 
+const numbersByName = z.record(z.string().max(200), z.number().int().min(0));
+
 const cursor = z.object({
   /** Renewed when the server is restored from a backup. */
   epoch: z.string().max(100),
   /** How far the device has read each feed: its own account, and each thing shared with it. */
-  feeds: z.record(z.string().max(200), z.number().int().min(0)),
+  feeds: numbersByName,
+  /** By owner. With these, a server that was put back from a copy knows a device that is ahead of it. */
+  eras: numbersByName.optional(),
+  /** By feed, during its first pull: where that began. Earlier deletions are left out, as the device never had them. */
+  began: numbersByName.optional(),
 });
 
 const change = z.object({
@@ -58,7 +64,7 @@ export const sync = {
   response: z.object({
     protocol,
     /**
-     * The cursor was from another epoch. No edit was applied, and the changes start afresh:
+     * The cursor was from another epoch, or ahead of the server. No edit was applied, and the changes start afresh:
      * pull them all, then send again whatever the server no longer knows.
      */
     restarted: z.boolean(),

@@ -25,6 +25,8 @@ export interface Services {
   installation: { id: string; epoch: string; signingKey: string };
   /** Each runs inside every write's transaction, with the records that changed. */
   writeHooks: WriteHook[];
+  /** In epoch milliseconds, by the machine's clock. */
+  startedAt: number;
   now(): Date;
   /** The origin for links. It comes from the settings, never from a request. */
   publicUrl(): string;

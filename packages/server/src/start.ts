@@ -159,6 +159,7 @@ export async function startServer(
       now,
       installation: await loadInstallation(db),
       writeHooks: [],
+      startedAt: Date.now(),
       publicUrl: () => settings.PUBLIC_URL ?? url(),
     };
     await upgradeRecords(db);

@@ -237,8 +237,9 @@ export async function startTestServer(extraEnv = {}) {
       readdirSync(path.join(dataFolder, 'files', id)).map(
         name => `${id}/${name}`,
       ),
-    async restart() {
+    async restart(meanwhile = () => {}) {
       await stop();
+      meanwhile();
       await start();
     },
     async stop() {

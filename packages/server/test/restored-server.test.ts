@@ -1,4 +1,5 @@
 // The app's own sync engine against a real server that goes back to a backup.
+import { cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { getAccount } from '@home-equipment/data/api/auth';
@@ -20,6 +21,14 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([original.stop(), restored.stop()]));
 
+const deviceOf = async (user, api) =>
+  Device.open({
+    database: await openDatabase(connectInMemory(newId())),
+    api,
+    account: await user.call(getAccount),
+    clock: () => Date.now(),
+  });
+
 test('what devices changed after the backup comes back, and undoes nothing later', async () => {
   const user = await original.newUser();
   const home = await user.newProperty();
@@ -28,13 +37,7 @@ test('what devices changed after the backup comes back, and undoes nothing later
     await user.newAsset(home),
   ];
   const api = createApi({ serverUrl: original.url, token: user.token });
-  const openDevice = async () =>
-    Device.open({
-      database: await openDatabase(connectInMemory(newId())),
-      api,
-      account: await user.call(getAccount),
-      clock: () => Date.now(),
-    });
+  const openDevice = () => deviceOf(user, api);
   const [phone, tablet] = [await openDevice(), await openDevice()];
   async function change(device, id, fields) {
     await device.syncNow();
@@ -93,3 +96,46 @@ test('what devices changed after the backup comes back, and undoes nothing later
     expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
   }
 });
+
+(process.env.TEST_DATABASE_URL ? test.skip : test)(
+  'a data folder that is put back from a plain copy recovers too, though other writes have overtaken the device',
+  async () => {
+    const user = await original.newUser();
+    const home = await user.newProperty();
+    const [furnace, scrapped] = [
+      await user.newAsset(home),
+      await user.newAsset(home),
+    ];
+    const phone = await deviceOf(
+      user,
+      createApi({ serverUrl: original.url, token: user.token }),
+    );
+    await phone.syncNow();
+    const database = path.join(original.dataFolder, 'database');
+    // Nothing else runs meanwhile, so this is what a snapshot of the running server's disk holds.
+    cpSync(database, `${database}.copy`, { recursive: true });
+
+    const addedId = await phone.create('asset', {
+      propertyId: home.id,
+      module: 'solar',
+      brand: 'Acme',
+      model: 'PV-1',
+    });
+    await phone.update('asset', furnace.id, { place: 'Attic' });
+    await phone.syncNow();
+    await original.restart(() => {
+      rmSync(database, { recursive: true });
+      cpSync(`${database}.copy`, database, { recursive: true });
+    });
+    await user.remove('asset', scrapped.id);
+    for (let count = 0; count < 10; count += 1) await user.newAsset(home);
+
+    await phone.syncNow();
+    const stored = await user.list('asset');
+    expect(stored).toHaveLength(12);
+    expect(stored.find(one => one.id === furnace.id).place).toBe('Attic');
+    expect(stored.map(one => one.id)).toContain(addedId);
+    expect(await phone.list('asset')).toEqual(stored);
+    expect(phone.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+  },
+);

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { CLOCK_SLACK_MS } from '@home-equipment/data/edits';
 import { Refusal } from '@home-equipment/data/refusal';
 import { countOf } from '@home-equipment/data/words';
 
@@ -8,15 +9,14 @@ import { hashOf } from '../secrets';
 import type { Database } from './open';
 import { rateLimits } from './tables';
 
+export { CLOCK_SLACK_MS };
+
 export interface RateLimit {
   /** Plural, for the refusal: "Too many sign-in requests". */
   what: string;
   most: number;
   perMinutes: number;
 }
-
-/** Servers' clocks may differ by this much. */
-export const CLOCK_SLACK_MS = 60_000;
 
 /** Counts one use by `who`, or refuses with 429. The count is in the database, so it holds across servers. */
 export async function limitRate(

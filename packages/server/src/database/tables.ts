@@ -43,6 +43,13 @@ export const users = pgTable('users', {
   createdAt: timestamp(WITH_ZONE).notNull(),
   /** Counts changes to this owner's records. Writers hold the row's lock, so they commit in its order. */
   lastChange: bigint({ mode: 'number' }).notNull().default(0),
+  /** See records/eras.ts. */
+  era: bigint({ mode: 'number' }).notNull().default(0),
+  pastEras: jsonb()
+    .$type<[era: number, lastChange: number][]>()
+    .notNull()
+    .default([]),
+  recordCount: integer().notNull().default(0),
 });
 
 /** A column for rows that go when their account does. */

@@ -20,8 +20,8 @@ import { memberships, records } from '../database/tables';
 import {
   field,
   findRow,
-  listRows,
   type LiveRow,
+  pagesOfRows,
   type RecordFilter,
   type RecordRow,
 } from './queries';
@@ -151,17 +151,27 @@ export async function getReadable<Type extends RecordType>(
   return row as LiveRow<Type>;
 }
 
+export async function* readablePages<Type extends RecordType>(
+  db: Database,
+  access: Access,
+  type: Type,
+  filter: Omit<RecordFilter, 'limit'>,
+): AsyncGenerator<RecordOf<Type>[]> {
+  const where = and(withinReach(access), filter.where);
+  for await (const rows of pagesOfRows(db, type, { ...filter, where }))
+    yield rows.filter(row => isReadable(access, row)).map(row => row.record);
+}
+
 export async function listReadable<Type extends RecordType>(
   db: Database,
   access: Access,
   type: Type,
   filter: Omit<RecordFilter, 'limit'>,
 ): Promise<RecordOf<Type>[]> {
-  const rows = await listRows(db, type, {
-    ...filter,
-    where: and(withinReach(access), filter.where),
-  });
-  return rows.filter(row => isReadable(access, row)).map(row => row.record);
+  const all: RecordOf<Type>[] = [];
+  for await (const page of readablePages(db, access, type, filter))
+    all.push(...page);
+  return all;
 }
 
 export interface PropertyAccess {

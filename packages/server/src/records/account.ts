@@ -15,6 +15,7 @@ import { isAnyKey, prepareSelect } from '../database/prepared';
 import { users } from '../database/tables';
 
 import type { Access } from './access';
+import type { History } from './eras';
 import { toUser } from './users';
 
 /** The `period` of the owner's current usage counter. */
@@ -25,7 +26,7 @@ export function usagePeriod(owner: User, now: Date): string {
 interface OwnerState {
   user: User;
   owner: Owner;
-  lastChange: number;
+  history: History;
 }
 
 const findOwners = batched(
@@ -68,7 +69,7 @@ async function loadOwners(
     return {
       user,
       owner: { id, name: displayName(user), plan, trialStartedAt, usage },
-      lastChange: row.lastChange,
+      history: row,
     };
   });
 }
@@ -89,7 +90,7 @@ export async function loadAccount(
   db: Database,
   access: Access,
   now: Date,
-): Promise<{ account: Account; lastChanges: Map<string, number> }> {
+): Promise<{ account: Account; histories: Map<string, History> }> {
   const memberships = [...access.memberships.values()];
   const states = await loadOwners(
     db,
@@ -105,8 +106,6 @@ export async function loadAccount(
       memberships,
       serverTime: now.toISOString(),
     },
-    lastChanges: new Map(
-      states.map(state => [state.user.id, state.lastChange]),
-    ),
+    histories: new Map(states.map(state => [state.user.id, state.history])),
   };
 }

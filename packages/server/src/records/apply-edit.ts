@@ -9,6 +9,7 @@ import {
   newRecord,
   refuseUnknownFields,
   unknownToServer,
+  withoutFutureStamps,
 } from '@home-equipment/data/edits';
 import { effectsOf, writeWithEffects } from '@home-equipment/data/effects';
 import type { WriteContext } from '@home-equipment/data/entities/effect-types';
@@ -25,6 +26,7 @@ import {
   type Actor,
   writeRefusal,
 } from '@home-equipment/data/rules/permissions';
+import { recordLimitRefusal } from '@home-equipment/data/rules/record-limit';
 import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import { type Access, actorFor, actorInAccount, isReadable } from './access';
@@ -93,8 +95,13 @@ export async function applyEdit(
     throw new Refusal(400, 'invalid', `${moved}: This cannot be changed`);
   const fields = parseOrRefuse(changeSchemaOf(type), edit.fields);
   checkReferences(writer, access, row, fields);
-  const stamp = clampStamp(edit.updatedAt, writer.now, record);
-  const merged = mergeFields({ record, stamps: row.stamps }, fields, stamp);
+  const current = withoutFutureStamps(
+    { record, stamps: row.stamps },
+    edit.updatedAt,
+    writer.now,
+  );
+  const stamp = clampStamp(edit.updatedAt, writer.now, current.record);
+  const merged = mergeFields(current, fields, stamp);
   await writeWithEffects(
     { type, record: merged.record },
     record,
@@ -169,7 +176,9 @@ async function create(
   checkReferences(writer, access, row, record);
   authorise(writer, actor, 'create', row);
   const context = contextOf(writer, access, row, record.createdAt);
-  const refusal = await effectsOf(type).admit?.(context);
+  const refusal =
+    recordLimitRefusal(context.owner, writer.recordCountOf(ownerId)) ??
+    (await effectsOf(type).admit?.(context));
   if (refusal) throw refusal;
   // So that later edits in this batch can refer to it.
   if (!propertyId && actor.role !== 'owner')

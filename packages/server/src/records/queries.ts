@@ -12,6 +12,7 @@ import type { Database } from '../database/open';
 import { isAnyKey, prepareSelect } from '../database/prepared';
 import { isAnyId } from '../database/sql';
 import { records } from '../database/tables';
+import { giveWay } from '../give-way';
 
 /** A record with its place. `record` is null once it is deleted. */
 export type RecordRow = Pick<
@@ -85,6 +86,26 @@ export async function listRows<Type extends RecordType>(
   return (await (filter.limit
     ? query.limit(filter.limit)
     : query)) as LiveRow<Type>[];
+}
+
+const ROWS_PER_PAGE = 1000;
+
+/** All the rows of a filter, a page at a time, with other requests served in between. */
+export async function* pagesOfRows<Type extends RecordType>(
+  db: Database,
+  ofType: Type,
+  filter: Omit<RecordFilter, 'limit'>,
+): AsyncGenerator<LiveRow<Type>[]> {
+  for (let { after } = filter; ; await giveWay()) {
+    const rows = await listRows(db, ofType, {
+      ...filter,
+      after,
+      limit: ROWS_PER_PAGE,
+    });
+    yield rows;
+    after = rows[ROWS_PER_PAGE - 1]?.id;
+    if (!after) return;
+  }
 }
 
 export async function listRecords<Type extends RecordType>(

@@ -2,6 +2,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { type Prepared, prepareSelect } from '../database/prepared';
 import { memberships, users } from '../database/tables';
+import { logFault } from '../log';
 import type { Services } from '../services';
 
 import { type Access, accessWith, loadAccess } from './access';
@@ -35,14 +36,23 @@ async function writeLocking<Result>(
 ): Promise<Result> {
   const [result, afterCommit] = await services.db.transaction(async tx => {
     const locked = await lock(tx, { userId });
-    const writer = new RecordWriter(tx, locked, services.now());
+    const writer = new RecordWriter(
+      tx,
+      locked,
+      services.now(),
+      services.startedAt,
+    );
     const value = await work(writer, locked);
     await writer.finish(services.writeHooks);
     return [value, writer.afterCommit] as const;
   });
   for (const task of afterCommit) {
     // The write stands whatever happens here, so it must not be reported as failed.
-    await Promise.resolve().then(task).catch(console.error);
+    await Promise.resolve()
+      .then(task)
+      .catch(error =>
+        logFault('Work after a write failed', error, { account: userId }),
+      );
   }
   return result;
 }

@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 
 import type { User } from '@home-equipment/data/entities/account';
 import type { RecordStore } from '@home-equipment/data/entities/effect-types';
@@ -9,13 +10,14 @@ import {
   type RecordType,
 } from '@home-equipment/data/records';
 import { notFound } from '@home-equipment/data/refusal';
-import { deleteRecord } from '@home-equipment/data/rules/deletion';
+import { planDeletion } from '@home-equipment/data/rules/deletion';
 
 import type { Database } from '../database/open';
 import { prepareSql } from '../database/prepared';
 import { asJson, isAnyId } from '../database/sql';
 import { records } from '../database/tables';
 
+import { enterEra } from './eras';
 import {
   belongsToAssets,
   field,
@@ -23,6 +25,7 @@ import {
   listRows,
   type RecordRow,
 } from './queries';
+import { planRemovals, type Removal } from './removals';
 import { toUser, type UserRow } from './users';
 
 /** `before` is null for a new record, `after` for a deleted one. */
@@ -61,16 +64,17 @@ const saveRows = prepareSql(sql`
     record = excluded.record, stamps = excluded.stamps
   where records.owner_id = excluded.owner_id`);
 
-const saveLastChange = prepareSql(
-  sql`update users set last_change = ${sql.placeholder('lastChange')} where id = ${sql.placeholder('id')}`,
-);
+const saveOwner = prepareSql(sql`
+  update users set last_change = ${sql.placeholder('lastChange')}, record_count = ${sql.placeholder('recordCount')},
+    era = ${sql.placeholder('era')}, past_eras = ${sql.placeholder('pastEras')}
+  where id = ${sql.placeholder('id')}`);
 
 function holdsAnyId(name: string, ids: string[]): SQL {
   if (name === 'assetId') return belongsToAssets(ids);
   if (name === 'propertyId' || name === 'partnerId')
     return isAnyId(records[name], ids);
   const wanted = sql`array(select jsonb_array_elements_text(${asJson(ids)}))`;
-  return sql`(${field(name)} is not null and ${records.record}->${name}::text ?| ${wanted})`;
+  return sql`(${field(name)} <> '[]' and ${records.record}->${name}::text ?| ${wanted})`;
 }
 
 /**
@@ -83,13 +87,21 @@ export class RecordWriter {
   /** Runs once the transaction has committed. */
   readonly afterCommit: (() => Promise<void> | void)[] = [];
   /** Records that an edit here made again, though they existed. */
-  readonly remade = new Set<string>();
+  remade = new Set<string>();
   private readonly owners: Map<string, UserRow>;
   private readonly rows = new Map<string, RecordRow | undefined>();
   private readonly unsaved = new Set<string>();
   private readonly changes = new Map<string, RecordChange>();
+  private readonly removals = new Map<string, Removal>();
+  private readonly startedAt: number;
 
-  constructor(tx: Database, lockedOwners: UserRow[], now: Date) {
+  constructor(
+    tx: Database,
+    lockedOwners: UserRow[],
+    now: Date,
+    startedAt: number,
+  ) {
+    this.startedAt = startedAt;
     this.tx = tx;
     this.now = now;
     this.owners = new Map(lockedOwners.map(owner => [owner.id, owner]));
@@ -99,12 +111,19 @@ export class RecordWriter {
     return toUser(this.lockedOwner(id), this.now);
   }
 
+  recordCountOf(ownerId: string): number {
+    return this.lockedOwner(ownerId).recordCount;
+  }
+
   /** Makes these ids known to `row`, `get` and `update`, in one query. */
   async load(ids: Iterable<string>): Promise<void> {
     const unknown = [...new Set(ids)].filter(id => !this.rows.has(id));
-    for (const id of unknown) this.rows.set(id, undefined);
-    for (const row of await findRows(this.tx, unknown))
-      this.rows.set(row.id, row);
+    const found = new Map(
+      (await findRows(this.tx, unknown)).map(row => [row.id, row]),
+    );
+    // Removals that are planned side by side may have asked for the same row.
+    for (const id of unknown)
+      if (!this.rows.has(id)) this.rows.set(id, found.get(id));
   }
 
   row(id: string): RecordRow | undefined {
@@ -136,8 +155,10 @@ export class RecordWriter {
           propertyId: propertyId ?? undefined,
           where: holdsAnyId(name, ids),
         });
-        for (const row of rows) this.rows.set(row.id, row);
-        return rows.map(row => row.record);
+        // A row in memory is as new, and a planned removal knows it by its identity.
+        for (const row of rows)
+          if (!this.rows.get(row.id)) this.rows.set(row.id, row);
+        return rows.flatMap(({ id }) => this.get(type, id) ?? []);
       },
       hasAny: type => this.hasAny(type, ownerId),
       put: (type, record) => {
@@ -146,12 +167,7 @@ export class RecordWriter {
           this.put({ ...row, record });
         else this.create(type, ownerId, record);
       },
-      drop: ({ record: { id } }) =>
-        this.put({
-          ...(this.rows.get(id) as RecordRow),
-          record: null,
-          stamps: {},
-        }),
+      drop: ({ record: { id } }) => this.drop([this.rows.get(id) as RecordRow]),
     };
   }
 
@@ -168,7 +184,8 @@ export class RecordWriter {
   /** Stores a row. Storing an unchanged one sends it to every device again. */
   put(row: RecordRow): void {
     const { id, type, ownerId, record: after } = row;
-    this.lockedOwner(ownerId);
+    this.lockedOwner(ownerId).recordCount +=
+      Number(Boolean(after)) - Number(Boolean(this.rows.get(id)?.record));
     const earlier = this.changes.get(id);
     const before = earlier
       ? earlier.before
@@ -205,13 +222,45 @@ export class RecordWriter {
     this.put({ ...row, record: { ...row.record, ...fields } });
   }
 
+  /** Deletes just these rows, as they were read in this transaction. */
+  drop(rows: RecordRow[]): void {
+    for (const row of rows) {
+      this.rows.set(row.id, row);
+      this.put({ ...row, record: null, stamps: {} });
+    }
+  }
+
+  /** Makes `remove` quick for these loaded rows, so long as only removals come between. Each call replaces the last. */
+  async planRemovals(rows: RecordRow[]): Promise<void> {
+    this.removals.clear();
+    if (rows.length < 2) return;
+    await this.save();
+    for (const [ownerId, owned] of Object.entries(
+      groupBy(rows, row => row.ownerId),
+    )) {
+      for (const [id, removal] of await planRemovals(
+        owned,
+        this.storeOf(ownerId),
+      ))
+        this.removals.set(id, removal);
+    }
+  }
+
   /** Deletes a record with all that belongs to it. */
   async remove(id: string): Promise<void> {
     await this.load([id]);
     const target = this.rows.get(id);
     if (!target?.record) return;
     const { type, record, ownerId } = target;
-    await deleteRecord({ type, record }, this.storeOf(ownerId));
+    const store = this.storeOf(ownerId);
+    const planned = this.removals.get(id);
+    const { deleted, changed } = planned?.read.every(
+      one => this.rows.get(one.id)?.record === one,
+    )
+      ? planned
+      : await planDeletion({ type, record }, store);
+    for (const one of changed) store.put(one.type, one.record as never);
+    for (const one of deleted) store.drop(one);
   }
 
   /** Writes what is in memory to the transaction, so that a query sees it. */
@@ -222,6 +271,7 @@ export class RecordWriter {
       const row = this.rows.get(id) as RecordRow;
       const owner = this.lockedOwner(row.ownerId);
       owners.add(owner);
+      enterEra(owner, this.startedAt);
       owner.lastChange += 1;
       return { ...row, change: owner.lastChange };
     });
@@ -230,11 +280,16 @@ export class RecordWriter {
       const rows = values.slice(first, first + ROWS_PER_STATEMENT);
       await saveRows(this.tx, { rows: JSON.stringify(rows) });
     }
-    for (const owner of owners) await saveLastChange(this.tx, owner);
+    for (const owner of owners)
+      await saveOwner(this.tx, {
+        ...owner,
+        pastEras: JSON.stringify(owner.pastEras),
+      });
   }
 
   /** Saves, and lets the hooks see every change, their own included. */
   async finish(hooks: WriteHook[]): Promise<void> {
+    this.removals.clear();
     while (this.changes.size) {
       await this.save();
       const changes = [...this.changes.values()];

@@ -7,12 +7,24 @@ import { fileNameOf } from '@home-equipment/data/entities/document';
 import { entityOf, RECORD_TYPES } from '@home-equipment/data/records';
 
 import { log } from '../../log';
-import { listReadable, loadAccess } from '../../records/access';
+import { listReadable, loadAccess, readablePages } from '../../records/access';
 import { loadAccount } from '../../records/account';
 import type { Services } from '../../services';
 
 const MISSING_NOTE =
   'The server has lost these files. To restore one, upload it again for its document.';
+
+async function* asJsonList(
+  pages: AsyncIterable<object[]>,
+): AsyncGenerator<string> {
+  let opening = '[';
+  for await (const page of pages) {
+    if (!page.length) continue;
+    yield opening + JSON.stringify(page, null, 2).slice(1, -2);
+    opening = ',';
+  }
+  yield opening === '[' ? '[]' : '\n]';
+}
 
 /** Entries are made one at a time, as the download reaches them. */
 export async function zipAccount(
@@ -42,10 +54,10 @@ export async function zipAccount(
   async function addAll(): Promise<void> {
     await add('account.json', Readable.from(JSON.stringify(account, null, 2)));
     for (const type of RECORD_TYPES) {
-      const all = await listReadable(db, access, type, {});
+      const pages = readablePages(db, access, type, {});
       await add(
         `records/${entityOf(type).plural}.json`,
-        Readable.from(JSON.stringify(all, null, 2)),
+        Readable.from(asJsonList(pages), { objectMode: false }),
       );
     }
     const missing: string[] = [];

@@ -2,18 +2,21 @@ import {
   deleteAccount,
   EXPORT_FILE,
   exportAccount,
+  findErasedAccounts,
 } from '@home-equipment/data/api/privacy';
 import { Refusal } from '@home-equipment/data/refusal';
 
+import { isAnyId } from '../../database/sql';
 import type { Api } from '../../http/api';
 import { sendDownload } from '../../http/downloads';
 import { getUser } from '../../records/users';
 import type { Services } from '../../services';
 
-import { eraseAccount } from './erase';
+import { eraseAccount, purgeErasedAccounts } from './erase';
 import { zipAccount } from './export';
+import { erasedAccounts } from './tables';
 
-export function addPrivacy(api: Api, services: Services): void {
+export async function addPrivacy(api: Api, services: Services): Promise<void> {
   api.route(exportAccount, async ({ userId, reply }) =>
     sendDownload(reply, {
       ...EXPORT_FILE,
@@ -32,4 +35,18 @@ export function addPrivacy(api: Api, services: Services): void {
     await eraseAccount(services, user);
     return {};
   });
+
+  api.route(findErasedAccounts, async ({ body }) => {
+    const erased = await services.db
+      .select()
+      .from(erasedAccounts)
+      .where(isAnyId(erasedAccounts.id, body.ids));
+    return { ids: erased.map(account => account.id) };
+  });
+
+  await services.jobs.define(
+    'purge-erased-accounts',
+    { schedule: '37 * * * *' },
+    () => purgeErasedAccounts(services),
+  );
 }

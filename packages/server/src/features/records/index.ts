@@ -17,6 +17,7 @@ import {
   withinReach,
 } from '../../records/access';
 import { applyEdit, loadForEdits } from '../../records/apply-edit';
+import { emptyLargeProperty } from '../../records/empty-property';
 import { listRows } from '../../records/queries';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
@@ -83,6 +84,8 @@ function addRoutesOf(type: RecordType, api: Api, services: Services): void {
     );
   }
   api.route(remove, async ({ userId, params }) => {
+    if (type === 'property')
+      await emptyLargeProperty(services, userId, params.id);
     await write(userId, 'delete', params.id);
     return {};
   });

@@ -5,11 +5,12 @@ import { Refusal } from '@home-equipment/data/refusal';
 
 import { appliedEdits } from '../../database/tables';
 import type { Api } from '../../http/api';
+import { log } from '../../log';
 import { loadAccess } from '../../records/access';
 import { loadAccount } from '../../records/account';
 import type { Services } from '../../services';
 
-import { pullChanges } from './pull';
+import { isCursorAhead, pullChanges, startOver } from './pull';
 import { pushEdits } from './push';
 
 // Holds a full batch of edits that each carry the longest notes.
@@ -20,6 +21,11 @@ const REMEMBER_EDITS_MS = 365 * 24 * 60 * 60 * 1000;
 
 export async function addSync(api: Api, services: Services): Promise<void> {
   const { db, now, installation } = services;
+
+  async function lookAt(userId: string) {
+    const access = await loadAccess(db, userId);
+    return { access, ...(await loadAccount(db, access, now())) };
+  }
 
   api.route(
     sync,
@@ -32,26 +38,33 @@ export async function addSync(api: Api, services: Services): Promise<void> {
         );
       }
       const { epoch } = installation;
-      const restarted = cursor !== null && cursor.epoch !== epoch;
-      const refused =
-        edits.length && !restarted
-          ? await pushEdits(services, userId, edits)
-          : [];
-      const access = await loadAccess(db, userId);
-      const { account, lastChanges } = await loadAccount(db, access, now());
-      const positions = cursor && !restarted ? cursor.feeds : {};
-      const { changes, feeds, hasMore } = await pullChanges(
+      const before = await lookAt(userId);
+      const restarted =
+        cursor !== null &&
+        (cursor.epoch !== epoch ||
+          isCursorAhead(cursor, before.access, before.histories));
+      if (restarted && cursor.epoch === epoch)
+        log.warn(
+          { account: userId },
+          'A device is ahead of the database, and will send what it lacks',
+        );
+      const isPushing = edits.length > 0 && !restarted;
+      const refused = isPushing ? await pushEdits(services, userId, edits) : [];
+      const { access, account, histories } = isPushing
+        ? await lookAt(userId)
+        : before;
+      const { changes, position, hasMore } = await pullChanges(
         db,
         access,
-        positions,
-        lastChanges,
+        restarted ? startOver(access) : (cursor ?? { feeds: {} }),
+        histories,
       );
       return {
         protocol: PROTOCOL.current,
         restarted,
         refused,
         changes,
-        cursor: { epoch, feeds },
+        cursor: { epoch, ...position },
         hasMore,
         account,
       };

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Change, Cursor } from '@home-equipment/data/api/sync';
 import { canTurnPrivate } from '@home-equipment/data/rules/permissions';
@@ -10,11 +10,14 @@ import {
   prepareSelect,
 } from '../../database/prepared';
 import { records } from '../../database/tables';
+import { giveWay } from '../../give-way';
 import { type Access, isReadable } from '../../records/access';
+import { type History, isAhead } from '../../records/eras';
 import type { RecordRow } from '../../records/queries';
 import { hashOf } from '../../secrets';
 
 const PAGE_SIZE = 5000;
+const ROWS_PER_QUERY = 1000;
 
 type SelectChanges = Prepared<
   (Omit<RecordRow, 'stamps'> & { change: number })[]
@@ -31,10 +34,11 @@ function changesWhere(holds: SQL): SelectChanges {
           holds,
           gt(change, sql.placeholder('from')),
           lte(change, sql.placeholder('end')),
+          or(isNotNull(record), gt(change, sql.placeholder('began'))),
         ),
       )
       .orderBy(change)
-      .limit(sql.placeholder('room')),
+      .limit(sql.placeholder('limit')),
   );
 }
 
@@ -81,38 +85,73 @@ function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
   ];
 }
 
-/** Nothing past `lastChanges` is read. Each owner's changes commit in order, so nothing below it can arrive late. */
+/** Whether the device has read changes that the server no longer has, as after it was put back from a copy. */
+export function isCursorAhead(
+  { feeds, eras }: Cursor,
+  access: Access,
+  histories: Map<string, History>,
+): boolean {
+  return feedsOf(access).some(({ name, ownerId }) => {
+    const [history, position] = [histories.get(ownerId), feeds[name]];
+    return history && position && isAhead(history, position, eras?.[ownerId]);
+  });
+}
+
+type Position = Omit<Cursor, 'epoch'>;
+
+/** For a device that must pull afresh. It holds records, so it is told of every deletion. */
+export function startOver(access: Access): Position {
+  return {
+    feeds: Object.fromEntries(feedsOf(access).map(({ name }) => [name, 0])),
+  };
+}
+
+/** Nothing past an owner's last change is read. Each owner's changes commit in order, so nothing below it can arrive late. */
 export async function pullChanges(
   db: Database,
   access: Access,
-  positions: Cursor['feeds'],
-  lastChanges: Map<string, number>,
-): Promise<{ changes: Change[]; feeds: Cursor['feeds']; hasMore: boolean }> {
+  from: Position,
+  histories: Map<string, History>,
+): Promise<{ changes: Change[]; position: Position; hasMore: boolean }> {
   const changes: Change[] = [];
-  const feeds: Cursor['feeds'] = {};
+  const position: Required<Position> = { feeds: {}, eras: {}, began: {} };
   let room = PAGE_SIZE;
 
   for (const feed of feedsOf(access)) {
-    const from = positions[feed.name] ?? 0;
-    const end = lastChanges.get(feed.ownerId) ?? 0;
-    feeds[feed.name] = from;
-    if (from >= end || !room) continue;
+    const { name, ownerId } = feed;
+    const { lastChange: end = 0, era = 0 } = histories.get(ownerId) ?? {};
+    const began = name in from.feeds ? (from.began?.[name] ?? 0) : end;
+    let reached = from.feeds[name] ?? 0;
+    const isNew = !reached;
 
-    const rows = await feed.select(db, { ...feed, from, end, room });
-    feeds[feed.name] = rows[room - 1]?.change ?? end;
-    room -= rows.length;
-    for (const row of rows) {
-      const readable = isReadable(access, row);
-      // What has become private must leave the devices that hold it.
-      if (readable || !row.record || (canTurnPrivate(row.type) && from > 0)) {
-        changes.push({
-          feed: feed.name,
-          type: row.type,
-          id: row.id,
-          record: readable ? row.record : null,
-        });
+    while (reached < end && room) {
+      const limit = Math.min(room, ROWS_PER_QUERY);
+      const rows = await feed.select(db, {
+        ...feed,
+        from: reached,
+        end,
+        began,
+        limit,
+      });
+      reached = rows[limit - 1]?.change ?? end;
+      room -= rows.length;
+      for (const row of rows) {
+        const { id, type, record } = row;
+        const readable = isReadable(access, row);
+        // What has become private must leave the devices that hold it.
+        if (readable || !record || (canTurnPrivate(type) && !isNew))
+          changes.push({
+            feed: name,
+            type,
+            id,
+            record: readable ? record : null,
+          });
       }
+      if (rows.length === ROWS_PER_QUERY) await giveWay();
     }
+    position.feeds[name] = reached;
+    position.eras[ownerId] = era;
+    if (reached < began) position.began[name] = began;
   }
-  return { changes, feeds, hasMore: !room };
+  return { changes, position, hasMore: !room };
 }
