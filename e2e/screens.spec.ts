@@ -11,7 +11,10 @@ import {
   startFakeFeed,
 } from '../packages/integration-cpsc/test/fake-feed';
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
-import { makeManual } from '../packages/label-reader/test/make-manual';
+import {
+  FURNACE_MANUAL,
+  makeManual,
+} from '../packages/label-reader/test/make-manual';
 import { runRecallCheck } from '../packages/server/src/features/recalls/daily-check';
 
 import { expectAccessible } from './accessibility';
@@ -129,7 +132,10 @@ async function furnish(server, { owner, home, partner, fridge }) {
     type: 'quote',
     userId: employee.id,
     partnerId: partner.id,
-    documentId: await file(await makeManual(), { kind: 'manual' }),
+    documentId: await file(
+      await makeManual([[`Model ${fridge.model}`], ...FURNACE_MANUAL.slice(1)]),
+      { kind: 'manual' },
+    ),
     photoId: await file(
       await drawPlate({ brand: 'LG', model: fridge.model, serial: '903KR001' }),
       { kind: 'photo' },
