@@ -1,6 +1,6 @@
 import { ReaderError } from '../pool/reader-error';
 
-import type { RawPixels } from './open-image';
+import type { Raster } from './raster';
 
 interface Plane {
   data: Uint8Array;
@@ -13,7 +13,7 @@ interface Plane {
  * The primary picture, upright. The pixels stay where libheif put them, as a copy of the largest photo would not
  * fit beside them. Each photo gets a heap of its own, since one never shrinks and is unusable once it has run out.
  */
-export async function decodeHeic(bytes: Uint8Array): Promise<RawPixels> {
+export async function decodeHeic(bytes: Uint8Array): Promise<Raster> {
   const { default: createLibheif } =
     await import('libheif-js/libheif-wasm/libheif-bundle.js');
   const libheif = createLibheif();
@@ -40,9 +40,9 @@ export async function decodeHeic(bytes: Uint8Array): Promise<RawPixels> {
   return withoutPadding(plane);
 }
 
-function withoutPadding({ data, width, height, stride }: Plane): RawPixels {
+function withoutPadding({ data, width, height, stride }: Plane): Raster {
   const row = width * 3;
   for (let y = 1; y < height && stride > row; y += 1)
     data.copyWithin(y * row, y * stride, y * stride + row);
-  return { data: data.subarray(0, row * height), width, height, channels: 3 };
+  return { data: data.subarray(0, row * height), width, height };
 }

@@ -7,7 +7,7 @@ import { LIMITS } from '@home-equipment/data/limits';
 import { ReaderError } from '../pool/reader-error';
 
 import { decodeHeic } from './decode-heic';
-import { type Raster, toRaster } from './raster';
+import { openRaster, type Raster, toRaster } from './raster';
 
 export interface RawPixels {
   data: Uint8Array | Uint8ClampedArray;
@@ -124,8 +124,8 @@ export async function openImage(
 ): Promise<{ image: Sharp; format: ImageFormat }> {
   const { bytes, image, format } = await inspectImage(source, options);
   if (format !== 'heic') return { image, format };
-  const pixels = await decodeHeic(bytes).catch(asDamagedImage);
-  return { image: openPixels(pixels), format };
+  const raster = await decodeHeic(bytes).catch(asDamagedImage);
+  return { image: openRaster(raster), format };
 }
 
 export function asDamagedImage(cause: unknown): never {

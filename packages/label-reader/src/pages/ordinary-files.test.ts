@@ -89,6 +89,18 @@ test("a picture is read between a browser's header and footer, which stay search
   expect(await sureFields(printed)).toMatchObject(SALE);
 });
 
+test("a long manual's illustrations are not scanned", async () => {
+  const manual = await drawPdf(pdf => {
+    for (let page = 0; page < 8; page += 1)
+      pdf
+        .addPage()
+        .text('Mount the plate on the wall. '.repeat(5))
+        .image(receipt, { width: 300 });
+  });
+  const pages = await readPages({ path: scratch.save(manual) });
+  expect(pages.filter(page => page.scanned)).toEqual([]);
+});
+
 test('a page whose text layer is wrong is read as it looks', async () => {
   const pdf = await keep(
     await makeGarbledPdf(['Maple Hardware', 'Gasket kit', 'Total 42.50']),

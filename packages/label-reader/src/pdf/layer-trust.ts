@@ -6,6 +6,8 @@ const FEW_LETTERS = 60;
 const FRAME_LETTERS = 400;
 /** The share of a page that a pasted receipt covers, and a logo does not. */
 const LARGE_PICTURE = 0.12;
+/** In a longer document such pictures are illustrations, and only one that fills its page is a scan. */
+const LONG = { pages: 6, picture: 0.7 };
 const UNMAPPED_SHARE = 0.08;
 /** Languages that use Latin letters have about twice this. */
 const VOWEL_SHARE = 0.2;
@@ -15,10 +17,11 @@ const count = (text: string, pattern: RegExp): number =>
 
 /** Whether a page may show words that its text layer lacks. */
 export function hasTextInPictures(layer: TextLayer): boolean {
+  const large = layer.pageCount > LONG.pages ? LONG.picture : LARGE_PICTURE;
   const letters = count(layer.text, /[\p{L}\d]/gu);
   return (
     (layer.hasPictures && letters < FEW_LETTERS) ||
-    (layer.imageShare >= LARGE_PICTURE && letters < FRAME_LETTERS)
+    (layer.imageShare >= large && letters < FRAME_LETTERS)
   );
 }
 

@@ -14,6 +14,8 @@ export interface TextLayer {
   imageShare: number;
   /** How many of its characters stand for no letter or mark. */
   unmapped: number;
+  /** Of the document that the page belongs to. */
+  pageCount: number;
   /** The text is a scanner's guess, laid invisibly over the picture. */
   isScan: boolean;
 }
@@ -41,6 +43,7 @@ export function readTextLayer(pdf: PdfFile, page: number): TextLayer | null {
       return {
         ...readCharacters(pdf.pdfium, textPage, box),
         ...measurePictures(pdf.pdfium, handle, box),
+        pageCount: pdf.pageCount,
         isScan:
           api.FPDFTextObj_GetTextRenderMode(
             api.FPDFText_GetTextObject(textPage, 0),

@@ -95,7 +95,8 @@ function toDate(
   monthOfYear: string,
   day: string,
 ): CalendarDate | null {
-  const date = `${year.padStart(4, '20')}-${monthOfYear.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const fullYear = year.padStart(4, year.startsWith('9') ? '19' : '20');
+  const date = `${fullYear}-${monthOfYear.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return date > EARLIEST && addDays(date, 0) === date ? date : null;
 }
 

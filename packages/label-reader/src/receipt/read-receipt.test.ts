@@ -186,6 +186,7 @@ test.each([
   ['03/12/2026', '2026-03-12'],
   ['03/14/2610:42', '2026-03-14'],
   ['Due Date: Apr 30, 2026|Invoice Date: March 31, 2026', '2026-03-31'],
+  ["APR11'99 12:37PM", '1999-04-11'],
   ['14 Mar 2026', '2026-03-14'],
   ['2026-03-04', '2026-03-04'],
 ])('the date of "%s" is %s', (text, date) => {
@@ -215,6 +216,17 @@ test('a chain is known by its web address, but not on a contractor’s invoice',
       ),
     ).value,
   ).toBe('Reyes Plumbing');
+});
+
+test('a chain that is named far below another shop’s logo is marked', () => {
+  const rows = rowsOf(
+    `GREEN GROCER|${'1.00|'.repeat(9)}Learn more at amazon.com`,
+  );
+  rows[0][0].height = 40;
+  expect(findVendor(rows)).toMatchObject({
+    confidence: 0.5,
+    alternatives: ['GREEN GROCER'],
+  });
 });
 
 test('a bare date away from the time of sale is marked', () => {

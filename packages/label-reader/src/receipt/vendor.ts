@@ -1,6 +1,6 @@
 import { plainKey } from '@home-equipment/equipment-catalog';
 
-import { similarity } from '../nameplate/similarity';
+import { editDistance, similarity } from '../nameplate/similarity';
 import {
   type Found,
   legibility,
@@ -155,7 +155,18 @@ export function findVendor(rows: ReadRun[][]): Found {
     const run = (isFirm ? head : rows)
       .flat()
       .find(({ text }) => pattern.test(text));
-    if (run) return { value, confidence: 0.9, run };
+    if (!run) continue;
+    // Far down, beside another name in large print, it may be only an advertisement.
+    const isRival =
+      best !== undefined &&
+      !head.flat().includes(run) &&
+      best.run.height > 1.4 * usualHeight &&
+      (best.run.line?.confidence ?? 1) > 0.9 &&
+      editDistance(plainKey(best.value), plainKey(value), true) >
+        best.value.length / 2;
+    return isRival
+      ? { value, confidence: 0.5, alternatives: [best.value], run }
+      : { value, confidence: 0.9, run };
   }
   // A name that is only in the logo still stands where the invoice asks for payment.
   const payee = payeesOf(rows).find(({ text }) => isName(text));
