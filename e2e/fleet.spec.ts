@@ -13,7 +13,7 @@ Whirlpool,WRF555,Appliances,K0012345,
 `;
 
 async function importCsv(page) {
-  await press(page, /^Import a CSV file/);
+  await press(page, /^Import a list/);
   await chooseCsv(page, CSV);
 }
 

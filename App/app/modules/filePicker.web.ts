@@ -15,7 +15,7 @@ export function pickDocuments({ multiple }: PickOptions = {}): Promise<
 }
 
 export function pickCsv(): Promise<PickedFile[]> {
-  return chooseFiles({ accept: '.csv,.tsv,.txt,text/csv' });
+  return chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx,text/csv' });
 }
 
 export async function readPickedFile(file: PickedFile): Promise<Uint8Array> {

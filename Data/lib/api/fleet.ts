@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { asset } from '../entities/asset';
+import { property } from '../entities/property';
 import { id } from '../fields';
 import { LIMITS } from '../limits';
 
@@ -19,6 +20,11 @@ export const importAssets = {
   summary:
     'Add assets together or not at all. Sending the same ids again adds nothing',
   body: z.object({
+    /** New properties for the assets, made with them. */
+    properties: z
+      .array(z.object({ id, fields: property.input }))
+      .max(LIMITS.csvRows)
+      .optional(),
     assets: z
       .array(z.object({ id, fields: asset.input }))
       .min(1)

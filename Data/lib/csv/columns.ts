@@ -1,5 +1,5 @@
 /** Each column's heading, in the order of an export. */
-export const COLUMN_TITLES = {
+export const EXPORTED_TITLES = {
   property: 'Property',
   name: 'Name',
   module: 'Module',
@@ -13,6 +13,18 @@ export const COLUMN_TITLES = {
   warrantyEndDate: 'Warranty end date',
   place: 'Place',
   notes: 'Notes',
+  priceCents: 'Price',
+  seller: 'Seller',
+  laborWarrantyEndDate: 'Labor warranty end date',
+  warrantyContact: 'Warranty contact',
+  retiredOn: 'Retired date',
+} as const;
+
+/** With the columns that are only read: a unit goes before the place, and a quantity is reported. */
+export const COLUMN_TITLES = {
+  ...EXPORTED_TITLES,
+  unit: 'Unit',
+  quantity: 'Quantity',
 } as const;
 
 export type AssetColumn = keyof typeof COLUMN_TITLES;
@@ -26,25 +38,37 @@ export type ColumnMapping = Partial<Record<AssetColumn, number>>;
 
 // Best first: Snipe-IT has both "Model No." and "Model", which holds a description.
 const HEADINGS: Record<AssetColumn, string> = {
-  property: 'property, property name, building, property address',
-  name: 'name, asset name, item name, equipment name, item, asset, equipment, appliance, title, nickname, description',
+  property:
+    'property, property name, building, bldg, property address, address, street address, building address, addr, street, house, rental, site, prop',
+  name: 'name, asset name, item name, equipment name, item, asset, equipment, equip, appliance, appliances, appl, what, what is it, title, nickname, description, item description, desc',
   module:
     'module, home module, category, asset category, equipment category, system, trade, group, tags, labels',
   systemType:
     'system type, equipment type, asset type, appliance type, type, kind',
   brand:
-    'brand, brand name, manufacturer, manufacturer name, make, maker, mfr, mfg, oem',
-  model: 'model no, m/n, mod no, model, model name',
-  serial: 'serial no, serial, s/n, ser no',
+    'brand, brand name, manufacturer, manufacturer name, make, maker, brand/make, make/brand, mfr, mfg, mfgr, manuf, oem',
+  model: 'model no, m/n, mod no, mdl no, model, mod, mdl, model name',
+  serial: 'serial no, serial, s/n, ser no, ser',
   capacity: 'capacity, size, tonnage',
   mfgDate:
-    'manufacture date, mfg date, mfr date, manufactured, manufactured date, manufacturing date, date of manufacture, date manufactured, dom, year of manufacture, year made, year built, made, built',
+    'manufacture date, mfg date, mfr date, manufactured, manufactured date, manufacturing date, date of manufacture, date manufactured, dom, year of manufacture, mfg year, year made, year built, made, built',
   installDate:
-    'install date, installation date, installed, installed date, installed on, date installed, date of installation, install, in service date, purchase date, purchased, date purchased, date of purchase, purchase time',
+    'install date, installation date, installed, installed date, installed on, date installed, date of installation, install, year installed, yr installed, install year, put in, date in, in service date, in service, placed in service, purchase date, purchased, date purchased, date of purchase, purchase time, bought, date bought',
   warrantyEndDate:
-    'warranty end date, warranty end, warranty ends, warranty expires, warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, warranty until',
-  place: 'place, location, room, area, unit, unit no',
-  notes: 'notes, note, comments, comment, remarks, description',
+    'warranty end date, parts warranty end date, parts warranty ends, parts warranty, warranty end, warranty ends, warranty expires, warranty exp, warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, warranty until, warranty thru, warranty',
+  place: 'place, location, room, area, where, loc',
+  notes: 'notes, note, comments, comment, remarks, memo, description',
+  priceCents: 'price, purchase price, purchase cost, cost, price paid, paid',
+  seller:
+    'seller, purchase from, purchased from, bought from, bought at, vendor, supplier, store, retailer',
+  laborWarrantyEndDate:
+    'labor warranty end date, labour warranty end date, labor warranty ends, labour warranty ends, labor warranty, labour warranty',
+  warrantyContact:
+    'warranty contact, who to call, warranty phone, warranty provider',
+  retiredOn:
+    'retired date, retired, retired on, date retired, date removed, removed, disposed, sold date, sold time',
+  unit: 'unit, unit no, apt, apt no, apartment, apartment no, unit/apt, apt/unit, suite',
+  quantity: 'quantity, qty',
 };
 
 const LONGEST_HEADING = 200;
@@ -85,4 +109,11 @@ export function guessMapping(table: {
     if (position !== undefined) mapping[column] = position;
   }
   return mapping;
+}
+
+/** Required columns that the mapping lacks. A module can come from elsewhere, so it is not among them. */
+export function missingColumns(mapping: ColumnMapping): AssetColumn[] {
+  return (['brand', 'model'] as const).filter(
+    column => mapping[column] === undefined,
+  );
 }

@@ -1,12 +1,15 @@
 import type { Asset } from '../entities/asset';
 import { MODULE_NAMES } from '../modules';
 
-import { ASSET_COLUMNS, type AssetColumn, COLUMN_TITLES } from './columns';
+import { EXPORTED_TITLES } from './columns';
 import { writeCsv } from './write-csv';
+
+type ExportedColumn = keyof typeof EXPORTED_TITLES;
+const COLUMNS = Object.keys(EXPORTED_TITLES) as ExportedColumn[];
 
 export type ExportedAsset = Pick<
   Asset,
-  Exclude<AssetColumn, 'property'> | 'propertyId'
+  Exclude<ExportedColumn, 'property'> | 'propertyId'
 >;
 
 /** The assets as a CSV file that imports again unchanged. */
@@ -20,10 +23,11 @@ export function exportAssets(
       ...unit,
       property: names.get(unit.propertyId) ?? '',
       module: MODULE_NAMES[unit.module],
+      priceCents: unit.priceCents === null ? null : { cents: unit.priceCents },
     };
-    return ASSET_COLUMNS.map(column => cells[column]);
+    return COLUMNS.map(column => cells[column]);
   });
-  return writeCsv([Object.values(COLUMN_TITLES), ...rows]);
+  return writeCsv([Object.values(EXPORTED_TITLES), ...rows]);
 }
 
 const BLANK = {
@@ -34,6 +38,11 @@ const BLANK = {
   warrantyEndDate: null,
   place: '',
   notes: '',
+  priceCents: null,
+  seller: '',
+  laborWarrantyEndDate: null,
+  warrantyContact: '',
+  retiredOn: null,
 };
 
 /** A file to start from, with every column. */
@@ -52,6 +61,7 @@ export function sampleCsv(): string {
         mfgDate: '2020-11',
         installDate: '2021-03-15',
         warrantyEndDate: '2031-03-15',
+        priceCents: 3200_00,
         place: 'Unit 1, basement',
         notes:
           'Replace these two rows with your own. Only brand, model and module are required.',

@@ -17,7 +17,8 @@ import { guessMapping } from './columns';
 import { previewTable } from './import-assets';
 import { readCatalog } from './read-catalog';
 import { readDate } from './read-date';
-import { readTable } from './read-table';
+import { ASSET_LIST } from './read-lists';
+import { readCsvTable } from './read-table';
 import { writeCsv } from './write-csv';
 
 const HEADER = 'Brand,Model,Module,Installed,Made,Part,Part number,Source';
@@ -38,13 +39,13 @@ function orRefused(read) {
 function checkFile(file) {
   const bytes = Buffer.from(file);
   orRefused(() => {
-    const table = readTable(bytes);
-    const { assets, duplicates, errors } = previewTable(
+    const table = readCsvTable(bytes, ASSET_LIST);
+    const { assets, duplicates, errors, layout } = previewTable(
       table,
       guessMapping(table),
       OPTIONS,
     );
-    const reported = [...assets, ...duplicates, ...errors].map(
+    const reported = [...assets, ...duplicates, ...errors, ...layout].map(
       ({ row }) => row,
     );
     expect(reported.sort((a, b) => a - b)).toEqual(

@@ -1,33 +1,57 @@
+import { memoize, partition } from 'es-toolkit';
+
+import { derivedId } from '../ids';
+import { plainCode } from '../words';
+
+import type { AssetCells, ColumnMapping } from './columns';
 import {
-  ASSET_COLUMNS,
-  type AssetCells,
-  type AssetColumn,
-  type ColumnMapping,
-} from './columns';
-import {
-  duplicateFinder,
   type DuplicateOf,
   type ExistingAsset,
+  findDuplicates,
 } from './duplicates';
+import {
+  matchProperty,
+  type NamedProperty,
+  propertyKey,
+} from './match-property';
 import { type DateOrder, type DateReading, findDateOrder } from './read-date';
 import {
   type CellProblem,
   DATE_COLUMNS,
-  type ImportedAsset,
+  type DateColumn,
   readRow,
+  type RowFields,
   type RowOptions,
 } from './read-row';
 import { type CsvTable, overflowOf, refuseTooManyRows } from './read-table';
+import { findUnits, type LayoutRow, type UnitRow } from './unit-rows';
 
 export interface ImportOptions extends RowOptions {
   /** The user's choice. Without it, the order comes from the dates themselves. */
   dateOrder?: DateOrder;
   existing?: readonly ExistingAsset[];
+  /** Where rows go that name no property. */
+  propertyId?: string;
+  /** What a Property column may name. */
+  properties?: readonly NamedProperty[];
+  /** The user's choice of a property's id, for each `PropertyValue`'s key. */
+  chosenProperties?: Partial<Record<string, string>>;
+  /** Rows to add although they look like duplicates. */
+  forcedRows?: readonly number[];
+  /** Off unless asked for, as a landlord's other columns hold rents and tenants. */
+  keepsOtherColumns?: boolean;
 }
 
 export interface ValidRow {
   row: number;
-  fields: ImportedAsset;
+  /** `propertyId` is null until the user has said which property the row means. */
+  fields: RowFields & { propertyId: string | null; importKey: string | null };
+  /** The Property cell, as written or carried down. */
+  property: string;
+  /** The cells that could not be read, and went into the notes. */
+  problems: CellProblem[];
+  /** What it repeats. Among the assets, only a row that the user adds anyway has this. */
+  of?: DuplicateOf;
 }
 
 export interface RowError {
@@ -37,47 +61,107 @@ export interface RowError {
   problems: CellProblem[];
 }
 
-/** Every row that is not blank is in exactly one of the three lists. */
+/** One property as the list names it, with the number of assets to add to it. */
+export interface PropertyValue {
+  key: string;
+  text: string;
+  count: number;
+  propertyId: string | null;
+}
+
+/** Every row that is not blank is in exactly one of the first four lists. */
 export interface ImportPreview {
   assets: ValidRow[];
-  duplicates: (ValidRow & { of: DuplicateOf })[];
+  duplicates: ValidRow[];
   errors: RowError[];
+  layout: LayoutRow[];
+  properties: PropertyValue[];
   dates: DateReading;
 }
 
+const IMPORT_KEYS = '6d0f4c1e-5a0b-4d57-9a3e-7c1b2f8e4a60';
+
+export const messageOf = (problems: CellProblem[]): string =>
+  problems.map(problem => problem.message).join(' ');
+
+/** Stands for a row as it was written, wherever it is in the sheet and whichever property it was sent to. */
+function importKeyOf(
+  { brand, model, serial, name, place }: RowFields,
+  property: string,
+): string {
+  const codes = [brand, model, serial, name, place].map(plainCode);
+  return derivedId(IMPORT_KEYS, [propertyKey(property), ...codes].join());
+}
+
+function listProperties(assets: ValidRow[]): PropertyValue[] {
+  const values = new Map<string, PropertyValue>();
+  for (const { property: text, fields } of assets) {
+    const key = propertyKey(text);
+    if (!key) continue;
+    const { propertyId } = fields;
+    const value = values.get(key) ?? { key, text, count: 0, propertyId };
+    values.set(key, { ...value, count: value.count + 1 });
+  }
+  return [...values.values()];
+}
+
 function checkRows(
-  rows: { row: number; cells: AssetCells }[],
+  units: UnitRow[],
   options: ImportOptions,
-): ImportPreview {
+  source: 'file' | 'grid',
+): Omit<ImportPreview, 'layout'> {
+  const { properties = [], chosenProperties = {}, forcedRows = [] } = options;
   const dates = findDateOrder(
-    rows.flatMap(({ row, cells }) =>
-      DATE_COLUMNS.map(column => ({
-        row,
-        text: cells[column]?.trim() ?? '',
-      })).filter(date => date.text),
+    units.flatMap(({ row, cells }) =>
+      (Object.keys(DATE_COLUMNS) as DateColumn[])
+        .map(column => ({ row, text: cells[column]?.trim() ?? '' }))
+        .filter(date => date.text),
     ),
     parseInt(options.today, 10) + 1,
     options.dateOrder,
   );
-  const preview: ImportPreview = {
-    assets: [],
-    duplicates: [],
-    errors: [],
-    dates,
-  };
-  const findDuplicate = duplicateFinder(options.existing ?? []);
-  for (const { row, cells } of rows) {
-    const result = readRow(cells, dates.order, options);
-    if ('problems' in result) {
-      const message = result.problems.map(problem => problem.message).join(' ');
-      preview.errors.push({ row, message, problems: result.problems });
+  const idOf = memoize((text: string): string | undefined =>
+    propertyKey(text)
+      ? (chosenProperties[propertyKey(text)] ??
+        matchProperty(text, properties)?.id)
+      : options.propertyId,
+  );
+
+  const valid: ValidRow[] = [];
+  const errors: RowError[] = [];
+  for (const unit of units) {
+    const { row, cells } = unit;
+    const { fields, problems } = readRow(unit, dates.order, options);
+    if (!fields) {
+      errors.push({ row, message: messageOf(problems), problems });
       continue;
     }
-    const of = findDuplicate(result.fields, row);
-    if (of) preview.duplicates.push({ row, ...result, of });
-    else preview.assets.push({ row, ...result });
+    const { property = '' } = cells;
+    const propertyId = idOf(property) ?? null;
+    const importKey =
+      source === 'file'
+        ? importKeyOf(fields, property || (propertyId ?? ''))
+        : null;
+    valid.push({
+      row,
+      property,
+      problems,
+      fields: { ...fields, propertyId, importKey },
+    });
   }
-  return preview;
+
+  const repeats = findDuplicates(valid, options.existing ?? []);
+  const [duplicates, assets] = partition(
+    valid.map((one): ValidRow => ({ ...one, of: repeats.get(one.row) })),
+    ({ row, of }) => Boolean(of) && !forcedRows.includes(row),
+  );
+  return {
+    assets,
+    duplicates,
+    errors,
+    properties: listProperties(assets),
+    dates,
+  };
 }
 
 /** What a typed grid would add. Rows are numbered from 1, and blank ones are skipped. */
@@ -89,7 +173,21 @@ export function previewGrid(
     .map((cells, index) => ({ row: index + 1, cells }))
     .filter(({ cells }) => Object.values(cells).some(cell => cell?.trim()));
   refuseTooManyRows(rows.length);
-  return checkRows(rows, options);
+  return { ...checkRows(rows, options, 'grid'), layout: [] };
+}
+
+export const headingAt = ({ header }: CsvTable, at: number): string =>
+  header[at] || `Column ${at + 1}`;
+
+/** The positions of the columns that hold something and are not mapped. */
+export function otherColumns(
+  table: CsvTable,
+  mapping: ColumnMapping,
+): number[] {
+  const mapped = Object.values(mapping);
+  return [...table.header.keys()].filter(
+    at => !mapped.includes(at) && table.rows.some(row => row.cells[at]?.trim()),
+  );
 }
 
 /** What a file would add under a mapping. Nothing is written. */
@@ -98,30 +196,28 @@ export function previewTable(
   mapping: ColumnMapping,
   options: ImportOptions,
 ): ImportPreview {
-  const rows: { row: number; cells: AssetCells }[] = [];
+  refuseTooManyRows(table.rows.length);
   const shifted: RowError[] = [];
-  for (const { row, cells } of table.rows) {
+  const sound = table.rows.filter(({ row, cells }) => {
     const message = overflowOf(table, cells);
-    if (message) {
-      shifted.push({ row, message, problems: [] });
-      continue;
+    if (message) shifted.push({ row, message, problems: [] });
+    return !message;
+  });
+  const { units, layout } = findUnits(sound, mapping, options.properties);
+  if (options.keepsOtherColumns) {
+    const others = otherColumns(table, mapping);
+    const cellsOf = new Map(sound.map(({ row, cells }) => [row, cells]));
+    for (const unit of units) {
+      unit.extras = others.flatMap(at => {
+        const text = cellsOf.get(unit.row)?.[at]?.trim();
+        return text ? `${headingAt(table, at)}: ${text}` : [];
+      });
     }
-    const mapped = ASSET_COLUMNS.map(column => [
-      column,
-      cells[mapping[column] ?? -1],
-    ]);
-    rows.push({ row, cells: Object.fromEntries(mapped) });
   }
-  const preview = checkRows(rows, options);
+  const preview = checkRows(units, options, 'file');
   return {
     ...preview,
+    layout,
     errors: [...preview.errors, ...shifted].sort((a, b) => a.row - b.row),
   };
-}
-
-/** Required columns that the mapping lacks. A module can come from elsewhere, so it is not among them. */
-export function missingColumns(mapping: ColumnMapping): AssetColumn[] {
-  return (['brand', 'model'] as const).filter(
-    column => mapping[column] === undefined,
-  );
 }

@@ -1,7 +1,7 @@
 import { type CatalogRow, catalogRow } from '../api/blueprint';
 
 import { headingKey } from './columns';
-import { overflowOf, readAnyTable, unreadable } from './read-table';
+import { overflowOf, readCsvTable, unreadable } from './read-table';
 import { lostDigits, unprotect } from './write-csv';
 
 const HEADINGS: Record<keyof CatalogRow, string> = {
@@ -26,7 +26,7 @@ function columnsOf(header: string[]): [field: string, at: number][] {
 
 /** A parts catalogue's rows. One faulty row refuses the file, with its number. */
 export function readCatalog(bytes: Uint8Array): CatalogRow[] {
-  const table = readAnyTable(bytes, {
+  const table = readCsvTable(bytes, {
     countKnownHeadings: cells =>
       columnsOf(cells).filter(([, at]) => at >= 0).length,
     maxRows: Infinity,

@@ -1,8 +1,10 @@
 import type { z } from 'zod';
 
 import type { CalendarDate } from '../dates';
-import { asset } from '../entities/asset';
+import { asset, UNKNOWN } from '../entities/asset';
 import { type HomeModule, MODULE_NAMES } from '../modules';
+import { parseCents } from '../money';
+import { isFiller, isSerialNumber, isUnknown } from '../rules/unknown';
 
 import {
   ASSET_COLUMNS,
@@ -12,19 +14,30 @@ import {
 } from './columns';
 import { type DateOrder, readDate } from './read-date';
 import { readModule } from './read-module';
+import type { UnitRow } from './unit-rows';
 import { lostDigits, unprotect } from './write-csv';
 
-const rowSchema = asset.input.omit({
-  propertyId: true,
-  mfgDateSource: true,
-  nameplatePhotoId: true,
-  partnerId: true,
-  scanId: true,
+const rowSchema = asset.input.pick({
+  name: true,
+  module: true,
+  systemType: true,
+  brand: true,
+  model: true,
+  serial: true,
+  capacity: true,
+  mfgDate: true,
+  installDate: true,
+  warrantyEndDate: true,
+  place: true,
+  notes: true,
+  priceCents: true,
+  seller: true,
+  laborWarrantyEndDate: true,
+  warrantyContact: true,
+  retiredOn: true,
 });
 
-/** `propertyId` is null only where the caller named no target property. */
-export type ImportedAsset = z.infer<typeof rowSchema> & {
-  propertyId: string | null;
+export type RowFields = z.infer<typeof rowSchema> & {
   mfgDateSource?: 'serial';
 };
 
@@ -33,30 +46,36 @@ export interface CellProblem {
   message: string;
 }
 
-export interface RowOptions {
-  today: CalendarDate;
-  /** From the catalogue: the module of "Water heater" or "Unit 2 range". */
+/** What an import asks of the equipment catalogue. */
+export interface RowCatalog {
+  /** The module of "Water heater" or "Unit 2 range". */
   moduleOfEquipment: (text: string) => HomeModule | undefined;
-  /** From the catalogue: fills in what a row's other cells imply. */
-  complete?: (fields: ImportedAsset, today: CalendarDate) => ImportedAsset;
-  /** For rows that give no module and no known kind of equipment. */
-  defaultModule?: HomeModule;
-  /** Where rows go that name no property. */
-  propertyId?: string;
-  /** What a Property column may name. Without this list, the column is not read. */
-  properties?: readonly { id: string; name: string; address?: string }[];
+  moduleOfModel?: (brand: string, model: string) => HomeModule | undefined;
+  /** Fills in what a row's other cells imply. */
+  complete?: (fields: RowFields, today: CalendarDate) => RowFields;
 }
 
-export const DATE_COLUMNS = [
-  'mfgDate',
-  'installDate',
-  'warrantyEndDate',
-] as const;
-type DateColumn = (typeof DATE_COLUMNS)[number];
+export interface RowOptions extends RowCatalog {
+  today: CalendarDate;
+  /** For rows that give no module, and no known kind of equipment or model. */
+  defaultModule?: HomeModule;
+}
 
-// The last is how Homebox writes a date that was never set.
-const NO_DATE = /^(?:|[-–—?]+|n\/?a|none|null|unknown|tbd|0001-.*)$/i;
-const LONGEST_WARRANTY_YEARS = 50;
+/** Whether each needs a day, and how many years ahead a two-digit year may lie. */
+export const DATE_COLUMNS = {
+  mfgDate: { needsDay: false, yearsAhead: 1 },
+  installDate: { needsDay: false, yearsAhead: 1 },
+  warrantyEndDate: { needsDay: true, yearsAhead: 50 },
+  laborWarrantyEndDate: { needsDay: true, yearsAhead: 50 },
+  retiredOn: { needsDay: true, yearsAhead: 1 },
+};
+export type DateColumn = keyof typeof DATE_COLUMNS;
+
+const REQUIRED: AssetColumn[] = ['brand', 'model', 'module'];
+const LONGEST_NOTES = 10_000;
+
+/** A cell's value, and what is wrong with it. With both, the text is kept in the notes as well. */
+type Reading = { value?: unknown; fault?: string };
 
 const quoted = (text: string): string =>
   `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
@@ -66,122 +85,157 @@ function readDateCell(
   text: string,
   order: DateOrder,
   today: CalendarDate,
-  report: (message: string) => void,
-): string | null {
-  if (NO_DATE.test(text)) return null;
-  const latestYear =
-    parseInt(today, 10) +
-    (column === 'warrantyEndDate' ? LONGEST_WARRANTY_YEARS : 1);
-  const date = readDate(text, order, latestYear);
-  if (date && (column === 'mfgDate' || date.length === today.length))
-    return date;
+): Reading {
+  // How Homebox writes a date that was never set.
+  if (isFiller(text) || text.startsWith('0001-')) return {};
+  const { needsDay, yearsAhead } = DATE_COLUMNS[column];
+  const latestYear = parseInt(today, 10) + yearsAhead;
+  const value = readDate(text, order, latestYear);
+  if (value && (!needsDay || value.length === today.length)) return { value };
+  if (value) return { fault: 'needs a day, month and year' };
   const otherOrder = order === 'day-first' ? 'month-first' : 'day-first';
-  const fault = date
-    ? 'needs a day, month and year'
-    : readDate(text, otherOrder, latestYear)
-      ? `is ${otherOrder}, but this list is read ${order}`
-      : 'is not a date';
-  report(`${quoted(text)} ${fault}. Write it like 2021-03-25`);
-  return null;
+  return readDate(text, otherOrder, latestYear)
+    ? { fault: `is ${otherOrder}, but this list is read ${order}` }
+    : { fault: 'is not a date' };
+}
+
+function readCell(
+  column: AssetColumn,
+  written: string,
+  order: DateOrder,
+  today: CalendarDate,
+): Reading {
+  const text = unprotect(written);
+  if (column in DATE_COLUMNS)
+    return readDateCell(column as DateColumn, text, order, today);
+  switch (column) {
+    case 'brand':
+    case 'model':
+      if (isFiller(text)) return { value: UNKNOWN };
+      return isUnknown(text)
+        ? { value: UNKNOWN, fault: `is taken as ${UNKNOWN}` }
+        : { value: text };
+    case 'serial':
+      if (isFiller(text)) return {};
+      if (lostDigits(written))
+        return {
+          fault: 'was shortened by a spreadsheet, and its digits are lost',
+        };
+      return isSerialNumber(text)
+        ? { value: text }
+        : { fault: 'is not a serial number' };
+    case 'priceCents': {
+      // Homebox writes 0 for no price.
+      if (isFiller(text) || text === '0') return {};
+      const value = parseCents(text.replace(/^\$\s+/, ''));
+      return value === null ? { fault: 'is not an amount' } : { value };
+    }
+    case 'quantity':
+      return isFiller(text) || Number(text) === 1
+        ? {}
+        : { fault: 'is not 1, but a row adds one asset' };
+    case 'unit':
+      if (isFiller(text)) return {};
+      return {
+        value: text.replace(
+          /^#? ?(\d{1,4}-?[a-z]?|[a-z]-?\d{0,4})$/i,
+          'Unit $1',
+        ),
+      };
+    default:
+      return { value: text };
+  }
 }
 
 function findModule(
-  cells: AssetCells,
+  { module, systemType, name, brand = '', model = '' }: AssetCells,
   options: RowOptions,
 ): HomeModule | undefined {
-  for (const text of [cells.module, cells.systemType, cells.name]) {
-    const module =
-      text && (readModule(text) ?? options.moduleOfEquipment(text));
-    if (module) return module;
+  for (const text of [module, systemType, name]) {
+    const found = text && (readModule(text) ?? options.moduleOfEquipment(text));
+    if (found) return found;
   }
-  return options.defaultModule;
+  return options.moduleOfModel?.(brand, model) ?? options.defaultModule;
 }
 
-function findProperty(
-  text: string,
-  { properties, propertyId }: RowOptions,
-  report: (message: string) => void,
-): string | null {
-  if (!text || !properties) return propertyId ?? null;
-  const keyOf = (name = ''): string =>
-    name
-      .toLowerCase()
-      .replace(/[\s,.]+/g, ' ')
-      .trim();
-  const exact = properties.filter(({ name }) => name === text);
-  const [match, another] = exact.length
-    ? exact
-    : properties.filter(({ name, address }) =>
-        [name, address].map(keyOf).includes(keyOf(text)),
-      );
-  if (!match) {
-    report(
-      `You have no property ${quoted(text)}. Add it first, or leave this column out`,
-    );
-  } else if (another) {
-    report(
-      `Several properties are called ${quoted(text)}. Give the address instead`,
-    );
-  }
-  return match?.id ?? null;
-}
-
-/** One row's text as an asset's fields, or everything that is wrong with it. */
+/**
+ * One row's text as an asset's fields. Only its brand, model and module can refuse it:
+ * any other cell that cannot be read is among the `problems`, and is kept in the notes.
+ */
 export function readRow(
-  raw: AssetCells,
+  { cells, extras = [] }: UnitRow,
   order: DateOrder,
   options: RowOptions,
-): { fields: ImportedAsset } | { problems: CellProblem[] } {
+): { fields?: RowFields; problems: CellProblem[] } {
   const problems: CellProblem[] = [];
-  const reporter = (column: AssetColumn) => (message: string) => {
-    if (problems.some(problem => problem.column === column)) return;
-    problems.push({ column, message: `${COLUMN_TITLES[column]}: ${message}.` });
-  };
-  const cells: AssetCells = {};
-  for (const column of ASSET_COLUMNS) {
-    const text = raw[column]?.trim() ?? '';
-    cells[column] = unprotect(text);
-    const lost =
-      (column === 'serial' || column === 'model') && lostDigits(text);
-    if (lost) reporter(column)(lost);
+  const refusals: CellProblem[] = [];
+  const notes = [unprotect(cells.notes ?? '')];
+  const values: Record<string, unknown> = {};
+  const problemOf = (column: AssetColumn, message: string): CellProblem => ({
+    column,
+    message: `${COLUMN_TITLES[column]}: ${message}.`,
+  });
+  function keepInNotes(column: AssetColumn, text: string, fault: string): void {
+    problems.push(problemOf(column, `${quoted(text)} ${fault}`));
+    notes.push(`${COLUMN_TITLES[column]}: ${text}`);
   }
 
-  const module = findModule(cells, options);
-  const category = cells.module ?? '';
-  if (!module && category) {
-    reporter('module')(
-      `${quoted(category)} is not one of ${Object.values(MODULE_NAMES).join(', ')}. Change it, or choose a default module`,
-    );
+  for (const column of ASSET_COLUMNS) {
+    const text = cells[column]?.trim();
+    if (!text || column === 'notes') continue;
+    const { value, fault } = readCell(column, text, order, options.today);
+    values[column] = value;
+    if (fault) keepInNotes(column, unprotect(text), fault);
   }
-  // A category such as "Water Heater" says what the unit is, not only where it belongs.
-  const categoryIsType =
-    category && !readModule(category) && options.moduleOfEquipment(category);
-  const result = rowSchema.safeParse({
-    ...cells,
-    ...Object.fromEntries(
-      DATE_COLUMNS.map(column => [
-        column,
-        readDateCell(
-          column,
-          cells[column] ?? '',
-          order,
-          options.today,
-          reporter(column),
+  values.place = [values.unit, values.place].filter(Boolean).join(', ');
+  const lost = lostDigits(cells.model?.trim() ?? '');
+  if (lost) refusals.push(problemOf('model', lost));
+
+  const category = cells.module?.trim() ?? '';
+  values.module = findModule(values, options);
+  if (!isFiller(category) && !readModule(category)) {
+    // A category such as "Water Heater" says what the unit is, not only where it belongs.
+    if (options.moduleOfEquipment(category)) values.systemType ??= category;
+    else if (values.module) keepInNotes('module', category, 'is no module');
+    else {
+      const names = Object.values(MODULE_NAMES).join(', ');
+      refusals.push(
+        problemOf(
+          'module',
+          `${quoted(category)} is not one of ${names}. Change it, or choose a default module`,
         ),
-      ]),
-    ),
-    module,
-    systemType: cells.systemType || (categoryIsType ? category : ''),
-  });
-  for (const { path, message } of result.error?.issues ?? []) {
-    reporter(path[0] as AssetColumn)(message);
+      );
+    }
   }
-  const propertyId = findProperty(
-    cells.property ?? '',
-    options,
-    reporter('property'),
-  );
-  if (!result.success || problems.length) return { problems };
-  const fields = { ...result.data, propertyId };
-  return { fields: options.complete?.(fields, options.today) ?? fields };
+
+  const given = { brand: '', model: '', ...values };
+  let result = rowSchema.safeParse(given);
+  for (const { path, code, message } of result.error?.issues ?? []) {
+    const column = path[0] as AssetColumn & keyof typeof given;
+    if (REQUIRED.includes(column)) {
+      if (!refusals.some(one => one.column === column))
+        refusals.push(problemOf(column, message));
+    } else if (column in given) {
+      const fault = code === 'too_big' ? 'is too long' : 'cannot be stored';
+      keepInNotes(column, cells[column] ?? String(given[column]), fault);
+      delete given[column];
+    }
+  }
+  if (refusals.length) return { problems: refusals };
+  if (!result.success) result = rowSchema.safeParse(given);
+
+  const allNotes = [...notes, ...extras].join('\n').replace(/^\n|\n$/, '');
+  if (allNotes.length > LONGEST_NOTES)
+    problems.push(
+      problemOf('notes', `Only the first ${LONGEST_NOTES} characters are kept`),
+    );
+  const fields = {
+    ...result.data!,
+    // Cutting may split a character in two.
+    notes: allNotes.slice(0, LONGEST_NOTES).replace(/[\0\p{Cs}]/gu, ''),
+  };
+  return {
+    fields: options.complete?.(fields, options.today) ?? fields,
+    problems,
+  };
 }

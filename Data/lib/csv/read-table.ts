@@ -3,8 +3,7 @@ import Papa from 'papaparse';
 import { decodeText } from '../decode-text';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-
-import { countKnownHeadings } from './columns';
+import { isFiller } from '../rules/unknown';
 
 export interface TableRow {
   /** As a spreadsheet numbers it: from 1, counting titles and blank rows. */
@@ -13,30 +12,34 @@ export interface TableRow {
 }
 
 export interface CsvTable {
+  /** The name of its sheet, in a workbook. */
+  sheet?: string;
+  /** All blank where the file has no header. */
   header: string[];
   rows: TableRow[];
 }
 
-interface TableKind {
+export interface TableKind {
   countKnownHeadings: (cells: string[]) => number;
   maxRows: number;
 }
-
-/** Check a picked file's size against this before loading it. */
-export const MAX_CSV_BYTES = 20 * 1024 * 1024;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // Excel hides this first line, so it has no row number.
 const EXCEL_HINT = /^sep=.\n/;
 const HEADER_SEARCH_ROWS = 20;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;
-const SAVE_AS_CSV = 'Open it in your spreadsheet and save it as "CSV UTF-8".';
+export const SAVE_AS_CSV =
+  'Open it in your spreadsheet and save it as "CSV UTF-8".';
 const OTHER_FORMATS: [RegExp, string][] = [
   [
     /^PK.{2}[^ -~]/s,
     `This is an Excel, Numbers or ZIP file, not a CSV file. ${SAVE_AS_CSV}`,
   ],
-  [/^ÐÏ.à/, `This is an Excel workbook (.xls), not a CSV file. ${SAVE_AS_CSV}`],
+  [
+    /^ÐÏ.à/,
+    `This is an older Excel workbook (.xls), or one with a password. ${SAVE_AS_CSV}`,
+  ],
   [/^%PDF-/, 'This is a PDF, not a CSV file. Export the list as CSV.'],
   [
     /^\s*(?:<[?!a-z]|\{\s*"|\[\s*\{|\{\\rtf)/i,
@@ -77,7 +80,8 @@ interface ParsedRow extends TableRow {
   brokenQuotes: boolean;
 }
 
-const filled = (cells: string[]): string[] => cells.filter(cell => cell.trim());
+export const filled = (cells: string[]): string[] =>
+  cells.filter(cell => cell.trim());
 
 /** The first rows that are not blank. It stops there, so a huge file costs little. */
 function firstRows(
@@ -101,18 +105,15 @@ function firstRows(
   return rows;
 }
 
-/** The row, under any delimiter, with the most headings that we know; failing that, the widest. */
-function findHeader(
-  text: string,
-  countKnown: TableKind['countKnownHeadings'],
-): (TableRow & { delimiter: string }) | undefined {
-  const start = text.slice(0, HEADER_SEARCH_CHARACTERS);
-  const candidates = DELIMITERS.flatMap(delimiter =>
-    firstRows(start, delimiter, HEADER_SEARCH_ROWS).map(row => {
-      const known = countKnown(row.cells);
-      return { ...row, delimiter, known: known > 1 ? known : 0 };
-    }),
-  );
+/** The row with the most headings that we know; failing that, the widest. */
+function findHeader<Row extends TableRow>(
+  rows: Row[],
+  { countKnownHeadings }: TableKind,
+): (Row & { known: number }) | undefined {
+  const candidates = rows.map(row => {
+    const known = countKnownHeadings(row.cells);
+    return { ...row, known: known > 1 ? known : 0 };
+  });
   return candidates.sort(
     (a, b) =>
       b.known - a.known ||
@@ -121,33 +122,58 @@ function findHeader(
   )[0];
 }
 
-/** A list of assets. Throws a Refusal that names the cause when the file as a whole cannot be used. */
-export function readTable(bytes: Uint8Array): CsvTable {
-  if (bytes.length > MAX_CSV_BYTES) {
-    throw unreadable(
-      `This file is over ${MAX_CSV_BYTES / 1024 / 1024} MB, far more than a list of ${LIMITS.csvRows} rows.`,
+/** Headings are words. A row with a model number, a date or an "n/a" is a unit. */
+const holdsValues = ({ cells }: TableRow): boolean =>
+  filled(cells).some(cell => /\d/.test(cell) || isFiller(cell));
+
+/** Finds the header among rows that are not blank. Without any rows under it, the table has none. */
+export function tableOf(all: TableRow[], kind: TableKind): CsvTable {
+  const first = all.slice(0, HEADER_SEARCH_ROWS);
+  const header = findHeader(first, kind);
+  if (!header) return { header: [], rows: [] };
+  if (!header.known && holdsValues(header)) {
+    const width = all.reduce(
+      (most, { cells }) => Math.max(most, cells.length),
+      0,
     );
+    return { header: Array<string>(width).fill(''), rows: all };
   }
-  return readAnyTable(bytes, { countKnownHeadings, maxRows: LIMITS.csvRows });
+  const headings = filled(header.cells).join();
+  return {
+    header: header.cells.map(cell => cell.trim()),
+    rows: all.filter(
+      ({ row, cells }) => row > header.row && filled(cells).join() !== headings,
+    ),
+  };
 }
 
-export function readAnyTable(bytes: Uint8Array, kind: TableKind): CsvTable {
+/** Throws a Refusal that names the cause when the file as a whole cannot be used. */
+export function readCsvTable(bytes: Uint8Array, kind: TableKind): CsvTable {
   const text = decodeText(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(EXCEL_HINT, '');
   for (const [signature, message] of OTHER_FORMATS) {
     if (signature.test(text)) throw unreadable(message);
   }
-  const header = findHeader(text, kind.countKnownHeadings);
+  const start = text.slice(0, HEADER_SEARCH_CHARACTERS);
+  const header = findHeader(
+    DELIMITERS.flatMap(delimiter =>
+      firstRows(start, delimiter, HEADER_SEARCH_ROWS).map(row => ({
+        ...row,
+        delimiter,
+      })),
+    ),
+    kind,
+  );
   if (!header) throw unreadable('This file is empty.');
 
   const parsed = firstRows(text, header.delimiter, 2 * kind.maxRows);
-  const headings = filled(header.cells).join();
-  const rows = parsed.filter(
-    ({ row, cells }) => row > header.row && filled(cells).join() !== headings,
+  const table = tableOf(
+    parsed.map(({ row, cells }) => ({ row, cells })),
+    kind,
   );
   refuseTooManyRows(
-    parsed.length === 2 * kind.maxRows ? Infinity : rows.length,
+    parsed.length === 2 * kind.maxRows ? Infinity : table.rows.length,
     kind.maxRows,
   );
   // An open quote swallows the rows after it, so no part of such a file can be trusted.
@@ -157,9 +183,7 @@ export function readAnyTable(bytes: Uint8Array, kind: TableKind): CsvTable {
       `Row ${broken.row} has a quotation mark (") that is not closed or not doubled. Fix that row, or save the file again from a spreadsheet.`,
     );
   }
-  if (!rows.length) throw unreadable('This file has no rows under its header.');
-  return {
-    header: header.cells.map(cell => cell.trim()),
-    rows: rows.map(({ row, cells }) => ({ row, cells })),
-  };
+  if (!table.rows.length)
+    throw unreadable('This file has no rows under its header.');
+  return table;
 }

@@ -48,6 +48,10 @@ export const asset = declareEntity({
     partnerId: orNull(id),
     /** The scan that filled this asset in. An unused one makes it an AI asset, while a slot is free. */
     scanId: orNull(id),
+    /** The batch that added this asset, by which it can be undone. */
+    importId: orNull(id),
+    /** Stands for its row in a spreadsheet, so that the row is known again after the asset is edited. */
+    importKey: orNull(id),
   },
   serverFields: {
     aiAsset: z.boolean().default(false),

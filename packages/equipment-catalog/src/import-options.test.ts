@@ -31,3 +31,24 @@ test('a row with no date of manufacture takes it from a serial that gives just o
       .mfgDate,
   ).toBeNull();
 });
+
+test.each([
+  ['W/D', 'Washer-dryer'],
+  ['DW', 'Dishwasher'],
+  ['Refrig.', 'Refrigerator'],
+])('a landlord writes %s', (name, systemType) => {
+  expect(imported({ name }).systemType).toBe(systemType);
+});
+
+test('a known model gives its module, type and size, unless the row says otherwise', () => {
+  const row = { brand: 'Goodman', model: 'GSX130241' };
+  expect(imported(row)).toMatchObject({
+    module: 'hvac',
+    systemType: 'Air conditioner',
+    capacity: '2 tons',
+  });
+  expect(imported({ ...row, module: 'Other' })).toMatchObject({
+    systemType: '',
+    capacity: '',
+  });
+});

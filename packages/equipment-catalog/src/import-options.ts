@@ -1,26 +1,28 @@
-import type { RowOptions } from '@home-equipment/data/csv/read-row';
+import type { RowCatalog } from '@home-equipment/data/csv/read-row';
 
+import { describeModel } from './describe-model';
 import { findEquipmentType } from './equipment-types';
-import { decodeSerial } from './serial-dates';
+import { dateBySerial } from './serial-narrowing';
 
 /** What the catalogue adds to an import of assets. */
-export const CATALOG_IMPORT_OPTIONS: Pick<
-  RowOptions,
-  'moduleOfEquipment' | 'complete'
-> = {
+export const CATALOG_IMPORT_OPTIONS: RowCatalog = {
   moduleOfEquipment: text => findEquipmentType(text)?.module,
+  moduleOfModel: (brand, model) => describeModel({ brand, model }).module,
   complete(asset, today) {
+    const { brand, model, module } = asset;
     const named = findEquipmentType(asset.name);
-    const type =
-      asset.systemType || (named?.module === asset.module ? named.name : '');
-    // A unit is made before it is installed, which can settle a year code that repeats.
-    const [made, another] = asset.mfgDate
-      ? []
-      : decodeSerial({ ...asset, type, today: asset.installDate ?? today });
+    const given =
+      asset.systemType || (named?.module === module ? named.name : '');
+    const known = describeModel({ brand, model, type: given });
+    const fits = !known.module || known.module === module;
+    const type = given || (fits && known.type?.name) || '';
+    const made =
+      !asset.mfgDate && dateBySerial({ ...asset, type, today }).settled;
     return {
       ...asset,
       systemType: type,
-      ...(made && !another && { mfgDate: made.date, mfgDateSource: 'serial' }),
+      capacity: asset.capacity || (fits && known.capacity) || '',
+      ...(made && { mfgDate: made.date, mfgDateSource: 'serial' }),
     };
   },
 };

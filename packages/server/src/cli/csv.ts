@@ -9,22 +9,35 @@ import { HOME_MODULES, type HomeModule } from '@home-equipment/data/modules';
 interface Options {
   dates?: DateOrder;
   module?: HomeModule;
+  sheet?: string;
 }
 
 async function checkCsv(file: string, options: Options): Promise<void> {
-  const { guessMapping } = await import('@home-equipment/data/csv/columns');
-  const { missingColumns, previewTable } =
+  const { guessMapping, missingColumns } =
+    await import('@home-equipment/data/csv/columns');
+  const { messageOf, previewTable } =
     await import('@home-equipment/data/csv/import-assets');
-  const { MAX_CSV_BYTES, readTable } =
-    await import('@home-equipment/data/csv/read-table');
+  const { MAX_LIST_BYTES, readLists } =
+    await import('@home-equipment/data/csv/read-lists');
   const { formatDate, today } = await import('@home-equipment/data/dates');
   const { CATALOG_IMPORT_OPTIONS } =
     await import('@home-equipment/equipment-catalog/import-options');
 
   // `end` is inclusive: one byte past the limit is enough to refuse a file of any size.
-  const table = readTable(
-    await buffer(createReadStream(file, { end: MAX_CSV_BYTES })),
+  const tables = await readLists(
+    await buffer(createReadStream(file, { end: MAX_LIST_BYTES })),
   );
+  const [table, another] = tables.filter(
+    ({ sheet }) => !options.sheet || sheet === options.sheet,
+  );
+  if (!table || another) {
+    const names = tables.map(({ sheet }) => sheet).join(' | ');
+    throw new Error(`Name one of this file's sheets with --sheet: ${names}`);
+  }
+  if (!table.header.some(Boolean))
+    throw new Error(
+      'The file has no header. Add a first row that names the columns, such as Brand, Model, Module.',
+    );
   const mapping = guessMapping(table);
   const missing = missingColumns(mapping);
   if (missing.length) {
@@ -50,22 +63,27 @@ async function checkCsv(file: string, options: Options): Promise<void> {
     );
   }
   const repeats = duplicates.flatMap(({ row, of }) =>
-    'row' in of
+    of && 'row' in of
       ? {
           row,
-          message: `Duplicate: the same brand and serial number as row ${of.row}.`,
+          message: `Duplicate: the same brand, model and serial number as row ${of.row}.`,
         }
       : [],
   );
   console.log(
     JSON.stringify({
-      assets: assets.map(({ fields }) => ({
+      assets: assets.map(({ fields, property }) => ({
         ...fields,
+        property: property || undefined,
         propertyId: undefined,
+        importKey: undefined,
       })),
       errors: [...errors, ...repeats]
         .map(({ row, message }) => ({ row, message }))
         .sort((a, b) => a.row - b.row),
+      warnings: assets
+        .filter(({ problems }) => problems.length)
+        .map(({ row, problems }) => ({ row, message: messageOf(problems) })),
     }),
   );
 }
@@ -74,9 +92,10 @@ export function addCsvCommands(program: Command): void {
   program
     .command('check-csv')
     .description(
-      'Print the assets that a CSV file would add and the rows that it would skip, as JSON.',
+      'Print the assets that a CSV or .xlsx file would add and the rows that it would skip, as JSON.',
     )
-    .argument('<file>', 'the CSV file')
+    .argument('<file>', 'the file')
+    .option('--sheet <name>', 'the sheet to read, in a workbook with several')
     .addOption(
       new Option(
         '--dates <order>',

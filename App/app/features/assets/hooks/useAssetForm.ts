@@ -20,6 +20,8 @@ const fields = asset.input.omit({
   partnerId: true,
   nameplatePhotoId: true,
   scanId: true,
+  importId: true,
+  importKey: true,
   retiredOn: true,
   declinedTasks: true,
 });

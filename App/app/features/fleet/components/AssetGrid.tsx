@@ -1,5 +1,5 @@
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import {
   type AssetCells,
@@ -24,26 +24,35 @@ const HINTS = {
   installDate: 'YYYY-MM-DD',
 } satisfies AssetCells;
 const COLUMNS = Object.keys(HINTS) as (keyof typeof HINTS)[];
+const CELL_WIDTH = 132;
 
 interface Props {
   rows: AssetCells[];
   errors: RowError[];
+  /** Scrolled into sight each time that this object changes. */
+  reveal?: { column?: AssetColumn };
   onChange: (index: number, cells: AssetCells) => void;
 }
 
 export default function AssetGrid({
   rows,
   errors,
+  reveal,
   onChange,
 }: Props): ReactElement {
   const { colors, washes } = useTheme();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    const at = COLUMNS.findIndex(column => column === reveal?.column);
+    if (at >= 0) scroller.current?.scrollTo({ x: at * CELL_WIDTH });
+  }, [reveal]);
   const isWrong = (row: number, column: AssetColumn): boolean =>
     errors.some(
       error =>
         error.row === row && error.problems.some(one => one.column === column),
     );
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroller} horizontal keyboardShouldPersistTaps="handled">
       <View>
         <View style={styles.row}>
           <View style={styles.number} />
@@ -103,7 +112,7 @@ export default function AssetGrid({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   number: { width: 36 },
-  cell: { width: 132, paddingLeft: 8, paddingRight: 8 },
+  cell: { width: CELL_WIDTH, paddingLeft: 8, paddingRight: 8 },
   heading: { paddingVertical: 10 },
   input: {
     borderTopWidth: METRICS.hairline,

@@ -35,7 +35,7 @@ export default function BatchChoices({
     example &&
     `In row ${example.row}, ${example.text} is read as ${formatDate(example[order])}.`;
   return (
-    <Group footer="These apply to rows that name no property, or no module or known kind of equipment.">
+    <Group footer="These apply to rows that name no property, or whose module cannot be told.">
       <ChoiceRow
         label="Add to"
         options={(options.properties ?? []).map(({ id, name }) => ({

@@ -4,33 +4,42 @@ import {
   ASSET_COLUMNS,
   COLUMN_TITLES,
   type ColumnMapping,
+  missingColumns,
 } from '@home-equipment/data/csv/columns';
-import { missingColumns } from '@home-equipment/data/csv/import-assets';
+import {
+  headingAt,
+  otherColumns,
+} from '@home-equipment/data/csv/import-assets';
 import type { CsvTable } from '@home-equipment/data/csv/read-table';
 
 import ChoiceRow from '@app/components/ChoiceRow';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
+import SwitchRow from '@app/components/SwitchRow';
+
+import type { Batch } from '../hooks/useBatch';
 
 interface Props {
+  batch: Batch;
   table: CsvTable;
   mapping: ColumnMapping;
   onChange: (mapping: ColumnMapping) => void;
 }
 
 export default function ColumnChoices({
+  batch,
   table,
   mapping,
   onChange,
 }: Props): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
-  const options = table.header.map((heading, value) => ({
+  const options = table.header.map((_, value) => ({
     value,
-    label: heading || `Column ${value + 1}`,
+    label: headingAt(table, value),
   }));
   const missing = missingColumns(mapping);
-  const used = Object.values(mapping);
-  const unused = options.filter(({ value }) => !used.includes(value));
+  const others = otherColumns(table, mapping).map(at => headingAt(table, at));
+  const { keepsOtherColumns = false } = batch.options;
   const shown = ASSET_COLUMNS.filter(
     column =>
       showsAll || mapping[column] !== undefined || missing.includes(column),
@@ -40,14 +49,7 @@ export default function ColumnChoices({
     return row && `Such as “${row.cells[position]?.slice(0, 60)}”`;
   }
   return (
-    <Group
-      header="Columns"
-      footer={
-        unused.length
-          ? `Not imported: ${unused.map(({ label }) => label).join(', ')}.`
-          : undefined
-      }
-    >
+    <Group header="Columns">
       {shown.map(column => (
         <ChoiceRow
           key={column}
@@ -71,6 +73,14 @@ export default function ColumnChoices({
           title="Map other fields"
           button
           onPress={() => setShowsAll(true)}
+        />
+      )}
+      {others.length > 0 && (
+        <SwitchRow
+          title="Keep other columns in the notes"
+          subtitle={`${keepsOtherColumns ? 'In the notes' : 'Not imported'}: ${others.join(', ')}.`}
+          value={keepsOtherColumns}
+          onChange={keeps => batch.choose({ keepsOtherColumns: keeps })}
         />
       )}
     </Group>

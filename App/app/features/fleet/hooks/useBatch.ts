@@ -1,44 +1,60 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { importAssets } from '@home-equipment/data/api/fleet';
 import type {
   ImportOptions,
   ImportPreview,
 } from '@home-equipment/data/csv/import-assets';
-import type { DateOrder } from '@home-equipment/data/csv/read-date';
+import { looksLikeAddress } from '@home-equipment/data/csv/match-property';
+import type { Asset } from '@home-equipment/data/entities/asset';
 import { derivedId, newId } from '@home-equipment/data/ids';
-import type { HomeModule } from '@home-equipment/data/modules';
 import { CATALOG_IMPORT_OPTIONS } from '@home-equipment/equipment-catalog/import-options';
 
-import { useRecords, useToday } from '@app/data';
+import { usePropertyAccess, useRecords, useToday } from '@app/data';
 import useServerChange from '@app/hooks/useServerChange';
+
+import { newPropertyId } from '../imports';
 
 import usePortfolio from './usePortfolio';
 
-export interface BatchChoices {
-  propertyId: string;
-  defaultModule?: HomeModule;
-  dateOrder?: DateOrder;
-}
+export type BatchChoices = { propertyId: string } & Pick<
+  ImportOptions,
+  | 'defaultModule'
+  | 'dateOrder'
+  | 'chosenProperties'
+  | 'forcedRows'
+  | 'keepsOtherColumns'
+>;
 
 export interface Batch {
-  options: ImportOptions & BatchChoices;
+  /** Of the import to come. */
+  id: string;
+  options: Omit<ImportOptions, 'existing'> &
+    BatchChoices & { existing?: Asset[] };
   choose(choices: Partial<BatchChoices>): void;
+  canMakeProperties: boolean;
   /** Until then, duplicates cannot be told. */
   isLoading: boolean;
   add(preview: ImportPreview): Promise<void>;
 }
 
-/** What the grid and the CSV import share: the user's choices, and the write. */
+/** What the grid and the file import share: the user's choices, and the write. */
 export default function useBatch(firstPropertyId: string): Batch {
   const change = useServerChange();
   const today = useToday();
   const { properties } = usePortfolio(firstPropertyId);
-  const { data: existing } = useRecords('asset', {});
+  const role = usePropertyAccess(firstPropertyId)?.role;
+  const { data: existing } = useRecords(
+    'asset',
+    {
+      where: { propertyId: properties.map(({ id }) => id) },
+    },
+    { keepPrevious: true },
+  );
   const [choices, setChoices] = useState<BatchChoices>({
     propertyId: firstPropertyId,
   });
-  const batchId = useRef(newId());
+  const [importId, setImportId] = useState(newId);
   const options = useMemo(
     () => ({
       ...choices,
@@ -50,21 +66,36 @@ export default function useBatch(firstPropertyId: string): Batch {
     [choices, today, existing, properties],
   );
 
-  return {
-    options,
-    choose: changed => setChoices({ ...choices, ...changed }),
-    isLoading: !existing,
-    async add(preview) {
+  async function add(preview: ImportPreview): Promise<void> {
+    const assets = preview.assets.map(({ row, property, fields }) => {
+      const { propertyId } = fields;
+      if (!propertyId)
+        throw new Error(`Choose a property for “${property}” first.`);
       // A row keeps its id, so trying again after a lost answer adds nothing twice.
-      const assets = preview.assets.map(({ row, fields }) => ({
-        id: derivedId(batchId.current, JSON.stringify([row, fields])),
+      const id = derivedId(importId, JSON.stringify([row, fields]));
+      return { id, fields: { ...fields, propertyId, importId } };
+    });
+    const made = preview.properties
+      .filter(one => one.propertyId === newPropertyId(importId, one.text))
+      .map(({ text }) => ({
+        id: newPropertyId(importId, text),
         fields: {
-          ...fields,
-          propertyId: fields.propertyId ?? choices.propertyId,
+          name: text,
+          address: looksLikeAddress(text) ? text : '',
+          kind: 'rental' as const,
         },
       }));
-      await change(importAssets, { body: { assets } });
-      batchId.current = newId();
-    },
+    await change(importAssets, { body: { properties: made, assets } });
+    setImportId(newId());
+    setChoices(before => ({ ...before, forcedRows: [] }));
+  }
+
+  return {
+    id: importId,
+    options,
+    choose: changed => setChoices(before => ({ ...before, ...changed })),
+    canMakeProperties: role === 'owner',
+    isLoading: !existing,
+    add,
   };
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { AssetCells } from '@home-equipment/data/csv/columns';
-import { previewGrid } from '@home-equipment/data/csv/import-assets';
+import type { AssetCells, AssetColumn } from '@home-equipment/data/csv/columns';
+import { messageOf, previewGrid } from '@home-equipment/data/csv/import-assets';
 import { LIMITS } from '@home-equipment/data/limits';
 import { countOf } from '@home-equipment/data/words';
 
@@ -14,7 +14,7 @@ import type { ScreenProps } from '@app/routes';
 
 import AssetGrid from '../components/AssetGrid';
 import BatchChoices from '../components/BatchChoices';
-import SkippedRows from '../components/SkippedRows';
+import RowReports from '../components/RowReports';
 import useBatch from '../hooks/useBatch';
 
 export default function BatchGridScreen({
@@ -25,22 +25,33 @@ export default function BatchGridScreen({
   const toast = useToast();
   const [rows, setRows] = useState<AssetCells[]>([{}, {}, {}, {}]);
   // A row that is half typed is not yet wrong.
-  const [showsProblems, setShowsProblems] = useState(false);
+  const [fault, setFault] = useState<{ column?: AssetColumn }>();
   const preview = previewGrid(rows, batch.options);
   const skipped = [...preview.errors, ...preview.duplicates];
   const isTyped = preview.assets.length + skipped.length > 0;
 
+  const [firstError] = preview.errors;
+  const notice = firstError
+    ? `Row ${firstError.row} is not added. ${firstError.message}`
+    : skipped[0] && `Row ${skipped[0].row} is not added: it is a duplicate.`;
+
   async function save(): Promise<void> {
-    setShowsProblems(false);
+    setFault(undefined);
     if (preview.assets.length) {
       await batch.add(preview);
-      toast(`${countOf(preview.assets.length, 'asset')} added`);
+      const noted = preview.assets.flatMap(({ problems }) => problems);
+      toast(
+        [
+          `${countOf(preview.assets.length, 'asset')} added`,
+          ...(noted.length ? [`Kept in the notes. ${messageOf(noted)}`] : []),
+        ].join('. '),
+      );
     }
     if (!skipped.length) return leave();
     setRows(
       rows.filter((_, index) => skipped.some(({ row }) => row === index + 1)),
     );
-    setShowsProblems(true);
+    setFault({ column: firstError?.problems[0]?.column });
   }
 
   return (
@@ -50,12 +61,14 @@ export default function BatchGridScreen({
       dirty={isTyped}
       onSave={save}
       saveDisabled={!isTyped}
+      error={fault && notice}
     >
       <BatchChoices batch={batch} dates={preview.dates} />
       <Group footer="Brand and model are required; write Unknown if there is none. Scroll sideways for more columns. Rows that cannot be added stay here for you to fix.">
         <AssetGrid
           rows={rows}
-          errors={showsProblems ? preview.errors : []}
+          errors={fault ? preview.errors : []}
+          reveal={fault}
           onChange={(changed, cells) =>
             setRows(all =>
               all.map((one, index) => (index === changed ? cells : one)),
@@ -70,7 +83,7 @@ export default function BatchGridScreen({
           onPress={() => setRows([...rows, {}])}
         />
       </Group>
-      {showsProblems && <SkippedRows preview={preview} />}
+      {fault && <RowReports batch={batch} preview={preview} />}
     </FormModal>
   );
 }

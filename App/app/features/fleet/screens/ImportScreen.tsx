@@ -1,156 +1,152 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import {
-  type ColumnMapping,
-  guessMapping,
-} from '@home-equipment/data/csv/columns';
+import { missingColumns } from '@home-equipment/data/csv/columns';
 import {
   type ImportPreview,
-  missingColumns,
   previewTable,
-  type ValidRow,
 } from '@home-equipment/data/csv/import-assets';
-import {
-  type CsvTable,
-  MAX_CSV_BYTES,
-  readTable,
-} from '@home-equipment/data/csv/read-table';
-import { formatDate } from '@home-equipment/data/dates';
-import { assetTitle } from '@home-equipment/data/entities/asset';
 import { LIMITS } from '@home-equipment/data/limits';
-import { MODULE_NAMES } from '@home-equipment/data/modules';
 import { countOf } from '@home-equipment/data/words';
 
 import Banner from '@app/components/Banner';
+import ChoiceRow from '@app/components/ChoiceRow';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
-import { pickCsv, readPickedFile } from '@app/modules/filePicker';
+import { usePropertyAccess } from '@app/data';
+import useLeave from '@app/hooks/useLeave';
 import type { ScreenProps } from '@app/routes';
-import { MODULE_LOOKS } from '@app/theme';
-import { dotted } from '@app/utils/dotted';
 
+import AssetsToAdd from '../components/AssetsToAdd';
 import BatchChoices from '../components/BatchChoices';
 import ColumnChoices from '../components/ColumnChoices';
+import PropertyChoices from '../components/PropertyChoices';
+import RowReports from '../components/RowReports';
 import SampleFileRow from '../components/SampleFileRow';
-import SkippedRows from '../components/SkippedRows';
+import UndoImportRow from '../components/UndoImportRow';
 import useBatch from '../hooks/useBatch';
+import useSheet from '../hooks/useSheet';
 
-const ROWS_SHOWN = 20;
+const TITLE = 'Import a list';
 
 export default function ImportScreen({
   route,
 }: ScreenProps<'ImportCsv'>): ReactElement {
-  const batch = useBatch(route.params.propertyId);
-  const [file, setFile] = useState<{ name: string; table: CsvTable }>();
-  const [mapping, setMapping] = useState<ColumnMapping>({});
+  const { propertyId } = route.params;
+  const leave = useLeave();
+  const canUndo = usePropertyAccess(propertyId)?.can('delete', 'asset');
+  const batch = useBatch(propertyId);
+  const { sheet, pickFile, open, setMapping, remember } = useSheet(batch);
   // Held still from the tap on Import, after which its own rows would turn into duplicates.
   const [sent, setSent] = useState<ImportPreview>();
-  const [isDone, setDone] = useState(false);
-  const current = useMemo(
-    () => file && previewTable(file.table, mapping, batch.options),
-    [file, mapping, batch.options],
+  const [doneId, setDoneId] = useState<string>();
+  const isTooLong = (sheet?.table.rows.length ?? 0) > LIMITS.csvRows;
+  const preview = useMemo(
+    () =>
+      sent ??
+      (sheet && !isTooLong
+        ? previewTable(sheet.table, sheet.mapping, batch.options)
+        : undefined),
+    [sent, sheet, isTooLong, batch.options],
   );
-  const preview = sent ?? current;
-  const isMapped = !missingColumns(mapping).length;
-
-  async function chooseFile(): Promise<void> {
-    const [picked] = await pickCsv();
-    if (!picked) return;
-    setFile(undefined);
-    if (picked.size > MAX_CSV_BYTES)
-      throw new Error(
-        `This file is far larger than a list of ${LIMITS.csvRows} rows.`,
-      );
-    const table = readTable(await readPickedFile(picked));
-    setFile({ name: picked.name, table });
-    setMapping(guessMapping(table));
-    batch.choose({ dateOrder: undefined });
-  }
+  const count = preview?.assets.length ?? 0;
 
   async function save(): Promise<void> {
     if (!preview) return;
     setSent(preview);
     try {
+      await remember();
       await batch.add(preview);
-      setDone(true);
+      setDoneId(batch.id);
     } catch (error) {
       setSent(undefined);
       throw error;
     }
   }
 
-  function renderAsset({ row, fields }: ValidRow): ReactElement {
-    const facts = [
-      batch.options.properties?.find(one => one.id === fields.propertyId)?.name,
-      MODULE_NAMES[fields.module],
-      !assetTitle(fields).includes(fields.model) && fields.model,
-      fields.installDate && `Installed ${formatDate(fields.installDate)}`,
-    ];
+  if (doneId && sheet && preview) {
+    const next = sheet.tables[sheet.tables.indexOf(sheet.table) + 1];
     return (
-      <Row
-        key={row}
-        {...MODULE_LOOKS[fields.module]}
-        title={assetTitle(fields)}
-        subtitle={dotted(...facts)}
-        detail={`Row ${row}`}
-      />
-    );
-  }
-
-  if (isDone && preview) {
-    return (
-      <FormModal key="done" title="Import CSV" cancelLabel="Done">
-        <Banner
-          tone="success"
-          title={`${countOf(preview.assets.length, 'asset')} added`}
-        />
-        <SkippedRows preview={preview} />
+      <FormModal key="done" title={TITLE} cancelLabel="Done">
+        <Banner tone="success" title={`${countOf(count, 'asset')} added`} />
+        <Group>
+          {next && (
+            <Row
+              title={`Go on to the sheet “${next.sheet}”`}
+              onPress={async () => {
+                await open({ ...sheet, table: next });
+                setSent(undefined);
+                setDoneId(undefined);
+              }}
+            />
+          )}
+          {canUndo && (
+            <UndoImportRow
+              importId={doneId}
+              title="Undo this import"
+              onUndone={leave}
+            />
+          )}
+        </Group>
+        <RowReports batch={batch} preview={preview} isDone />
       </FormModal>
     );
   }
-  const count = preview?.assets.length ?? 0;
   return (
     <FormModal
-      title="Import CSV"
+      title={TITLE}
       loading={batch.isLoading}
-      dirty={Boolean(file)}
+      dirty={count > 0}
       onSave={save}
       saveLabel={count ? `Import ${count}` : 'Import'}
       saveDisabled={!count}
+      error={
+        isTooLong
+          ? `This sheet has over ${LIMITS.csvRows} rows. Split it, and add each part.`
+          : null
+      }
     >
       <Group
         footer={
-          file
-            ? `${file.name}: ${countOf(file.table.rows.length, 'row')}. Nothing is added until you choose Import.`
-            : `Up to ${LIMITS.csvRows} rows, each with a brand, a model and a module. You see a preview first.`
+          sheet
+            ? `${sheet.fileName}: ${countOf(sheet.table.rows.length, 'row')}. Nothing is added until you choose Import.`
+            : `A CSV or Excel (.xlsx) file of up to ${LIMITS.csvRows} rows, each with a brand and a model. You see a preview first.`
         }
       >
         <TaskRow
-          title={file ? 'Choose another file' : 'Choose a file'}
+          title={sheet ? 'Choose another file' : 'Choose a file'}
           icon="file-upload-outline"
-          task={chooseFile}
+          task={pickFile}
         />
-        {!file && <SampleFileRow />}
+        {!sheet && <SampleFileRow />}
+        {sheet && sheet.tables.length > 1 && (
+          <ChoiceRow
+            label="Sheet"
+            hint={`This workbook has ${sheet.tables.length} sheets. Each is imported by itself.`}
+            options={sheet.tables.map((one, value) => ({
+              value,
+              label: one.sheet ?? '',
+            }))}
+            value={sheet.tables.indexOf(sheet.table)}
+            onChange={at => open({ ...sheet, table: sheet.tables[at ?? 0]! })}
+          />
+        )}
       </Group>
-      {file && preview && (
+      {sheet && preview && (
         <>
+          <PropertyChoices batch={batch} values={preview.properties} />
           <BatchChoices batch={batch} dates={preview.dates} />
-          {isMapped && <SkippedRows preview={preview} />}
+          {!missingColumns(sheet.mapping).length && (
+            <RowReports batch={batch} preview={preview} />
+          )}
           <ColumnChoices
-            table={file.table}
-            mapping={mapping}
+            batch={batch}
+            table={sheet.table}
+            mapping={sheet.mapping}
             onChange={setMapping}
           />
-          <Group
-            header={`${countOf(count, 'asset')} to add`}
-            footer={
-              count > ROWS_SHOWN ? `And ${count - ROWS_SHOWN} more.` : undefined
-            }
-          >
-            {preview.assets.slice(0, ROWS_SHOWN).map(renderAsset)}
-          </Group>
+          <AssetsToAdd preview={preview} />
         </>
       )}
     </FormModal>

@@ -12,7 +12,7 @@ export const APPLIANCES_TYPES: EquipmentTypeFact[] = [
       'kühlschrank',
       'fridge freezer',
     ],
-    synonyms: ['fridge'],
+    synonyms: ['fridge', 'refrig', 'frig', 'refridgerator'],
   },
   {
     id: 'freezer',
@@ -39,6 +39,7 @@ export const APPLIANCES_TYPES: EquipmentTypeFact[] = [
     name: 'Dishwasher',
     module: 'appliances',
     plateKeywords: ['lave-vaisselle', 'geschirrspüler', 'lavavajillas'],
+    synonyms: ['DW'],
   },
   {
     id: 'washer',
@@ -53,6 +54,13 @@ export const APPLIANCES_TYPES: EquipmentTypeFact[] = [
       'lavadora',
     ],
     synonyms: ['laundry machine'],
+  },
+  {
+    id: 'washer-dryer',
+    name: 'Washer-dryer',
+    module: 'appliances',
+    synonyms: ['W/D', 'laundry center', 'stacked laundry'],
+    variantOf: 'washer',
   },
   {
     id: 'dryer',
@@ -129,7 +137,7 @@ export const APPLIANCES_TYPES: EquipmentTypeFact[] = [
       'microondas',
       'mikrowelle',
     ],
-    synonyms: ['over the range microwave'],
+    synonyms: ['over the range microwave', 'micro'],
   },
   {
     id: 'range-hood',

@@ -72,6 +72,21 @@ describe('import', () => {
     expect(await owner.list('asset')).toEqual([]);
   });
 
+  test('new properties are made with their assets, or not at all', async () => {
+    const elm = { id: randomUUID(), fields: { name: 'Elm', kind: 'rental' } };
+    const wrong = row(elm, { partnerId: randomUUID() });
+    await owner.send(importAssets, {
+      body: { properties: [elm], assets: [wrong] },
+    });
+    expect(await owner.list('property')).toHaveLength(1);
+
+    const body = { properties: [elm], assets: [row(elm)] };
+    await owner.call(importAssets, { body });
+    await owner.call(importAssets, { body });
+    expect(await owner.list('property')).toHaveLength(2);
+    expect(await owner.list('asset')).toMatchObject([{ propertyId: elm.id }]);
+  });
+
   test('501 rows are refused', async () => {
     const assets = Array.from({ length: 501 }, () => row(home));
     const { body } = await owner.send(importAssets, { body: { assets } });

@@ -31,12 +31,26 @@ const IMPORT_BYTES = 24 * 1024 * 1024;
 export function addFleet(api: Api, services: Services): void {
   api.route(
     importAssets,
-    ({ userId, body: { assets } }) =>
+    ({ userId, body: { assets, properties = [] } }) =>
       writeAsUser(services, userId, async (writer, access) => {
-        const propertyIds = new Set(
-          assets.map(({ fields }) => fields.propertyId),
-        );
-        for (const id of propertyIds) {
+        async function create(
+          type: 'property' | 'asset',
+          records: { id: string; fields: Change['fields'] }[],
+        ): Promise<void> {
+          const edits = records.map(({ id, fields }): Change => ({
+            type,
+            action: 'create',
+            recordId: id,
+            fields,
+            updatedAt: writer.now.toISOString(),
+          }));
+          await loadForEdits(writer, edits);
+          // A refusal rolls back the rows before it too.
+          for (const edit of edits) await applyEdit(writer, access, edit);
+        }
+        await create('property', properties);
+        await writer.save();
+        for (const id of new Set(assets.map(one => one.fields.propertyId))) {
           const { owner } = await getPropertyAccess(
             writer.tx,
             access,
@@ -46,17 +60,8 @@ export function addFleet(api: Api, services: Services): void {
           const refusal = featureRefusal(owner, 'batchAdd', writer.now);
           if (refusal) throw refusal;
         }
-        const edits = assets.map(({ id, fields }): Change => ({
-          type: 'asset',
-          action: 'create',
-          recordId: id,
-          fields,
-          updatedAt: writer.now.toISOString(),
-        }));
-        await loadForEdits(writer, edits);
-        // A refusal rolls back the rows before it too.
-        for (const edit of edits) await applyEdit(writer, access, edit);
-        return { count: edits.length };
+        await create('asset', assets);
+        return { count: assets.length };
       }),
     { bodyLimit: IMPORT_BYTES },
   );
