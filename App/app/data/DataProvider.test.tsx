@@ -1,10 +1,12 @@
 import { Text } from 'react-native';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { findErasedAccounts } from '@home-equipment/data/api/privacy';
 import { sync } from '@home-equipment/data/api/sync';
 import { Refusal } from '@home-equipment/data/refusal';
 
+import { pickFiles } from '../../test/data/pickFiles';
 import {
   FakeServer,
   renderWithData,
@@ -76,4 +78,27 @@ test('an expired session keeps its queue, out of sight of other accounts, until 
   await act(() => session.signOut({ wipe: true }));
   expect(phone.secrets.size).toBe(0);
   await signIn(server, 'nobody: 0 partners, 0 pending');
+});
+
+test('an account that was deleted elsewhere is erased here, with its files', async () => {
+  const { server, store } = await renderWithData(Root, { signedOut: true });
+  const { id } = server.add('property', { name: 'Home' });
+  await act(() => session.signIn(sessionOn(server)));
+  await screen.findByText('owner: 0 partners, 0 pending', {}, PATIENT);
+  await act(() => device.uploads.keep(id, pickFiles('plate.jpg')));
+  expect(phone.files()).toHaveLength(1);
+
+  server.on(findErasedAccounts, ({ body }) => body);
+  server.on(sync, () => {
+    throw new Refusal(401, 'signed_out', 'Sign in again.');
+  });
+  await act(() => device.create('partner', { name: 'Plumber' }));
+  await waitFor(
+    () => expect(store.getState().heldAccounts).toEqual({}),
+    PATIENT,
+  );
+  expect(phone.files()).toEqual([]);
+  phone.setOnline(false);
+  await act(() => session.signIn(sessionOn(server)));
+  await screen.findByText('nobody: 0 partners, 0 pending', {}, PATIENT);
 });

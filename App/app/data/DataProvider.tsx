@@ -19,6 +19,7 @@ import {
   removeSecret,
   writeSecret,
 } from '@app/modules/secureStore';
+import { accountErased } from '@app/redux/heldAccountsSlice';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectServerUrl } from '@app/redux/preferencesSlice';
 import {
@@ -35,7 +36,8 @@ import {
   SessionContext,
   type SessionControls,
 } from './contexts';
-import { runDevice, type RunningDevice } from './runDevice';
+import { runDevice, type RunningDevice, storageNameOf } from './runDevice';
+import useErasure from './useErasure';
 
 export const TOKEN_SECRET = 'session-token';
 
@@ -79,6 +81,7 @@ function SessionProvider({ children }: PropsWithChildren): ReactElement {
       inTurn(async () => (await opening)?.stop()).catch(() => {});
     };
   }, [current, serverUrl, attempt, dispatch]);
+  useErasure(inTurn);
 
   const { running, error } =
     opened?.session === current ? opened : ({} as Partial<Opened>);
@@ -105,6 +108,7 @@ function SessionProvider({ children }: PropsWithChildren): ReactElement {
         if (everywhere) await revoking;
         else revoking.catch(() => {});
         const wiping = wipe ? running?.wipe() : undefined;
+        if (wiping && current) dispatch(accountErased(storageNameOf(current)));
         dispatch(signedOut());
         await Promise.all([wiping, removeSecret(TOKEN_SECRET)]);
       },

@@ -25,11 +25,19 @@ export interface RunningDevice {
   wipe(): Promise<void>;
 }
 
+/** Of an account's database and file folder. */
+export function storageNameOf({
+  installationId,
+  account,
+}: StoredSession): string {
+  return `${installationId}_${account.user.id}`;
+}
+
 export async function runDevice(
-  { installationId, account }: StoredSession,
+  session: StoredSession,
   api: Api,
 ): Promise<RunningDevice> {
-  const name = `${installationId}_${account.user.id}`;
+  const name = storageNameOf(session);
   const database = await openDatabase(await connect(name));
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -58,7 +66,7 @@ export async function runDevice(
     database,
     api,
     fileStore,
-    account,
+    account: session.account,
     folder: name,
     clock: () => Date.now(),
     lock: (job, work) => tabs.lock(job, work),

@@ -9,12 +9,14 @@ import {
 
 import { type KeyValueStore, openKeyValueStore } from '@app/db/keyValueStore';
 
+import { heldAccountsSlice } from './heldAccountsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
 const slices = combineReducers({
   session: sessionSlice.reducer,
   preferences: preferencesSlice.reducer,
+  heldAccounts: heldAccountsSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -28,9 +30,13 @@ const OTHER_TAB_SAVED = 'otherTabSaved';
 
 const reducer: typeof slices = (state, action) => {
   if (action.type !== OTHER_TAB_SAVED) return slices(state, action);
-  const { session, preferences } = action.payload as RootState;
+  const {
+    session,
+    preferences,
+    heldAccounts = {},
+  } = action.payload as RootState;
   // What did not change keeps its identity, so that an open session stays open.
-  return replaceEqualDeep(state, { session, preferences });
+  return replaceEqualDeep(state, { session, preferences, heldAccounts });
 };
 
 export function createStore(

@@ -1,5 +1,5 @@
 import { linkFiles, uploadFile } from '@home-equipment/data/api/files';
-import { sync } from '@home-equipment/data/api/sync';
+import { PROTOCOL, sync } from '@home-equipment/data/api/sync';
 import { newId } from '@home-equipment/data/ids';
 import { Refusal } from '@home-equipment/data/refusal';
 
@@ -94,7 +94,7 @@ test('an asset and its photo can name each other in one call', async () => {
   expect(
     pushed(server).map(edit => [edit.action, edit.fields.nameplatePhotoId]),
   ).toEqual([
-    ['create', null],
+    ['create', undefined],
     ['create', undefined],
     ['update', photoId],
   ]);
@@ -186,6 +186,7 @@ test('losing a feed removes its records and keeps unsent files as refused', asyn
   const { server, device, addPhoto } = await setUp();
   await addPhoto();
   server.on(sync, ({ body }) => ({
+    protocol: PROTOCOL.current,
     restarted: false,
     refused: body.edits.map(edit => ({
       editId: edit.id,
@@ -370,4 +371,40 @@ test('queries filter, order, count and search', async () => {
   expect(await found('b.120X')).toEqual(['AB-120/x']);
   expect(await found('electra z9')).toEqual(['Z 9']);
   expect(await found('%')).toEqual([]);
+});
+
+test('what was put in a refused first property moves to the accepted one, photos and all', async () => {
+  const server = new FakeServer().install();
+  const device = await openTestDevice(server.account);
+  const propertyId = await device.create('property', { name: 'Made offline' });
+  const assetId = await device.create('asset', {
+    propertyId,
+    module: 'hvac',
+    brand: 'Acme',
+    model: 'A1',
+  });
+  const photoId = await device.uploads.keep(propertyId, pickFiles('plate.jpg'));
+  await device.create(
+    'document',
+    { propertyId, assetId, kind: 'photo' },
+    { id: photoId },
+  );
+  await device.update('asset', assetId, { nameplatePhotoId: photoId });
+  const home = server.add('property', { name: 'Made first' });
+  server.refuseEdit = () => new Refusal(403, 'fleet_required', 'No.');
+  await device.sync.everything();
+  server.refuseEdit = () => undefined;
+
+  await device.moveOutOfRefused(propertyId, home.id);
+  expect(device.properties.get()).toMatchObject([
+    { id: home.id, name: 'Made first' },
+  ]);
+  await device.sync.everything();
+  expect(server.all('asset')).toMatchObject([
+    { id: assetId, propertyId: home.id, nameplatePhotoId: photoId },
+  ]);
+  expect(server.callsTo(uploadFile)).toMatchObject([
+    { query: { propertyId: home.id, documentId: photoId } },
+  ]);
+  expect(device.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
 });

@@ -20,7 +20,7 @@ import { type Context, type Topic, Watched } from './context';
 import { Downloads } from './downloads';
 import { Overlay } from './overlay';
 import { listRecords, type RecordQuery } from './queries';
-import { discardRefused, retryRefused } from './refused';
+import { discardRefused, moveOutOfRefused, retryRefused } from './refused';
 import { readSetting, writeSetting } from './rows';
 import { type Lock, SyncRunner } from './syncRunner';
 import { upgradeRecords } from './upgrade';
@@ -200,6 +200,15 @@ export class Device {
   discardRefused(id: string): Promise<void> {
     return this.change(sql =>
       discardRefused(sql, this.account.get(), id).then(() => RECORD_TYPES),
+    );
+  }
+
+  /** Empties a new property that the server refused into one that it has. */
+  moveOutOfRefused(fromId: string, toId: string): Promise<void> {
+    return this.change(sql =>
+      moveOutOfRefused(sql, this.account.get(), fromId, toId).then(
+        () => RECORD_TYPES,
+      ),
     );
   }
 

@@ -1,4 +1,6 @@
 // What the server would not take stays on the device until the user retries, fixes or discards it.
+import { partition } from 'es-toolkit';
+
 import type { Edit } from '@home-equipment/data/edits';
 import type { Account } from '@home-equipment/data/entities/account';
 import type { AnyRecord, RecordType } from '@home-equipment/data/records';
@@ -111,6 +113,45 @@ export async function discardRefused(
     discarded.map(one => one.id),
   );
   await dropUploads(sql, [id, ...gone]);
+  await liftOverlay(sql);
+  await replayQueue(sql, account);
+}
+
+/** Gives all that was put in a new property, which the server refused, to another, and sends it again. */
+export async function moveOutOfRefused(
+  sql: Sql,
+  account: Account,
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  const queued = (await readQueue(sql, "state != 'accepted'")).map(
+    one => one.edit,
+  );
+  const creation = queued.find(
+    edit => edit.recordId === fromId && edit.action === 'create',
+  );
+  if (!creation) return;
+  const [own, contents] = partition(
+    withDependants(creation, queued),
+    edit => edit.recordId === fromId,
+  );
+  await dequeue(
+    sql,
+    own.map(edit => edit.id),
+  );
+  await requeue(
+    sql,
+    contents.map(edit =>
+      edit.fields.propertyId === fromId
+        ? { ...edit, fields: { ...edit.fields, propertyId: toId } }
+        : edit,
+    ),
+  );
+  await sql(
+    `UPDATE uploads SET property_id = ?, state = replace(state, 'refused', 'queued'), refusal = NULL, retry_at = 0
+     WHERE property_id = ?`,
+    [toId, fromId],
+  );
   await liftOverlay(sql);
   await replayQueue(sql, account);
 }

@@ -9,8 +9,6 @@ import { hashOf } from '../secrets';
 import type { Database } from './open';
 import { rateLimits } from './tables';
 
-export { CLOCK_SLACK_MS };
-
 export interface RateLimit {
   /** Plural, for the refusal: "Too many sign-in requests". */
   what: string;

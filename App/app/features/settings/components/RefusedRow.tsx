@@ -5,7 +5,7 @@ import type { RecordType } from '@home-equipment/data/records';
 import { countOf } from '@home-equipment/data/words';
 
 import Row from '@app/components/Row';
-import { type RefusedChange, useDevice } from '@app/data';
+import { type RefusedChange, useDevice, useProperties } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import usePending from '@app/hooks/usePending';
 
@@ -32,6 +32,8 @@ const TYPE_NAMES: Record<RecordType, string> = {
   chatMessage: 'chat message',
 };
 
+const MOST_DESTINATIONS = 5;
+
 export default function RefusedRow({
   change,
 }: {
@@ -55,11 +57,20 @@ export default function RefusedRow({
     ? `, with ${countOf(change.files.length, 'unsent file')}`
     : '';
   const form = formOf(change);
+  const isNewProperty =
+    change.type === 'property' && change.action === 'create';
+  const destinations = useProperties()
+    .filter(({ id }) => isNewProperty && id !== change.recordId)
+    .slice(0, MOST_DESTINATIONS);
   const settle = usePending(async () => {
     const choice = await choose({
       title,
       message: `Discarding deletes this change for good${files}.`,
       options: [
+        ...destinations.map(({ id, name: place }) => ({
+          label: `Move its contents to ${place}`,
+          value: id,
+        })),
         ...(form ? [{ label: 'Open to fix', value: 'fix' }] : []),
         { label: 'Try again', value: 'retry' },
         { label: 'Discard', value: 'discard', destructive: true },
@@ -67,13 +78,19 @@ export default function RefusedRow({
     });
     if (choice === 'fix' && form)
       navigation.dispatch(CommonActions.navigate(form[0], form[1]));
+    const destination = destinations.find(({ id }) => id === choice);
+    if (destination)
+      await device.moveOutOfRefused(change.recordId, destination.id);
     if (choice === 'retry') await device.retryRefused(change.id);
     if (choice === 'discard') await device.discardRefused(change.id);
   });
   return (
     <Row
       title={title}
-      subtitle={settle.error ?? change.message}
+      subtitle={
+        settle.error ??
+        `${change.message}${destinations.length ? ' You can move its contents to another property.' : ''}`
+      }
       tone="danger"
       onPress={settle.run}
     />

@@ -10,9 +10,10 @@ import {
   signInWithLink,
   signOut,
 } from '@home-equipment/data/api/auth';
+import { CLOCK_SLACK_MS } from '@home-equipment/data/edits';
 import { Refusal } from '@home-equipment/data/refusal';
 
-import { CLOCK_SLACK_MS, limitRate } from '../../database/rate-limit';
+import { limitRate } from '../../database/rate-limit';
 import { rateLimits, users } from '../../database/tables';
 import { type Api, bearerToken } from '../../http/api';
 import { findOrCreateUser } from '../../records/users';
