@@ -1,12 +1,10 @@
-import {
-  findModelFamilies,
-  plainKey,
-  settleSerial,
-} from '@home-equipment/equipment-catalog';
+import { plainKey, settleSerial } from '@home-equipment/equipment-catalog';
 
 import type { Barcode } from '../ocr/barcodes';
 
 import type { CodeKind } from './candidates';
+import { CERTAIN, DISPUTED } from './evidence';
+import { isModelOf, recogniseModel } from './known-model';
 import { bestOf } from './plate-line';
 import type { CodeContext, CodeFinding } from './read-code';
 import { similarity } from './similarity';
@@ -18,8 +16,15 @@ const KEYS: Record<CodeKind, RegExp> = {
     /(?:^|[?&;,\s])(?:S|SN|S\/N|SER|SERIAL\w*)[=:] ?([A-Z\d][A-Z\d-]{3,25})(?![A-Z\d=:])/,
 };
 
-/** A value that only a barcode gives, with nothing to say which field it is. */
-const UNCONFIRMED = 0.55;
+/** Confidence in a value that only a barcode gives: with nothing to say which field it is, and with a key that does. */
+const UNCONFIRMED = DISPUTED;
+const NAMED = 0.9;
+/** A barcode proves the characters, but a part number has one too, so it adds only this to the value's place. */
+const CONFIRMATION = 0.15;
+/** A value this long that is only part of a barcode's has this confidence at least. */
+const EMBEDDED = { length: 7, confidence: 0.7 };
+const SAME_VALUE = 0.65;
+const SHORTEST = 4;
 
 /** The separate values in a barcode. Retail codes name a product, not a unit, and are left out. */
 function valuesIn({ text, format }: Barcode): string[] {
@@ -28,7 +33,7 @@ function valuesIn({ text, format }: Barcode): string[] {
     .toUpperCase()
     .split(/<[A-Z]{2,3}>|[^A-Z\d ./-]/)
     .flatMap(field => [field.replace(/ /g, ''), ...field.split(/[ /]/)])
-    .filter(value => /\d/.test(value) && value.length >= 4);
+    .filter(value => /\d/.test(value) && value.length >= SHORTEST);
 }
 
 function isFamiliar(
@@ -36,11 +41,11 @@ function isFamiliar(
   value: string,
   context: CodeContext,
 ): boolean {
-  return kind === 'serial'
-    ? settleSerial({ ...context, serial: value }).format === 'fits'
-    : findModelFamilies(value).some(
-        ({ brands }) => !context.brand || brands.includes(context.brand),
-      );
+  if (kind === 'serial')
+    return settleSerial({ ...context, serial: value }).format === 'fits';
+  return context.brand
+    ? isModelOf(value, context.brand)
+    : recogniseModel(value).length > 0;
 }
 
 /** Confirms, corrects or supplies a model or serial from the plate's barcodes. */
@@ -59,10 +64,9 @@ export function applyBarcodes(
   });
   if (read.value) {
     const key = plainKey(read.value);
-    // A barcode proves the characters, but a part number has one too.
     const confirmed = {
       ...read,
-      confidence: Math.min(0.99, read.placed + 0.15),
+      confidence: Math.min(CERTAIN, read.placed + CONFIRMATION),
       alternatives: [],
     };
     if (values.some(value => plainKey(value) === key)) return confirmed;
@@ -71,21 +75,24 @@ export function applyBarcodes(
     const lengthGap = nearest
       ? Math.abs(plainKey(nearest).length - key.length)
       : Infinity;
-    if (nearest && lengthGap <= 1 && similarity(nearest, key) >= 0.65) {
+    if (nearest && lengthGap <= 1 && similarity(nearest, key) >= SAME_VALUE) {
       return lengthGap === 0 || isFamiliar(kind, nearest, context)
         ? { ...confirmed, value: nearest }
         : { ...read, alternatives: [nearest, ...(read.alternatives ?? [])] };
     }
     const embedded = [read.value, ...(read.alternatives ?? [])].find(
       text =>
-        text.length >= 7 &&
+        text.length >= EMBEDDED.length &&
         values.some(value => plainKey(value).includes(plainKey(text))),
     );
     if (embedded)
       return {
         ...read,
         value: embedded,
-        confidence: Math.min(read.placed, Math.max(read.confidence, 0.7)),
+        confidence: Math.min(
+          read.placed,
+          Math.max(read.confidence, EMBEDDED.confidence),
+        ),
         alternatives: [],
       };
     if (read.confidence > UNCONFIRMED) return read;
@@ -97,6 +104,6 @@ export function applyBarcodes(
     .flat()
     .find(value => isFamiliar(kind, value, context));
   if (familiar)
-    return instead(familiar, familiar === named ? 0.9 : UNCONFIRMED);
+    return instead(familiar, familiar === named ? NAMED : UNCONFIRMED);
   return named && !read.value ? instead(named, UNCONFIRMED) : read;
 }

@@ -35,6 +35,8 @@ const WEIGHT = {
   logo: 0.8,
   barelyMisread: 0.7,
   misread: 0.45,
+  /** Many words are one letter from a short name, so it counts only in large lettering or beside its model. */
+  shortMisread: 0.3,
   /** A logo at the plate's edge can lose its end, and an emblem before a short name is often read as a letter. */
   cutOff: 0.5,
   afterEmblem: 0.4,
@@ -42,6 +44,7 @@ const WEIGHT = {
   aboutAnother: 0.5,
 };
 const SHORT_NAME = 4;
+const DISTINCTIVE = 8;
 /** A line with no more than this many other characters holds only the name. */
 const STRAY_CHARS = 2;
 /** One letter in so many may be misread: in a name alone on its line, in one within text, and in one that is as good as exact. */
@@ -53,7 +56,7 @@ export const LARGE = 1.3;
 const ABOUT_ANOTHER =
   /COMPRESSOR|BURNER|VALVE|MOTOR|CUSTOMER|TRADEMARK|LICEN[SC]E|USE (?:ONLY|WITH)|(?:POWERED|CONTROLLED) BY/;
 export const COMPANY_SUFFIX =
-  'INC|CORP(?:ORATION)?|COMPANY|LLC|LTD|LIMITED|PTY|GMBH|MANUFACTURING|INDUSTRIES|INTERNATIONAL';
+  'INC|CORP(?:ORATION)?|COMPANY|LLC|LTD|LIMITED|PTY|GMBH|MANUFACTURING|INDUSTRIES|INTERNAT';
 const OPENS_WITH_SUFFIX = new RegExp(`^(?:${COMPANY_SUFFIX})`);
 
 const SPELLINGS = BRANDS.filter(brand => !brand.ordinaryWord)
@@ -84,6 +87,7 @@ function misreadWeight(key: string, text: string): number {
   if (!hasPiece) return 0;
   const errors = editDistance(key, text, key.length > LETTERS_PER_ERROR.barely);
   if (errors > allowed) return 0;
+  if (key.length < DISTINCTIVE) return WEIGHT.shortMisread;
   return errors <= key.length / LETTERS_PER_ERROR.barely
     ? WEIGHT.barelyMisread
     : WEIGHT.misread;
@@ -130,6 +134,11 @@ const sightingsOn = perLine(line => {
   return exact.length > 0 ? exact : misreadNames(line);
 });
 
+function asLogo(weight: number): number {
+  if (weight === WEIGHT.shortMisread) return WEIGHT.misread;
+  return weight >= WEIGHT.wordAlone ? Math.max(WEIGHT.logo, weight) : weight;
+}
+
 /** The catalogue's brands that are printed on a plate. */
 export function sightBrands(lines: TextLine[]): Sighting[] {
   const usual = usualThickness(lines.map(({ patch }) => patch));
@@ -147,9 +156,7 @@ export function sightBrands(lines: TextLine[]): Sighting[] {
       : [];
     const isLarge = line.patch.thickness > LARGE * usual;
     return (longer.length > 0 ? longer : own).map(seen =>
-      isLarge && seen.weight >= WEIGHT.wordAlone
-        ? { ...seen, weight: Math.max(WEIGHT.logo, seen.weight) }
-        : seen,
+      isLarge ? { ...seen, weight: asLogo(seen.weight) } : seen,
     );
   });
 }

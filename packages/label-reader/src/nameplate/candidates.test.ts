@@ -72,6 +72,62 @@ test.each([
   expect(choose([`MODEL ${model}`])[0]).toBe(model);
 });
 
+test.each([
+  ['MARCH 2007'],
+  ['HAS BEEN'],
+  ['120VCAL.60H'],
+  ['RATED INPUT:1550W'],
+  ['F.L.A.14.3'],
+  ['28-11-2018'],
+  ['JOB NO'],
+])('leaves the model empty rather than take "%s"', junk => {
+  expect(choose(['MODEL', junk])[0]).toBeUndefined();
+});
+
+test('takes no other code for the value of a blank label', () => {
+  expect(
+    choose(['MODEL NO.', '', '', '', '', '', '', '', 'APAM017749'])[0],
+  ).toBeUndefined();
+});
+
+test('"Type" names the model on a plate with no better label, over a code that only looks familiar', () => {
+  expect(choose(['TYPE:UP26-99F', '', '', '        GPC8900'])[0]).toBe(
+    'UP26-99F',
+  );
+});
+
+test('an outdoor unit is not its indoor half', () => {
+  expect(
+    choose([
+      'HEAT PUMP OUTDOOR UNIT',
+      'INDOOR UNIT MODEL RAS-E60',
+      `MODEL      ${M}`,
+    ])[0],
+  ).toBe(M);
+});
+
+test('a serial may end like a rating', () => {
+  expect(choose(['SERIAL:184075A'])[1]).toBe('184075A');
+});
+
+describe('a plate for several models', () => {
+  const rows = mark => [
+    '    MODEL',
+    '( ) WA602-A00',
+    `(${mark}) WA602-A05`,
+    '( ) WA602-A10',
+  ];
+
+  test('is the one with the cross', () => {
+    expect(choose(rows('X'))[0]).toBe('WA602-A05');
+  });
+
+  test('offers them all where none is marked', () => {
+    const { model } = chooseCodes(layOut(typedLines(...rows(' '))), null);
+    expect(model.map(({ score }) => score < 0.6)).toEqual([true, true, true]);
+  });
+});
+
 test('finds nothing in ratings and prose', () => {
   expect(
     choose(['FOR ALL MODELS CALL 1-800-555-0199', '208/230V 60HZ', 'R-410A']),

@@ -6,8 +6,9 @@ import { findCodes, resemblance } from './codes';
 import { either } from './evidence';
 import { isModelOf, recogniseModel } from './known-model';
 import { findLabels, isClear, type Label, weighLabels } from './labels';
-import { placement } from './placement';
+import { isInColumn, placement } from './placement';
 import { perLine, type Span, textOf } from './plate-line';
+import { similarity } from './similarity';
 
 export type CodeKind = 'model' | 'serial';
 
@@ -50,6 +51,12 @@ const LEGIBILITY = { floor: 0.3, gain: 0.75 };
 const MIN_SCORE = 0.18;
 /** With no digits a code could be any word, so it needs this much. */
 const MIN_SCORE_OF_LETTERS = 0.45;
+
+/** This many codes in a column, this alike, are a list of models. */
+const SEVERAL = 3;
+const SIBLING = 0.6;
+const UNMARKED = 0.45;
+const MARK = /(?:^|[ ([])[X×*](?:[)\]] ?| )$/;
 
 const partsOf = perLine(line => {
   const labels = findLabels(line);
@@ -152,6 +159,29 @@ function scoreOf(
   );
 }
 
+/** A plate for several models marks its own with a cross. With no mark, none of them is sure. */
+function amongSeveral(models: Candidate[], codes: Span[]): Candidate[] {
+  const [best] = models;
+  if (!best) return models;
+  const listed = codes.filter(
+    code =>
+      similarity(textOf(code), textOf(best)) >= SIBLING &&
+      isInColumn(best, code),
+  );
+  if (new Set(listed.map(textOf)).size < SEVERAL) return models;
+  const marked = listed.filter(({ line, start }) =>
+    MARK.test(line.text.slice(0, start)),
+  );
+  const [chosen = best] = marked;
+  const score =
+    marked.length === 1 ? best.score : Math.min(best.score, UNMARKED);
+  const others = listed.filter(code => textOf(code) !== textOf(chosen));
+  return [
+    { ...chosen, score },
+    ...(marked.length === 1 ? [] : others.map(code => ({ ...code, score }))),
+  ];
+}
+
 /** The codes that may be the model or the serial, the likeliest first. `brand` is the one that is printed. */
 export function rankCodes(
   kind: CodeKind,
@@ -178,12 +208,17 @@ export function chooseCodes(
   brand: string | null,
 ): Record<CodeKind, Candidate[]> {
   const claims = claimsOn(layout);
-  const model = rankCodes('model', layout, brand, claims);
+  const model = amongSeveral(
+    rankCodes('model', layout, brand, claims),
+    layout.codes,
+  );
   const serial = rankCodes('serial', layout, brand, claims);
   const without = (list: Candidate[], taken: Candidate | undefined) =>
     list.filter(code => !taken || textOf(code) !== textOf(taken));
   if ((model[0]?.score ?? 0) >= (serial[0]?.score ?? 0)) {
-    const serials = without(serial, model[0]);
+    const serials = serial.filter(
+      code => !model[0] || similarity(textOf(code), textOf(model[0])) < SIBLING,
+    );
     return { model: without(model, serials[0]), serial: serials };
   }
   const models = without(model, serial[0]);

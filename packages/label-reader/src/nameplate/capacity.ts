@@ -1,11 +1,13 @@
+import { needsReview } from '@home-equipment/data/readings';
 import {
-  decodeCapacity,
   findEquipmentType,
   typeLineage,
 } from '@home-equipment/equipment-catalog';
+import { describeModel } from '@home-equipment/equipment-catalog/describe-model';
 
 import type { TextLine } from '../ocr/read-text';
 
+import { DISPUTED, MAX_ALTERNATIVES } from './evidence';
 import { placement } from './placement';
 import {
   bestOf,
@@ -90,7 +92,18 @@ const SECONDARY = /MIN|FIRST|RECOVERY|WEIGHT|CHARGE|LOW/;
 /** What a burner gives out, where its size is what it takes in. */
 const HEAT_OUTPUT = /OUTPUT|SORTIE|HEATING ?CAP|\bNET/;
 const CAPTION = /NPUT|OUTPUT|CAPACITY|COOLING|RECOVERY/g;
-const FOR_REVIEW = 0.55;
+/** How surely a figure is in a unit: with the unit after it, or only by a heading. */
+const FIT = { withUnit: 0.92, byHeading: 0.8 };
+/** Factors for a figure's caption. */
+const CAPTIONED = { preferred: 1, none: 0.85, secondary: 0.6 };
+/** How well a figure must be placed to have a heading, and to own a unit in a box of its own. */
+const PLACED = { heading: 0.5, unit: 0.9 };
+const MIN_SCORE = 0.4;
+/** Of equals the largest wins: input over output, high fire over low. */
+const PER_SIZE = 0.01;
+/** A size that is both printed and coded in the model, and one that is only coded. */
+const AGREED = 0.97;
+const CODED = 0.85;
 
 function amountOf(figure: string): number {
   const [whole = '', parts = '1'] = figure
@@ -110,7 +123,7 @@ function captionOf(figure: Span, lines: TextLine[]): string {
     lines.flatMap(line => spansMatching(line, CAPTION)),
     fit,
   );
-  return heading && fit(heading) > 0.5 ? wordsAround(heading) : own;
+  return heading && fit(heading) > PLACED.heading ? wordsAround(heading) : own;
 }
 
 /** A line can hold several ratings, so this stops at the figures on either side. */
@@ -138,50 +151,52 @@ function printedIn(
   const loneUnit = new RegExp(`^(?:${printed})\\D{0,4}$`, 'g');
   const units = lines.flatMap(line => spansMatching(line, loneUnit));
   const isNextTo = (figure: Span, span: Span) =>
-    unit.length > 1 && placement(figure, span, lines) > 0.9;
+    unit.length > 1 && placement(figure, span, lines) > PLACED.unit;
   const isHeat = unit === 'BTU/h';
   const wording = (caption: string) => {
     if (SECONDARY.test(caption) || (isHeat && HEAT_OUTPUT.test(caption)))
-      return 0.6;
-    return PREFERRED.test(caption) ? 1 : 0.85;
+      return CAPTIONED.secondary;
+    return PREFERRED.test(caption) ? CAPTIONED.preferred : CAPTIONED.none;
   };
   const found = [
-    ...figures(` ?(?:${printed})`).map(figure => ({ ...figure, fit: 0.92 })),
+    ...figures(` ?(?:${printed})`).map(figure => ({
+      ...figure,
+      fit: FIT.withUnit,
+    })),
     ...figures('(?! ?[A-Z])').map(figure => ({
       ...figure,
       fit: units.some(span => isNextTo(figure.span, span))
-        ? 0.92
-        : 0.8 *
+        ? FIT.withUnit
+        : FIT.byHeading *
           Math.max(
             0,
             ...headings.map(label => placement(label, figure.span, lines)),
           ),
     })),
   ]
-    .filter(({ fit }) => fit >= 0.4)
+    .filter(({ fit }) => fit >= MIN_SCORE)
     .map(figure => {
       const weight = wording(captionOf(figure.span, lines));
       return { ...figure, weight, score: figure.fit * weight };
     })
-    .filter(({ score }) => score >= 0.4);
-  // Of equals the largest wins: input over output, high fire over low.
+    .filter(({ score }) => score >= MIN_SCORE);
   const best = bestOf(
     found,
-    ({ score, amount }) => score + amount / range[1] / 100,
+    ({ score, amount }) => score + (PER_SIZE * amount) / range[1],
   );
   if (!best) return undefined;
   const shown = ({ amount }: typeof best) =>
     `${amount.toLocaleString('en-US', { maximumFractionDigits: 2 })} ${unit}`;
   // A burner's plate has several heat ratings, and the one that was read may be any of them.
-  const isOpen = isHeat && best.weight < 1;
+  const isOpen = isHeat && best.weight < CAPTIONED.preferred;
   const others = found.filter(({ amount }) => isOpen && amount !== best.amount);
   return {
     value: shown(best),
     confidence: Math.min(
-      isOpen ? FOR_REVIEW : 1,
+      isOpen ? DISPUTED : 1,
       best.score * Math.sqrt(weakestChar(best.span)),
     ),
-    alternatives: [...new Set(others.map(shown))].slice(0, 3),
+    alternatives: [...new Set(others.map(shown))].slice(0, MAX_ALTERNATIVES),
     patch: patchOf(best.span),
   };
 }
@@ -201,17 +216,17 @@ export function readCapacity(
     .map(measure => printedIn(lines, measure))
     .find(Boolean);
   const coded = model.value
-    ? decodeCapacity({ brand, model: model.value, type })?.text
+    ? describeModel({ brand, model: model.value, type }).capacity
     : undefined;
   if (!coded) return printed ?? NOT_FOUND;
-  if (printed?.value === coded) return { ...printed, confidence: 0.97 };
+  if (printed?.value === coded) return { ...printed, confidence: AGREED };
   const fromModel = {
     value: coded,
-    confidence: Math.min(0.85, model.confidence),
+    confidence: Math.min(CODED, model.confidence),
     patch: model.patch,
   };
   if (!printed) return fromModel;
-  return printed.confidence >= 0.6
+  return !needsReview(printed)
     ? { ...printed, alternatives: [coded] }
     : { ...fromModel, alternatives: [printed.value!] };
 }

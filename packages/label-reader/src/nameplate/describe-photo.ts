@@ -13,7 +13,8 @@ import type { Raster } from '../image/raster';
 import { stretchContrast } from '../image/retouch';
 import { shareOf } from '../ocr/locate';
 
-import type { Survey } from './survey';
+import { patchesOf, type Survey } from './survey';
+import { grown } from './view';
 
 /** In line thicknesses: print further than this from the rest belongs to something else. */
 const PLATE_GAP = 3;
@@ -28,13 +29,6 @@ const SHARP_STEP = 42;
 const STEEPEST_SHARE = 0.02;
 
 const boxOf = (patch: Patch) => boundsOf(cornersOf(patch));
-
-const grown = ({ left, top, right, bottom }: Box, by: number): Box => ({
-  left: left - by,
-  top: top - by,
-  right: right + by,
-  bottom: bottom + by,
-});
 
 const overlaps = (a: Box, b: Box) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
@@ -88,10 +82,11 @@ export function findProblem(
 /** `values` are the places of the fields that were read. */
 export function describePhoto(
   image: Raster,
-  { lines, unread, angle }: Survey,
+  survey: Survey,
   values: Patch[],
 ): PlatePhoto {
-  const patches = [...lines.map(({ patch }) => patch), ...unread];
+  const { lines, angle } = survey;
+  const patches = patchesOf(survey);
   const quarters = (4 - (Math.round(angle / (Math.PI / 2)) % 4)) % 4;
   return {
     aspect: image.width / image.height,

@@ -1,5 +1,7 @@
 /** The most that a value can have when another reading, or another place on the plate, has as good a claim. */
 export const DISPUTED = 0.55;
+/** No reading is surer than this. */
+export const CERTAIN = 0.99;
 /** Two claims closer than this are as good as each other. */
 export const TIE = 0.04;
 export const MAX_ALTERNATIVES = 3;

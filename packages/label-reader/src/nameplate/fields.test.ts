@@ -24,6 +24,7 @@ describe('the date of manufacture', () => {
     ['Build Date 07/24/2015', '2015-07-24'],
     ['Date 24.07.2015', '2015-07-24'],
     ['Production date 2021.05', '2021-05'],
+    ['DATE  MAY  2011', '2011-05'],
     ['YEAR OF MANUFACTURE 2011', '2011'],
   ])('is read from "%s"', (text, value) => {
     expect(dateOn(text)).toMatchObject({ value, source: 'printed' });
@@ -35,6 +36,7 @@ describe('the date of manufacture', () => {
     'MFG DATE 02/30/2015',
     'INSTALL DATE 04/2012',
     'REV 06/2009',
+    'AOUG15LZAS1/AOUG15LZAH1',
   ])('is not read from "%s"', text => {
     expect(dateOn(text).value).toBeNull();
   });
@@ -121,6 +123,29 @@ describe('the brand', () => {
     expect(
       readBrand(typedLines('WHIRLPOOL CORPORATION'), 'KDTE334GPS0'),
     ).toMatchObject({ value: 'KitchenAid', alternatives: ['Whirlpool'] });
+  });
+
+  test.each([
+    'WATTS',
+    'MAXIMUM OUTLET AIR TEMP',
+    'AVANT',
+    'VOLTAGE',
+    'GENERAL',
+    'PROTECT',
+    'PRODUCTION DATE',
+    'OHIO',
+  ])('is not made of "%s"', words => {
+    expect(readBrand(typedLines(words), null).value).toBeNull();
+  });
+
+  test.each([
+    [['WATTS', 'FORNAX CORPORATION'], 'Fornax'],
+    [['FORNAX', 'REFRIGERATION PRODUCTS LLC'], 'Fornax'],
+    [['MANUFACTURED BY FORNAX INTERNATIONAL'], 'Fornax'],
+    [['WWW.FORNAX.COM'], 'Fornax'],
+    [['MITSUBISHI', 'HEAVY INDUSTRIES'], 'Mitsubishi Heavy Industries'],
+  ])('on %j is %s', (rows, brand) => {
+    expect(readBrand(typedLines(...rows), null).value).toBe(brand);
   });
 
   test('is offered for review when the catalogue lacks it', () => {

@@ -50,8 +50,12 @@ export async function identify(
     image,
     chooseCodes(layout, printed).model,
     { brand: printed, type: null, today },
+    layout.codes,
   );
   const context = contextOf(lines, model.value, today);
   const serials = chooseCodes(layout, context.brand).serial;
-  return { model, serial: await readCode('serial', image, serials, context) };
+  return {
+    model,
+    serial: await readCode('serial', image, serials, context, layout.codes),
+  };
 }

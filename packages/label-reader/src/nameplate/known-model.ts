@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import {
   type EquipmentType,
   findModelFamilies,
@@ -14,8 +16,7 @@ export interface KnownModel {
   isTelling: boolean;
 }
 
-/** What the catalogue makes of a model: its families, the closest first, or else its row in the public lists. */
-export function recogniseModel(model: string): KnownModel[] {
+function lookUp(model: string): KnownModel[] {
   const families = findModelFamilies(model);
   if (families.length > 0)
     return families.map(({ brands, type, matchedLength }) => ({
@@ -25,6 +26,16 @@ export function recogniseModel(model: string): KnownModel[] {
     }));
   const { brands, type, basis } = describeModel({ model });
   return basis ? [{ brands, type, isTelling: true }] : [];
+}
+
+/** A plate's codes are weighed again each time that more of it is read. */
+const remembered = memoize(lookUp);
+const MAX_REMEMBERED = 5000;
+
+/** What the catalogue makes of a model: its families, the closest first, or else its row in the public lists. */
+export function recogniseModel(model: string): KnownModel[] {
+  if (remembered.cache.size >= MAX_REMEMBERED) remembered.cache.clear();
+  return remembered(model);
 }
 
 export const isModelOf = (model: string, brand: string | null): boolean =>

@@ -114,7 +114,7 @@ const LABELS = (
     [
       'serial',
       STRENGTH.abbreviated,
-      `${START}(?:[S5]ER(?:N[C0](?=\\d{3}))?(?:(?![A-Z])|(?=NO|[A-Z]{1,3}\\d))|[S5] ?/ ?N[O0]?(?=\\W)|S ?/ ?N|S[.I1L ]{0,2}N[OR]?${END}|(?:FABR?|MFG)${GAP}N[OR])${SERIAL_TAIL}`,
+      `${START}(?:[S5]ER(?:N[C0](?=\\*?\\d{3}))?(?:(?![A-Z])|(?=NO|[A-Z]{1,3}\\d))|[S5] ?/ ?N[O0]?(?=\\W)|S ?/ ?N|S[.I1L ]{0,2}N[OR]?${END}|(?:FABR?|MFG)${GAP}N[OR])${SERIAL_TAIL}`,
     ],
     [
       'model',

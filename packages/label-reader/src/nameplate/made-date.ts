@@ -7,6 +7,7 @@ import { dateBySerial } from '@home-equipment/equipment-catalog/serial-narrowing
 import type { TextLine } from '../ocr/read-text';
 
 import type { PlateLayout } from './candidates';
+import { isClear } from './labels';
 import { placement } from './placement';
 import {
   bestOf,
@@ -59,6 +60,7 @@ const MIN_SCORE = 0.4;
 /** A printed date in the year that the serial gives, and a date from the serial alone. */
 const BACKED = 0.85;
 const CODED = 0.9;
+const CLEAR = 0.7;
 
 /** Earlier spellings win. */
 const SPELLINGS = (
@@ -153,7 +155,7 @@ const toFinding = (date: PrintedDate, score: number): Finding => ({
   patch: patchOf(date),
 });
 
-export function printedDate(
+function printedDate(
   { lines, labels }: PlateLayout,
   today: string,
 ): Finding | undefined {
@@ -177,6 +179,32 @@ export function printedDate(
       return score >= MIN_SCORE ? toFinding(date, score) : [];
     });
   return bestOf(findings, ({ confidence }) => confidence);
+}
+
+export const hasPrintedDate = (layout: PlateLayout): boolean =>
+  Boolean(printedDate(layout, new Date().toISOString()));
+
+/** The lines to read again, with care, where a date's label has no clearly read date. */
+export function doubtfulDateLines(
+  layout: PlateLayout,
+  today: string,
+): TextLine[] {
+  if ((printedDate(layout, today)?.confidence ?? 0) >= CLEAR) return [];
+  const { lines, labels } = layout;
+  return labels
+    .filter(label => label.kind === 'date' && isClear(label))
+    .flatMap(label => {
+      const fit = (line: TextLine) => placement(label, wholeOf(line), lines);
+      const value = /\d/.test(label.line.text.slice(label.end))
+        ? label.line
+        : bestOf(
+            lines.filter(
+              line => /\d/.test(line.text) && fit(line) > CLAIMED.byDate,
+            ),
+            fit,
+          );
+      return value ?? [];
+    });
 }
 
 /** The first date on lines that the user pointed at, which need no label. */

@@ -156,3 +156,6 @@ export function lineAfter(
   });
   return bestOf(following, ({ drop }) => -drop)?.other;
 }
+
+export const isInColumn = (a: Span, b: Span): boolean =>
+  offset(a, b).overlap > 0;

@@ -8,6 +8,7 @@ import { slicePatch } from '../image/patch';
 import type { Raster } from '../image/raster';
 import { soften, stretchContrast } from '../image/retouch';
 import { type ReadChar, recogniseLine, type Treatment } from '../ocr/recognise';
+import { withChars } from '../ocr/spacing';
 
 import type { Candidate, CodeKind } from './candidates';
 import { findCodes } from './codes';
@@ -22,6 +23,7 @@ import {
   type Span,
   textOf,
   tidyLine,
+  weakestChar,
 } from './plate-line';
 import { similarity } from './similarity';
 import { type Spelling, weighSpellings } from './spelling';
@@ -56,7 +58,8 @@ const MISFIT_POWER = 3;
 const ODDS = { brandsModel: 12, anyModel: 2, brandsSerial: 25, datedSerial: 4 };
 /** Similarities: of a second reading that is still the same code, and of a second printing of it. */
 const SAME_CODE = 0.3;
-const SAME_PRINT = 0.85;
+const SAME_PRINT = 0.75;
+const SMUDGED = 0.9;
 /** In line thicknesses: half a character, and a rest of a line that is short enough to read along. */
 const HALF_CHAR = 0.4;
 const SHORT_REST = 6;
@@ -128,11 +131,16 @@ async function lookAgain(
     ...slicePatch(line.patch, from, to),
     thickness: line.patch.thickness * trim,
   };
-  const again = tidyLine({
-    ...line,
-    ...(await recogniseLine(image, patch, treatment)),
-    patch,
-  });
+  const { chars, confidence } = await recogniseLine(image, patch, treatment);
+  // The label is dropped by its place, since misread it would pass for the code's start.
+  const labelEnd = opening && line.chars[opening.end - 1]!.at;
+  const codeFrom = labelEnd
+    ? (Math.min(labelEnd + (HALF_CHAR * step) / 2, between(opening.end)) -
+        from) /
+      (to - from)
+    : 0;
+  const own = chars.filter(({ at }) => at > codeFrom);
+  const again = tidyLine(withChars({ ...line, confidence, patch }, own));
   const likeness = (other: Span) => similarity(textOf(other), textOf(code));
   const match = bestOf(findCodes(again, findLabels(again)), likeness);
   return match && likeness(match) >= SAME_CODE ? charsOf(match) : undefined;
@@ -152,8 +160,8 @@ async function spell(
     weighSpellings(readings, text => plausibility(kind, text, context));
   let spellings: Spelling[] = [];
   let agreeing = 0;
-  for (const look of SECOND_LOOKS) {
-    const reading = await lookAgain(image, copies[0]!, look);
+  for (const [turn, look] of SECOND_LOOKS.entries()) {
+    const reading = await lookAgain(image, copies[turn % copies.length]!, look);
     if (reading) readings.push({ chars: reading, weight: 1 });
     spellings = weigh();
     const { text, chance } = spellings[0]!;
@@ -166,23 +174,38 @@ async function spell(
   return { spellings, agreeing };
 }
 
-/** Settles the exact characters of the best candidate, and how far they can be trusted. */
+/** Plates repeat a value on a tear-off sticker, in a second language, or under a bar code with a letter before it. */
+function asCopyOf(code: Span, other: Span): Span | undefined {
+  const key = plainKey(textOf(code));
+  const extra = plainKey(textOf(other)).length - key.length;
+  const isPrefixed = extra === 1 && /^[A-Z]/.test(textOf(other));
+  const copy = isPrefixed ? { ...other, start: other.start + 1 } : other;
+  if (extra !== 0 && !isPrefixed) return undefined;
+  // Two clear codes that differ are two codes, as an indoor and an outdoor model are.
+  const isSmudged = Math.min(weakestChar(code), weakestChar(copy)) < SMUDGED;
+  return similarity(textOf(copy), key) >= (isSmudged ? SAME_PRINT : 1)
+    ? copy
+    : undefined;
+}
+
+/** Settles the exact characters of the best candidate, and how far they can be trusted. `printed` is every code on the plate. */
 export async function readCode(
   kind: CodeKind,
   image: Raster,
   candidates: Candidate[],
   context: CodeContext,
+  printed: Span[] = candidates,
 ): Promise<CodeFinding> {
   const [best] = candidates;
   if (!best) return { ...NOT_FOUND, placed: 0 };
-  // Plates often repeat a value, on a tear-off sticker or in a second language.
-  const isCopy = (other: Span) =>
-    plainKey(textOf(other)).length === plainKey(textOf(best)).length &&
-    similarity(textOf(other), textOf(best)) >= SAME_PRINT;
+  const isCopy = (other: Span) => asCopyOf(best, other) !== undefined;
+  const copies = printed
+    .filter(other => other.line !== best.line)
+    .flatMap(other => asCopyOf(best, other) ?? []);
   const { spellings, agreeing } = await spell(
     kind,
     image,
-    candidates.filter(isCopy),
+    [best, ...copies],
     context,
   );
   const [spelling, ...others] = spellings;

@@ -65,14 +65,14 @@ test.each([
     () => sharp(plate).flop().withMetadata({ orientation: 2 }),
   ],
   [
-    'a plate that is small in the frame',
-    () =>
+    'a plate that is too small in the frame for a glance',
+    async () =>
       blank(4000, 3000)
-        .composite([{ input: plate }])
+        .composite([{ input: await sharp(plate).resize(400).toBuffer() }])
         .jpeg(),
   ],
 ])('reads %s', async (_, make) => {
-  const { model, serial } = await read(await make().toBuffer());
+  const { model, serial } = await read(await (await make()).toBuffer());
   expect([model.value, serial.value]).toEqual(['58STA090-14', '2319A12345']);
 });
 

@@ -21,12 +21,14 @@ import { readCapacity } from './capacity';
 import { findProblem } from './describe-photo';
 import { readEquipmentType } from './equipment-type';
 import { DISPUTED } from './evidence';
+import { FULL_SIDE } from './examine';
 import { readPointedDate } from './made-date';
 import { type Finding, NOT_FOUND, patchOf, type Span } from './plate-line';
 import { type CodeContext, readCode } from './read-code';
-import { centreOf, distanceTo, linesAtTap, linesInBox } from './spot-lines';
+import { distanceTo, linesAtTap, linesInBox } from './spot-lines';
 import { toField } from './to-field';
 import { titleCase } from './unknown-maker';
+import { centreOf } from './view';
 
 export interface SpotRequest extends PlateSpot {
   path: string;
@@ -43,8 +45,6 @@ export interface SpotReading {
   problem?: PlatePhoto['problem'];
 }
 
-/** All the pixels of a 12-megapixel photo, and as many of a larger one. */
-const FULL_SIDE = 4096;
 /** A box thinner than this, in pixels, is a tap. */
 const MIN_BOX = 6;
 

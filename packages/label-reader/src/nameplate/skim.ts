@@ -20,26 +20,35 @@ const LONGEST_WIDENED = 18;
 /** A photo can be smudged for other reasons, so no more than this goes on wider readings that gain nothing. */
 const MAX_WASTE = 8;
 
+const STUDY_STRETCH = 0.9;
+/** Even a mark costs this much to read. */
+const LEAST_COST = 1.5;
+/** Characters this few steps apart touch, and a line with this share of them is crowded. */
+const TOUCHING = { steps: 1.5, share: 0.25 };
+/** A figure with fewer characters than this to each thickness has lost some. */
+const FEWEST_CHARS = 1.5;
+
 /** Reading costs a line's length over its thickness. */
 export const costOf = ({ length, thickness }: Patch): number =>
-  Math.max(1.5, length / thickness);
+  Math.max(LEAST_COST, length / thickness);
 
 /** Narrow type has about as many characters as a skim has steps, and loses some: "88,000" reads "88,". */
 function isCrowded({ text, chars, patch, confidence }: TextLine): boolean {
   const step = 1 / (STEPS * costOf(patch));
   const touching = chars.filter(
-    ({ at }, i) => i > 0 && at - chars[i - 1]!.at < 1.5 * step,
+    ({ at }, i) => i > 0 && at - chars[i - 1]!.at < TOUCHING.steps * step,
   );
-  const isCutShort = /^\d\d/.test(text) && text.length < 1.5 * costOf(patch);
+  const isCutShort =
+    /^\d\d/.test(text) && text.length < FEWEST_CHARS * costOf(patch);
   return (
     confidence < SMUDGED &&
-    (isCutShort || touching.length > (chars.length - 1) / 4)
+    (isCutShort || touching.length > (chars.length - 1) * TOUCHING.share)
   );
 }
 
 export const study: LineReader = async (image, patch, angle) => ({
   line: await readLine(image, patch, angle, {
-    stretch: 0.9,
+    stretch: STUDY_STRETCH,
     retouch: stretchContrast,
   }),
   cost: costOf(patch),

@@ -44,12 +44,21 @@ const BEAM = 24;
 /** The network keeps a little doubt about every character, which would add up over a long code. */
 const SHARPNESS = 1.3;
 
+/** Factors for a zero among letters, and for an O or I among digits with no, one or two letters beside it. */
+const HABIT = { 0: 0.05, O: [0.005, 0.03, 0.3], I: [0.02, 0.15, 1] };
+/** A rival blank mostly means that the character fell between two of the network's steps. */
+const BLANK_RIVAL = 0.5;
+/** A factor for a look-alike of a digit among digits, or of a letter among letters. */
+const AMONG_ITS_KIND = 0.1;
+/** Even the most smudged reading counts for this much. */
+const LEAST_WEIGHT = 0.1;
+
 /** Makers avoid O and I among digits, and seldom put a zero among a code's opening letters or in a group of letters. */
 function habit(char: string, before: string, after: string): number {
   const amongLetters =
     (!/[1-9]/.test(before) && /^[A-NP-Z]/.test(after)) ||
     (/[ -][A-NP-Z]+$/.test(before) && /^[A-NP-Z]{2,}(?:[ -]|$)/.test(after));
-  if (char === '0') return amongLetters && before !== '' ? 0.05 : 1;
+  if (char === '0') return amongLetters && before !== '' ? HABIT[0] : 1;
   if (
     (char !== 'O' && char !== 'I') ||
     amongLetters ||
@@ -58,18 +67,17 @@ function habit(char: string, before: string, after: string): number {
     return 1;
   const lettersBeside =
     Number(/[A-Z]$/.test(before)) + Number(/^[A-Z]/.test(after));
-  return (char === 'O' ? [0.005, 0.03, 0.3] : [0.02, 0.15, 1])[lettersBeside]!;
+  return HABIT[char][lettersBeside]!;
 }
 
 function optionsFor(read: ReadChar, before: string, after: string): Spelling[] {
   if (!/[A-Z\d:]/.test(read.char)) return [{ text: read.char, chance: 1 }];
   const chances = new Map([[read.char, read.confidence ** SHARPNESS]]);
   const rival = /[A-Z\d]/.test(read.rival) ? read.rival : '';
-  // A rival blank mostly means that the character fell between two of the network's steps.
   chances.set(
     rival,
     (chances.get(rival) ?? 0) +
-      read.rivalConfidence ** SHARPNESS * (rival ? 1 : 0.5),
+      read.rivalConfidence ** SHARPNESS * (rival ? 1 : BLANK_RIVAL),
   );
   const isAmongItsKind = /^(?:\d+|[A-Z]+)$/.test(
     before.slice(-1) + read.char + after.charAt(0),
@@ -77,7 +85,10 @@ function optionsFor(read: ReadChar, before: string, after: string): Spelling[] {
   for (const [other, least] of LOOKALIKES[read.char] ?? []) {
     chances.set(
       other,
-      Math.max(least * (isAmongItsKind ? 0.1 : 1), chances.get(other) ?? 0),
+      Math.max(
+        least * (isAmongItsKind ? AMONG_ITS_KIND : 1),
+        chances.get(other) ?? 0,
+      ),
     );
   }
   const options = [...chances].map(([text, chance]) => ({
@@ -125,7 +136,7 @@ export function weighSpellings(
   const beams = readings.map(({ chars }) => spellingsOf(chars));
   // A clear reading counts for more than a smudged one.
   const weights = beams.map(
-    (beam, i) => (0.1 + beam[0]!.chance) * readings[i]!.weight,
+    (beam, i) => (LEAST_WEIGHT + beam[0]!.chance) * readings[i]!.weight,
   );
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
   beams.forEach((beam, i) => {

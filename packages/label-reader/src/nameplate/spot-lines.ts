@@ -15,20 +15,16 @@ import { withChars } from '../ocr/spacing';
 
 import { tidyLine } from './plate-line';
 import { study } from './skim';
-import { detectIn } from './survey';
+import { boxAt, centreOf, detectIn, holds, uncut } from './view';
 
 /** The squares around a tap in which its line is sought, as shares of the photo's longer side. */
 const TAP_WINDOWS = [0.2, 0.5, 2];
 const WINDOW_PIXELS = 400_000;
 /** In line thicknesses: how far a finger may miss a line, and how far a label's value may stand from it. */
-const TAP_REACH = 1;
+const TAP_REACH = 1.5;
 const NEIGHBOUR_REACH = 2.5;
+const HALF_CHAR = 0.3;
 const MAX_LINES = 8;
-
-export const centreOf = ({ left, top, right, bottom }: Box): Point => ({
-  x: (left + right) / 2,
-  y: (top + bottom) / 2,
-});
 
 /** How far a point is outside a patch, along it and across it, in its thicknesses. */
 function missOf(patch: Patch, point: Point): Point {
@@ -46,16 +42,6 @@ export function distanceTo(patch: Patch, point: Point): number {
   const { x, y } = missOf(patch, point);
   return Math.hypot(x, y);
 }
-
-const holds = (box: Box, { x, y }: Point) =>
-  x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
-
-const around = ({ x, y }: Point, width: number, height = width): Box => ({
-  left: x - width / 2,
-  top: y - height / 2,
-  right: x + width / 2,
-  bottom: y + height / 2,
-});
 
 async function readAll(
   image: Raster,
@@ -76,17 +62,11 @@ export async function linesAtTap(
 ): Promise<TextLine[]> {
   for (const share of TAP_WINDOWS) {
     const side = share * Math.max(image.width, image.height);
-    const window = around(tap, side);
-    const patches = await detectIn(image, window, WINDOW_PIXELS);
+    const window = boxAt(tap, side);
+    const { patches } = await detectIn(image, window, WINDOW_PIXELS);
     const tapped = minBy(patches, patch => distanceTo(patch, tap));
-    if (!tapped || distanceTo(tapped, tap) > TAP_REACH + 0.5) continue;
-    const isWhole = [-1, 1].every(end =>
-      holds(
-        window,
-        pointOf(tapped, end * (tapped.length / 2 + tapped.thickness)),
-      ),
-    );
-    if (!isWhole && share < 1) continue;
+    if (!tapped || distanceTo(tapped, tap) > TAP_REACH) continue;
+    if (uncut(image, window, [tapped]).length === 0) continue;
     const near = patches
       .filter(patch => missOf(patch, tap).y < NEIGHBOUR_REACH)
       .sort((a, b) => distanceTo(a, tap) - distanceTo(b, tap));
@@ -103,9 +83,9 @@ export async function linesInBox(image: Raster, box: Box): Promise<TextLine[]> {
     Math.min(width, height),
     Math.max(width, height),
   ];
-  const patches = await detectIn(
+  const { patches } = await detectIn(
     image,
-    around(centre, width + 3 * thickness, height + 3 * thickness),
+    boxAt(centre, width + 3 * thickness, height + 3 * thickness),
     WINDOW_PIXELS,
     thickness,
   );
@@ -118,7 +98,7 @@ export async function linesInBox(image: Raster, box: Box): Promise<TextLine[]> {
     );
     if (chars.length < 2) return [];
     // The line is cut to the box, so that a second look takes in nothing that the user left out.
-    const halfChar = (0.3 * line.patch.thickness) / line.patch.length;
+    const halfChar = (HALF_CHAR * line.patch.thickness) / line.patch.length;
     const from = chars[0] === line.chars[0] ? 0 : chars[0]!.at - halfChar;
     const to =
       chars.at(-1) === line.chars.at(-1) ? 1 : chars.at(-1)!.at + halfChar;

@@ -1,4 +1,4 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { findBrand, plainKey } from '@home-equipment/equipment-catalog';
 
 import { usualThickness } from '../image/patch';
 import type { TextLine } from '../ocr/read-text';
@@ -7,7 +7,7 @@ import { COMPANY_SUFFIX, LARGE } from './brand-sightings';
 import { DISPUTED, either } from './evidence';
 import { lineAfter } from './placement';
 import { bestOf, type Finding, NOT_FOUND } from './plate-line';
-import { isWording, namesEquipment } from './wording';
+import { isFragment, isWording, namesEquipment } from './wording';
 
 const WEIGHT = {
   company: 0.45,
@@ -22,6 +22,8 @@ const MIN_SCORE = 0.22;
 const SAME_SIZE = 1.15;
 const LEGIBLE = 0.85;
 const SHORTEST = 3;
+/** A name no longer than this turns up in other words by chance. */
+const SHORT_NAME = 5;
 
 const NAME = "[A-Z][A-Z&' .-]{1,28}?";
 const COMPANY = new RegExp(
@@ -82,7 +84,9 @@ function logoClues(lines: TextLine[], usual: number): Clue[] {
   return lines
     .filter(
       ({ text, patch }) =>
-        patch.thickness > LARGE * usual && isName(lettering(text)),
+        patch.thickness > LARGE * usual &&
+        !isFragment(text) &&
+        isName(lettering(text)),
     )
     .map(line => ({
       line,
@@ -108,7 +112,7 @@ export function readUnknownMaker(lines: TextLine[]): Finding {
     if (!name) return [];
     const key = plainKey(name);
     const isRepeated =
-      key.length > SHORTEST &&
+      key.length > SHORT_NAME &&
       lines.some(other => other !== line && plainKey(other.text).includes(key));
     return {
       line,
@@ -119,7 +123,7 @@ export function readUnknownMaker(lines: TextLine[]): Finding {
   const best = bestOf(clues, ({ score }) => score);
   if (!best || best.score < MIN_SCORE) return NOT_FOUND;
   return {
-    value: titleCase(best.name),
+    value: findBrand(best.name)?.name ?? titleCase(best.name),
     confidence: Math.min(DISPUTED, best.score),
     patch: best.line.patch,
   };

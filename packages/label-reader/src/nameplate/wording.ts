@@ -3,7 +3,7 @@ import { findTypesInPlateText } from '@home-equipment/equipment-catalog';
 /** What plates say besides names and codes, in English, French, Spanish and German. */
 const WORDS = new Set(
   `AC ACCESSORY ADDITIONAL ADVERTENCIA AFTER AGENCY AHAM AHRI ARI ASHRAE GAMA AIR ALL ALTITUDE AMBIENT AMP AMPACITY AMPERES AND ANSI APPAREIL
-  APPLIANCE APPLICABLE APPROVED ARE ASSEMBLED ASSOCIATION ATTENTION AUTO AUTOMATIC AVANT AVEC AVERTISSEMENT BACK BEEN
+  APPLIANCE APPLICABLE APPROVED ARE ASSEMBLED ASSOCIATION ASYNCHRONOUS ATTENTION AUTO AUTOMATIC AVANT AVEC AVERTISSEMENT BACK BEEN
   BEFORE BLOWER BOTTOM BOX BRANCH BREAKER BTU BTUH BURNER BY CALL CAN CANADA CAP CAPACITE CAPACITY CATALOG CATEGORY
   CAUTION CENTRAL CERTIFICATION CERTIFIED CHARGE CHARGED CHINA CIRCUIT CKT CLASS CLEARANCE CLIMATE CODE COIL COLD
   COMBUSTIBLE COMMERCIAL COMPANY COMPLIES COMPR COMPRESSOR CONDENSER CONDENSING CONDITIONER CONDITIONING CONDUCTORS
@@ -68,3 +68,11 @@ export function isWording(text: string, share = MOSTLY): boolean {
 
 export const namesEquipment = (text: string): boolean =>
   findTypesInPlateText(text).length > 0;
+
+/** Whether a text opens with the end of a usual word, as a cut or smudged line does. */
+export function isFragment(text: string): boolean {
+  const start = /^\W*([A-Z]{3,})/.exec(text)?.[1];
+  return [...WORDS].some(
+    word => start && word !== start && word.endsWith(start),
+  );
+}

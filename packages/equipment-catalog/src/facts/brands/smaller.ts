@@ -20,8 +20,11 @@ const SMALLER: { modules: HomeModule[]; names: string; words?: string }[] = [
       GeoComfort, GeoSmart, GeoStar, GrandAire, Hydron Module, Lifebreath, Maratherm, McQuay, Mortex, Perfect Aire,
       RenewAire, Royalton, SmartComfort, Tetco, Thermal Zone, Tosot, Unico, AAON, Advanced Distributor Products,
       Allstyle, Magic Aire, MasterCool, Ultra-Aire, Valor Fireplaces, Brötje, Remeha, De Dietrich, Saunier Duval,
-      Immergas, Intergas, Alpha Innotec, Chigo, Sinclair Global, Kiturami`,
-    words: 'ADP, Airco, Garrison, IBC, NTI, Nordic, Ideal',
+      Immergas, Intergas, Alpha Innotec, Chigo, Sinclair Global, Kiturami,
+      Heatcraft, Liebert, Greenheck, Loren Cook, Copeland, Tecumseh, Desert Aire, Dri-Eaz, Nortec, DriSteem, Hydrotherm,
+      Teledyne Laars, Williamson-Thermoflo, Inter-City Products, Snyder General, ActronAir, Temperzone, Breezair`,
+    words:
+      'Bohn, Larkin, Carnes, Sterling, ADP, Airco, Garrison, IBC, NTI, Nordic, Ideal',
   },
   {
     modules: ['plumbing'],

@@ -173,4 +173,14 @@ export const APPLIANCES_FAMILIES: ModelFamilyFact[] = [
   [/^HR[FBTS]\d{3}[A-Z]\d/, 'refrigerator', ['Hisense'], 'energyStar'],
   [/^NSR(?:TM|FD|SS|BM)\d{2}/, 'refrigerator', ['Insignia']],
   [/^BF(?:BF|TF|FD)\d{4}/, 'refrigerator', ['Beko'], 'energyStar'],
+
+  [/^LS[RQNW]\d{4}[A-Z]{2}/, 'washer', ['Whirlpool']],
+  [/^LE[RQN]\d{4}[A-Z]{2}/, 'electric-dryer', ['Whirlpool']],
+  [/^LG[RQN]\d{4}[A-Z]{2}/, 'gas-dryer', ['Whirlpool']],
+  [/^RF\d{3}[BLP]X[A-Z]{2}/, 'electric-range', ['Whirlpool']],
+  [/^SF\d{3}[BLP][EX][A-Z]{2}/, 'gas-range', ['Whirlpool']],
+  [/^(?:LAT|[LMP]AV)T?\d{3,4}[A-Z]{3}/, 'washer', ['Maytag']],
+  [/^MD[EG]\d{4}[A-Z]{3}/, 'dryer', ['Maytag']],
+  [/^T[BF]X\d{2}[A-Z]{3}/, 'refrigerator', ['GE']],
+  [/^C[ST]X\d{2}[A-Z]{3}/, 'refrigerator', ['Hotpoint']],
 ];

@@ -48,4 +48,7 @@ export const PLUMBING_FAMILIES: ModelFamilyFact[] = [
   [/^WHES\d{2}/, 'water-softener', ['Whirlpool']],
   [/^GX[SM][FH]\d{2}/, 'water-softener', ['GE']],
   [/^BADGER\d/, 'garbage-disposal', ['InSinkErator']],
+
+  [/^M[12]\d{2}[RSTL]\dD[SF]/, 'electric-water-heater', ['Bradford White']],
+  [/^UPS?(?:15|26|43)\d{2,3}[BFS]/, 'circulator-pump', ['Grundfos']],
 ];

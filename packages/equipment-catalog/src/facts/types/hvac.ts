@@ -129,6 +129,7 @@ export const HVAC_TYPES: EquipmentTypeFact[] = [
     module: 'hvac',
     plateKeywords: [
       'hot water boiler',
+      'heating boiler',
       'steam boiler',
       'combi boiler',
       'chaudière',

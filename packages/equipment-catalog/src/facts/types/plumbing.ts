@@ -12,6 +12,11 @@ export const PLUMBING_TYPES: EquipmentTypeFact[] = [
       'calentador de agua',
     ],
     synonyms: [
+      'HWH',
+      'WH',
+      'HW heater',
+      'HW tank',
+      'water htr',
       'hot water heater',
       'hot water tank',
       'water tank',
@@ -121,7 +126,7 @@ export const PLUMBING_TYPES: EquipmentTypeFact[] = [
     id: 'circulator-pump',
     name: 'Circulator pump',
     module: 'plumbing',
-    plateKeywords: ['circulating pump', 'circulator'],
+    plateKeywords: ['circulating pump', 'circulation pump', 'circulator'],
     synonyms: ['recirculation pump'],
   },
   {
