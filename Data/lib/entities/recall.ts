@@ -17,6 +17,8 @@ export const recall = declareEntity({
     date: calendarDate,
     hazard: z.string(),
     remedy: z.string(),
+    /** `product`: the notice lists no model, and only brand, type and years fit. */
+    matchedBy: z.enum(['model', 'product']).default('model'),
     url: z.string().nullable(),
   },
   references: ON_ASSET,

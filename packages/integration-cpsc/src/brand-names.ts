@@ -86,3 +86,12 @@ export function brandKeysOf(name: string): string[] {
   ];
   return [...new Set(names.map(each => nameWords(each).join('')))];
 }
+
+/** A brand's own spellings. */
+export function ownKeysOf(name: string): string[] {
+  const brand = findBrand(name);
+  const names = [name, ...(brand ? [brand.name, ...brand.aliases] : [])];
+  return [...new Set(names.map(each => nameWords(each).join('')))].filter(
+    Boolean,
+  );
+}

@@ -12,3 +12,4 @@ export {
   RecallFeedError,
   type RecallNotice,
 } from './notice';
+export { isMadeAfter } from './years';

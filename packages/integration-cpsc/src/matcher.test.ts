@@ -171,3 +171,47 @@ test('gives each recall once, newest first', () => {
     match({ brand: 'Northwind', model: 'NW80A' }).map(notice => notice.number),
   ).toEqual(['99002', '99001']);
 });
+
+test('a unit that was made well after a recall is not in it', () => {
+  const match = matcherFor({ RecallDate: '2007-02-01T00:00:00' });
+  const count = dates =>
+    match({ brand: 'Northwind', model: 'NW96B', ...dates }).length;
+  expect(
+    [
+      { mfgDate: '2022-04' },
+      { mfgDate: '2007' },
+      { installDate: '2022' },
+      {},
+    ].map(count),
+  ).toEqual([0, 1, 1, 1]);
+});
+
+test.each([
+  [{}, ['product']],
+  [{ mfgDate: null, installDate: '2021' }, ['product']],
+  [{ mfgDate: null, createdAt: '2026-01-01' }, ['product']],
+  [{ mfgDate: null, createdAt: '2046-01-01' }, []],
+  [{ mfgDate: '2015' }, []],
+  [{ mfgDate: '2024' }, []],
+  [{ typeKey: 'boiler' }, []],
+  [{ typeKey: null }, []],
+  [{ brand: 'North' }, []],
+])(
+  'a notice with no models goes by brand, type and years: %j',
+  (fields, expected) => {
+    const match = matcherFor({
+      Description: 'This recall involves Northwind gas furnaces.',
+      Retailers: [
+        { Name: 'Dealers from May 2019 through June 2021 for about $2000.' },
+      ],
+    });
+    const unit = {
+      brand: 'Northwind',
+      model: 'X1',
+      typeKey: 'furnace',
+      mfgDate: '2020-03',
+      ...fields,
+    };
+    expect(match(unit).map(one => one.matchedBy)).toEqual(expected);
+  },
+);

@@ -7,6 +7,7 @@ import {
   type RecallRecord,
   recallRecordSchema,
 } from './record';
+import { yearsIn } from './years';
 
 /** A recall as plain JSON, with only what is shown and what matching needs. */
 export interface RecallNotice {
@@ -22,6 +23,8 @@ export interface RecallNotice {
   names: string[];
   /** Patterns, in the notation of model-pattern.ts. */
   models: string[];
+  /** The first and last years in which it says that the product was made or sold. */
+  years?: [number, number];
 }
 
 export interface RecallBatch {
@@ -64,6 +67,10 @@ function toNotice(record: RecallRecord): RecallNotice {
     url: webAddress.safeParse(record.URL).data ?? null,
     names: properNames(firms, [record.Title, ...passages]),
     models: extractModels(record.Title, passages),
+    years: yearsIn(
+      [record.Description, ...namesOf(record.Retailers)],
+      record.RecallDate,
+    ),
   };
 }
 

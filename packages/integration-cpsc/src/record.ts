@@ -27,6 +27,7 @@ export const recallRecordSchema = z.object({
   Manufacturers: named,
   Importers: named,
   Distributors: named,
+  Retailers: named,
 });
 
 export type RecallRecord = z.output<typeof recallRecordSchema>;

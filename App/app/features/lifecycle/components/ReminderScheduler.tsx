@@ -83,7 +83,9 @@ export default function ReminderScheduler(): null {
       }),
     { enabled: permission === 'granted' },
   );
-  const { data: recalls } = useRecords('recall');
+  const { data: recalls } = useRecords('recall', {
+    where: { matchedBy: 'model' },
+  });
 
   useEffect(() => {
     if (permission !== 'granted' || !dueDays || !recalls) return;

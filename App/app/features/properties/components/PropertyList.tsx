@@ -36,6 +36,7 @@ export default function PropertyList({
   const counts = useCountsBy('asset', 'propertyId', {}).data;
   const recalls = useCountsBy('recall', 'propertyId', {
     dismissed: false,
+    matchedBy: 'model',
   }).data;
   const [query, setQuery] = useState('');
   const words = query.toLowerCase().split(/\s+/);

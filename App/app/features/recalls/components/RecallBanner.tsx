@@ -27,7 +27,7 @@ export default function RecallBanner({
   const toast = useToast();
   const access = usePropertyAccess(recall.propertyId);
   const { data: asset } = useRecord('asset', assetId);
-  if (!asset) return null;
+  if (!asset || asset.retiredOn) return null;
 
   const report = (error: Error): void =>
     toast(error.message, { tone: 'danger' });
@@ -60,17 +60,24 @@ export default function RecallBanner({
         actions={actions}
       />
     );
+  const isByModel = recall.matchedBy === 'model';
   const lines = [
     heading,
-    hazard && `Hazard: ${hazard}`,
+    (isByModel || isOnCard) && hazard && `Hazard: ${hazard}`,
     isOnCard && remedy && `Remedy: ${remedy}`,
     isOnCard &&
-      'The brand and model match. Check the serial number against the notice.',
+      (isByModel
+        ? 'The brand and model match. Check the serial number against the notice.'
+        : 'The notice lists no models. Its brand, product and years fit, so check it against your unit.'),
   ];
   return (
     <Banner
-      tone="danger"
-      title={`${assetTitle(asset)} may be affected by a recall`}
+      tone={isByModel ? 'danger' : 'warning'}
+      title={
+        isByModel
+          ? `${assetTitle(asset)} may be affected by a recall`
+          : `Check this notice for ${assetTitle(asset)}`
+      }
       message={lines.filter(Boolean).join('\n')}
       actions={actions}
     />

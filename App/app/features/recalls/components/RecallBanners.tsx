@@ -1,9 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { partition } from 'es-toolkit';
+
+import { countOf } from '@home-equipment/data/words';
+
+import Group from '@app/components/Group';
+import Row from '@app/components/Row';
 import { useRecords } from '@app/data';
 
 import RecallBanner from './RecallBanner';
 import RecallsElsewhere from './RecallsElsewhere';
+
+const MOST_ON_HOME = 2;
+const MORE_AT_A_TIME = 20;
 
 interface Props {
   propertyId: string;
@@ -15,11 +24,16 @@ export default function RecallBanners({
   propertyId,
   assetId,
 }: Props): ReactElement {
+  const [most, setMost] = useState(MOST_ON_HOME);
   const { data: recalls = [] } = useRecords('recall', {
     where: { propertyId, assetId },
     orderBy: '-date',
   });
-  const shown = recalls.filter(recall => assetId || !recall.dismissed);
+  const all = partition(
+    recalls.filter(recall => assetId || !recall.dismissed),
+    recall => recall.matchedBy === 'model',
+  ).flat();
+  const shown = assetId ? all : all.slice(0, most);
 
   return (
     <>
@@ -30,6 +44,15 @@ export default function RecallBanners({
           isOnCard={Boolean(assetId)}
         />
       ))}
+      {shown.length < all.length && (
+        <Group>
+          <Row
+            button
+            title={countOf(all.length - shown.length, 'more recall notice')}
+            onPress={() => setMost(most + MORE_AT_A_TIME)}
+          />
+        </Group>
+      )}
       {!assetId && <RecallsElsewhere propertyId={propertyId} />}
     </>
   );

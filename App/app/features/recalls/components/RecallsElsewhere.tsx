@@ -15,6 +15,7 @@ export default function RecallsElsewhere({
   const navigation = useNavigation();
   const { data: counts = {} } = useCountsBy('recall', 'propertyId', {
     dismissed: false,
+    matchedBy: 'model',
   });
   const others = Object.keys(counts).filter(id => id !== propertyId).length;
   if (!others) return null;

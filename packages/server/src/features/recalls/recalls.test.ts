@@ -7,6 +7,7 @@ import {
   startFakeFeed,
 } from '../../../../integration-cpsc/test/fake-feed';
 import { startTestServer } from '../../../test/harness';
+import { writeForOwner } from '../../records/write';
 
 import { runRecallCheck } from './daily-check';
 import { lastRecallCheck } from './status';
@@ -76,6 +77,34 @@ test('a new or corrected asset is matched at once', async () => {
   expect(await recalls()).toEqual([]);
   await user.update('asset', asset.id, { model: 'NW96B' });
   expect(await recalls()).toHaveLength(1);
+});
+
+test('a later manufacture date, or retiring the unit, takes its warning back', async () => {
+  const { user, asset, recalls } = await ownerOf('NW96B');
+  const counts = [];
+  for (const fields of [
+    { mfgDate: '2026' },
+    { mfgDate: '2023' },
+    { retiredOn: '2026-01-01' },
+    { retiredOn: null },
+  ]) {
+    await user.update('asset', asset.id, fields);
+    counts.push((await recalls()).length);
+  }
+  expect(counts).toEqual([0, 1, 0, 1]);
+});
+
+test('a check takes back a warning that was stored before dates were compared', async () => {
+  const { user, asset, ask, recalls } = await ownerOf('NW96B');
+  await user.update('asset', asset.id, { mfgDate: '2023' });
+  const [{ id }] = await recalls();
+  await writeForOwner(server.services, user.id, async writer => {
+    await writer.load([id]);
+    writer.update('recall', id, { date: '2007-02-01', recallNumber: '07001' });
+  });
+  await user.update('recall', id, { dismissed: true });
+  await ask();
+  expect((await recalls()).filter(one => one.dismissed)).toEqual([]);
 });
 
 test('later checks fetch only what was published, and leave a warning dismissed', async () => {

@@ -1,13 +1,18 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { derivedId } from '@home-equipment/data/ids';
 import { hasFeature } from '@home-equipment/data/rules/plans';
-import type { RecallMatcher } from '@home-equipment/integration-cpsc';
+import {
+  isMadeAfter,
+  type RecallMatcher,
+} from '@home-equipment/integration-cpsc';
 
 import {
+  belongsToAssets,
   listRecords,
   listRows,
+  type LiveRow,
   type RecordFilter,
 } from '../../records/queries';
 import { writeForOwner } from '../../records/write';
@@ -22,6 +27,15 @@ import type { MatcherOf } from './feed-copy';
 
 const PAGE_SIZE = 2000;
 
+const COMPARED = [
+  'brand',
+  'model',
+  'typeKey',
+  'mfgDate',
+  'installDate',
+  'retiredOn',
+] as const;
+
 const warningId = (assetId: string, recallNumber: string): string =>
   derivedId(assetId, `recall:${recallNumber}`);
 
@@ -32,11 +46,17 @@ async function warn(
   asset: Asset,
   match: RecallMatcher,
 ): Promise<void> {
-  if (!hasFeature(writer.owner(ownerId), 'recalls', writer.now)) return;
+  if (
+    asset.retiredOn ||
+    !hasFeature(writer.owner(ownerId), 'recalls', writer.now)
+  )
+    return;
   const stamp = writer.now.toISOString();
-  for (const { number, title, date, hazard, remedy, url } of match(asset)) {
+  for (const { number, title, date, hazard, remedy, url, matchedBy } of match(
+    asset,
+  )) {
     const id = warningId(asset.id, number);
-    const wording = { title, date, hazard, remedy, url };
+    const wording = { title, date, hazard, remedy, url, matchedBy };
     await writer.load([id]);
     const known = writer.get('recall', id);
     if (!known) {
@@ -59,20 +79,22 @@ async function warn(
   }
 }
 
-/** Matches new assets at once. A corrected brand or model also loses the warnings that no longer apply. */
+/** Matches new assets at once. A corrected or retired one also loses the warnings that no longer apply. */
 export function warnOnWrite(matcherOf: MatcherOf): WriteHook {
   return async (changes, writer) => {
     let match: RecallMatcher | undefined;
     for (const { ownerId, before, after } of changesTo('asset', changes)) {
       if (
         !after ||
-        (after.brand === before?.brand && after.model === before.model)
+        (before && COMPARED.every(name => after[name] === before[name]))
       )
         continue;
       match ??= await matcherOf(writer.tx);
       await warn(writer, ownerId, after, match);
       if (!before) continue;
-      const numbers = match(after).map(notice => notice.number);
+      const numbers = (after.retiredOn ? [] : match(after)).map(
+        notice => notice.number,
+      );
       for (const old of await listRecords(writer.tx, 'recall', {
         ownerId,
         assetId: after.id,
@@ -80,6 +102,25 @@ export function warnOnWrite(matcherOf: MatcherOf): WriteHook {
         if (!numbers.includes(old.recallNumber)) await writer.remove(old.id);
     }
   };
+}
+
+/** Takes back the warnings that an asset's dates rule out. It goes by no notice, so a missing one takes back none. */
+async function dropRuledOut(
+  services: Services,
+  rows: LiveRow<'asset'>[],
+): Promise<void> {
+  const assets = new Map(rows.map(row => [row.id, row.record]));
+  const warnings = await listRows(services.db, 'recall', {
+    where: belongsToAssets([...assets.keys()]),
+  });
+  const stale = warnings.filter(({ record }) =>
+    isMadeAfter(assets.get(record.assetId) ?? {}, record.date),
+  );
+  for (const ownerId of uniq(stale.map(row => row.ownerId)))
+    await writeForOwner(services, ownerId, async writer => {
+      for (const { id } of stale.filter(row => row.ownerId === ownerId))
+        await writer.remove(id);
+    });
 }
 
 /** Matches every asset in `scope`. An owner's records are locked only where there is a match. */
@@ -95,6 +136,10 @@ export async function warnAll(
       after,
       limit: PAGE_SIZE,
     });
+    await dropRuledOut(
+      services,
+      rows.filter(row => row.record.mfgDate),
+    );
     const matching = rows.filter(row => match(row.record).length);
     const rowsOf = groupBy(matching, row => row.ownerId);
     for (const ownerId of new Set(matching.map(row => row.ownerId))) {

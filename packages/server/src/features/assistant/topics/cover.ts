@@ -92,11 +92,13 @@ export async function recallsOf({
   );
   return listed(
     matches,
-    ({ assetId, recallNumber, title, hazard, remedy, dismissed }) =>
+    ({ assetId, recallNumber, title, hazard, remedy, dismissed, matchedBy }) =>
       about(
         home.assetOf(assetId),
         [
           `may be affected by recall ${recallNumber}${dismissed ? ', which was dismissed here' : ''}: "${title}".`,
+          matchedBy === 'product' &&
+            'The notice lists no models, so check it against your unit.',
           hazard,
           remedy,
         ]
