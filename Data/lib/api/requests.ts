@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { requestDetails, serviceRequest } from '../entities/service-request';
+import {
+  replyAddress,
+  requestDetails,
+  serviceRequest,
+} from '../entities/service-request';
 import { id } from '../fields';
 
 import type { Endpoint } from './endpoint';
@@ -11,7 +15,13 @@ export const sendRequest = {
   summary:
     "E-mail a request to an asset's partner. Repeat the call, with the same id, to retry: it sends one e-mail",
   params: z.object({ id }),
-  body: requestDetails.extend({ assetId: id }),
+  body: requestDetails.extend({
+    assetId: id,
+    /** The asset's partner if left out. A retry always goes to the request's first recipient. */
+    partnerId: id.optional(),
+    /** Needed, and used, only where the account has Apple's hidden address. */
+    replyTo: replyAddress.optional(),
+  }),
   response: serviceRequest.record,
 } satisfies Endpoint;
 

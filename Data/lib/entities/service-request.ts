@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDate, id, orNull, text } from '../fields';
+import { calendarDate, emailAddress, id, orNull, text } from '../fields';
 
 import { declareEntity, ON_ASSET } from './declare';
 
@@ -36,6 +36,8 @@ export const serviceRequest = declareEntity({
     /** Whom it was for, once that partner is deleted. */
     formerPartnerName: orNull(z.string()),
     ...requestDetails.shape,
+    /** Where replies go, for a sender whose own address cannot take them. */
+    replyTo: orNull(z.string()),
     /** `draft` while its e-mail is on the way. */
     status: z.enum(['draft', 'sent', 'acknowledged', 'closed', 'failed']),
     failure: orNull(z.string()),
@@ -45,6 +47,16 @@ export const serviceRequest = declareEntity({
 });
 
 export type ServiceRequest = z.infer<typeof serviceRequest.record>;
+
+/** Apple's relay takes mail only from senders that the app's maker has registered, so a partner's reply would bounce. */
+export function refusesReplies(email: string): boolean {
+  return /@privaterelay\.appleid\.com$/i.test(email);
+}
+
+export const replyAddress = emailAddress.refine(
+  email => !refusesReplies(email),
+  "Replies cannot reach Apple's hidden address. Enter another",
+);
 
 export function wasSent({ status }: Pick<ServiceRequest, 'status'>): boolean {
   return status !== 'draft' && status !== 'failed';

@@ -12,7 +12,7 @@ import AppText from '@app/components/AppText';
 import type { BadgeProps } from '@app/components/Badge';
 import Button from '@app/components/Button';
 import Row from '@app/components/Row';
-import { usePropertyAccess } from '@app/data';
+import { usePropertyAccess, useRecord } from '@app/data';
 import type { MenuOption } from '@app/hooks/overlays';
 import useActionMenu from '@app/hooks/useActionMenu';
 import usePending from '@app/hooks/usePending';
@@ -62,6 +62,9 @@ export default function RequestRow({ asset, request }: Props): ReactElement {
     'serviceRequest',
     request,
   );
+  const { partnerId = asset.partnerId, formerPartnerName } = request;
+  const recipient =
+    useRecord('partner', partnerId).data?.name ?? formerPartnerName;
   const retry = usePending(() => send(id, request));
   const change = usePending(async () => {
     const dates = preferredDates.map(formatDate).join('; ');
@@ -84,8 +87,12 @@ export default function RequestRow({ asset, request }: Props): ReactElement {
   return (
     <Row
       title={REQUEST_NAMES[type]}
-      subtitle={dotted(formatDate(today(new Date(createdAt))), message)}
-      lines={2}
+      subtitle={dotted(
+        recipient && `To ${recipient}`,
+        formatDate(today(new Date(createdAt))),
+        message,
+      )}
+      lines={3}
       badge={badge}
       chevron={false}
       onPress={canChange ? change.run : undefined}

@@ -7,11 +7,15 @@ import { z } from 'zod';
 import { today } from '@home-equipment/data/dates';
 import {
   MAX_PREFERRED_DATES,
+  refusesReplies,
+  replyAddress,
   requestDetails,
   type RequestType,
 } from '@home-equipment/data/entities/service-request';
 import { calendarDate } from '@home-equipment/data/fields';
 import { newId } from '@home-equipment/data/ids';
+
+import { useAccount, useRecord } from '@app/data';
 
 import { useRequests } from './useRequests';
 
@@ -21,6 +25,7 @@ const requestForm = requestDetails.extend({
       .refine(date => date >= today(), 'Enter today or a later day')
       .nullable(),
   ),
+  replyTo: replyAddress.optional(),
 });
 
 export type RequestControl = Control<z.infer<typeof requestForm>>;
@@ -42,6 +47,8 @@ export function useRequestForm(
   onDone: () => void,
 ): RequestForm {
   const { send } = useRequests(assetId);
+  const { user } = useAccount();
+  const partnerId = useRecord('asset', assetId).data?.partnerId;
   const [id] = useState(newId);
   const { control, handleSubmit, formState } = useForm<
     z.infer<typeof requestForm>
@@ -50,6 +57,7 @@ export function useRequestForm(
     defaultValues: {
       type,
       message,
+      replyTo: refusesReplies(user.email) ? '' : undefined,
       preferredDates: Array<null>(MAX_PREFERRED_DATES).fill(null),
     },
   });
@@ -57,7 +65,7 @@ export function useRequestForm(
     const preferredDates = [
       ...new Set(values.preferredDates.filter(date => date !== null)),
     ];
-    await send(id, { ...values, preferredDates });
+    await send(id, { ...values, preferredDates, partnerId });
     onDone();
   });
   return { control, isDirty: formState.isDirty, submit };

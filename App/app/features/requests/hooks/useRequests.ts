@@ -9,14 +9,18 @@ import { ascending } from '@home-equipment/data/rules/order';
 import { type Device, useDevice, useDeviceQuery } from '@app/data';
 import useToast from '@app/hooks/useToast';
 
-export type ListedRequest = RequestDetails &
+/** Requests that earlier releases kept on the device name no partner. */
+export type Outgoing = RequestDetails &
+  Partial<Pick<ServiceRequest, 'partnerId' | 'formerPartnerName' | 'replyTo'>>;
+
+export type ListedRequest = Outgoing &
   Pick<ServiceRequest, 'id' | 'status' | 'failure' | 'createdAt' | 'byUserId'>;
 
 interface Requests {
   /** Newest first. */
   requests: ListedRequest[];
   /** Sends or retries. A request that fails is kept, with the reason. */
-  send(id: string, details: RequestDetails): Promise<void>;
+  send(id: string, details: Outgoing): Promise<void>;
   discard(id: string): Promise<void>;
 }
 
@@ -71,9 +75,15 @@ export function useRequests(assetId: string): Requests {
 
   async function attempt(
     id: string,
-    { type, message, preferredDates }: RequestDetails,
+    { type, message, preferredDates, partnerId, replyTo }: Outgoing,
   ): Promise<ListedRequest> {
-    const details = { type, message, preferredDates };
+    const details = {
+      type,
+      message,
+      preferredDates,
+      partnerId: partnerId ?? undefined,
+      replyTo: replyTo ?? undefined,
+    };
     try {
       // The asset, or its link to the partner, may have only just been saved.
       await device.syncNow();

@@ -1,7 +1,9 @@
 import type { ParsedRequestOf } from '@home-equipment/data/api/endpoint';
 import type { sendRequest } from '@home-equipment/data/api/requests';
+import type { Partner } from '@home-equipment/data/entities/partner';
 import type { Property } from '@home-equipment/data/entities/property';
 import {
+  refusesReplies,
   type ServiceRequest,
   wasSent,
 } from '@home-equipment/data/entities/service-request';
@@ -49,11 +51,36 @@ export async function authorise(
   return place.property;
 }
 
+/** A message is written for one partner, so a retry goes to them whoever services the asset by then. */
+async function recipientOf(
+  { tx }: RecordWriter,
+  access: Access,
+  ownerId: string,
+  earlier: ServiceRequest | undefined,
+  chosenId: string | null,
+): Promise<Partner> {
+  const id = earlier ? earlier.partnerId : chosenId;
+  if (!id)
+    throw new Refusal(
+      409,
+      'no_partner',
+      earlier
+        ? 'The partner that this was for has been deleted. Make a new request.'
+        : 'Link a service partner to this asset first.',
+    );
+  const row = await getReadable(tx, access, 'partner', id);
+  if (row.ownerId !== ownerId) throw notFound();
+  return row.record;
+}
+
 /** Stores a request as a draft, which gives one caller the right to mail it. One that was sent gets no letter. */
 export async function claim(
   writer: RecordWriter,
   access: Access,
-  { params: { id }, body }: ParsedRequestOf<typeof sendRequest>,
+  {
+    params: { id },
+    body: { partnerId, replyTo: givenReplyTo, ...body },
+  }: ParsedRequestOf<typeof sendRequest>,
   network: string,
 ): Promise<{ request: ServiceRequest; letter?: Letter }> {
   const { tx, now } = writer;
@@ -63,7 +90,7 @@ export async function claim(
     'asset',
     body.assetId,
   );
-  await writer.load([id, asset.partnerId ?? id]);
+  await writer.load([id]);
   const earlier = writer.get('serviceRequest', id);
   if (writer.row(id) && earlier?.assetId !== asset.id) throw notFound();
   const property = await authorise(writer, access, asset.propertyId, earlier);
@@ -78,12 +105,23 @@ export async function claim(
       'This request is still being sent. Look again in a minute.',
     );
 
-  const partner = writer.get('partner', asset.partnerId);
-  if (!partner)
+  const partner = await recipientOf(
+    writer,
+    access,
+    ownerId,
+    earlier,
+    partnerId ?? asset.partnerId,
+  );
+  const sender = writer.owner(access.userId);
+  const isOwn = earlier?.byUserId === access.userId;
+  const replyTo = refusesReplies(sender.email)
+    ? (givenReplyTo ?? (isOwn ? earlier.replyTo : null))
+    : sender.email;
+  if (!replyTo)
     throw new Refusal(
       409,
-      'no_partner',
-      'Link a service partner to this asset first.',
+      'no_reply_address',
+      "Replies cannot reach Apple's hidden address. Make the request again, with an address for replies.",
     );
   if (!partner.email)
     throw new Refusal(
@@ -105,6 +143,7 @@ export async function claim(
     propertyId: asset.propertyId,
     partnerId: partner.id,
     formerPartnerName: null,
+    replyTo: replyTo === sender.email ? null : replyTo,
     status: 'draft',
     failure: null,
     createdAt: earlier?.createdAt ?? now.toISOString(),
@@ -119,7 +158,7 @@ export async function claim(
       asset,
       property,
       partner,
-      sender: writer.owner(access.userId),
+      sender: { ...sender, email: replyTo },
     },
   };
 }

@@ -18,6 +18,7 @@ export interface Letter {
   asset: Asset;
   property: Property;
   partner: Partner;
+  /** With the address that takes replies. */
   sender: User;
 }
 

@@ -20,8 +20,9 @@ async function linkedAsset(
   fields = {},
   email = 'office@example.com',
   plan = 'pro',
+  ownEmail = undefined,
 ) {
-  const user = await server.newUser({ plan });
+  const user = await server.newUser({ plan, email: ownEmail });
   const home = await user.newProperty({ address: '12 Maple Street' });
   const partner = await user.create('partner', {
     name: 'Lakeside Heating',
@@ -38,11 +39,11 @@ async function linkedAsset(
     message: 'It <b>rattles</b>',
     preferredDates: ['2031-03-04'],
   };
-  const send = (id = randomUUID(), by = user) =>
-    by.send(sendRequest, { params: { id }, body });
+  const send = (id = randomUUID(), by = user, more = {}) =>
+    by.send(sendRequest, { params: { id }, body: { ...body, ...more } });
   const mark = (id, status) =>
     user.send(markRequest, { params: { id }, body: { status } });
-  return { user, send, mark };
+  return { user, asset, partner, send, mark };
 }
 
 test("mails the unit's details as plain text, with the user as Reply-To", async () => {
@@ -80,6 +81,47 @@ test('a refused request fails, and any number of retries send one e-mail', async
   expect((await send(id)).body.status).toBe('closed');
   expect(mailbox.received).toHaveLength(1);
   expect(await user.list('serviceRequest')).toHaveLength(1);
+});
+
+test('a retry goes to the partner that the request was written for', async () => {
+  const { user, asset, partner, send } = await linkedAsset();
+  mailbox.refuses = true;
+  const [first, second] = [(await send()).body, (await send()).body];
+  mailbox.refuses = false;
+  const next = await user.create('partner', {
+    name: 'Next',
+    email: 'next@example.com',
+  });
+  await user.update('asset', asset.id, { partnerId: next.id });
+
+  await send(first.id, user, { partnerId: next.id });
+  // One that failed on the device, before it reached the server.
+  await send(undefined, user, { partnerId: partner.id });
+  await user.remove('partner', partner.id);
+  expect((await send(second.id)).body.message).toMatch(/has been deleted/);
+  const stranger = await linkedAsset();
+  expect(
+    (await send(undefined, user, { partnerId: stranger.partner.id })).status,
+  ).toBe(404);
+  expect(mailbox.received.map(mail => mail.to.text)).toEqual([
+    'office@example.com',
+    'office@example.com',
+  ]);
+});
+
+test("a sender with Apple's hidden address must give another for replies", async () => {
+  const hidden = 'abc123@privaterelay.appleid.com';
+  const { user, send } = await linkedAsset({}, undefined, 'pro', hidden);
+  expect((await send()).body.reason).toBe('no_reply_address');
+  expect((await send(undefined, user, { replyTo: hidden })).status).toBe(400);
+  mailbox.refuses = true;
+  const { id } = (await send(undefined, user, { replyTo: 'me@example.com' }))
+    .body;
+  mailbox.refuses = false;
+  await send(id);
+  const [mail] = mailbox.received;
+  expect(mail.replyTo.value[0].address).toBe('me@example.com');
+  expect(mail.text).not.toContain(hidden);
 });
 
 test("refuses another account's asset or request, and a partner with no address", async () => {
