@@ -1,6 +1,8 @@
 import {
   acceptInvitation,
+  dropInvitation,
   listInvitations,
+  removePerson,
   sendInvitation,
 } from '@home-equipment/data/api/sharing';
 
@@ -101,4 +103,35 @@ test('an employee, who becomes read-only', async ({ page, server, signIn }) => {
   await expectAccessible(page, 'Asset', 'read-only');
   await openTab(page, 'Scan');
   await see(page, 'Equipment cannot be added here');
+});
+
+test('a guest is told of a withdrawn invitation, and of their removal', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const owner = await server.newUser({ plan: 'pro' });
+  const guest = await server.newUser();
+  const home = await owner.newProperty();
+  const invite = () =>
+    owner.call(sendInvitation, {
+      body: { email: guest.email, role: 'member', propertyIds: [home.id] },
+    });
+  await invite();
+  await signIn(guest);
+  await see(page, 'Invitation to Maple Street');
+  const { invitations } = await guest.call(listInvitations);
+  await owner.call(dropInvitation, { params: invitations[0] });
+  await press(page, 'Accept');
+  await see(page, /no longer open/);
+
+  await invite();
+  await page.goto('/');
+  await press(page, 'Accept');
+  await see(page, /Scan your first nameplate/);
+  await owner.call(removePerson, { params: { id: guest.id } });
+  await page.goto('/');
+  await see(page, 'You no longer have access to Maple Street');
+  await press(page, 'Dismiss');
+  await expect(page.getByText(/no longer have access/)).toHaveCount(0);
 });

@@ -25,6 +25,8 @@ const receivedInvitation = z.object({
   id,
   role: grant.shape.role,
   from: z.string(),
+  /** The company that an employee would join. */
+  companyName: z.string().nullable().default(null),
   propertyNames: z.array(z.string()),
 });
 

@@ -6,18 +6,27 @@ import { leaveAccount } from '@home-equipment/data/api/sharing';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import TaskRow from '@app/components/TaskRow';
-import { useAccount, useProperties } from '@app/data';
+import { useAccount, useDevice, useProperties } from '@app/data';
 
 import { useSharingChange } from '../hooks/sharing';
+import { forgetShared } from '../hooks/useEndedAccess';
 
 export default function SharingRows(): ReactElement {
   const navigation = useNavigation();
 
   const change = useSharingChange();
   const { user, owners } = useAccount();
+  const device = useDevice();
   const properties = useProperties();
 
   const ownsOne = properties.some(one => one.ownerId === user.id);
+  async function leave(ownerId: string): Promise<void> {
+    const left = properties
+      .filter(one => one.ownerId === ownerId)
+      .map(one => one.id);
+    await change(leaveAccount, { params: { id: ownerId } });
+    await forgetShared(device, left);
+  }
   return (
     <Group header="Sharing">
       {ownsOne && (
@@ -53,7 +62,7 @@ export default function SharingRows(): ReactElement {
                 'They leave your devices. What you added stays with the owner.',
               confirmLabel: 'Leave',
             }}
-            task={() => change(leaveAccount, { params: { id } })}
+            task={() => leave(id)}
           />
         ))}
     </Group>

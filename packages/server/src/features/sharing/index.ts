@@ -14,11 +14,12 @@ import { featureRefusal } from '@home-equipment/data/rules/plans';
 import { companies, memberships, users } from '../../database/tables';
 import type { Api } from '../../http/api';
 import { listRows } from '../../records/queries';
+import { getUser } from '../../records/users';
 import { writeForOwner } from '../../records/write';
 import type { Services } from '../../services';
 
 import { checkGrant, giveGrant, sharesOf } from './grants';
-import { addInvitations } from './invitations';
+import { addInvitations, senderOf } from './invitations';
 import { invitations } from './tables';
 
 export async function addSharing(api: Api, services: Services): Promise<void> {
@@ -87,9 +88,20 @@ export async function addSharing(api: Api, services: Services): Promise<void> {
       if (!ended.length) throw notFound();
       return {};
     });
-  api.route(removePerson, ({ userId, params }) =>
-    endSharing(userId, params.id),
-  );
+  api.route(removePerson, async ({ userId, params }) => {
+    await endSharing(userId, params.id);
+    const owner = await getUser(db, userId, now());
+    const person = await getUser(db, params.id, now());
+    await services.mailer
+      .sendOrPrint({
+        to: person.email,
+        subject: 'Your access in Home Equipment has ended',
+        text: `${senderOf(owner)} no longer shares properties with you in Home Equipment. They leave your devices, and what you added stays with the owner.`,
+      })
+      // The removal stands. The mailer logs its own failures, and the app tells the person too.
+      .catch(() => {});
+    return {};
+  });
   api.route(leaveAccount, ({ userId, params }) =>
     endSharing(params.id, userId),
   );

@@ -9,11 +9,11 @@ import {
 } from '@home-equipment/data/api/sharing';
 import type { User } from '@home-equipment/data/entities/account';
 import { newId } from '@home-equipment/data/ids';
-import { notFound, Refusal } from '@home-equipment/data/refusal';
+import { Refusal } from '@home-equipment/data/refusal';
 import { countOf } from '@home-equipment/data/words';
 
 import { limitRate } from '../../database/rate-limit';
-import { memberships, users } from '../../database/tables';
+import { companies, memberships, users } from '../../database/tables';
 import type { Api } from '../../http/api';
 import { limitMailToOthers } from '../../mail-limits';
 import { getUser } from '../../records/users';
@@ -31,8 +31,17 @@ const PER_ADDRESS = {
   perMinutes: 60,
 };
 
+/** One answer for every invitation that is not open to the user, so that it tells nothing of others'. */
+function notOpen(): Refusal {
+  return new Refusal(
+    404,
+    'not_found',
+    'This invitation is no longer open. It was withdrawn or changed, or it has expired.',
+  );
+}
+
 /** Anyone can choose any name, so the proven address always goes with it. */
-function senderOf({ name, email }: User): string {
+export function senderOf({ name, email }: User): string {
   return name ? `${name} (${email})` : email;
 }
 
@@ -45,6 +54,18 @@ export async function addInvitations(
     const { email } = await getUser(db, userId, now());
     return and(eq(invitations.email, email), gt(invitations.expiresAt, now()));
   };
+
+  async function companyNameFor(
+    ownerId: string,
+    role: ReceivedInvitation['role'],
+  ): Promise<string | null> {
+    if (role !== 'employee') return null;
+    const [company] = await db
+      .select()
+      .from(companies)
+      .where(eq(companies.ownerId, ownerId));
+    return company?.name ?? null;
+  }
 
   api.route(sendInvitation, async ({ userId, body, request }) => {
     const { email, role } = body;
@@ -65,12 +86,13 @@ export async function addInvitations(
       network: request.ip,
     });
 
+    const companyName = await companyNameFor(userId, role);
     // The mail holds no secret: signing in proves the address.
     const sentTo = await mailer.sendOrPrint({
       to: email,
       subject: 'An invitation to Home Equipment',
       text: [
-        `${senderOf(owner)} invites you to ${countOf(properties.length, 'property', 'properties')} in Home Equipment, as ${role === 'member' ? 'a household member' : 'an employee'}.`,
+        `${senderOf(owner)} invites you to ${countOf(properties.length, 'property', 'properties')} in Home Equipment, as ${companyName ? `an employee of ${companyName}` : 'a household member'}.`,
         `To accept, sign in as ${email}, in the app or here:\n${services.publicUrl()}/`,
         `The invitation lasts ${LIFE_DAYS} days. If you did not expect it, ignore this e-mail.`,
       ].join('\n\n'),
@@ -106,6 +128,7 @@ export async function addInvitations(
         id,
         role,
         from,
+        companyName: await companyNameFor(ownerId, role),
         propertyNames: properties.map(one => one.name),
       });
     }
@@ -115,7 +138,7 @@ export async function addInvitations(
   api.route(acceptInvitation, async ({ userId, params }) => {
     const chosen = and(eq(invitations.id, params.id), await openTo(userId));
     const [found] = await db.select().from(invitations).where(chosen);
-    if (!found) throw notFound();
+    if (!found) throw notOpen();
     await writeForOwner(services, found.ownerId, async writer => {
       const [spent] = await writer.tx
         .delete(invitations)
@@ -126,7 +149,7 @@ export async function addInvitations(
         found.ownerId,
         found.propertyIds,
       );
-      if (!spent || !properties.length) throw notFound();
+      if (!spent || !properties.length) throw notOpen();
       const owner = writer.owner(spent.ownerId);
       const terms = {
         role: spent.role,
@@ -154,7 +177,7 @@ export async function addInvitations(
       .delete(invitations)
       .where(and(eq(invitations.id, params.id), isTheirs))
       .returning();
-    if (!dropped) throw notFound();
+    if (!dropped) throw notOpen();
     return {};
   });
 

@@ -136,3 +136,20 @@ test('a member can leave, and cannot be put back without an invitation', async (
   expect(status).toBe(404);
   expect(await seen()).toEqual([]);
 });
+
+test("an employee's invitation names the company", async () => {
+  await owner.call(nameCompany, { body: { name: 'Maple Rentals' } });
+  await invite({ role: 'employee' });
+  expect(server.printed.at(-1)).toContain('an employee of Maple Rentals');
+  expect(await received()).toMatchObject([{ companyName: 'Maple Rentals' }]);
+});
+
+test('people are told of a withdrawn invitation, and of their removal', async () => {
+  await invite();
+  const [withdrawn] = await received();
+  await owner.call(dropInvitation, { params: { id: withdrawn.id } });
+  expect((await accept(withdrawn)).body.message).toMatch(/withdrawn/);
+  await join();
+  await owner.call(removePerson, { params: { id: guest.id } });
+  expect(server.printed.at(-1)).toContain(`${owner.email} no longer shares`);
+});
