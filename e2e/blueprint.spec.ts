@@ -116,10 +116,13 @@ test("a manual's suggestions are accepted or rejected", async ({
       }),
     );
   await button(page, /back$/i).click();
-  await expect(button(page, 'Igniter, HS-40712, Manual, page 3')).toBeVisible();
   await expect(
-    button(page, 'Air filter, 16x25x1, Manual, page 2'),
+    button(page, 'Igniter, HS-40712, Document, page 3'),
   ).toBeVisible();
+  await expect(
+    button(page, 'Air filter, 16x25x1, Document, page 2'),
+  ).toBeVisible();
+  await button(page, /^Show \d+ parts with no number/).click();
   await expect(button(page, 'Blower motor, Add its number')).toBeVisible();
   expect(
     (await user.list('part'))
@@ -192,6 +195,7 @@ test('empty slots are filled from the same model, by typing and by a photo', asy
     button(page, 'Sediment filter, FC100A1029, Label photo'),
   ).toBeVisible();
 
+  await button(page, /^Show \d+ parts with no number/).click();
   await button(page, 'Relief valve, Add its number').click();
   await expect(
     page.getByText('On the metal tag under its lever.'),

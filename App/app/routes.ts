@@ -10,6 +10,7 @@ import type { Purchase, Shop } from '@home-equipment/data/rules/buying';
 import { type Feature, FEATURES } from '@home-equipment/data/rules/plans';
 
 import type { Obstacle, Scan } from '@app/features/scanner/types';
+import type { PickedFile } from '@app/modules/pickedFile.types';
 import type { IconName } from '@app/theme';
 
 /** Ids, choices and numbers go into a screen's address. Text and objects can be private, and stay out. */
@@ -68,7 +69,12 @@ export const ROUTES = {
   ScannedAsset: page({ assetId: id, tab: assetTab.optional() }),
 
   Part: page({ assetId: id, partId: id }),
-  EditPart: modal({ assetId: id, partId: id.optional() }),
+  EditPart: modal({
+    assetId: id,
+    partId: id.optional(),
+    /** What the user just did, where the form opens to ask for the number. */
+    after: z.enum(['search', 'replacing']).optional(),
+  }),
   ManualParts: page({ assetId: id, documentId: id }),
   ShoppingList: page(),
   /** Phones only: a browser opens the shop in a tab of its own. */
@@ -76,7 +82,14 @@ export const ROUTES = {
 
   Document: page({ documentId: id, page: z.int().min(1).optional() }),
   Photo: page({ documentId: id, title: text.optional() }),
-  AddDocuments: modal({ assetId: id }),
+  /** Without an asset, it asks which one the files belong to. */
+  AddDocuments: modal({
+    assetId: id.optional(),
+    files: z.custom<PickedFile[]>().optional(),
+  }),
+  FindManual: page({ assetId: id }),
+  /** Phones only: a browser opens the site in a tab of its own. */
+  ManualSite: page({ assetId: id, site: z.enum(['maker', 'web']).optional() }),
   EditDocument: modal({ documentId: id }),
 
   Receipts: page({ propertyId: id }),

@@ -67,6 +67,10 @@ export type Twins = [
     typeof import('@app/modules/secureStore.web')
   >,
   Twin<
+    typeof import('@app/modules/incomingFiles'),
+    typeof import('@app/modules/incomingFiles.web')
+  >,
+  Twin<
     typeof import('@app/modules/share'),
     typeof import('@app/modules/share.web')
   >,

@@ -5,6 +5,8 @@ import { WebView } from 'react-native-webview';
 import { DeviceError } from './DeviceError';
 import { isWebAddress, type WebPageProps } from './WebPage.types';
 
+const PDF_ADDRESS = /\.pdf(?:[?#]|$)/i;
+
 /** False in the browser, where shops refuse to be framed: call `openPage` there. */
 export const CAN_EMBED_PAGES: boolean = true;
 
@@ -20,11 +22,20 @@ export async function openPage(url: string): Promise<boolean> {
 export default function WebPage({
   url,
   onError,
+  onPdf,
+  onAddress,
   style,
 }: WebPageProps): ReactElement | null {
   const source = useMemo(() => ({ uri: url }), [url]);
   const fail = (reason: string): void =>
     onError(new DeviceError('failed', `The page did not load (${reason}).`));
+
+  function mayLoad(address: string): boolean {
+    if (!isWebAddress(address)) return address.startsWith('about:');
+    if (!onPdf || !PDF_ADDRESS.test(address)) return true;
+    onPdf(address);
+    return false;
+  }
 
   return (
     <WebView
@@ -35,9 +46,8 @@ export default function WebPage({
       setSupportMultipleWindows={false}
       // The library hands any address outside this list to other apps, without asking the user.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request =>
-        isWebAddress(request.url) || request.url.startsWith('about:')
-      }
+      onShouldStartLoadWithRequest={request => mayLoad(request.url)}
+      onNavigationStateChange={page => onAddress?.(page.url)}
       onError={({ nativeEvent }) => fail(nativeEvent.description)}
       onHttpError={({ nativeEvent }) => fail(`error ${nativeEvent.statusCode}`)}
       onRenderProcessGone={() => fail('it stopped responding')}

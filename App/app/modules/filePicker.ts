@@ -1,8 +1,6 @@
 import {
-  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
@@ -12,7 +10,7 @@ import { toByteArray } from 'base64-js';
 
 import { DeviceError } from './DeviceError';
 import { pathOfUri } from './filePaths';
-import { mimeOf } from './mime';
+import { copyToCache } from './localCopies';
 import type { PickedFile, PickOptions } from './pickedFile.types';
 
 /** Files for documents, or none if the user cancels. Throws a `DeviceError`. */
@@ -23,10 +21,13 @@ export function pickDocuments({ multiple = false }: PickOptions = {}): Promise<
   return pickFiles([types.allFiles], multiple);
 }
 
-/** One CSV file, or none if the user cancels. Throws a `DeviceError`. */
+/** One CSV or Excel file, or none if the user cancels. Throws a `DeviceError`. */
 export function pickCsv(): Promise<PickedFile[]> {
   // Mail and cloud drives often label a CSV file as plain text or as Excel.
-  return pickFiles([types.csv, types.plainText, types.xls].flat(), false);
+  return pickFiles(
+    [types.csv, types.plainText, types.xls, types.xlsx].flat(),
+    false,
+  );
 }
 
 export async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
@@ -50,25 +51,4 @@ async function pickFiles(
       error,
     );
   }
-}
-
-// Android gives a content:// address with short-lived access, and iOS a copy that it soon removes.
-async function copyToCache({
-  uri,
-  name,
-  type,
-  size,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const shownName = name ?? 'document';
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: shownName.replace(/[^\w.-]/g, '_') }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') throw new Error(copy.copyError);
-  return {
-    uri: copy.localUri,
-    name: shownName,
-    mime: mimeOf(shownName, type),
-    size: size ?? 0,
-  };
 }

@@ -1,7 +1,6 @@
 import {
   copyFile,
   DocumentDirectoryPath,
-  downloadFile,
   exists,
   mkdir,
   moveFile,
@@ -14,8 +13,9 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
 
 import { pathOfUri, uriOfPath } from './filePaths';
-import type { DownloadOptions, FileStore } from './fileStore.types';
-import { checkedKey, DownloadError, missingFile } from './fileStoreRules';
+import type { FileStore } from './fileStore.types';
+import { checkedKey, missingFile } from './fileStoreRules';
+import { downloadTo } from './localCopies';
 
 const pathOf = (key: string): string =>
   `${DocumentDirectoryPath}/files/${checkedKey(key)}`;
@@ -46,34 +46,6 @@ async function replace(
   } finally {
     await removePath(draft);
   }
-}
-
-function downloadTo(
-  toFile: string,
-  fromUrl: string,
-  { headers, onProgress }: DownloadOptions,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    downloadFile({
-      fromUrl,
-      toFile,
-      headers,
-      cacheable: false,
-      connectionTimeout: 15_000,
-      // An export is built while it is sent, so its first byte can be slow.
-      readTimeout: 60_000,
-      progressInterval: 100,
-      progress: ({ bytesWritten, contentLength }) => {
-        if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
-      },
-      // When iOS could resume a broken download, it calls this and never settles the promise.
-      resumable: () => reject(new DownloadError(null)),
-    }).promise.then(
-      ({ statusCode }) =>
-        statusCode === 200 ? resolve() : reject(new DownloadError(statusCode)),
-      (error: unknown) => reject(new DownloadError(null, error)),
-    );
-  });
 }
 
 export const fileStore: FileStore = {

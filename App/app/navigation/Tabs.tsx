@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import Icon from '@app/components/Icon';
+import { useIncomingFiles } from '@app/features/documents';
 import { ReminderScheduler } from '@app/features/lifecycle';
 import useTheme from '@app/hooks/useTheme';
 import { ROUTE_NAMES, ROUTES } from '@app/routes';
@@ -26,6 +27,7 @@ if (Platform.OS === 'web') enableScreens();
 const Tab = createBottomTabNavigator();
 
 export default function Tabs(): ReactElement {
+  useIncomingFiles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const pages = PAGES.map(name => stackScreen(name));

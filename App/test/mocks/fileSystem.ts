@@ -23,6 +23,11 @@ export const moveFile = async (from, to) =>
   disk.renameSync(plain(from), vacant(to));
 export const readFile = async (path, encoding = 'utf8') =>
   disk.readFileSync(plain(path), encoding);
+export const read = async (path, length, position, encoding) =>
+  Buffer.from(disk.readFileSync(plain(path)))
+    .subarray(position, position + length)
+    .toString(encoding);
+export const stat = async path => disk.statSync(plain(path));
 export const writeFile = async (
   path,
   content,

@@ -1,6 +1,7 @@
 import type { Asset } from '../entities/asset';
 import { type Part, part, PART_KINDS, type PartFields } from '../entities/part';
 import { derivedId } from '../ids';
+import { plainCode } from '../words';
 
 /** A part that equipment of some type usually has. */
 export interface SlotFact {
@@ -67,7 +68,7 @@ export function slotPartId(assetId: string, slot: string): string {
 
 /** The form in which part numbers and sizes are compared. */
 export function partKey(number: string): string {
-  return number.toUpperCase().replace(/×/g, 'X').replace(/[\s-]/g, '');
+  return plainCode(number.replace(/×/g, 'x'));
 }
 
 export function isIdentified(
@@ -92,7 +93,7 @@ export function originLabel({
   manualPage,
 }: Pick<Part, 'origin' | 'manualPage'>): string {
   if (origin === 'manual')
-    return manualPage ? `Manual, page ${manualPage}` : 'Manual';
+    return manualPage ? `Document, page ${manualPage}` : 'Document';
   const labels = { catalog: 'Catalogue', photo: 'Label photo', typed: 'Typed' };
   return origin ? labels[origin] : '';
 }

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '../dates';
-import { type Asset, assetTitle } from '../entities/asset';
+import { type Asset, UNKNOWN } from '../entities/asset';
 import type { LifecycleTask } from '../entities/lifecycle-task';
 import type { Part } from '../entities/part';
 
-import { type BlueprintPart, isIdentified, partKey } from './blueprint';
+import type { BlueprintPart } from './blueprint';
 import type { TaskStanding } from './due';
 import { replacesItsPart } from './task-parts';
 
@@ -30,6 +30,27 @@ export function searchWords({
   return (
     partNumber ? `${maker} ${partNumber}` : `${size} ${description}`
   ).trim();
+}
+
+/** What a search calls a unit. */
+export function unitWords({
+  brand,
+  model,
+}: Pick<Asset, 'brand' | 'model'>): string {
+  return [brand, model].filter(word => word !== UNKNOWN).join(' ');
+}
+
+/** The search for a part whose number is not known. */
+export function searchFor(
+  asset: Pick<Asset, 'brand' | 'model'>,
+  { description }: Pick<Part, 'description'>,
+): Purchase {
+  return {
+    description: `${unitWords(asset)} ${description}`.trim(),
+    maker: '',
+    partNumber: '',
+    size: '',
+  };
 }
 
 export function shopUrl(shop: Shop, purchase: Purchase): string {
@@ -59,61 +80,4 @@ export function partDueAt(
     ({ task, state }) =>
       state !== 'stopped' && tasksOfPart(part, [task]).length,
   )?.due;
-}
-
-export interface DuePart {
-  part: BlueprintPart;
-  asset: Asset;
-  due: CalendarDate;
-}
-
-export interface ShoppingLine extends Purchase {
-  key: string;
-  qty: number;
-  /** Soonest first. */
-  needs: [DuePart, ...DuePart[]];
-}
-
-/** Sums what is due by part number and size. A part with neither has a line of its own. */
-export function shoppingList(dueParts: DuePart[]): ShoppingLine[] {
-  const lines = new Map<string, ShoppingLine>();
-  for (const need of [...dueParts].sort(
-    (a, b) => Number(a.due > b.due) - Number(a.due < b.due),
-  )) {
-    const { id, description, maker, partNumber, size, qty } = need.part;
-    // Two makers can use one number, and two kinds of part one size.
-    const key = isIdentified(need.part)
-      ? [partNumber ? maker : description, partNumber, size]
-          .map(partKey)
-          .join('|')
-      : id;
-    const line = lines.get(key);
-    if (line) {
-      line.qty += qty;
-      line.needs.push(need);
-    } else {
-      lines.set(key, {
-        key,
-        description,
-        maker,
-        partNumber,
-        size,
-        qty,
-        needs: [need],
-      });
-    }
-  }
-  return [...lines.values()];
-}
-
-export function shoppingText(lines: ShoppingLine[]): string {
-  return lines
-    .map(({ qty, description, maker, partNumber, size, needs }) => {
-      const what =
-        [partNumber && maker, partNumber, size].filter(Boolean).join(' ') ||
-        `number unknown, for ${assetTitle(needs[0].asset)}`;
-      const isUnsure = needs.some(({ part }) => part.fit === 'likely');
-      return `${qty} × ${description}: ${what}${isUnsure ? ' (check the old part)' : ''}`;
-    })
-    .join('\n');
 }

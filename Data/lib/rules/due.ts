@@ -43,7 +43,7 @@ function seasonAfter(months: number[], day: CalendarDate): CalendarDate {
 
 /** The due date that follows the day on which the work was done. */
 export function dueAfter(
-  { months, intervalDays }: Timing,
+  { months, intervalDays }: Pick<Timing, 'months' | 'intervalDays'>,
   done: CalendarDate,
 ): CalendarDate {
   if (!months.length) return addDays(done, intervalDays);

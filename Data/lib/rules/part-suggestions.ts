@@ -173,14 +173,38 @@ export function identityChanges(
   const code = partNumber || size;
   if (code && code === (before.partNumber || before.size))
     return { partNumber, maker, size, origin: before.origin };
-  const origin = photographed.includes(code) ? 'photo' : 'typed';
+  const origin = code && photographed.includes(code) ? 'photo' : 'typed';
   return {
     partNumber,
     maker,
     size,
-    origin: code ? origin : null,
+    // Also where nothing is left, so that the catalogue's number does not come back.
+    origin,
     manualId: null,
     manualPage: null,
     fitConfirmed: false,
   };
+}
+
+/** A label adds to what is known of the same part, and takes the place of all of it for another. */
+export function identityOnLabel(
+  before: Identity & { replaces?: string[] },
+  label: Identity,
+): Identity {
+  const isSamePart = label.partNumber
+    ? [before.partNumber, ...(before.replaces ?? [])].some(
+        number => partKey(number) === partKey(label.partNumber),
+      ) ||
+      (!before.partNumber && !label.size)
+    : !label.size || dimensionsOf(label.size) === dimensionsOf(before.size);
+  if (!isSamePart) return label;
+  return {
+    partNumber: label.partNumber || before.partNumber,
+    maker: label.maker || before.maker,
+    size: label.size || before.size,
+  };
+}
+
+function dimensionsOf(size: string): string {
+  return partKey(size.replace(/merv.*/i, ''));
 }

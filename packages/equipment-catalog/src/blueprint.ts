@@ -14,12 +14,12 @@ import { findEquipmentType } from './equipment-types';
 import { findFits } from './fits';
 import { partTemplate } from './part-templates';
 
-export interface BlueprintOptions {
+interface BlueprintOptions {
   /** This model's fits in the catalogue that the server's operator loaded. */
   loadedFits?: ListedFit[];
   withDismissed?: boolean;
-  /** Leaves out the other slots, unless they have a stored part. */
-  onlySlots?: ReadonlySet<string | null>;
+  /** Leaves out the template's other slots; null leaves out all. */
+  onlySlot?: string | null;
 }
 
 function slotOutsideTemplate(slot: string): SlotFact {
@@ -59,7 +59,7 @@ function bestFirst(builtIn: ListedFit[], loaded: ListedFit[]): ListedFit[] {
 export function blueprintOf(
   asset: Pick<Asset, 'id' | 'propertyId' | 'brand' | 'model' | 'typeKey'>,
   storedParts: Part[],
-  { loadedFits = [], withDismissed = false, onlySlots }: BlueprintOptions = {},
+  { loadedFits = [], withDismissed = false, onlySlot }: BlueprintOptions = {},
 ): BlueprintPart[] {
   const { brand, model, typeKey } = asset;
   const builtIn = findFits({ brand, model, type: typeKey });
@@ -75,10 +75,7 @@ export function blueprintOf(
     );
   }
   const wanted = slots.filter(
-    ({ slot }) =>
-      !onlySlots ||
-      onlySlots.has(slot) ||
-      storedParts.some(stored => stored.slot === slot),
+    ({ slot }) => onlySlot === undefined || slot === onlySlot,
   );
   return mergeBlueprint(asset, storedParts, { slots: wanted, fits }).filter(
     part => withDismissed || !part.dismissed,

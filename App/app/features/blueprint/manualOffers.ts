@@ -2,7 +2,9 @@ import type { ManualFindings } from '@home-equipment/data/api/blueprint';
 import type { CalendarDate } from '@home-equipment/data/dates';
 import { UNKNOWN } from '@home-equipment/data/entities/asset';
 import type { Document } from '@home-equipment/data/entities/document';
+import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { Part } from '@home-equipment/data/entities/part';
+import { newId } from '@home-equipment/data/ids';
 import { tasksOfPart } from '@home-equipment/data/rules/buying';
 import { formatInterval } from '@home-equipment/data/rules/due';
 import {
@@ -28,7 +30,7 @@ export interface ManualOffer {
 }
 
 export function partOffers(
-  { asset, parts }: Blueprint,
+  { asset, parts, tasks }: Blueprint,
   document: Pick<Document, 'id' | 'kind'>,
   findings: ManualFindings,
 ): ManualOffer[] {
@@ -37,25 +39,56 @@ export function partOffers(
   const usualMaker =
     document.kind === 'receipt' || brand === UNKNOWN ? '' : brand;
   return manualSuggestions(parts, document.id, findings).map(
-    ({ key, isAccessory, page = 1, target, name, fields }) => ({
-      key,
-      section: target?.kind ?? (isAccessory ? 'accessory' : name.kind),
-      title: name.description,
-      value: fields.partNumber ?? fields.size ?? '',
-      maker: fields.maker,
-      page,
-      writes: acceptSuggestion(asset, {
-        target,
-        name,
-        fields: {
-          ...fields,
-          ...(fields.partNumber && {
-            maker: fields.maker ?? (target?.maker || usualMaker),
-          }),
-        },
-      }),
-    }),
+    ({ key, isAccessory, page = 1, target, name, fields }) => {
+      const id = newId();
+      return {
+        key,
+        section: target?.kind ?? (isAccessory ? 'accessory' : name.kind),
+        title: name.description,
+        value: fields.partNumber ?? fields.size ?? '',
+        maker: fields.maker,
+        page,
+        writes: [
+          ...acceptSuggestion(
+            asset,
+            {
+              target,
+              name,
+              fields: {
+                ...fields,
+                ...(fields.partNumber && {
+                  maker: fields.maker ?? (target?.maker || usualMaker),
+                }),
+              },
+            },
+            id,
+          ),
+          ...(target ? [] : claimTasks(tasks, { id, ...name })),
+        ],
+      };
+    },
   );
+}
+
+function isReplacing(title: string, part: Pick<Part, 'description'>): boolean {
+  return /^(replace|change)\b/i.test(title) && endsWithName(title, part);
+}
+
+/** Ties to a new part the tasks for replacing it that were accepted first. */
+function claimTasks(
+  tasks: LifecycleTask[],
+  part: Pick<Part, 'id' | 'description'>,
+): Write[] {
+  return tasks
+    .filter(
+      task => !task.partId && !task.partSlot && isReplacing(task.title, part),
+    )
+    .map(({ id }) => ({
+      action: 'update',
+      type: 'lifecycleTask',
+      id,
+      fields: { partId: part.id, replacesPart: true },
+    }));
 }
 
 /** Says whose manual it is, where that is not the asset's. */
@@ -79,9 +112,7 @@ export function taskOffers(
   today: CalendarDate,
 ): ManualOffer[] {
   return intervals.flatMap(({ title, intervalDays, page, quote }) => {
-    const part = /^(replace|change)\b/i.test(title)
-      ? parts.find(one => one.slot && endsWithName(title, one))
-      : undefined;
+    const part = parts.find(one => isReplacing(title, one));
     const alike = [
       ...tasks.filter(task => task.title === title),
       ...(part ? tasksOfPart(part, tasks) : []),
@@ -98,7 +129,10 @@ export function taskOffers(
             propertyId: asset.propertyId,
             assetId: asset.id,
             title,
-            partSlot: part?.slot,
+            ...(part && {
+              ...(part.slot ? { partSlot: part.slot } : { partId: part.id }),
+              replacesPart: true,
+            }),
             trackedFrom: today,
           },
         };

@@ -3,7 +3,9 @@ import type { Asset } from '@home-equipment/data/entities/asset';
 import type { PartFields } from '@home-equipment/data/entities/part';
 import { newId } from '@home-equipment/data/ids';
 import {
+  type BlueprintPart,
   type ListedFit,
+  numbersOf,
   slotPartId,
 } from '@home-equipment/data/rules/blueprint';
 import {
@@ -119,8 +121,9 @@ export async function listTwinIds(
   );
 }
 
-function slotOf(part: FoundPart): Slot {
-  return { part, text: searchTextOf({ type: 'part', record: part }) };
+function slotOf(part: BlueprintPart): Slot {
+  const record = { ...part, partNumber: numbersOf(part).join(' ') };
+  return { part, text: searchTextOf({ type: 'part', record }) };
 }
 
 function computeSlots(kind: Kind, loadedFits?: ListedFit[]): Slot[] {

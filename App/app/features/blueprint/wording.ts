@@ -10,6 +10,24 @@ export const FIT_TONES: Record<NonNullable<BlueprintPart['fit']>, Tone> = {
   likely: 'warning',
 };
 
-export function codeOf({ partNumber, size }: Partial<Purchase>): string {
-  return dotted(partNumber, size);
+/** The name on its box comes first. */
+export function codeOf({
+  partNumber,
+  size,
+  listing,
+}: Partial<Purchase & Pick<BlueprintPart, 'listing'>>): string {
+  return dotted(listing?.boxName, partNumber, size);
+}
+
+/** The next step for a part with no number. */
+export function whatIsMissing(
+  { alternatives, template }: BlueprintPart,
+  canEdit: boolean,
+): string {
+  const [only, another] = alternatives;
+  if (another)
+    return `One of ${alternatives.length}${canEdit ? ': choose yours' : ''}`;
+  if (only) return `May be ${only.boxName ?? only.partNumber}`;
+  const lacking = template?.boughtBySize ? 'size' : 'number';
+  return canEdit ? `Add its ${lacking}` : `No ${lacking} yet`;
 }

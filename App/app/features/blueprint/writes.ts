@@ -26,15 +26,31 @@ export function changePart(
 export function acceptSuggestion(
   { id: assetId, propertyId }: Asset,
   { target, name, fields }: Omit<PartSuggestion, 'key'>,
+  /** For the part, if it is a new one. */
+  id?: string,
 ): Write[] {
   if (target) return changePart(target, fields);
   return [
     {
       action: 'create',
       type: 'part',
+      id,
       fields: { propertyId, assetId, ...name, ...fields },
     },
   ];
+}
+
+/** Gives a part a number or size in place of whatever it had. */
+export function identifyPart(
+  part: BlueprintPart,
+  fields: Pick<PartFields, 'partNumber' | 'maker' | 'size' | 'origin'>,
+): Write[] {
+  return changePart(part, {
+    ...fields,
+    manualId: null,
+    manualPage: null,
+    fitConfirmed: false,
+  });
 }
 
 /** Stores a part, so that a log entry can name it. */

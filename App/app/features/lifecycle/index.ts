@@ -11,7 +11,7 @@ export { default as NeedsAttention } from './components/NeedsAttention';
 export { default as ReminderScheduler } from './components/ReminderScheduler';
 export { listDueTasks } from './dueLists';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
-export { DUE_TOPICS, readStandings } from './standings';
+export { DUE_TOPICS, readStandings, refreshStandings } from './standings';
 
 export const screens = {
   Reminders: RemindersScreen,

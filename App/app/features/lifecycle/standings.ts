@@ -7,6 +7,7 @@ import {
   type UpkeepRecords,
 } from '@home-equipment/data/rules/due';
 import { naturalKey } from '@home-equipment/data/rules/order';
+import { needOf } from '@home-equipment/data/rules/shopping';
 import { upkeepOnOffer } from '@home-equipment/data/rules/starting-tasks';
 import { maintenanceTasks } from '@home-equipment/equipment-catalog';
 
@@ -51,15 +52,20 @@ async function refreshSome(sql: Sql): Promise<void> {
   const tasksOf = groupBy(records.tasks, task => task.assetId);
   const upkeepOf = memoize(maintenanceTasks, { getCacheKey: JSON.stringify });
   const rows = [
-    ...taskStandings(records).map(({ task, asset, state, due, lastDone }) => [
-      task.id,
-      asset.id,
-      asset.propertyId,
-      asset.propertyId + naturalKey(asset.place),
-      state,
-      due,
-      lastDone,
-    ]),
+    ...taskStandings(records).map(standing => {
+      const { task, asset, state, due, lastDone } = standing;
+      const need = needOf(standing);
+      return [
+        task.id,
+        asset.id,
+        asset.propertyId,
+        asset.propertyId + naturalKey(asset.place),
+        state,
+        due,
+        lastDone,
+        need && JSON.stringify(need),
+      ];
+    }),
     // An asset that lacks some of the catalogue's tasks has a row of its own.
     ...records.assets
       .filter(one => upkeepOnOffer(one, tasksOf[one.id] ?? [], upkeepOf).length)
@@ -69,7 +75,7 @@ async function refreshSome(sql: Sql): Promise<void> {
   await sql(`DELETE FROM task_standings WHERE asset_id ${IN_LIST}`, stale);
   await sql(
     `INSERT OR REPLACE INTO task_standings
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
      FROM jsonb_each(?)`,
     [JSON.stringify(rows)],
   );

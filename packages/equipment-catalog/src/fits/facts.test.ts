@@ -16,12 +16,16 @@ const brandsOf = list => list?.split(', ') ?? [];
 /** For each pattern, a unit that it covers. */
 const units = PART_FACTS.flatMap(part =>
   patternsOf(part).flatMap(({ text, fact }) =>
-    wordsOf(part.type).map(type => ({
-      brand: brandsOf(fact.brands)[0] ?? part.maker,
-      model: text.replace(/\[(.).*?\]/g, '$1').replace(/[*?]/g, '0'),
-      type,
-      slot: part.slot,
-    })),
+    wordsOf(part.type).flatMap(type =>
+      [brandsOf(fact.brands)[0] ?? part.maker, ...brandsOf(part.soldFor)].map(
+        brand => ({
+          brand,
+          model: text.replace(/\[(.).*?\]/g, '$1').replace(/[*?]/g, '0'),
+          type,
+          slot: part.slot,
+        }),
+      ),
+    ),
   ),
 );
 const slotFits = unit => findFits(unit).filter(fit => fit.slot === unit.slot);

@@ -40,6 +40,19 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="homeequipment" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="application/pdf" />
+            <data android:mimeType="image/*" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/pdf" />
+            <data android:mimeType="image/*" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

@@ -2,12 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
-import { PART_KINDS } from '@home-equipment/data/entities/part';
-import {
-  isIdentified,
-  KIND_TITLES,
-} from '@home-equipment/data/rules/blueprint';
-import { partDueAt } from '@home-equipment/data/rules/buying';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
@@ -16,6 +10,7 @@ import { usePropertyAccess, useRecords } from '@app/data';
 import useBlueprint, { useLoadedFits } from '../hooks/useBlueprint';
 
 import ManualRow from './ManualRow';
+import PartGroups from './PartGroups';
 import PartRow from './PartRow';
 import ReceiptParts from './ReceiptParts';
 import TwinParts from './TwinParts';
@@ -44,8 +39,17 @@ export default function BlueprintTab({
 
   return (
     <>
+      <PartGroups {...blueprint} parts={parts} canEdit={canEdit} />
       {canEdit && manuals?.length === 0 && (
         <Group>
+          <Row
+            button
+            icon="book-search-outline"
+            title="Find the manual"
+            onPress={() =>
+              navigation.navigate('FindManual', { assetId: asset.id })
+            }
+          />
           <Row
             button
             icon="book-plus-outline"
@@ -66,26 +70,6 @@ export default function BlueprintTab({
         </Group>
       )}
       {canEdit && <TwinParts {...blueprint} />}
-      {PART_KINDS.map(kind => {
-        const ofKind = parts.filter(part => part.kind === kind);
-        const known = ofKind.filter(isIdentified).length;
-        if (!ofKind.length) return null;
-        return (
-          <Group
-            key={kind}
-            header={`${KIND_TITLES[kind]} · ${known} of ${ofKind.length} identified`}
-          >
-            {ofKind.map(part => (
-              <PartRow
-                key={part.id}
-                part={part}
-                canEdit={canEdit}
-                due={partDueAt(part, blueprint.standings)}
-              />
-            ))}
-          </Group>
-        );
-      })}
       <Group footer={parts.length ? undefined : whyEmpty}>
         {canEdit && !parts.length && !asset.systemType && (
           <Row
@@ -125,7 +109,12 @@ export default function BlueprintTab({
         )}
         {showsDismissed &&
           dismissed.map(part => (
-            <PartRow key={part.id} part={part} canEdit={canEdit} />
+            <PartRow
+              key={part.id}
+              asset={asset}
+              part={part}
+              canEdit={canEdit}
+            />
           ))}
       </Group>
     </>

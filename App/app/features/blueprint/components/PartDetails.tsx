@@ -5,12 +5,9 @@ import { formatDate } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import {
   type BlueprintPart,
-  fieldsOfFit,
-  FIT_LABELS,
   isIdentified,
-  type ListedFit,
 } from '@home-equipment/data/rules/blueprint';
-import { partDueAt } from '@home-equipment/data/rules/buying';
+import { partDueAt, SHOPS } from '@home-equipment/data/rules/buying';
 import { lastReplaced } from '@home-equipment/data/rules/due';
 
 import DetailRow from '@app/components/DetailRow';
@@ -23,10 +20,12 @@ import useConfirm from '@app/hooks/useConfirm';
 import { dotted } from '@app/utils/dotted';
 
 import type { Blueprint } from '../hooks/useBlueprint';
+import useFindPart from '../hooks/useFindPart';
 import useTapWrite from '../hooks/useTapWrite';
 import { changePart, replacePart } from '../writes';
 
 import BuyRow from './BuyRow';
+import PartChoices from './PartChoices';
 import PartFacts from './PartFacts';
 
 export default function PartDetails({
@@ -52,26 +51,24 @@ export default function PartDetails({
   const replacedOn = lastReplaced(id, entries ?? []) ?? undefined;
   const due = partDueAt(part, standings);
   const isKnown = isIdentified(part);
+  const find = useFindPart(asset, part, Boolean(canEdit));
+  const choices = (
+    <PartChoices asset={asset} part={part} canEdit={Boolean(canEdit)} />
+  );
   const edit = (): void =>
     navigation.navigate('EditPart', { assetId, partId: id });
 
-  async function choose(fit: ListedFit): Promise<void> {
-    const message = `It takes the place of ${partNumber || size}.`;
-    if (
-      !(await confirm({
-        title: `Use ${fit.partNumber}?`,
-        message,
-        confirmLabel: 'Use',
-      }))
-    )
-      return;
-    const fields = {
-      ...fieldsOfFit(fit),
-      manualId: null,
-      manualPage: null,
-      fitConfirmed: false,
-    };
-    await save(changePart(part, fields), 'Part number changed');
+  async function logReplacement(): Promise<void> {
+    const isLogged = await save(
+      replacePart(part, today),
+      'Added to the service log',
+    );
+    if (isLogged && !isKnown)
+      navigation.navigate('EditPart', {
+        assetId,
+        partId: id,
+        after: 'replacing',
+      });
   }
 
   // A slot's id comes back with its template, so a slot is dismissed and never deleted.
@@ -95,47 +92,55 @@ export default function PartDetails({
       title={description}
       actions={canEdit ? [{ label: 'Edit', onPress: edit }] : []}
     >
+      {!isKnown && choices}
       <PartFacts part={part} />
-      {(isKnown || canEdit) && (
-        <Group>
-          <BuyRow
-            {...{
-              propertyId: asset.propertyId,
-              description,
-              maker,
-              partNumber,
-              size,
-            }}
+      <Group>
+        <BuyRow
+          {...{
+            propertyId: asset.propertyId,
+            description,
+            maker,
+            partNumber,
+            size,
+          }}
+        />
+        {!isKnown && (
+          <Row
+            button
+            icon="magnify"
+            title="Find this part"
+            subtitle={`Searches ${SHOPS.retailer.name} for this model`}
+            onPress={find}
           />
-          {canEdit && !isKnown && (
-            <Row
-              button
-              icon="camera-outline"
-              title="Photograph or type it"
-              onPress={edit}
-            />
-          )}
-          {canEdit && isKnown && part.fit !== 'confirmed' && (
-            <Row
-              button
-              icon="check-decagram-outline"
-              title="Confirm that it fits"
-              onPress={() =>
-                save(
-                  changePart(part, {
-                    partNumber,
-                    maker,
-                    size,
-                    origin,
-                    fitConfirmed: true,
-                  }),
-                  'Fit confirmed',
-                )
-              }
-            />
-          )}
-        </Group>
-      )}
+        )}
+        {canEdit && !isKnown && (
+          <Row
+            button
+            icon="camera-outline"
+            title="Photograph or type it"
+            onPress={edit}
+          />
+        )}
+        {canEdit && isKnown && part.fit !== 'confirmed' && (
+          <Row
+            button
+            icon="check-decagram-outline"
+            title="Confirm that it fits"
+            onPress={() =>
+              save(
+                changePart(part, {
+                  partNumber,
+                  maker,
+                  size,
+                  origin,
+                  fitConfirmed: true,
+                }),
+                'Fit confirmed',
+              )
+            }
+          />
+        )}
+      </Group>
       <Group>
         <DetailRow
           label="Part of"
@@ -157,9 +162,7 @@ export default function PartDetails({
             button
             icon="autorenew"
             title="Replaced today"
-            onPress={() =>
-              save(replacePart(part, today), 'Added to the service log')
-            }
+            onPress={logReplacement}
           />
         )}
       </Group>
@@ -170,25 +173,7 @@ export default function PartDetails({
           aspectRatio={2}
         />
       )}
-      {part.alternatives.length > 0 && (
-        <Group header="Also listed for this model">
-          {part.alternatives.map(fit => (
-            <Row
-              key={fit.partNumber}
-              mono="title"
-              title={fit.partNumber}
-              subtitle={dotted(
-                fit.maker,
-                fit.detail,
-                fit.size,
-                FIT_LABELS[fit.fit],
-                fit.note,
-              )}
-              onPress={canEdit ? () => choose(fit) : undefined}
-            />
-          ))}
-        </Group>
-      )}
+      {isKnown && choices}
       {canRemove && (
         <Group>
           {part.dismissed ? (

@@ -5,6 +5,7 @@ import {
   type BlueprintPart,
   FIT_LABELS,
   isIdentified,
+  type ListedFit,
   originLabel,
 } from '@home-equipment/data/rules/blueprint';
 
@@ -13,6 +14,13 @@ import Group from '@app/components/Group';
 import { dotted } from '@app/utils/dotted';
 
 import { FIT_TONES } from '../wording';
+
+function groundOf({ fit, listedModel, maker }: ListedFit): string {
+  if (fit === 'range') return `One of ${maker}’s parts for this job`;
+  return /[*?[]/.test(listedModel)
+    ? 'Used in this series'
+    : `Listed for ${listedModel}`;
+}
 
 /** A part's number, and what vouches for it. */
 export default function PartFacts({
@@ -25,7 +33,9 @@ export default function PartFacts({
   if (!isIdentified(part)) {
     return (
       <Group>
-        <DetailRow label="Part number" value="" placeholder="Not known yet" />
+        {!part.alternatives.length && (
+          <DetailRow label="Part number" value="" placeholder="Not known yet" />
+        )}
         <DetailRow label="What it does" value={template?.purpose} />
         <DetailRow label="Where to find it" value={template?.whereToFind} />
       </Group>
@@ -38,18 +48,14 @@ export default function PartFacts({
           page: manualPage ?? undefined,
         })
     : undefined;
-  const isSuperseded = listing?.replaces.includes(part.partNumber);
   return (
     <Group footer={template?.purpose}>
+      <DetailRow label="On the box" value={listing?.boxName} />
       <DetailRow
         mono
         label="Part number"
         value={part.partNumber}
-        hint={
-          isSuperseded
-            ? `Now sold as ${listing?.partNumber}`
-            : dotted(listing?.detail, listing?.note)
-        }
+        hint={dotted(listing?.detail, listing?.note)}
       />
       <DetailRow mono label="Size" value={part.size} />
       <DetailRow label="Maker" value={part.maker} />
@@ -57,13 +63,7 @@ export default function PartFacts({
         label="Quantity"
         value={part.qty > 1 ? String(part.qty) : ''}
       />
-      {!isSuperseded && (
-        <DetailRow
-          mono
-          label="Earlier numbers"
-          value={listing?.replaces.join(', ')}
-        />
-      )}
+      <DetailRow mono label="Also numbered" value={part.replaces.join(', ')} />
       <DetailRow
         label="Fit"
         value={fit && FIT_LABELS[fit]}
@@ -71,7 +71,7 @@ export default function PartFacts({
         tone={fit ? FIT_TONES[fit] : undefined}
         hint={
           listing
-            ? `Listed for ${listing.listedModel}. Source: ${listing.source.title}`
+            ? `${groundOf(listing)}. Source: ${listing.source.title}`
             : undefined
         }
       />

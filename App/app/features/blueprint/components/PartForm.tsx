@@ -18,7 +18,10 @@ import {
   type BlueprintPart,
   KIND_TITLES,
 } from '@home-equipment/data/rules/blueprint';
-import { identityChanges } from '@home-equipment/data/rules/part-suggestions';
+import {
+  identityChanges,
+  identityOnLabel,
+} from '@home-equipment/data/rules/part-suggestions';
 
 import Banner from '@app/components/Banner';
 import ChoiceField from '@app/components/ChoiceField';
@@ -30,6 +33,8 @@ import TextField from '@app/components/TextField';
 import { useDevice, type Write } from '@app/data';
 import { AttachedPhoto, AttachRows } from '@app/features/documents';
 import useLeave from '@app/hooks/useLeave';
+import useToast from '@app/hooks/useToast';
+import { pasteText } from '@app/modules/clipboard';
 
 import useLabelPhoto from '../hooks/useLabelPhoto';
 import { acceptSuggestion } from '../writes';
@@ -56,6 +61,18 @@ const NEW_PART = {
 const PART_CODE = /^[\w./-]{3,40}$/;
 const LABEL_FIELDS = ['partNumber', 'maker', 'size'] as const;
 
+function codesIn(text: string): string[] {
+  const words = text.split(/[\s,;()]+/).filter(word => PART_CODE.test(word));
+  return words.length === 1 && words[0] === text.trim()
+    ? words
+    : words.filter(word => /\d/.test(word));
+}
+
+const QUESTIONS = {
+  search: 'Did you find it?',
+  replacing: 'Which part went in?',
+};
+
 function valuesOnLabel({
   partNumber,
   maker,
@@ -75,12 +92,16 @@ function valuesOnLabel({
 export default function PartForm({
   asset,
   part,
+  after,
 }: {
   asset: Asset;
   part?: BlueprintPart;
+  after?: keyof typeof QUESTIONS;
 }): ReactElement {
   const device = useDevice();
   const leave = useLeave();
+  const toast = useToast();
+  const [pasted, setPasted] = useState<string[]>([]);
   const [before] = useState(part ?? NEW_PART);
   const { control, formState, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(schema),
@@ -89,8 +110,9 @@ export default function PartForm({
   // What the form or the last photo put there gives way to a new photo; what was typed does not.
   const filled = useRef<Partial<ReturnType<typeof valuesOnLabel>>>({});
   const photo = useLabelPhoto(asset.propertyId, read => {
+    const identity = identityOnLabel(before, valuesOnLabel(read));
     for (const name of LABEL_FIELDS) {
-      const value = valuesOnLabel(read)[name] || before[name];
+      const value = identity[name];
       if (!['', before[name], filled.current[name]].includes(getValues(name)))
         continue;
       filled.current[name] = value;
@@ -104,10 +126,20 @@ export default function PartForm({
     ...(reading?.partNumber.alternatives ?? []),
     ...(barcode ? [barcode] : []),
   ];
-  const doubt = (name: 'partNumber' | 'size'): string | undefined =>
+  const doubt = (name: (typeof LABEL_FIELDS)[number]): string | undefined =>
     reading?.[name].value && needsReview(reading[name])
       ? 'Check this against the label.'
       : undefined;
+
+  // A product's whole title is often what gets copied.
+  async function paste(): Promise<void> {
+    const codes = codesIn(await pasteText().catch(() => ''));
+    setPasted(codes);
+    if (!codes.length)
+      toast('Copy the part’s number first.', { tone: 'danger' });
+    if (codes.length === 1)
+      setValue('partNumber', codes[0] ?? '', { shouldDirty: true });
+  }
 
   async function save(values: z.output<typeof schema>): Promise<void> {
     const { description, kind, qty } = values;
@@ -157,6 +189,12 @@ export default function PartForm({
       dirty={formState.isDirty || Boolean(photo.id)}
       onSave={handleSubmit(save)}
     >
+      {after && (
+        <Banner
+          title={QUESTIONS[after]}
+          message="Paste its number, type it, or photograph its label."
+        />
+      )}
       <Group
         header="The old part’s label"
         footer={
@@ -166,13 +204,21 @@ export default function PartForm({
         }
       >
         <AttachRows disabled={photo.isReading} onPick={photo.add} />
+        {!!photoId && photo.canRead && !reading && !photo.isReading && (
+          <Row
+            button
+            icon="text-recognition"
+            title="Read this photo"
+            onPress={() => photo.read(photoId)}
+          />
+        )}
         {photo.isReading && <Row busy title="Reading the label…" />}
       </Group>
       {photo.error && (
         <Banner
           tone="warning"
           title="The photo is kept, but was not read"
-          message={photo.error.message}
+          message={`${photo.error.message} You can save it now and read it later.`}
         />
       )}
       {!!photoId && (
@@ -200,10 +246,16 @@ export default function PartForm({
           name="partNumber"
           label="Part number"
           kind="code"
-          suggestions={otherCodes}
+          suggestions={[...pasted, ...otherCodes]}
           suggestionsCaption="Could be"
           hint={barcode && `Barcode: ${barcode}`}
           warning={doubt('partNumber')}
+        />
+        <Row
+          button
+          icon="content-paste"
+          title="Paste the number"
+          onPress={paste}
         />
         <TextField
           control={control}
@@ -212,7 +264,13 @@ export default function PartForm({
           placeholder="Such as 16x25x1"
           warning={doubt('size')}
         />
-        <TextField control={control} name="maker" label="Maker" kind="name" />
+        <TextField
+          control={control}
+          name="maker"
+          label="Maker"
+          kind="name"
+          warning={doubt('maker')}
+        />
       </Group>
       <Group>
         <ChoiceField

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { CalendarDate } from '@home-equipment/data/dates';
+import type { Asset } from '@home-equipment/data/entities/asset';
 import {
   type BlueprintPart,
   FIT_LABELS,
@@ -11,29 +12,47 @@ import {
 import { formatTimeLeft } from '@home-equipment/data/rules/due';
 
 import AppText from '@app/components/AppText';
+import Button from '@app/components/Button';
 import Row from '@app/components/Row';
 import { useToday } from '@app/data';
 import useCopy from '@app/hooks/useCopy';
 import { dotted } from '@app/utils/dotted';
 
-import { codeOf, FIT_TONES } from '../wording';
+import useFindPart from '../hooks/useFindPart';
+import { codeOf, FIT_TONES, whatIsMissing } from '../wording';
 
 import BuyButton from './BuyButton';
 
 interface Props {
+  asset: Asset;
   part: BlueprintPart;
   due?: CalendarDate;
   canEdit: boolean;
 }
 
-export default function PartRow({ part, due, canEdit }: Props): ReactElement {
+export default function PartRow({
+  asset,
+  part,
+  due,
+  canEdit,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const copy = useCopy();
   const today = useToday();
   const { id, assetId, description, partNumber, size, qty, fit } = part;
   const isKnown = isIdentified(part);
-  const lacking = part.template?.boughtBySize ? 'size' : 'number';
-  const missing = canEdit ? `Add its ${lacking}` : `No ${lacking} yet`;
+  const missing = whatIsMissing(part, canEdit);
+  const find = useFindPart(asset, part, canEdit);
+  const needsSearch = !part.alternatives.length && !part.template?.boughtBySize;
+  const findButton = needsSearch && (
+    <Button
+      small
+      variant="secondary"
+      label="Find"
+      accessibilityLabel={`Find ${description}`}
+      onPress={find}
+    />
+  );
   const timeLeft =
     due && `${due < today ? '' : 'Due '}${formatTimeLeft(due, today)}`;
   const provenance = dotted(fit && FIT_LABELS[fit], originLabel(part));
@@ -45,7 +64,10 @@ export default function PartRow({ part, due, canEdit }: Props): ReactElement {
       accessibilityLabel={[title, codeOf(part) || missing, provenance, timeLeft]
         .filter(Boolean)
         .join(', ')}
-      trailing={isKnown ? <BuyButton purchase={part} /> : undefined}
+      trailing={
+        isKnown ? <BuyButton purchase={part} /> : findButton || undefined
+      }
+      tone={part.alternatives.length ? 'accent' : undefined}
       onPress={() => navigation.navigate('Part', { assetId, partId: id })}
       onLongPress={
         isKnown

@@ -1,15 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { groupBy } from 'es-toolkit';
 
 import { getLoadedFits } from '@home-equipment/data/api/blueprint';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
 import type { TaskStanding } from '@home-equipment/data/rules/due';
-import {
-  blueprintOf,
-  type BlueprintOptions,
-} from '@home-equipment/equipment-catalog/blueprint';
+import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import { type Device, useDevice, useDeviceQuery } from '@app/data';
 import { readStandings } from '@app/features/lifecycle';
@@ -33,39 +29,26 @@ export const BLUEPRINT_TOPICS = [
   'notes',
 ] as const;
 
-export async function readBlueprints(
-  device: Device,
-  assetIds: string[],
-  onlySlots?: BlueprintOptions['onlySlots'],
-): Promise<Blueprint[]> {
-  const where = { assetId: assetIds };
-  const [assets, stored, standings, loaded] = await Promise.all([
-    device.list('asset', { where: { id: assetIds } }),
-    device
-      .list('part', { where })
-      .then(all => groupBy(all, one => one.assetId)),
-    readStandings(device.sql, assetIds).then(all =>
-      groupBy(all, one => one.asset.id),
-    ),
-    readLoadedFits(device.sql),
-  ]);
-  return assets.map(asset => ({
-    asset,
-    tasks: standings[asset.id]?.map(({ task }) => task) ?? [],
-    standings: standings[asset.id] ?? [],
-    parts: blueprintOf(asset, stored[asset.id] ?? [], {
-      loadedFits: loaded.get(modelName(asset)),
-      withDismissed: true,
-      onlySlots,
-    }),
-  }));
-}
-
 export async function readBlueprint(
   device: Device,
   assetId: string,
 ): Promise<Blueprint | null> {
-  return (await readBlueprints(device, [assetId]))[0] ?? null;
+  const [asset, stored, standings, loaded] = await Promise.all([
+    device.get('asset', assetId),
+    device.list('part', { where: { assetId } }),
+    readStandings(device.sql, [assetId]),
+    readLoadedFits(device.sql),
+  ]);
+  if (!asset) return null;
+  return {
+    asset,
+    tasks: standings.map(({ task }) => task),
+    standings,
+    parts: blueprintOf(asset, stored, {
+      loadedFits: loaded.get(modelName(asset)),
+      withDismissed: true,
+    }),
+  };
 }
 
 export default function useBlueprint(

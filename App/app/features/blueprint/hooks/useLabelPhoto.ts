@@ -17,6 +17,8 @@ interface LabelPhoto {
   /** Why the kept photo was not read. */
   error: Error | null;
   add(files: PickedFile[]): Promise<void>;
+  /** Reads a photo that was kept earlier. */
+  read(documentId: string): void;
 }
 
 /** Keeps a photo of a part, even offline, and has the server read it where the plan allows. */
@@ -30,7 +32,8 @@ export default function useLabelPhoto(
   const { mutate, data, isPending, error } = useMutation({
     networkMode: 'always',
     async mutationFn(documentId: string) {
-      await device.uploads.sendNow(documentId);
+      const saved = await device.get('document', documentId);
+      if (!saved?.fileKey) await device.uploads.sendNow(documentId);
       const { fields } = await device.callApi(scanPartLabel, {
         body: { documentId },
       });
@@ -47,5 +50,13 @@ export default function useLabelPhoto(
     if (canRead) mutate(documentId);
   }
 
-  return { id, reading: data, canRead, isReading: isPending, error, add };
+  return {
+    id,
+    reading: data,
+    canRead,
+    isReading: isPending,
+    error,
+    add,
+    read: mutate,
+  };
 }

@@ -13,7 +13,9 @@ export default function EditPartScreen({
   const { data: blueprint, isPending } = useBlueprint(params.assetId);
   const part = blueprint?.parts.find(one => one.id === params.partId);
   if (blueprint && (part || !params.partId))
-    return <PartForm asset={blueprint.asset} part={part} />;
+    return (
+      <PartForm asset={blueprint.asset} part={part} after={params.after} />
+    );
   return (
     <FormModal title="Part" loading={isPending}>
       <Gone what="part" />

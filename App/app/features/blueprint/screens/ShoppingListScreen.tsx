@@ -1,36 +1,29 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { addDays, type CalendarDate } from '@home-equipment/data/dates';
+import { addDays } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import { FIT_LABELS, isIdentified } from '@home-equipment/data/rules/blueprint';
-import {
-  type DuePart,
-  partDueAt,
-  shoppingList,
-  shoppingText,
-} from '@home-equipment/data/rules/buying';
 import { formatTimeLeft } from '@home-equipment/data/rules/due';
+import { shoppingText } from '@home-equipment/data/rules/shopping';
+import { partIdOfTask } from '@home-equipment/data/rules/task-parts';
 
 import AppText from '@app/components/AppText';
 import Banner from '@app/components/Banner';
+import ChoiceRow from '@app/components/ChoiceRow';
 import EmptyState from '@app/components/EmptyState';
+import Group from '@app/components/Group';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
 import SegmentedTabs from '@app/components/SegmentedTabs';
-import {
-  type Device,
-  useDeviceQuery,
-  useProperties,
-  useToday,
-} from '@app/data';
-import { listDueTasks } from '@app/features/lifecycle';
+import { useDeviceQuery, useProperties, useToday } from '@app/data';
 import usePending from '@app/hooks/usePending';
 import { shareText } from '@app/modules/share';
 import { dotted } from '@app/utils/dotted';
 
 import BuyButton from '../components/BuyButton';
-import { BLUEPRINT_TOPICS, readBlueprints } from '../hooks/useBlueprint';
+import { BLUEPRINT_TOPICS } from '../hooks/useBlueprint';
+import { type DueNeed, MOST_UNITS_NAMED, readShopping } from '../shopping';
 import { codeOf } from '../wording';
 
 const TITLE = 'Shopping list';
@@ -40,29 +33,9 @@ const HORIZONS = [
   { value: '365', label: '1 year' },
 ];
 
-/** A fleet can need one filter in a thousand places. */
-const MOST_NEEDS_SHOWN = 5;
-
-async function readDueParts(
-  device: Device,
-  until: CalendarDate,
-): Promise<DuePart[]> {
-  const dueTasks = (
-    await listDueTasks(device, { states: ['tracked', 'noRecord'], until })
-  )
-    .map(({ task }) => task)
-    .filter(task => task.partId || task.partSlot);
-  const blueprints = await readBlueprints(
-    device,
-    [...new Set(dueTasks.map(task => task.assetId))],
-    new Set(dueTasks.map(task => task.partSlot)),
-  );
-  return blueprints.flatMap(({ asset, parts, standings }) =>
-    parts.flatMap(part => {
-      const due = partDueAt(part, standings);
-      return due && due <= until && !part.dismissed ? { part, asset, due } : [];
-    }),
-  );
+function theRest(needs: DueNeed[]): string[] {
+  const count = needs.length - MOST_UNITS_NAMED;
+  return count > 0 ? [`and ${count} more`] : [];
 }
 
 export default function ShoppingListScreen(): ReactElement {
@@ -70,18 +43,41 @@ export default function ShoppingListScreen(): ReactElement {
   const today = useToday();
   const properties = useProperties();
   const [days, setDays] = useState('30');
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const propertyId = properties.find(one => one.id === chosenId)?.id;
   const until = addDays(today, Number(days));
-  const { data = [], isPending } = useDeviceQuery(
-    ['blueprint', 'due', until],
+  const { data, isPending } = useDeviceQuery(
+    ['blueprint', 'shopping', today, until, propertyId],
     BLUEPRINT_TOPICS,
-    device => readDueParts(device, until),
+    device => readShopping(device, { today, until, propertyId }),
+    { keepPrevious: true },
   );
-  const lines = shoppingList(data);
-  const share = usePending(() => shareText(shoppingText(lines), TITLE));
-  const placeOf = ({ asset }: DuePart): string | undefined =>
-    properties.length > 1
-      ? properties.find(({ id }) => id === asset.propertyId)?.name
-      : asset.place;
+  const lines = data?.lines ?? [];
+
+  function unitOf({ assetId }: DueNeed): string {
+    const asset = data?.assets.get(assetId);
+    if (!asset) return '';
+    const property =
+      properties.length > 1 &&
+      !propertyId &&
+      properties.find(({ id }) => id === asset.propertyId);
+    return dotted(assetTitle(asset), asset.place, property && property.name);
+  }
+  const share = usePending(() =>
+    shareText(
+      shoppingText(lines, ({ needs }) =>
+        [
+          ...needs.slice(0, MOST_UNITS_NAMED).map(unitOf),
+          ...theRest(needs),
+        ].join(', '),
+      ),
+      TITLE,
+    ),
+  );
+  function open(need: DueNeed): void {
+    const partId = partIdOfTask(need);
+    if (partId) navigation.navigate('Part', { assetId: need.assetId, partId });
+  }
 
   return (
     <ListPage
@@ -103,6 +99,20 @@ export default function ShoppingListScreen(): ReactElement {
             value={days}
             onChange={setDays}
           />
+          {properties.length > 1 && (
+            <Group>
+              <ChoiceRow
+                label="Property"
+                noneLabel="All properties"
+                options={properties.map(({ id, name }) => ({
+                  value: id,
+                  label: name,
+                }))}
+                value={propertyId ?? null}
+                onChange={setChosenId}
+              />
+            </Group>
+          )}
           {!!share.error && <Banner tone="danger" message={share.error} />}
         </>
       }
@@ -121,33 +131,28 @@ export default function ShoppingListScreen(): ReactElement {
           trailing={
             isIdentified(line) ? <BuyButton purchase={line} /> : undefined
           }
-          onPress={() =>
-            navigation.navigate('Part', {
-              assetId: line.needs[0].asset.id,
-              partId: line.needs[0].part.id,
-            })
-          }
+          onPress={() => open(line.needs[0])}
         >
           {isIdentified(line) && <AppText mono>{codeOf(line)}</AppText>}
-          {line.needs.slice(0, MOST_NEEDS_SHOWN).map(need => (
+          {line.needs.slice(0, MOST_UNITS_NAMED).map(need => (
             <AppText
-              key={need.part.id}
+              key={`${need.assetId} ${need.partId ?? need.partSlot}`}
               variant="footnote"
               tone={need.due < today ? 'danger' : 'neutral'}
             >
               {dotted(
-                assetTitle(need.asset),
-                placeOf(need),
+                unitOf(need),
                 formatTimeLeft(need.due, today),
+                need.times > 1 && `${need.times} changes`,
                 need.part.fit === 'likely' && FIT_LABELS.likely,
               )}
             </AppText>
           ))}
-          {line.needs.length > MOST_NEEDS_SHOWN && (
-            <AppText variant="footnote" tone="neutral">
-              {`and ${line.needs.length - MOST_NEEDS_SHOWN} more`}
+          {theRest(line.needs).map(words => (
+            <AppText key={words} variant="footnote" tone="neutral">
+              {words}
             </AppText>
-          )}
+          ))}
         </Row>
       )}
       empty={

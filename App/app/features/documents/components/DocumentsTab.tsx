@@ -49,6 +49,14 @@ export default function DocumentsTab({
             onPress={() => navigation.navigate('AddDocuments', { assetId })}
           />
         )}
+        {canAdd && all.data?.every(one => one.kind !== 'manual') && (
+          <Row
+            button
+            title="Find the manual"
+            icon="book-search-outline"
+            onPress={() => navigation.navigate('FindManual', { assetId })}
+          />
+        )}
         {documents.slice(0, shown).map(document => (
           <DocumentRow
             key={document.id}

@@ -14,16 +14,21 @@ import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import SwitchField from '@app/components/SwitchField';
 import TextField from '@app/components/TextField';
-import { useDevice, useRecord, type Write } from '@app/data';
+import { useDevice, type Write } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/routes';
 
+import AssetChoice from '../components/AssetChoice';
 import AttachRows from '../components/AttachRows';
 import { canCombine, draftOf, draftSchema, isPhoto } from '../drafts';
 import { formatSize, KIND_OPTIONS } from '../wording';
 
-const schema = z.object({ drafts: draftSchema.array(), asOne: z.boolean() });
+const schema = z.object({
+  assetId: z.string().min(1, 'Choose the asset that it belongs to'),
+  drafts: draftSchema.array(),
+  asOne: z.boolean(),
+});
 
 export default function AddDocumentsScreen({
   route,
@@ -31,26 +36,31 @@ export default function AddDocumentsScreen({
   const device = useDevice();
   const leave = useLeave();
   const toast = useToast();
-  const { data: asset } = useRecord('asset', route.params.assetId);
+  const { assetId: givenAssetId = '', files = [] } = route.params ?? {};
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { drafts: [], asOne: false },
+    defaultValues: {
+      assetId: givenAssetId,
+      drafts: files.map(draftOf),
+      asOne: false,
+    },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'drafts' });
   const isOne = useWatch({ control, name: 'asOne' }) && canCombine(fields);
 
   const drafts = useWatch({ control, name: 'drafts' });
 
-  const save = handleSubmit(async ({ drafts: valid }) => {
+  const save = handleSubmit(async ({ assetId, drafts: valid }) => {
+    const asset = await device.get('asset', assetId);
     if (!asset) throw new Error('This asset has been deleted.');
-    const { id: assetId, propertyId } = asset;
+    const { propertyId } = asset;
     const writes: Write[] = [];
     for (const { file, title, kind } of isOne ? valid.slice(0, 1) : valid) {
-      const files = isOne ? valid.map(draft => draft.file) : [file];
+      const pages = isOne ? valid.map(draft => draft.file) : [file];
       writes.push({
         action: 'create',
         type: 'document',
-        id: await device.uploads.keep(propertyId, files),
+        id: await device.uploads.keep(propertyId, pages),
         fields: { propertyId, assetId, title, kind },
       });
     }
@@ -85,13 +95,14 @@ export default function AddDocumentsScreen({
       saveDisabled={!fields.length}
       onSave={save}
     >
+      {!givenAssetId && <AssetChoice control={control} name="assetId" />}
       <Group
         footer={`${KEPT_FILES}. With no signal, files wait on this device and are sent later.`}
       >
         <AttachRows
           takesFiles
           multiple
-          onPick={files => append(files.map(draftOf), { shouldFocus: false })}
+          onPick={picked => append(picked.map(draftOf), { shouldFocus: false })}
         />
       </Group>
       {canCombine(fields) && (

@@ -1,6 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
+import {
+  type BlueprintPart,
+  isIdentified,
+} from '@home-equipment/data/rules/blueprint';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
@@ -22,6 +26,7 @@ export default function EntryParts({
   disabled,
   onToggle,
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
   const [chosenAtFirst] = useState(partIds);
   const offered = parts.filter(
@@ -38,7 +43,7 @@ export default function EntryParts({
         disabled ? undefined : 'Their reminders count from this entry’s date.'
       }
     >
-      {shown.map(part => (
+      {shown.map(part => [
         <Row
           key={part.id}
           title={part.description}
@@ -48,8 +53,24 @@ export default function EntryParts({
           checked={partIds.includes(part.id)}
           disabled={disabled}
           onPress={() => onToggle(part.id)}
-        />
-      ))}
+        />,
+        !disabled && partIds.includes(part.id) && !isIdentified(part) && (
+          <Row
+            key={`${part.id} number`}
+            button
+            icon="help-circle-outline"
+            title="Which part went in?"
+            subtitle={`Add the number of the ${part.description.toLowerCase()}`}
+            onPress={() =>
+              navigation.navigate('EditPart', {
+                assetId: part.assetId,
+                partId: part.id,
+                after: 'replacing',
+              })
+            }
+          />
+        ),
+      ])}
       {shown.length < offered.length && (
         <Row
           button

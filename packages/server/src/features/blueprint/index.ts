@@ -15,6 +15,7 @@ import {
 } from '@home-equipment/data/rules/blueprint';
 
 import type { Api } from '../../http/api';
+import { callerOf } from '../../http/caller';
 import { getReadable, listReadable, loadAccess } from '../../records/access';
 import type { Services } from '../../services';
 import { requireOperator } from '../operator/key';
@@ -57,7 +58,7 @@ export function addBlueprint(api: Api, services: Services): void {
     };
   });
 
-  api.route(getManualFindings, async ({ userId, params }) => {
+  api.route(getManualFindings, async ({ userId, params, reply }) => {
     const access = await loadAccess(db, userId);
     const {
       record: { fileKey, assetId, kind },
@@ -71,17 +72,22 @@ export function addBlueprint(api: Api, services: Services): void {
       findings: await reader.run(
         kind === 'receipt' ? 'findInvoiceParts' : 'findManualParts',
         { pages, brand: asset?.brand, model: asset?.model },
+        callerOf(reply),
       ),
     };
   });
 
-  api.route(scanPartLabel, async ({ userId, body: { documentId } }) => {
+  api.route(scanPartLabel, async ({ userId, body: { documentId }, reply }) => {
     const { reading } = await runScan(services, {
       kind: 'part',
       userId,
       documentId,
       async read(path) {
-        const fields = await reader.run('readPartLabel', { path });
+        const fields = await reader.run(
+          'readPartLabel',
+          { path },
+          callerOf(reply),
+        );
         if (
           fields.partNumber.value ||
           fields.size.value ||
