@@ -28,7 +28,8 @@ export interface Jobs {
   define<Input extends object>(
     name: string,
     options: JobOptions<Input>,
-    run: (input: Input) => Promise<void>,
+    /** `signal` aborts when the server stops. */
+    run: (input: Input, signal: AbortSignal) => Promise<void>,
   ): Promise<Job<Input>>;
   /** Takes no more work, and waits a few seconds for what is running. Whatever is cut short runs again later. */
   stop(): Promise<void>;
@@ -62,14 +63,14 @@ export async function startJobs(
     schedule: doesWork,
     registerInstance: false,
   });
-  let isStopping = false;
+  const stopping = new AbortController();
   boss.on('error', error => logFault('The job queue failed', error));
   await boss.start();
   return {
     async define<Input extends object>(
       name: string,
       { schedule, timeoutSeconds = 900, backlog, accountOf }: JobOptions<Input>,
-      run: (input: Input) => Promise<void>,
+      run: (input: Input, signal: AbortSignal) => Promise<void>,
     ) {
       await boss.createQueue(name, {
         retryLimit: 5,
@@ -100,9 +101,9 @@ export async function startJobs(
           { pollingIntervalSeconds: 10 },
           async jobs => {
             for (const { data } of jobs) {
-              await run(data)
+              await run(data, stopping.signal)
                 .catch((error: unknown) => {
-                  if (!isStopping)
+                  if (!stopping.signal.aborted)
                     logFault('A job failed', error, {
                       job: name,
                       account: accountOf?.(data),
@@ -129,7 +130,7 @@ export async function startJobs(
       };
     },
     stop() {
-      isStopping = true;
+      stopping.abort();
       return boss.stop({ timeout: 5000 });
     },
   };

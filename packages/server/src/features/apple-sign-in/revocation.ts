@@ -5,6 +5,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
+import { logFault } from '../../log';
 import type { Services } from '../../services';
 import { readSettings, webAddress } from '../../settings';
 
@@ -80,7 +81,7 @@ export async function openRevocation(
       })
         .then(async response => tokenAnswer.parse(await response.json()))
         .catch((error: Error) =>
-          console.error('Apple gave no token to revoke with:', error.message),
+          logFault('Apple gave no token to revoke with', error),
         );
       if (!answer) return;
       const token = { userId, refreshToken: answer.refresh_token };
@@ -99,8 +100,7 @@ export async function openRevocation(
             db
               .delete(appleTokens)
               .where(and(isOrphan, eq(appleTokens.subject, row.subject))),
-          (error: Error) =>
-            console.error('An Apple sign-in was not revoked:', error.message),
+          (error: Error) => logFault('An Apple sign-in was not revoked', error),
         );
       }
     },
