@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 
 import { damaged, FUZZ_TIMEOUT, promptly, runs } from '../../../Data/test/fuzz';
+import { makeEmail, makeTiff } from '../test/awkward-files';
 import { drawPartLabel } from '../test/draw-part-label';
 import { makeManual } from '../test/make-manual';
 import { scratchFolder } from '../test/scratch';
@@ -39,6 +40,8 @@ const FILES = {
   webp: await photo('webp'),
   heic: readFileSync(new URL('../test/sideways-plate.heic', import.meta.url)),
   pdf: await makeManual(),
+  email: makeEmail('<table><tr><td>Total<td>42.50</table>', await photo('png')),
+  tiff: makeTiff([40, 200]),
 };
 
 const READERS = ['readNameplate', 'readReceipt', 'readPartLabel', 'readPages'];
