@@ -149,7 +149,7 @@ export function findDate(rows: ReadRun[][], today: CalendarDate): Found {
         const isPrintStamp =
           PRINT_STAMP.test(run.text) &&
           (index === 0 ||
-            index === rows.length - 1 ||
+            index >= rows.length - 2 ||
             run.text === rows[0]![0]!.text);
         const score = isPrintStamp
           ? -4

@@ -229,6 +229,16 @@ test('a chain that is named far below another shop’s logo is marked', () => {
   });
 });
 
+test("a browser's footer casts no doubt on the day of sale", () => {
+  const rows = rowsOf(
+    '03/14/2025 10:22 AM|3/15/25, 9:14 AM Mail|https://example.com',
+  );
+  expect(findDate(rows, today)).toMatchObject({
+    value: '2025-03-14',
+    confidence: 0.95,
+  });
+});
+
 test('a bare date away from the time of sale is marked', () => {
   const rows = rowsOf('Dayton, OH 45402|3:19 PM|$4 off|05/18/2026');
   expect(findDate(rows, today).confidence).toBeLessThan(0.6);
