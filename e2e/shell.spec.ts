@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
 import { openTab, press, see, shown } from './steps';
@@ -156,7 +158,7 @@ test('a landlord switches and edits properties, and another link leaves them sig
   expect(page.url()).toBe(`${server.url}/`);
 });
 
-test('a user takes their data and deletes the account', async ({
+test("a user takes their data and the app's log, and deletes the account", async ({
   page,
   server,
   signIn,
@@ -165,6 +167,17 @@ test('a user takes their data and deletes the account', async ({
   await user.newProperty();
   await signIn(user);
   await openTab(page, 'Settings');
+  await page.route('**/api/sync', route => route.abort());
+  await press(page, /^Export my data/);
+  await see(page, 'The server cannot be reached');
+  await page.unroute('**/api/sync');
+  await page.reload();
+  const log = page.waitForEvent('download');
+  await press(page, /^Share the app's log/);
+  expect(readFileSync(await (await log).path(), 'utf8')).toContain(
+    'POST /api/sync: OfflineError',
+  );
+
   const download = page.waitForEvent('download');
   await shown(page, 'Export my data').click();
   expect((await download).suggestedFilename()).toBe(

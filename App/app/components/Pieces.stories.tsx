@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+
 import useToast from '@app/hooks/useToast';
 import {
   MODULE_LOOKS,
@@ -28,6 +30,7 @@ import Thumbnail from './Thumbnail';
 
 export default { title: 'Pieces' };
 
+const queries = new QueryClient();
 const TONES: Tone[] = ['neutral', 'accent', 'success', 'warning', 'danger'];
 const pause = (): Promise<void> => new Promise(done => setTimeout(done, 1000));
 
@@ -139,15 +142,17 @@ export function Actions(): ReactElement {
 
 export function LoadedForm(): ReactElement {
   return (
-    <FormLoader title="Part" load={() => pause().then(() => 'Flame sensor')}>
-      {name => (
-        <FormModal title="Part">
-          <Group>
-            <Row title={name} />
-          </Group>
-        </FormModal>
-      )}
-    </FormLoader>
+    <QueryClientProvider client={queries}>
+      <FormLoader title="Part" load={() => pause().then(() => 'Flame sensor')}>
+        {name => (
+          <FormModal title="Part">
+            <Group>
+              <Row title={name} />
+            </Group>
+          </FormModal>
+        )}
+      </FormLoader>
+    </QueryClientProvider>
   );
 }
 
