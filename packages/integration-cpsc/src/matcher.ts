@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 
-import { UNKNOWN } from '@home-equipment/data/entities/asset';
 import type { Recall } from '@home-equipment/data/entities/recall';
+import { isUnknown } from '@home-equipment/data/rules/unknown';
 import {
   findEquipmentTypes,
   typeLineage,
@@ -32,9 +32,6 @@ export type RecallMatcher = (
 const LEAD_IN = /^(?:[A-Za-z]{4,}[:#]?\s+#?|[A-Z][a-z]{3,}-|\d{3}\.)/;
 // "Lamps Recalled Due to Risk near Furnaces" is no recall of furnaces.
 const AFTER_THE_PRODUCT = /\b(?:due to|sold (?:exclusively )?at)\b.*/i;
-
-const isUnknown = (text: string): boolean =>
-  text.trim().toLowerCase() === UNKNOWN.toLowerCase();
 
 /** Indexes the notices once; keep the result for as long as they do not change. */
 export function createRecallMatcher(

@@ -26,6 +26,8 @@ import { COLUMN, METRICS } from '@app/theme';
 import Message from './Message';
 
 const PAGE_SIZE = 40;
+/** An answer is shown from its start, which holds the urgent steps, with room for its question. */
+const ABOVE_THE_ANSWER = 120;
 const STARTERS = [
   'What is due?',
   'Which filters do I need?',
@@ -169,7 +171,11 @@ export default function Chat({
           key={message.id}
           onLayout={
             message === latestFirst?.[0]
-              ? () => scroller.current?.scrollToEnd({ animated: false })
+              ? ({ nativeEvent: { layout } }) =>
+                  scroller.current?.scrollTo({
+                    y: Math.max(0, layout.y - ABOVE_THE_ANSWER),
+                    animated: false,
+                  })
               : undefined
           }
         >

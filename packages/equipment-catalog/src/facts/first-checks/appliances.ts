@@ -259,6 +259,14 @@ export const APPLIANCES_CHECKS: CheckTable[] = [
         source: FRIDGES,
       },
       {
+        symptoms: ['smell'],
+        steps:
+          'If the water or ice tastes off, change the water filter, run a few gallons through and throw out the old ice. For a smell, clear out old food and wash the shelves and the door seals.',
+        whenToCall: 'if it smells of chemicals and is not cooling',
+        slots: ['water-filter'],
+        source: GENERAL,
+      },
+      {
         symptoms: ['frozen'],
         steps:
           'Check the temperature setting and that the doors seal. If the back wall is iced over, unplug it overnight to thaw.',

@@ -14,7 +14,7 @@ import {
   understand,
   type Understanding,
 } from './language/understand';
-import { isPlaceholder, wordsOf } from './language/words';
+import { FILLERS, isPlaceholder, wordsOf } from './language/words';
 import type { Question } from './reply';
 
 export interface Asked {
@@ -44,7 +44,9 @@ const NEVER_GUESSED: Intent[] = [
   'summary',
   'inventory',
   'fault',
+  'broken',
 ];
+const ASKED_OF_TROUBLE: Intent[] = ['outlook', 'warranty', 'partner'];
 /** "What about the dryer?" */
 const ASKS_AGAIN =
   /^(and|(and )?(what|how) about|same for) (for )?(the |my |our )?(UNIT|WHEN|PART)$/;
@@ -208,18 +210,25 @@ function chosenOf({ clauses, whole }: Understanding): Clause[] {
 
 function askedIn(clause: Clause, question: Question): Asked[] {
   const readings = readingsOf(clause);
-  const [best, next] = readings;
+  const [best, ...others] = readings;
   const symptoms = readings.map(({ intent }) => intent).filter(isSymptom);
-  if (!best) return [{ intent: 'unknown', symptoms, question }];
-  const isTied =
-    next &&
-    next.likeness >= best.likeness * TIED &&
-    !isSymptom(best.intent) &&
-    ![best, next].some(({ intent }) => NEVER_GUESSED.includes(intent));
+  const isGreeting = clause.words.every(word => FILLERS.has(word));
+  if (!best)
+    return [{ intent: isGreeting ? 'help' : 'unknown', symptoms, question }];
+  // Trouble and a question about it often share one clause: "is it worth fixing, it will not heat".
+  const second = others.find(({ intent, likeness }) =>
+    isSymptom(best.intent)
+      ? ASKED_OF_TROUBLE.includes(intent)
+      : likeness >= best.likeness * TIED &&
+        !NEVER_GUESSED.includes(intent) &&
+        (question.namesAssets || intent !== 'purchase'),
+  );
+  const isGuessing =
+    second && (isSymptom(best.intent) || !NEVER_GUESSED.includes(best.intent));
   return [
     { intent: best.intent, symptoms, question },
-    ...(isTied
-      ? [{ intent: next.intent, symptoms, question, isSecondGuess: true }]
+    ...(isGuessing
+      ? [{ intent: second.intent, symptoms, question, isSecondGuess: true }]
       : []),
   ];
 }

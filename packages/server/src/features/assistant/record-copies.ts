@@ -7,13 +7,16 @@ import type { RecordType } from '@home-equipment/data/records';
 
 import type { Database } from '../../database/open';
 import { records } from '../../database/tables';
-import { giveWay } from '../../give-way';
-import { listRows, type LiveRow, type RecordRow } from '../../records/queries';
+import {
+  type LiveRow,
+  pagesOfRows,
+  type RecordRow,
+} from '../../records/queries';
 
 const MOST_ROWS = 150_000;
 const KEPT_MS = 5 * 60_000;
-/** Other accounts' queries take their turns between pages. */
-const PAGE = 500;
+/** With this many changes, the copy is made afresh. */
+const MOST_CHANGES = 500;
 
 interface Copy {
   change: number;
@@ -32,16 +35,9 @@ async function readAll(
   type: RecordType,
 ): Promise<Copy['rows']> {
   const rows: Copy['rows'] = [];
-  for (;;) {
-    const page = await listRows(db, type, {
-      propertyId,
-      after: rows.at(-1)?.id,
-      limit: PAGE,
-    });
+  for await (const page of pagesOfRows(db, type, { propertyId }))
     rows.push(...page);
-    if (page.length < PAGE) return rows;
-    await giveWay();
-  }
+  return rows;
 }
 
 export function keepCopies(db: Database): CopyOf {
@@ -68,9 +64,9 @@ export function keepCopies(db: Database): CopyOf {
           eq(records.type, type),
         ),
       )
-      .limit(PAGE);
+      .limit(MOST_CHANGES);
     if (!changed.length) return rows;
-    if (changed.length === PAGE) return undefined;
+    if (changed.length === MOST_CHANGES) return undefined;
     const ids = new Set(changed.map(row => row.id));
     return [
       ...rows.filter(row => !ids.has(row.id)),

@@ -16,7 +16,10 @@ import type { Database } from '../../database/open';
 
 import { recallFeed, recallNotices } from './tables';
 
-export type FeedSource = Pick<RecallQuery, 'feedUrl' | 'retryDelayMs'>;
+export type FeedSource = Pick<
+  RecallQuery,
+  'feedUrl' | 'retryDelayMs' | 'signal'
+>;
 
 // A notice can reach the feed some days after the date that it carries.
 const OVERLAP_DAYS = 14;

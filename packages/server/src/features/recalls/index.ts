@@ -37,10 +37,10 @@ export async function addRecalls(api: Api, services: Services): Promise<void> {
   const daily = await services.jobs.define(
     'check-recalls',
     { schedule: '43 * * * *', timeoutSeconds: 3500 },
-    async () => {
+    async (_input, signal) => {
       const last = await lastRecallCheck(db);
       if (isFetching && (!last || todayIn('UTC', last) < todayIn('UTC', now())))
-        await runRecallCheck(services, { feedUrl }, matcherOf);
+        await runRecallCheck(services, { feedUrl, signal }, matcherOf);
     },
   );
 

@@ -13,6 +13,7 @@ import {
   listRecords,
   listRows,
   type LiveRow,
+  pagesOfRows,
   type RecordFilter,
 } from '../../records/queries';
 import { writeForOwner } from '../../records/write';
@@ -24,8 +25,6 @@ import {
 import type { Services } from '../../services';
 
 import type { MatcherOf } from './feed-copy';
-
-const PAGE_SIZE = 2000;
 
 const COMPARED = [
   'brand',
@@ -129,13 +128,7 @@ export async function warnAll(
   match: RecallMatcher,
   scope: Pick<RecordFilter, 'propertyId'> = {},
 ): Promise<void> {
-  let after: string | undefined;
-  do {
-    const rows = await listRows(services.db, 'asset', {
-      ...scope,
-      after,
-      limit: PAGE_SIZE,
-    });
+  for await (const rows of pagesOfRows(services.db, 'asset', scope)) {
     await dropRuledOut(
       services,
       rows.filter(row => row.record.mfgDate),
@@ -157,6 +150,5 @@ export async function warnAll(
         }
       });
     }
-    after = rows[PAGE_SIZE - 1]?.id;
-  } while (after);
+  }
 }

@@ -53,7 +53,8 @@ export const QUESTION_EXAMPLES = {
     what is the make of UNIT | model of UNIT | i need the model number off UNIT | serial for UNIT
     what is UNIT model and serial number | which model UNIT do i own | what company makes UNIT
     what fuel does UNIT use | read me the serial | list the serial numbers | what type of UNIT do i have
-    what sort of UNIT is it | who is the maker of UNIT | UNIT maker | UNIT brand`,
+    what sort of UNIT is it | who is the maker of UNIT | UNIT maker | UNIT brand | does UNIT use gas | is UNIT gas
+    is UNIT propane or natural gas`,
   summary: `
     tell me about UNIT | what do you know about UNIT | UNIT details | UNIT info | give me a summary of UNIT
     everything on UNIT | UNIT specs | rundown on UNIT | overview of UNIT | show me UNIT | UNIT
@@ -129,7 +130,8 @@ export const QUESTION_EXAMPLES = {
     PART specs | what size PART should i grab | what is the number on PART | i need PART for UNIT
     need to order a new PART | where can i order UNIT PART | which PART is it | how many microfarads is PART
     what PART did i use | shopping list of PART | find me a replacement PART | does UNIT take a 9 volt PART
-    do you have the part number | what parts might i need for UNIT | which parts should i keep on hand`,
+    do you have the part number | what parts might i need for UNIT | which parts should i keep on hand
+    can i use a 16x20 PART in UNIT | will a different size PART work | can i use a generic PART`,
   due: `
     what is due | what is due WHEN | anything due WHEN | what maintenance is coming up | upcoming jobs
     what do i need to do WHEN | what should i do WHEN | what needs doing | what is on the to do list | what is next
@@ -398,5 +400,6 @@ export const QUESTION_EXAMPLES = {
     what does the button do | is it ok to leave UNIT on overnight | should i turn UNIT off on vacation
     should i cover UNIT WHEN | can i use bleach in UNIT | what can i put down UNIT
     what is the best way to get rid of ants | write me an email | play some music | when is my doctor appointment
-    how do i get a stain out`,
+    how do i get a stain out | need to shut off the water | where is the shutoff | where do i turn off the water
+    where is the water main | where is the gas shutoff | where is the PART panel`,
 };

@@ -23,7 +23,7 @@ import {
 import { PERIOD_WORDS } from './period';
 import { EXAMPLES } from './rank';
 import { type Vocabulary, vocabularyOf } from './spelling';
-import { FILLERS, listOf, wordsOf } from './words';
+import { FILLERS, GRAMMAR, listOf, stemOf, wordsOf } from './words';
 
 export type Name =
   | { kind: 'type'; typeIds: string[] }
@@ -145,8 +145,11 @@ export function unitNames(assets: Asset[]): UnitNames {
   const plain = memoize((text: string) => {
     const words = text === UNKNOWN ? [] : wordsOf(text);
     const kind = common.byKey.get(keyOf(words))?.kind;
-    // A unit named "Furnace" must not hide the other furnaces, nor one named "Main" a question's words.
-    return kind && kind !== 'place' ? '' : words.join(' ');
+    // A unit named "Furnace" must not hide the other furnaces, nor one named "It" a question's words.
+    const isGrammar = words.every(
+      word => FILLERS.has(word) || GRAMMAR.has(stemOf(word)),
+    );
+    return isGrammar || (kind && kind !== 'place') ? '' : words.join(' ');
   });
   const placesIn = memoize((place: string) => [
     ...new Set(

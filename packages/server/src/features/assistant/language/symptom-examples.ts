@@ -9,7 +9,7 @@ export const SYMPTOM_EXAMPLES: Record<Symptom, string> = {
     UNIT failed | UNIT is down | UNIT conked out | UNIT is jammed | UNIT is stuck | UNIT is not working right
     UNIT gave up | UNIT crapped out | issue with UNIT | UNIT is messed up | UNIT is malfunctioning
     UNIT is having problems | how do i repair UNIT | what is wrong with UNIT | UNIT not working what do i check
-    UNIT is toast`,
+    UNIT is toast | UNIT is acting weird`,
   noStart: `
     UNIT will not start | UNIT will not turn on | UNIT is not turning on | UNIT is dead | UNIT has no power
     UNIT will not come on | UNIT does not kick on | nothing happens when i press start | UNIT is not running
@@ -76,7 +76,7 @@ export const SYMPTOM_EXAMPLES: Record<Symptom, string> = {
     the hot water smells | the water is rusty | brown water | clothes smell after washing | UNIT reeks | funky smell
     the water is discolored | how do i get rid of the smell | moldy | the hot water is coming out rusty | rusty water
     UNIT smells like fish | UNIT has a sour smell | the water smells like rotten eggs | UNIT smells like sewage
-    the water is orange | mildew`,
+    the water is orange | mildew | UNIT water tastes bad | the water tastes off | the ice tastes bad | UNIT smells off`,
   noDrain: `
     UNIT will not drain | UNIT is not draining | standing water in UNIT | water sitting in the bottom of UNIT
     UNIT is full of water | UNIT is clogged | water left in UNIT after the cycle | UNIT will not empty

@@ -94,7 +94,7 @@ const ALIKE = new Map(
     someone somebody anyone anybody | till until | big large | noise sound noisy | smell odor stink smelly stinky
     flash blink | error fault | warranty guarantee | maintenance upkeep maintain | email mail | phone telephone
     house home property | job task chore | often frequently regularly | oldest eldest | newest youngest
-    quote estimate bid | receipt invoice | strange weird odd funny unusual | constantly nonstop continuously`).flatMap(
+    quote estimate bid | receipt invoice | constantly nonstop continuously`).flatMap(
     group => {
       const stems = listOf(group).map(stemmer);
       return stems.map(stem => [stem, stems[0] as string] as const);
@@ -106,7 +106,7 @@ const ALIKE = new Map(
 export const FILLERS = new Set(
   listOf(`the a an my our your this that these those its s please pls plz hey hi hello ok okay um hmm ugh oh yo so just really very
     actually exactly roughly approximately about even also kinda quick quickly question curious wondering wonder honestly
-    again currently pretty super totally darn damn stupid dang lol btw thanks thank thx and or but some there of like ll d re`),
+    strange weird odd funny unusual again currently pretty super totally darn damn stupid dang lol btw thanks thank thx and or but some there of like ll d re`),
 );
 
 export function stemOf(word: string): string {

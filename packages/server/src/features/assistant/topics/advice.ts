@@ -113,7 +113,10 @@ export const attention: Topic = async question => {
         ageOf(asset, home.today),
         typicalLife(asset.typeKey),
       ];
-      return known && life && lifeStage(known, life) !== 'within';
+      return (
+        question.namesAssets ||
+        (known && life && lifeStage(known, life) !== 'within')
+      );
     });
   const found = [
     ...(await recallsOf(question)),

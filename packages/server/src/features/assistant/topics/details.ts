@@ -17,6 +17,7 @@ import { countOf } from '@home-equipment/data/words';
 import { decodeCapacity } from '@home-equipment/equipment-catalog';
 
 import { typeOf } from '../language/names';
+import { isWithin } from '../language/period';
 import { about, listed, type Topic } from '../reply';
 
 export const datedFrom = (asset: Asset): string =>
@@ -56,10 +57,10 @@ export const age: Topic = ({ text, assets, home }) => {
   ];
 };
 
-export const purchase: Topic = ({ text, assets, namesAssets }) => {
-  const latestFirst = [...assets].sort((a, b) =>
-    ascending(b.installDate ?? '', a.installDate ?? ''),
-  );
+export const purchase: Topic = ({ text, assets, namesAssets, periods }) => {
+  const latestFirst = assets
+    .filter(({ installDate }) => isWithin(installDate ?? '', periods?.behind))
+    .sort((a, b) => ascending(b.installDate ?? '', a.installDate ?? ''));
   const asksPrice = /much|cost|pay|paid|price/.test(text);
   const asksSeller = /\b(who|where|store)\b/.test(text);
   return listed(namesAssets ? assets : latestFirst, asset => {

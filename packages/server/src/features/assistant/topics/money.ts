@@ -186,12 +186,24 @@ export const spending: Topic = async question => {
     return /\b(expensive|biggest|largest|priciest|costliest) (single )?(repair|expense|bill|job|service)/.test(
       text,
     )
-      ? [{ text: 'The dearest first:' }, ...dearest.slice(0, 3).map(describe)]
+      ? [
+          { text: 'The most expensive first:' },
+          ...dearest.slice(0, 3).map(describe),
+        ]
       : [
           { text: 'The most in service and receipts first:' },
           ...dearestUnits(question, bills),
         ];
   }
+  const costed = shown.filter(item => item.cents > 0);
+  if (costed.length && /\b(cheapest|least|smallest)\b/.test(text))
+    return [
+      { text: 'The cheapest first:' },
+      ...costed
+        .sort((a, b) => a.cents - b.cents)
+        .slice(0, 3)
+        .map(describe),
+    ];
   if (named.length === 1) return named.map(describe);
   const cents = named.length
     ? named.reduce((sum, item) => sum + item.cents, 0)

@@ -42,9 +42,12 @@ const MOST_TYPES = 2;
 
 function describeChecks(
   symptom: Symptom,
-  { steps, whenToCall }: FirstChecks,
+  { steps, whenToCall, source }: FirstChecks,
 ): string[] {
-  return [`If ${HEADINGS[symptom]}: ${steps}`, `Call someone ${whenToCall}.`];
+  return [
+    `If ${HEADINGS[symptom]}: ${steps}`,
+    `Call someone ${whenToCall}. Source: ${source.title}.`,
+  ];
 }
 
 /** `symptoms` are the likely readings, best first. A unit takes the first that its type has checks for. */
@@ -72,12 +75,7 @@ export async function firstChecks(
   const shown = fitting.length ? fitting : units;
   if (!namesAssets || shown.length > MOST_TYPES) {
     const found = checksFor(missing?.typeId);
-    const lines = found
-      ? [
-          ...describeChecks(found.symptom, found.checks),
-          `Source: ${found.checks.source.title}.`,
-        ]
-      : [];
+    const lines = found ? describeChecks(found.symptom, found.checks) : [];
     if (missing)
       return lines.length
         ? [
@@ -102,7 +100,6 @@ export async function firstChecks(
         ? await warranty(one)
         : []),
       ...offerIfLinked(home, asset, 'service'),
-      about(asset, `Source: ${checks.source.title}.`),
     );
   }
   return findings;
