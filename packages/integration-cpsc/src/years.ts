@@ -1,5 +1,3 @@
-import type { RecallNotice } from './notice';
-
 export interface UnitDates {
   mfgDate?: string | null;
   installDate?: string | null;
@@ -39,7 +37,7 @@ export function isMadeAfter(
 
 export function yearsFit(
   { mfgDate, installDate, createdAt }: UnitDates,
-  { date, years }: RecallNotice,
+  { date, years }: { date: string; years?: [number, number] },
 ): boolean {
   const [first, last] = years ?? [yearOf(date) - REACH_YEARS, yearOf(date)];
   const since = mfgDate ?? installDate;

@@ -11,7 +11,7 @@ const TODAY = '2027-01-10';
 export const daysToToday = () =>
   daysBetween(new Date().toISOString().slice(0, 10), TODAY);
 
-export const PARTNERS = {
+const PARTNERS = {
   northside: [
     'Northside Heating & Air',
     'HVAC',
@@ -34,7 +34,7 @@ export const PARTNERS = {
 };
 
 // prettier-ignore
-export const UNITS = {
+const UNITS = {
   furnace: ['hvac', 'Furnace', 'Carrier', '59SC5A080E17', '1212A45678', 'Basement', { mfgDate: '2012-03', installDate: '2012-10-15', capacity: '80,000 BTU', warrantyEndDate: '2022-10-15', priceCents: 420_000, seller: 'Northside Heating & Air' }, 'northside'],
   cooler: ['hvac', 'Air conditioner', 'Trane', '4TTR4036L1000A', '15192KL3F', 'Outside, north wall', { installDate: '2015-06-01', capacity: '3 tons', warrantyEndDate: '2025-06-01' }, 'northside'],
   heater: ['plumbing', 'Gas water heater', 'Rheem', 'XG50T12HE40U0', 'Q051912345', 'Basement', { mfgDate: '2019-02', installDate: '2019-05-20', capacity: '50 gal', warrantyEndDate: '2031-05-20', laborWarrantyEndDate: '2022-05-20', priceCents: 135_000, seller: 'Rapid Rooter Plumbing', notes: 'The main water shutoff is on the wall behind it, with a red handle.' }, 'rapid'],

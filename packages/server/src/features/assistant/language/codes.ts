@@ -58,7 +58,8 @@ export function findCode(
     /^(what is )?(the |my )?UNIT \w+$|^what is \w+ on (the |my |a )?UNIT$/.test(
       text,
     );
-  if (number && (isShown || isAlone)) return number;
+  if (number && (isShown || isAlone || /UNIT .*\b\d{4} UNIT/.test(text)))
+    return number;
 
   // An everyday word is a code only where its capitals say so: "IE", "dE".
   const capitals = /[a-z]{3}/.test(typed)

@@ -54,7 +54,7 @@ export const QUESTION_EXAMPLES = {
     what is UNIT model and serial number | which model UNIT do i own | what company makes UNIT
     what fuel does UNIT use | read me the serial | list the serial numbers | what type of UNIT do i have
     what sort of UNIT is it | who is the maker of UNIT | UNIT maker | UNIT brand | does UNIT use gas | is UNIT gas
-    is UNIT propane or natural gas`,
+    is UNIT propane or natural gas | i need UNIT model to order a part`,
   summary: `
     tell me about UNIT | what do you know about UNIT | UNIT details | UNIT info | give me a summary of UNIT
     everything on UNIT | UNIT specs | rundown on UNIT | overview of UNIT | show me UNIT | UNIT
@@ -172,7 +172,7 @@ export const QUESTION_EXAMPLES = {
     what did i let slip | anything i have been putting off | how late is the cleaning | am i late on anything
     am i overdue on UNIT PART | which jobs are late | what is past due | am i behind on UNIT maintenance
     what should i have done already | anything overdue on UNIT | how far behind am i | what have i not done
-    what has never been done | am i on top of everything | anything overdo | over due`,
+    what has never been done | am i on top of everything | anything overdo | over due | what have i forgotten to do`,
   attention: `
     what needs attention | anything i should worry about | is everything ok with the house | what is most urgent
     what should i deal with first | any problems i should know about | how is the house doing | give me a status report
@@ -313,7 +313,8 @@ export const QUESTION_EXAMPLES = {
     remaining life | UNIT is almost 15 should i be worried about it dying | does it pay to repair a 7 year old UNIT
     what is going to go next | PRO quoted 400 for UNIT worth it | is a MONEY repair worth it
     i was quoted MONEY for UNIT is it worth it | is it worth repairing a 10 year old UNIT
-    UNIT is 15 years old should i replace it | is UNIT dying | is UNIT too old to repair | is UNIT aging out`,
+    UNIT is 15 years old should i replace it | is UNIT dying | is UNIT too old to repair | is UNIT aging out
+    what big expenses should i expect WHEN | what should i budget for`,
   howTo: `
     how do i flush UNIT | how do i replace PART | how to replace PART on UNIT | how do i clean UNIT | how to clean PART
     how do i test UNIT | how do you drain UNIT | how can i descale UNIT | steps to flush UNIT
@@ -331,7 +332,8 @@ export const QUESTION_EXAMPLES = {
     what do i need to do to flush UNIT | how do i do the maintenance on UNIT | how do i refill the salt
     how do i check the oil | what is the right way to clean UNIT | can i flush UNIT myself | tips for cleaning UNIT
     how should i test UNIT | how to replace UNIT PART | how do i service UNIT | help me replace UNIT PART
-    help me clean UNIT | how would i go about flushing UNIT | how can i tell if UNIT works`,
+    help me clean UNIT | how would i go about flushing UNIT | how can i tell if UNIT works
+    how do you clean a front load UNIT`,
   fault: `
     UNIT shows an error code | what does the error code mean | UNIT is flashing | the light on UNIT is flashing
     red light flashing | error on the display | UNIT is throwing a code | what do the flashes mean
@@ -401,5 +403,6 @@ export const QUESTION_EXAMPLES = {
     should i cover UNIT WHEN | can i use bleach in UNIT | what can i put down UNIT
     what is the best way to get rid of ants | write me an email | play some music | when is my doctor appointment
     how do i get a stain out | need to shut off the water | where is the shutoff | where do i turn off the water
-    where is the water main | where is the gas shutoff | where is the PART panel`,
+    where is the water main | where is the gas shutoff | where is the PART panel | should i get a home warranty plan
+    book me a flight`,
 };

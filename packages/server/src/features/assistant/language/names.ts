@@ -48,11 +48,6 @@ const PLACEHOLDERS: Record<Name['kind'], string> = {
   trade: 'PRO',
 };
 const LONGEST_NAME = 6;
-/** Everyday words that are one slip away from a word of the examples. */
-const NOT_TYPOS =
-  listOf(`then than them they here hear while which would could right night might where were with without though thought through
-  other mother father sister brother daughter kids dog car cat lawn fence window windows floor wall piano couch garden driveway chimney pool
-  little later never ever every maybe still already sure seems seem looks started noticed morning evening tonight barely`);
 
 /** Spacing and plurals do not matter: "dish washers". */
 const keyOf = (words: string[]): string =>
@@ -129,7 +124,6 @@ export const commonNames = once((): Names => {
       ...HINTS.flatMap(([phrase]) => listOf(phrase)),
       ...FILLERS,
       ...PERIOD_WORDS,
-      ...NOT_TYPOS,
     ],
   );
 });
