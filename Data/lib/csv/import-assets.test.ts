@@ -210,6 +210,12 @@ A,can't read,hvac,same as unit 2,2018,,,,,`,
   ]);
 });
 
+test('reads a year and a price as people shorten them', () => {
+  expect(
+    fieldsOf("Make;Model;Module;Put in;Cost\nA;1;hvac;'19;1.299,50"),
+  ).toMatchObject([{ installDate: '2019', priceCents: 129950 }]);
+});
+
 test('other columns reach the notes only when asked for', () => {
   const file = 'Brand,Model,Module,Tenant\nA,1,hvac,Kim';
   expect(fieldsOf(file)[0].notes).toBe('');
@@ -263,6 +269,15 @@ Duplex,,,A,6
     ).toBe('elm ');
   });
 
+  test('a title above the header can name the property', () => {
+    const block = '\nMake,Model\nA,1\n';
+    expect(placesOf(`My list\n12 Oak St${block}120 Elm Ave${block}`)).toEqual([
+      'oak ',
+      'elm ',
+    ]);
+    expect(placesOf(`My list${block}`)).toEqual(['here ']);
+  });
+
   test('headings apply to the rows under them, and totals are no assets', () => {
     const file = `Item,Make,Model,Cost
 12 Oak St,,,
@@ -277,6 +292,9 @@ Fan,A,2,5
     const { layout, errors } = preview(file, options);
     expect(layout.map(({ row }) => row)).toEqual([2, 3, 6, 7, 9]);
     expect(errors).toMatchObject([{ row: 5 }]);
+    expect(placesOf('Unit,Make,Model\n12 Oak St\n12\n,A,1')).toEqual([
+      'oak Unit 12',
+    ]);
   });
 });
 

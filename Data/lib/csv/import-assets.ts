@@ -1,4 +1,4 @@
-import { memoize, partition } from 'es-toolkit';
+import { countBy, memoize, partition, sortBy, uniqBy } from 'es-toolkit';
 
 import { derivedId } from '../ids';
 import { plainCode } from '../words';
@@ -93,16 +93,24 @@ function importKeyOf(
   return derivedId(IMPORT_KEYS, [propertyKey(property), ...codes].join());
 }
 
-function listProperties(assets: ValidRow[]): PropertyValue[] {
-  const values = new Map<string, PropertyValue>();
-  for (const { property: text, fields } of assets) {
-    const key = propertyKey(text);
-    if (!key) continue;
-    const { propertyId } = fields;
-    const value = values.get(key) ?? { key, text, count: 0, propertyId };
-    values.set(key, { ...value, count: value.count + 1 });
-  }
-  return [...values.values()];
+/** A row that is only like another depends on its property for that, so its choice stays on offer. */
+function listProperties(
+  assets: ValidRow[],
+  duplicates: ValidRow[],
+): PropertyValue[] {
+  const keyOf = ({ property }: ValidRow): string => propertyKey(property);
+  const counts = countBy(assets, keyOf);
+  const alike = duplicates.filter(
+    ({ of }) => of && 'by' in of && of.by === 'likeness',
+  );
+  return uniqBy(sortBy([...assets, ...alike], ['row']), keyOf)
+    .filter(keyOf)
+    .map(row => ({
+      key: keyOf(row),
+      text: row.property,
+      count: counts[keyOf(row)] ?? 0,
+      propertyId: row.fields.propertyId,
+    }));
 }
 
 function checkRows(
@@ -159,7 +167,7 @@ function checkRows(
     assets,
     duplicates,
     errors,
-    properties: listProperties(assets),
+    properties: listProperties(assets, duplicates),
     dates,
   };
 }
@@ -203,7 +211,11 @@ export function previewTable(
     if (message) shifted.push({ row, message, problems: [] });
     return !message;
   });
-  const { units, layout } = findUnits(sound, mapping, options.properties);
+  const { units, layout } = findUnits(
+    { ...table, rows: sound },
+    mapping,
+    options.properties,
+  );
   if (options.keepsOtherColumns) {
     const others = otherColumns(table, mapping);
     const cellsOf = new Map(sound.map(({ row, cells }) => [row, cells]));

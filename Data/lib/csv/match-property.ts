@@ -35,8 +35,13 @@ export function propertyKey(text: string): string {
     .join(' ');
 }
 
-export const looksLikeAddress = (text: string): boolean =>
-  /^\d+[a-z]?\s+[\p{L}\d]+(?:[\s.]+\p{L}|$)/iu.test(text);
+const STREET_WORDS = new Set([...SHORT_FORMS.values(), 'WAY']);
+
+/** A number, a name and a word for a street: "12 Oak St", but not "50 gal heater". */
+export function looksLikeAddress(text: string): boolean {
+  const [number = '', , ...rest] = propertyKey(text).split(' ');
+  return /^\d/.test(number) && rest.some(word => STREET_WORDS.has(word));
+}
 
 /** The one property that a cell names, by its name or address or the start of either. */
 export function matchProperty(

@@ -45,6 +45,9 @@ const POSITIONS: Record<string, number[]> = {
 };
 const NUMERIC_POSITIONS = { 'day-first': [2, 1, 0], 'month-first': [2, 0, 1] };
 
+const inFull = (shortYear: string, latestYear: number): number =>
+  latestYear - ((latestYear - Number(shortYear)) % 100);
+
 /**
  * A date as people and spreadsheets spell it, as precise as it was written; null if it is none.
  * A year of two digits is the last such year up to `latestYear`.
@@ -58,6 +61,8 @@ export function readDate(
   if (/^[1-7]\d{4}(?:[.,]\d+)?$/.test(text)) {
     return addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10));
   }
+  const shortYear = /^['’](\d\d)$/.exec(text)?.[1];
+  if (shortYear) return String(inFull(shortYear, latestYear));
   const parts =
     text
       .toLowerCase()
@@ -71,8 +76,7 @@ export function readDate(
     : POSITIONS[shape];
   const [year, ...rest] = positions?.map(at => parts[at] ?? '') ?? [];
   if (!year || year.length < 2) return null;
-  const fullYear =
-    year.length === 4 ? year : latestYear - ((latestYear - Number(year)) % 100);
+  const fullYear = year.length === 4 ? year : inFull(year, latestYear);
   const date = [
     fullYear,
     ...rest.map(part => (monthNumber(part) ?? part).padStart(2, '0')),

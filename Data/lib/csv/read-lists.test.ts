@@ -21,6 +21,7 @@ test('a workbook keeps long serials, months, and the row numbers that it shows',
   );
   expect(table).toEqual({
     sheet: 'Units',
+    titles: ['My rentals'],
     header: HEADER,
     rows: [
       {

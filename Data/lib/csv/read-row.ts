@@ -72,6 +72,7 @@ export const DATE_COLUMNS = {
 export type DateColumn = keyof typeof DATE_COLUMNS;
 
 const REQUIRED: AssetColumn[] = ['brand', 'model', 'module'];
+const DECIMAL_COMMA = /^(\d+|\d{1,3}(?:\.\d{3})+),(\d\d)$/;
 const LONGEST_NOTES = 10_000;
 
 /** A cell's value, and what is wrong with it. With both, the text is kept in the notes as well. */
@@ -127,7 +128,15 @@ function readCell(
     case 'priceCents': {
       // Homebox writes 0 for no price.
       if (isFiller(text) || text === '0') return {};
-      const value = parseCents(text.replace(/^\$\s+/, ''));
+      const value = parseCents(
+        text
+          .replace(/^\$\s+/, '')
+          .replace(
+            DECIMAL_COMMA,
+            (_, whole: string, cents: string) =>
+              `${whole.replace(/\D/g, '')}.${cents}`,
+          ),
+      );
       return value === null ? { fault: 'is not an amount' } : { value };
     }
     case 'quantity':
@@ -207,6 +216,14 @@ export function readRow(
       );
     }
   }
+
+  if (!values.module && isFiller(category))
+    refusals.push(
+      problemOf(
+        'module',
+        'Name one, such as HVAC or Appliances, or choose a default module',
+      ),
+    );
 
   const given = { brand: '', model: '', ...values };
   let result = rowSchema.safeParse(given);

@@ -14,6 +14,8 @@ export interface TableRow {
 export interface CsvTable {
   /** The name of its sheet, in a workbook. */
   sheet?: string;
+  /** What is written above the header. */
+  titles?: string[];
   /** All blank where the file has no header. */
   header: string[];
   rows: TableRow[];
@@ -140,6 +142,9 @@ export function tableOf(all: TableRow[], kind: TableKind): CsvTable {
   }
   const headings = filled(header.cells).join();
   return {
+    titles: first
+      .filter(({ row }) => row < header.row)
+      .flatMap(({ cells }) => filled(cells)),
     header: header.cells.map(cell => cell.trim()),
     rows: all.filter(
       ({ row, cells }) => row > header.row && filled(cells).join() !== headings,

@@ -14,7 +14,7 @@ import {
   type NamedProperty,
   splitAddress,
 } from './match-property';
-import { filled, type TableRow } from './read-table';
+import { type CsvTable, filled } from './read-table';
 import { unprotect } from './write-csv';
 
 export interface UnitRow {
@@ -59,31 +59,40 @@ function isTotal(
   return all.some(saysTotal) || (all.length === 1 && Boolean(priceCents));
 }
 
+function namesProperty(
+  text: string,
+  properties: readonly NamedProperty[],
+): boolean {
+  // "1" in the Unit column is no short form of "1 Elm St".
+  const isKnown = /\p{L}{2}/u.test(text) && matchProperty(text, properties);
+  return Boolean(isKnown) || looksLikeAddress(text);
+}
+
 /** What a row with a single cell says of the rows below it. */
 function headingOf(
   text: string,
   cells: AssetCells,
   properties: readonly NamedProperty[],
 ): AssetCells | null {
-  if (cells.unit || UNIT_HEADING.test(text))
-    return { unit: text.replace(/:$/, '') };
-  if (cells.property) return { property: cells.property };
-  if (cells.place) return { place: cells.place };
-  const isProperty =
-    matchProperty(text, properties) ??
-    (looksLikeAddress(text) && !cells.notes && !cells.capacity);
-  return isProperty ? { property: text } : null;
+  if (UNIT_HEADING.test(text)) return { unit: text.replace(/:$/, '') };
+  if (cells.property || namesProperty(text, properties))
+    return { property: text };
+  return cells.unit || cells.place ? cells : null;
 }
 
 /** Sorts units from layout, and gives each unit the values that were written above it. */
 export function findUnits(
-  rows: TableRow[],
+  { sheet = '', titles = [], rows }: CsvTable,
   mapping: ColumnMapping,
   properties: readonly NamedProperty[] = [],
 ): { units: UnitRow[]; layout: LayoutRow[] } {
   const units: UnitRow[] = [];
   const layout: LayoutRow[] = [];
-  let above: AssetCells = {};
+  let above: AssetCells = {
+    property: [...titles, sheet]
+      .map(text => text.trim())
+      .find(text => namesProperty(text, properties)),
+  };
   for (const { row, cells: raw } of rows) {
     const cells: AssetCells = {};
     for (const column of ASSET_COLUMNS) {

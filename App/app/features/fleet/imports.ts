@@ -2,9 +2,7 @@
 import { propertyKey } from '@home-equipment/data/csv/match-property';
 import { derivedId } from '@home-equipment/data/ids';
 
-import type { useDevice } from '@app/data';
-
-type Device = ReturnType<typeof useDevice>;
+import { type Device, IN_LIST } from '@app/data';
 
 export interface PastImport {
   id: string;
@@ -19,12 +17,12 @@ export const newPropertyId = (importId: string, name: string): string =>
 
 /** The newest first. */
 export function listImports(
-  { sql }: Pick<Device, 'sql'>,
+  { sql }: Device,
   propertyIds: string[],
 ): Promise<PastImport[]> {
   return sql<PastImport>(
     `SELECT data ->> 'importId' AS id, count(*) AS count, min(data ->> 'createdAt') AS createdAt
-     FROM records WHERE type = 'asset' AND property_id IN (SELECT value FROM json_each(?))
+     FROM records WHERE type = 'asset' AND property_id ${IN_LIST}
        AND data ->> 'importId' IS NOT NULL
      GROUP BY 1 ORDER BY 3 DESC LIMIT ${IMPORTS_SHOWN}`,
     [JSON.stringify(propertyIds)],

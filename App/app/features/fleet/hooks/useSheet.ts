@@ -7,7 +7,6 @@ import {
   guessMapping,
   headingKey,
 } from '@home-equipment/data/csv/columns';
-import { matchProperty } from '@home-equipment/data/csv/match-property';
 import {
   readLists,
   refuseLargeFile,
@@ -54,15 +53,12 @@ function noteNameOf({
 export default function useSheet(batch: Batch): SheetChoice {
   const device = useDevice();
   const [sheet, setSheet] = useState<OpenSheet>();
-  const { properties = [], propertyId } = batch.options;
+  const { properties = [] } = batch.options;
 
   async function open(file: Omit<OpenSheet, 'mapping'>): Promise<void> {
     const last = (await device.readNote(noteNameOf(file))) as Remembered | null;
     setSheet({ ...file, mapping: last?.mapping ?? guessMapping(file.table) });
     batch.choose({
-      // A workbook often has a sheet for each building.
-      propertyId:
-        matchProperty(file.table.sheet ?? '', properties)?.id ?? propertyId,
       dateOrder: undefined,
       forcedRows: [],
       defaultModule: last?.defaultModule,
