@@ -9,6 +9,7 @@ import Group from './Group';
 import GroupFooter from './GroupFooter';
 import GroupHeader, { type GroupHeaderProps } from './GroupHeader';
 import GroupSurface from './GroupSurface';
+import ListCell from './ListCell';
 import ScreenFrame, { type FrameProps } from './ScreenFrame';
 
 export interface ListSection<Item> extends GroupHeaderProps {
@@ -97,6 +98,7 @@ export default function ListPage<Item>({
           renderItem={({ item }) => (
             <View style={COLUMN}>{renderCell(item)}</View>
           )}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
           onEndReached={onEndReached}
           ListHeaderComponent={
