@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { chunk } from 'es-toolkit';
 
 import { nameCompany, sendInvitation } from '@home-equipment/data/api/sharing';
+import { placeIdOf, placeKey } from '@home-equipment/data/rules/places';
 
 import {
   recallRecord,
@@ -32,7 +33,7 @@ const LONG_NAME = 'Saint-Barthélemy Apartments, North Building';
 
 // A browser opens the shop in a tab of its own. Reading a photo costs a scan, so the scanner's journey checks it.
 const VISITED = ROUTE_NAMES.filter(
-  name => !['Shop', 'ReadPhoto'].includes(name),
+  name => !['Shop', 'ManualSite', 'ReadPhoto'].includes(name),
 );
 
 /** Words that show that a screen has its data. */
@@ -40,6 +41,8 @@ const LOADED = {
   Home: 'may be affected by a recall',
   Reminders: 'Replace the water filter',
   Module: 'overdue since',
+  Places: '1 asset',
+  Place: 'overdue since',
   Asset: 'suggestions to review',
   EditAsset: 'Manufacture date',
   ScannedAsset: 'Scan another',
@@ -130,6 +133,7 @@ async function furnish(server, { owner, home, partner, fridge }) {
     role,
     module: 'appliances',
     type: 'quote',
+    placeId: placeIdOf(home.id, placeKey(fridge.place)),
     userId: employee.id,
     partnerId: partner.id,
     documentId: await file(

@@ -54,6 +54,8 @@ export const ROUTES = {
 
   Search: page({ assetId: id.optional() }),
   Module: page({ module: homeModule }),
+  Places: page({ propertyId: id }),
+  Place: page({ propertyId: id, placeId: id }),
   Asset: page({ assetId: id, tab: assetTab.optional() }),
   EditAsset: modal({ assetId: id.optional(), module: homeModule.optional() }),
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { asset } from '../entities/asset';
 import { property } from '../entities/property';
-import { id } from '../fields';
+import { id, requiredText } from '../fields';
 import { LIMITS } from '../limits';
 
 import type { Endpoint } from './endpoint';
@@ -56,4 +56,11 @@ export const downloadDossier = {
   summary:
     'Download the insurance dossier: assets, ages, recall status and overdue tasks',
   query: reportScope.extend({ format: z.enum(['pdf', 'csv']) }),
+} satisfies Endpoint;
+
+export const downloadPlace = {
+  method: 'GET',
+  path: '/api/fleet/place',
+  summary: "Download one place's equipment and upkeep as a PDF, on any plan",
+  query: z.object({ propertyId: id, place: requiredText('Name the place') }),
 } satisfies Endpoint;

@@ -39,6 +39,10 @@ export const receipt = declareEntity({
   serverFields: {
     /** The name of the asset that it was for, once that asset is deleted. */
     formerAssetName: orNull(z.string()),
+    /** Who added it, as they were then called. */
+    byName: orNull(z.string()),
+    /** Saved while the owner's plan had the tax ledger. */
+    inLedger: z.boolean().default(false),
   },
   references: {
     ...ON_ASSET,

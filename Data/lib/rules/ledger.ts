@@ -20,6 +20,14 @@ export const SCHEDULE_E_LINES: Record<TaxCategory, number> = {
   other: 19,
 };
 
+/** Ledgers stay open after a downgrade. Several properties, or a receipt saved into a ledger, show that there was one. */
+export function keepsLedger(
+  properties: number,
+  hasLedgerReceipt: boolean,
+): boolean {
+  return properties > 1 || hasLedgerReceipt;
+}
+
 export interface Subtotal<Item> {
   items: Item[];
   cents: number;

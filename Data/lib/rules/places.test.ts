@@ -1,4 +1,4 @@
-import { listPlaces, sortByPlace } from './places';
+import { listPlaces, sortByPlace, suggestPlaces } from './places';
 
 test('places sort as people count, however they are spelled, and no place comes last', () => {
   const sorted = [
@@ -33,4 +33,14 @@ test('a place takes in its spots, under its commonest spelling', () => {
     { name: 'Unit 2', count: 3 },
     { name: 'Unit 12', count: 1 },
   ]);
+});
+
+test('the places already used are offered, narrowed by what is typed', () => {
+  const counts = { '': 1, 'Unit 10': 1, 'Unit 2, attic': 1 };
+  expect(suggestPlaces(counts, '')).toEqual([
+    'Unit 2',
+    'Unit 10',
+    'Unit 2, attic',
+  ]);
+  expect(suggestPlaces(counts, '2')).toEqual(['Unit 2', 'Unit 2, attic']);
 });

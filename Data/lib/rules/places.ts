@@ -1,9 +1,10 @@
 // An asset's place is free text. What stands before its first comma names the place; the rest is a spot in it.
-import { sortBy, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, uniq, uniqBy } from 'es-toolkit';
 
+import { derivedId } from '../ids';
 import { plainWords } from '../words';
 
-import { naturalKey } from './order';
+import { ascending, naturalKey } from './order';
 
 const WORDS_FOR_UNIT = ['UNIT', 'APT', 'APARTMENT'];
 
@@ -27,19 +28,29 @@ export function placeKey(place: string): string {
   return spotKey(placeName(place));
 }
 
+/** Names a place in a screen's address, which holds no text of the user's. */
+export const placeIdOf = (propertyId: string, key: string): string =>
+  derivedId(propertyId, `place ${key}`);
+
 /** By place, then by spot and title. What has no place comes last. */
-export function sortByPlace<Item extends object>(
+export function sortByPlace<Item>(
   items: readonly Item[],
   describe: (item: Item) => { place: string; title: string },
 ): Item[] {
-  const keyed = items.map(item => {
-    const { place, title } = describe(item);
+  const orderOf = memoize((place: string): string => {
     const key = placeKey(place);
-    const order = [Number(!key), key, spotKey(place), naturalKey(title)];
-    return { item, order: order.join('\n') };
+    return `${Number(!key)}${key}\n${spotKey(place)}\n`;
   });
-  return sortBy(keyed, ['order']).map(({ item }) => item);
+  return items
+    .map(item => {
+      const { place, title } = describe(item);
+      return { item, order: orderOf(place) + naturalKey(title) };
+    })
+    .sort((a, b) => ascending(a.order, b.order))
+    .map(({ item }) => item);
 }
+
+type PlaceCounts = Partial<Record<string, number>>;
 
 export interface Place {
   key: string;
@@ -48,7 +59,7 @@ export interface Place {
 }
 
 /** The places in use, in order, each under its commonest spelling. `counts` has the assets for each text. */
-export function listPlaces(counts: Partial<Record<string, number>>): Place[] {
+export function listPlaces(counts: PlaceCounts): Place[] {
   const spellings = Object.entries(counts)
     .map(([text, count = 0]) => ({
       key: placeKey(text),
@@ -64,4 +75,22 @@ export function listPlaces(counts: Partial<Record<string, number>>): Place[] {
     uniqBy(spellings, ({ key }) => key),
     ['key'],
   ).map(place => ({ ...place, count: totals.get(place.key)! }));
+}
+
+/** The places in use, and then the spots in them, in which each typed word starts a word. */
+export function suggestPlaces(counts: PlaceCounts, typed: string): string[] {
+  const spots = sortByPlace(Object.keys(counts), place => ({
+    place,
+    title: '',
+  }));
+  const wanted = plainWords(typed);
+  return uniq([...listPlaces(counts).map(({ name }) => name), ...spots]).filter(
+    text => {
+      const words = plainWords(text);
+      return (
+        words.length > 0 &&
+        wanted.every(start => words.some(word => word.startsWith(start)))
+      );
+    },
+  );
 }

@@ -74,7 +74,7 @@ export function featureRefusal(
   );
 }
 
-/** Why an AI feature cannot be used in this property. */
+/** Why an AI feature cannot be used in this property. The owner's first lock, anywhere, started their trial's clock. */
 export function aiRefusal(
   owner: PlanHolder,
   property: Pick<Property, 'lockedAt'>,
@@ -92,14 +92,17 @@ export function aiRefusal(
       `The free trial has ended. ${refusal.message}`,
     );
   }
-  if (refusal || !property.lockedAt) {
-    return new Refusal(
-      402,
-      'not_locked',
-      `${name} starts once this property's home base is locked.`,
-    );
-  }
+  if (refusal || !(property.lockedAt || owner.trialStartedAt))
+    return notLocked(name);
   return null;
+}
+
+function notLocked(what: string): Refusal {
+  return new Refusal(
+    402,
+    'not_locked',
+    `${what} starts once this property's home base is locked.`,
+  );
 }
 
 export function hasAiSlot(owner: Pick<Owner, 'plan' | 'usage'>): boolean {
@@ -116,6 +119,9 @@ export function scanRefusal(
   const feature = kind === 'receipt' ? 'receiptReading' : 'scanning';
   const refusal = aiRefusal(owner, property, feature, now);
   if (refusal) return refusal;
+  // A nameplate is photographed on site. A receipt or a part's label may be read at a desk.
+  if (kind === 'nameplate' && !property.lockedAt)
+    return notLocked(FEATURES.scanning.name);
   const { aiAssets, scans } = PLAN_LIMITS[owner.plan];
   const isTrial = owner.plan === 'free';
   const plan = isTrial ? 'the trial' : `the ${PLAN_NAMES[owner.plan]} plan`;

@@ -4,7 +4,7 @@ import { formatCents, parseCents } from '../money';
 
 import { ageOf, formatAge } from './age';
 import { isAtHomeBase } from './home-base';
-import { scanPeriodStart, trialDaysLeft } from './plans';
+import { scanPeriodStart, scanRefusal, trialDaysLeft } from './plans';
 
 test.each([
   'Pacific/Honolulu',
@@ -75,4 +75,19 @@ test('typed money is whole cents, or nothing', () => {
     ['1,234.5', '-$20', '.07', '12,50', '1.234', ''].map(parseCents),
   ).toEqual([123450, -2000, 7, null, null, null]);
   expect(formatCents(-123456789)).toBe('-$1,234,567.89');
+});
+
+test("a nameplate waits for its own property's lock, and a receipt for any", () => {
+  const now = new Date('2026-06-01T12:00:00Z');
+  const reasonFor = (kind, trialStartedAt) =>
+    scanRefusal(
+      { plan: 'fleet', trialStartedAt, usage: { scans: 0, aiAssets: 0 } },
+      { lockedAt: null },
+      kind,
+      now,
+    )?.reason;
+  const firstLock = '2025-01-01T12:00:00Z';
+  expect(reasonFor('receipt', firstLock)).toBeUndefined();
+  expect(reasonFor('nameplate', firstLock)).toBe('not_locked');
+  expect(reasonFor('receipt', null)).toBe('not_locked');
 });

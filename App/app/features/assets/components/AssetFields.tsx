@@ -23,6 +23,7 @@ import {
   readTypedDate,
   serialDates,
 } from '../hooks/useAssetForm';
+import { usePlaceSuggestions } from '../places/usePlaces';
 
 import PlateStrip from './PlateStrip';
 
@@ -52,14 +53,20 @@ function completions(names: string[], typed = ''): string[] {
 
 interface Props {
   form: AssetFormState;
+  propertyId: string;
   /** Puts each value beside its strip of the photo, and marks the doubtful ones. */
   reading?: NameplateReading;
 }
 
-export default function AssetFields({ form, reading }: Props): ReactElement {
+export default function AssetFields({
+  form,
+  propertyId,
+  reading,
+}: Props): ReactElement {
   const { control, setValue, getFieldState, formState } = form;
   const values = useWatch({ control });
   const today = useToday();
+  const places = usePlaceSuggestions(propertyId, values.place);
   const candidates = serialDates(values, today);
   const isAmbiguous =
     candidates.length > 1 &&
@@ -203,6 +210,7 @@ export default function AssetFields({ form, reading }: Props): ReactElement {
           name="place"
           label="Place"
           placeholder="Such as unit 2, attic"
+          suggestions={places}
         />
         <DateField
           control={control}

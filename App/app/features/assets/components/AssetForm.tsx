@@ -113,7 +113,7 @@ export default function AssetForm({
       {shownPhotoId && (
         <AttachedPhoto documentId={shownPhotoId} label="Nameplate photo" />
       )}
-      <AssetFields form={form} reading={scan?.fields} />
+      <AssetFields form={form} propertyId={propertyId} reading={scan?.fields} />
       {asset && !scan && <DeleteAsset asset={asset} onDeleted={leaveCard} />}
     </FormModal>
   );

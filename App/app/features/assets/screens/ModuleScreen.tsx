@@ -1,24 +1,33 @@
+import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
 import { groupBy } from 'es-toolkit';
 
 import { MODULE_NAMES } from '@home-equipment/data/modules';
+import { placeIdOf, placeKey } from '@home-equipment/data/rules/places';
 
+import ChoiceRow from '@app/components/ChoiceRow';
 import EmptyState from '@app/components/EmptyState';
+import Group from '@app/components/Group';
 import ListPage from '@app/components/ListPage';
+import Row from '@app/components/Row';
 import {
   useCurrentProperty,
   useDevice,
   usePages,
   usePropertyAccess,
 } from '@app/data';
-import { DUE_TOPICS, readStandings } from '@app/features/lifecycle';
+import { DUE_TOPICS } from '@app/features/lifecycle';
 import useActionMenu from '@app/hooks/useActionMenu';
 import type { ScreenProps } from '@app/routes';
 import { MODULE_LOOKS } from '@app/theme';
 
 import AssetRow from '../components/AssetRow';
+import { listByPlace } from '../places/listByPlace';
+import usePlaces from '../places/usePlaces';
+
+// No place's key has a capital.
+const GROUPED = 'GROUPED';
 
 export default function ModuleScreen({
   route,
@@ -29,26 +38,30 @@ export default function ModuleScreen({
   const choose = useActionMenu();
   const propertyId = useCurrentProperty()?.id;
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
+  const places = usePlaces(propertyId, module) ?? [];
+  const [view, setView] = useState<string | null>(null);
+  const place = places.find(({ key }) => key === view);
   const { items, isLoading, loadMore } = usePages(
-    ['module', propertyId, module],
+    ['module', propertyId, module, place?.key],
     DUE_TOPICS,
-    async (_, limit) => {
-      const assets = await device.list('asset', {
-        where: { propertyId, module },
-        orderBy: 'assetTitle',
+    (_, limit) =>
+      listByPlace(device, {
+        propertyId: propertyId!,
+        module,
+        place: place?.key,
         limit,
-      });
-      const tasks = groupBy(
-        await readStandings(
-          device.sql,
-          assets.map(asset => asset.id),
-        ),
-        ({ task }) => task.assetId,
-      );
-      return assets.map(asset => ({ asset, tasks: tasks[asset.id] ?? [] }));
-    },
+      }),
     { enabled: !!propertyId },
   );
+  const itemsIn = groupBy(items, ({ asset }) => placeKey(asset.place));
+  const sections =
+    view === GROUPED
+      ? [...places, { key: '', name: 'No place' }].map(({ key, name }) => ({
+          key,
+          header: name,
+          items: itemsIn[key] ?? [],
+        }))
+      : [{ key: module, items }];
   const scan = {
     label: 'Scan a nameplate',
     onPress: () => navigation.navigate('Scanner', { module }),
@@ -74,7 +87,34 @@ export default function ModuleScreen({
       }
       onRefresh={() => device.syncNow()}
       loading={isLoading}
-      sections={[{ key: module, items }]}
+      sections={sections}
+      before={
+        (places.length > 1 || place) && (
+          <Group>
+            <ChoiceRow
+              label="Show"
+              noneLabel="All places"
+              options={[
+                { value: GROUPED, label: 'Grouped by place' },
+                ...places.map(({ key, name }) => ({ value: key, label: name })),
+              ]}
+              value={view}
+              onChange={setView}
+            />
+            {place && propertyId && (
+              <Row
+                title={`Everything in ${place.name}`}
+                onPress={() =>
+                  navigation.navigate('Place', {
+                    propertyId,
+                    placeId: placeIdOf(propertyId, place.key),
+                  })
+                }
+              />
+            )}
+          </Group>
+        )
+      }
       onEndReached={loadMore}
       keyOf={({ asset }) => asset.id}
       renderRow={item => <AssetRow {...item} />}

@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Property } from '@home-equipment/data/entities/property';
+import { keepsLedger } from '@home-equipment/data/rules/ledger';
 
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { usePropertyAccess } from '@app/data';
+import { useCount, usePropertyAccess } from '@app/data';
+
+import usePortfolio from '../hooks/usePortfolio';
 
 export default function FleetTools({
   property,
@@ -14,14 +17,22 @@ export default function FleetTools({
 }): ReactElement | null {
   const navigation = useNavigation();
   const access = usePropertyAccess(property.id);
-  if (!access?.has('batchAdd')) return null;
+  const isFleet = access?.has('batchAdd');
+  const { properties } = usePortfolio(property.id);
+  const inLedger = useCount(
+    'receipt',
+    { propertyId: property.id, inLedger: true },
+    { enabled: !isFleet },
+  ).data;
+  if (!access || !(isFleet || keepsLedger(properties.length, !!inLedger)))
+    return null;
   const params = { propertyId: property.id };
   const seesReports = access.role !== 'employee';
   return (
-    <Group title="Fleet">
+    <Group title={isFleet ? 'Fleet' : 'From the Fleet plan'}>
       <Row
-        title="Batch add"
-        icon="table-plus"
+        title={isFleet ? 'Batch add' : 'Export assets'}
+        icon={isFleet ? 'table-plus' : 'export-variant'}
         iconColor="blue"
         onPress={() => navigation.navigate('BatchAdd', params)}
       />
@@ -33,7 +44,7 @@ export default function FleetTools({
           onPress={() => navigation.navigate('TaxLedger', params)}
         />
       )}
-      {seesReports && (
+      {seesReports && isFleet && (
         <Row
           title="Insurance dossier"
           icon="shield-home"

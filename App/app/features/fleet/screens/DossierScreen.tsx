@@ -47,7 +47,7 @@ export default function DossierScreen({
           />
         )}
       </Group>
-      <Group footer="Every asset with its age and recall status, the date of the last recall check, and overdue tasks. Recall warnings that you dismissed are included. Costs, receipts and notes are not.">
+      <Group footer="Every asset in service with its age and recall status, the date of the last recall check, and tasks that are overdue or have no record. Recall warnings that you dismissed are included. Costs, receipts and notes are not.">
         <TaskRow
           title="Export PDF"
           icon="file-pdf-box"

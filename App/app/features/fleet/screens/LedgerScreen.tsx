@@ -15,9 +15,10 @@ import ChoiceRow from '@app/components/ChoiceRow';
 import Group from '@app/components/Group';
 import ListPage, { type ListSection } from '@app/components/ListPage';
 import Row from '@app/components/Row';
-import { usePropertyAccess, useRecords, useToday } from '@app/data';
+import { useAccount, usePropertyAccess, useRecords, useToday } from '@app/data';
 import useShareDownload from '@app/hooks/useShareDownload';
 import type { ScreenProps } from '@app/routes';
+import { dotted } from '@app/utils/dotted';
 
 import ExportRows from '../components/ExportRows';
 import usePortfolio from '../hooks/usePortfolio';
@@ -32,6 +33,7 @@ export default function LedgerScreen({
   const [propertyId, setPropertyId] = useState(route.params.propertyId);
   const [chosenYear, setYear] = useState<string | null>(null);
   const { property, properties } = usePortfolio(propertyId);
+  const userId = useAccount().user.id;
   const share = useShareDownload();
   const access = usePropertyAccess(propertyId);
   const receipts = useRecords('receipt', {
@@ -79,7 +81,10 @@ export default function LedgerScreen({
     'vendor' in cost ? (
       <Row
         title={cost.vendor}
-        subtitle={formatDate(cost.date)}
+        subtitle={dotted(
+          formatDate(cost.date),
+          cost.byUserId !== userId && cost.byName && `Added by ${cost.byName}`,
+        )}
         detail={formatCents(cost.totalCents)}
         onPress={() =>
           navigation.navigate('EditReceipt', { propertyId, receiptId: cost.id })

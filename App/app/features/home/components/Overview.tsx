@@ -47,6 +47,12 @@ export default function Overview({
       />
       <Group>
         <Row
+          title="Places"
+          icon="door"
+          iconColor="indigo"
+          onPress={() => navigation.navigate('Places', { propertyId })}
+        />
+        <Row
           title="Receipts"
           icon="receipt-text"
           iconColor="green"

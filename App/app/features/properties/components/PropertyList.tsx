@@ -1,16 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Property } from '@home-equipment/data/entities/property';
-import { countOf } from '@home-equipment/data/words';
 
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
-import Row from '@app/components/Row';
 import { useAccount, useCountsBy, useProperties } from '@app/data';
-import { dotted } from '@app/utils/dotted';
 
 import useAddProperty from '../hooks/useAddProperty';
-import { KIND_LOOKS } from '../kinds';
+
+import PropertyRow from './PropertyRow';
 
 interface Props {
   title: string;
@@ -33,7 +31,7 @@ export default function PropertyList({
 }: Props): ReactElement {
   const { user } = useAccount();
   const addProperty = useAddProperty();
-  const counts = useCountsBy('asset', 'propertyId', {}).data;
+  const counts = useCountsBy('asset', 'propertyId', { retiredOn: null }).data;
   const recalls = useCountsBy('recall', 'propertyId', {
     dismissed: false,
     matchedBy: 'model',
@@ -63,18 +61,12 @@ export default function PropertyList({
         items: found.filter(one => groupOf(one) === group.key),
       }))}
       keyOf={property => property.id}
-      renderRow={({ id, name, address, kind, isPrimary, ownerId }) => (
-        <Row
-          {...KIND_LOOKS[kind]}
-          title={name}
-          subtitle={dotted(address, countOf(counts?.[id] ?? 0, 'asset'))}
-          badge={
-            isPrimary && ownerId === user.id && all.length > 1
-              ? { label: 'Primary' }
-              : undefined
-          }
-          checked={checkedId ? id === checkedId : undefined}
-          onPress={() => onPress(id)}
+      renderRow={property => (
+        <PropertyRow
+          property={property}
+          assets={counts?.[property.id] ?? 0}
+          checked={checkedId ? property.id === checkedId : undefined}
+          onPress={() => onPress(property.id)}
         />
       )}
       empty={

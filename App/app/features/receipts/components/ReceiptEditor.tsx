@@ -187,7 +187,7 @@ export default function ReceiptEditor({
           disabled={disabled}
         />
       </Group>
-      <Group>
+      <Group footer={saved?.byName ? `Added by ${saved.byName}` : undefined}>
         <TextField
           control={control}
           name="notes"

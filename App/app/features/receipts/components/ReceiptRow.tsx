@@ -6,6 +6,7 @@ import type { Receipt } from '@home-equipment/data/entities/receipt';
 import { formatCents } from '@home-equipment/data/money';
 
 import Row, { type RowProps } from '@app/components/Row';
+import { useAccount } from '@app/data';
 import { AttachmentThumbnail } from '@app/features/documents';
 import { dotted } from '@app/utils/dotted';
 
@@ -20,6 +21,7 @@ export default function ReceiptRow({
   ...row
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isOthers = useAccount().user.id !== receipt.byUserId;
 
   // Beside a button, the amount would leave the vendor no room.
   const total = formatCents(receipt.totalCents);
@@ -33,6 +35,7 @@ export default function ReceiptRow({
         assetName,
         receipt.totalCents < 0 && 'Refund',
         receipt.isImprovement && 'Improvement',
+        isOthers && receipt.byName && `Added by ${receipt.byName}`,
       )}
       detail={row.trailing ? undefined : total}
       leading={<AttachmentThumbnail documentId={receipt.documentId} />}

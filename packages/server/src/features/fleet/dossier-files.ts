@@ -1,13 +1,23 @@
 import { type CsvCell, writeCsv } from '@home-equipment/data/csv/write-csv';
-import { formatDate } from '@home-equipment/data/dates';
+import { type CalendarDate, formatDate } from '@home-equipment/data/dates';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 import { AGE_SOURCE_NAMES, formatAge } from '@home-equipment/data/rules/age';
+import { isOverdue, type TaskStanding } from '@home-equipment/data/rules/due';
 
 import type { Report } from '../../printer';
 
 import type { Dossier, DossierEntry } from './dossier';
 
-export function dossierCsv({ sections, checkedOn }: Dossier): string {
+const overdueOf = (
+  { tasks }: DossierEntry,
+  date: CalendarDate,
+): TaskStanding[] => tasks.filter(one => isOverdue(one, date));
+
+/** Neither overdue nor done, as far as is known. */
+const unrecordedOf = ({ tasks }: DossierEntry): string[] =>
+  tasks.filter(one => one.state === 'noRecord').map(one => one.task.title);
+
+export function dossierCsv({ sections, checkedOn, date }: Dossier): string {
   const columns: Record<string, (entry: DossierEntry) => CsvCell> = {
     Asset: ({ title }) => title,
     Place: ({ asset }) => asset.place,
@@ -23,8 +33,12 @@ export function dossierCsv({ sections, checkedOn }: Dossier): string {
     'Last recall check': () => checkedOn ?? 'Never',
     Recalls: ({ recalls }) =>
       recalls.map(one => `${one.recallNumber}: ${one.title}`).join('; '),
-    'Overdue tasks': ({ overdue }) =>
-      overdue.map(({ title, due }) => `${title} (due ${due})`).join('; '),
+    'Overdue tasks': entry =>
+      overdueOf(entry, date)
+        .map(({ task, due }) => `${task.title} (due ${due})`)
+        .join('; '),
+    'Tasks with no record': entry => unrecordedOf(entry).join('; '),
+    'Last service': ({ lastService }) => lastService ?? 'No record',
   };
   return writeCsv([
     ['Property', 'Address', ...Object.keys(columns)],
@@ -38,10 +52,11 @@ export function dossierCsv({ sections, checkedOn }: Dossier): string {
   ]);
 }
 
-const lines = (...texts: string[]): string => texts.filter(Boolean).join('\n');
+export const lines = (...texts: string[]): string =>
+  texts.filter(Boolean).join('\n');
 
 /** `widths` is each column's share, by its title. A table with no rows is left out. */
-async function writeTable(
+export async function writeTable(
   report: Report,
   heading: string,
   widths: Record<string, number>,
@@ -52,6 +67,24 @@ async function writeTable(
   await report.table(
     Object.entries(widths).map(([title, width]) => ({ title, width })),
     rows,
+  );
+}
+
+export async function writeRecalls(
+  report: Report,
+  located: (DossierEntry & { label: string })[],
+): Promise<void> {
+  await writeTable(
+    report,
+    'Possible recalls',
+    { Asset: 2, Recall: 3, Hazard: 3 },
+    located.flatMap(({ label, recalls }) =>
+      recalls.map(one => [
+        label,
+        lines(`No. ${one.recallNumber}, ${formatDate(one.date)}`, one.title),
+        one.hazard,
+      ]),
+    ),
   );
 }
 
@@ -86,10 +119,14 @@ function writeSummary(
       'Recall status',
       lines(...statuses.map(status => `${status}: ${count(status)}`)),
     ],
-    ['Overdue tasks', String(entries.flatMap(entry => entry.overdue).length)],
+    [
+      'Overdue tasks',
+      String(entries.flatMap(entry => overdueOf(entry, date)).length),
+    ],
+    ['Tasks with no record', String(entries.flatMap(unrecordedOf).length)],
   ]);
   report.note(
-    "From the owner's records; not an inspection. Recalls are matched to the US Consumer Product Safety Commission's list by brand and model, so an asset that lacks either cannot be checked. Confirm a match with the manufacturer.",
+    "From the owner's records; not an inspection. Retired equipment is left out. A task with no record may or may not have been done. Recalls are matched to the US Consumer Product Safety Commission's list by brand and model, so an asset that lacks either cannot be checked. Confirm a match with the manufacturer.",
   );
 }
 
@@ -107,25 +144,26 @@ export async function addDossier(
       ),
     })),
   );
+  await writeRecalls(report, located);
   await writeTable(
     report,
-    'Possible recalls',
-    { Asset: 2, Recall: 3, Hazard: 3 },
-    located.flatMap(({ label, recalls }) =>
-      recalls.map(one => [
-        label,
-        lines(`No. ${one.recallNumber}, ${formatDate(one.date)}`, one.title),
-        one.hazard,
+    'Overdue tasks',
+    { Asset: 3, Task: 3, Due: 1.5 },
+    located.flatMap(entry =>
+      overdueOf(entry, dossier.date).map(({ task, due }) => [
+        entry.label,
+        task.title,
+        formatDate(due),
       ]),
     ),
   );
   await writeTable(
     report,
-    'Overdue tasks',
-    { Asset: 3, Task: 3, Due: 1.5 },
-    located.flatMap(({ label, overdue }) =>
-      overdue.map(({ title, due }) => [label, title, formatDate(due)]),
-    ),
+    'No record',
+    { Asset: 3, 'Tasks with no record of being done': 4.5 },
+    located
+      .map(entry => [entry.label, lines(...unrecordedOf(entry))])
+      .filter(([, tasks]) => tasks),
   );
   for (const { property, entries } of dossier.sections) {
     await writeTable(

@@ -1,15 +1,16 @@
 import { groupBy } from 'es-toolkit';
 
 import { type CalendarDate, todayIn } from '@home-equipment/data/dates';
-import {
-  type Asset,
-  assetTitle,
-  UNKNOWN,
-} from '@home-equipment/data/entities/asset';
+import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { Property } from '@home-equipment/data/entities/property';
 import type { Recall } from '@home-equipment/data/entities/recall';
 import { type Age, ageOf } from '@home-equipment/data/rules/age';
-import { isOverdue, taskStandings } from '@home-equipment/data/rules/due';
+import {
+  type TaskStanding,
+  taskStandings,
+} from '@home-equipment/data/rules/due';
+import { sortByPlace } from '@home-equipment/data/rules/places';
+import { isUnknown } from '@home-equipment/data/rules/unknown';
 
 import type { Services } from '../../services';
 import { lastRecallCheck } from '../recalls/status';
@@ -23,7 +24,9 @@ export interface DossierEntry {
   recalls: Recall[];
   recallStatus:
     'May be affected' | 'No match found' | 'Not checked' | 'Cannot be checked';
-  overdue: { title: string; due: CalendarDate }[];
+  /** Soonest first. */
+  tasks: TaskStanding[];
+  lastService?: CalendarDate;
 }
 
 export interface Dossier {
@@ -40,23 +43,28 @@ function recallStatusOf(
   isChecked: boolean,
 ): DossierEntry['recallStatus'] {
   if (recalls.length) return 'May be affected';
-  if ([brand, model].some(text => text.toLowerCase() === UNKNOWN.toLowerCase()))
-    return 'Cannot be checked';
+  if ([brand, model].some(isUnknown)) return 'Cannot be checked';
   return isChecked ? 'No match found' : 'Not checked';
 }
 
+/** Of the assets in service, or those of them that `isCovered` picks. */
 export async function loadDossier(
   { db, now }: Services,
   { owner, properties, name, list }: Scope,
+  isCovered: (asset: Asset) => boolean = () => true,
 ): Promise<Dossier> {
   const date = todayIn(owner.timeZone, now());
   const checkedAt = await lastRecallCheck(db);
-  const assets = await list('asset');
+  const assets = (await list('asset')).filter(
+    asset => !asset.retiredOn && isCovered(asset),
+  );
+  const entries = await list('serviceEntry');
+  const logOf = groupBy(entries, one => one.assetId);
   const assetsOf = groupBy(assets, one => one.propertyId);
   const standings = taskStandings({
     assets,
     tasks: await list('lifecycleTask'),
-    entries: await list('serviceEntry'),
+    entries,
     parts: await list('part'),
   });
   const tasksOf = groupBy(standings, one => one.asset.id);
@@ -73,23 +81,22 @@ export async function loadDossier(
       recallsOf[asset.id] ?? [],
       Boolean(checkedAt),
     ),
-    overdue: (tasksOf[asset.id] ?? [])
-      .filter(standing => isOverdue(standing, date))
-      .map(({ task, due }) => ({ title: task.title, due })),
+    tasks: tasksOf[asset.id] ?? [],
+    lastService: logOf[asset.id]
+      ?.map(entry => entry.date)
+      .sort()
+      .at(-1),
   });
-  const { compare } = new Intl.Collator('en', { numeric: true });
   return {
     name,
     date,
     checkedOn: checkedAt && todayIn(owner.timeZone, checkedAt),
     sections: properties.map(property => ({
       property,
-      entries: (assetsOf[property.id] ?? [])
-        .map(entryOf)
-        .sort(
-          (a, b) =>
-            compare(a.asset.place, b.asset.place) || compare(a.title, b.title),
-        ),
+      entries: sortByPlace(
+        (assetsOf[property.id] ?? []).map(entryOf),
+        ({ asset, title }) => ({ place: asset.place, title }),
+      ),
     })),
   };
 }

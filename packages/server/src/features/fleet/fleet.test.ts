@@ -6,10 +6,12 @@ import {
   downloadAssets,
   downloadDossier,
   downloadLedger,
+  downloadPlace,
   importAssets,
 } from '@home-equipment/data/api/fleet';
 
 import { startTestServer } from '../../../test/harness';
+import { textOf } from '../../../test/pdf-text';
 import { writeForOwner } from '../../records/write';
 import { recallFeed, recallNotices } from '../recalls/tables';
 
@@ -93,7 +95,7 @@ describe('import', () => {
     expect(body.message).toContain('At most 500');
   });
 
-  test('a downgrade ends importing and the reports, but not the asset export', async () => {
+  test('a plan that never kept a ledger has no import or reports, but has the asset export', async () => {
     await owner.newAsset(home, { serial: '007' });
     await owner.setPlan('pro');
     const query = { propertyId: home.id, year: '2025', format: 'csv' };
@@ -153,6 +155,17 @@ describe('tax ledger', () => {
     ]);
   });
 
+  test('stays open after a downgrade, and names who added a receipt', async () => {
+    await newReceipt({});
+    await owner.setPlan('free');
+    expect(await csvOf(downloadLedger, { year: '2025' })).toContainEqual(
+      expect.objectContaining({ Entry: 'Total expenses', Total: '10.00' }),
+    );
+    expect(await owner.list('receipt')).toMatchObject([
+      { byName: owner.email },
+    ]);
+  });
+
   test('"all" is every property of the owner that the user can see', async () => {
     await newReceipt(
       { totalCents: 500 },
@@ -176,7 +189,7 @@ describe('tax ledger', () => {
 describe('dossier', () => {
   test('says "No match found" only after a check has succeeded', async () => {
     await owner.newAsset(home, { name: 'Furnace' });
-    await owner.newAsset(home, { name: 'Roof', brand: 'Unknown' });
+    await owner.newAsset(home, { name: 'Roof', model: 'n/a' });
     expect(await csvOf(downloadDossier, { format: 'csv' })).toMatchObject([
       {
         'Recall status': 'Not checked',
@@ -198,6 +211,18 @@ describe('dossier', () => {
     ]);
   });
 
+  test('says that an old unit has no record, and leaves a retired one out', async () => {
+    const old = { systemType: 'Furnace', installDate: '2010' };
+    await owner.newAsset(home, old);
+    await owner.newAsset(home, { ...old, retiredOn: '2020-01-01' });
+    expect(await csvOf(downloadDossier, { format: 'csv' })).toMatchObject([
+      {
+        'Tasks with no record': expect.stringMatching(/filter/),
+        'Last service': 'No record',
+      },
+    ]);
+  });
+
   test('lists dismissed recalls and overdue tasks', async () => {
     const { id: assetId } = await owner.newAsset(home, {
       installDate: '2020-01-01',
@@ -207,6 +232,7 @@ describe('dossier', () => {
       ...place,
       title: 'Flush',
       intervalDays: 30,
+      lastDoneAt: '2020-01-01',
     });
     await owner.create('lifecycleTask', {
       ...place,
@@ -267,4 +293,29 @@ describe('dossier', () => {
       { 'Recall status': 'May be affected' },
     ]);
   });
+});
+
+test("a place's sheet has its own equipment and tasks, and no notes", async () => {
+  const furnace = {
+    systemType: 'Furnace',
+    installDate: '2010',
+    notes: 'Key under mat',
+  };
+  await owner.newAsset(home, {
+    ...furnace,
+    place: 'Apt 2, attic',
+    serial: 'HERE1',
+  });
+  await owner.newAsset(home, { place: 'Unit 20', serial: 'AWAY1' });
+  await owner.newAsset(home, {
+    place: 'Unit 2',
+    serial: 'AWAY2',
+    retiredOn: '2020-01-01',
+  });
+  const sheetOf = place =>
+    owner.send(downloadPlace, { query: { propertyId: home.id, place } });
+  const text = await textOf((await sheetOf('Unit 2')).bytes);
+  expect(text).toMatch(/HERE1.*no record.*filter/s);
+  expect(text).not.toMatch(/AWAY|under mat/);
+  expect((await sheetOf('Unit 3')).status).toBe(404);
 });

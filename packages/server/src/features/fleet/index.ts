@@ -4,10 +4,13 @@ import {
   downloadAssets,
   downloadDossier,
   downloadLedger,
+  downloadPlace,
   importAssets,
 } from '@home-equipment/data/api/fleet';
 import { exportAssets } from '@home-equipment/data/csv/export-assets';
+import { notFound } from '@home-equipment/data/refusal';
 import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
+import { placeKey } from '@home-equipment/data/rules/places';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import type { Api } from '../../http/api';
@@ -22,6 +25,7 @@ import { warnAll } from '../recalls/warnings';
 
 import { loadDossier } from './dossier';
 import { addDossier, dossierCsv } from './dossier-files';
+import { addPlaceSheet } from './place-sheet';
 import { openScope } from './scope';
 
 const CSV = 'text/csv; charset=utf-8';
@@ -122,6 +126,30 @@ export function addFleet(api: Api, services: Services): void {
             addDossier(report, dossier),
           )
         : { name: `${title}.csv`, mime: CSV, body: dossierCsv(dossier) };
+    });
+    return sendDownload(reply, file);
+  });
+
+  api.route(downloadPlace, async ({ userId, query, reply }) => {
+    const { propertyId, place } = query;
+    const scope = await openScope(services, userId, {
+      propertyId,
+      scope: 'one',
+    });
+    const caller = callerOf(reply);
+    const key = placeKey(place);
+    const file = await services.oneAtATime(caller, async () => {
+      const held = await loadDossier(
+        services,
+        scope,
+        asset => placeKey(asset.place) === key,
+      );
+      if (!held.sections[0]?.entries.length) throw notFound();
+      return services.printer.print(
+        `${scope.name} - ${place}`,
+        caller,
+        report => addPlaceSheet(report, place, held),
+      );
     });
     return sendDownload(reply, file);
   });

@@ -3,6 +3,7 @@ import type { User } from '@home-equipment/data/entities/account';
 import type { Property } from '@home-equipment/data/entities/property';
 import type { RecordOf, RecordType } from '@home-equipment/data/records';
 import { Refusal } from '@home-equipment/data/refusal';
+import { keepsLedger } from '@home-equipment/data/rules/ledger';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import {
@@ -22,7 +23,7 @@ export interface Scope {
   list<Type extends RecordType>(type: Type): Promise<RecordOf<Type>[]>;
 }
 
-/** The properties that a file covers. A paid report needs the owner's plan, and is closed to employees. */
+/** The properties that a file covers. A paid report needs the owner's plan or a ledger from it, and is closed to employees. */
 export async function openScope(
   { db, now }: Services,
   userId: string,
@@ -45,16 +46,21 @@ export async function openScope(
       'Your role here (employee) does not allow that.',
     );
   const refusal = report && featureRefusal(owner, report, now());
-  if (refusal) throw refusal;
+  const owned = { ownerId: owner.id };
+  const isKept =
+    refusal &&
+    report === 'taxLedger' &&
+    keepsLedger(
+      (await listReadable(db, access, 'property', owned)).length,
+      (await listReadable(db, access, 'receipt', owned)).some(
+        one => one.inLedger,
+      ),
+    );
+  if (refusal && !isKept) throw refusal;
 
   const isAll = scope === 'all';
   const list: Scope['list'] = type =>
-    listReadable(
-      db,
-      access,
-      type,
-      isAll ? { ownerId: owner.id } : { propertyId },
-    );
+    listReadable(db, access, type, isAll ? owned : { propertyId });
   const properties = (await list('property'))
     .filter(isOpen)
     .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));

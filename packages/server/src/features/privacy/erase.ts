@@ -73,7 +73,7 @@ async function leaveOtherAccounts(
         const row = writer.row(id);
         if (!row?.record) continue;
         if (row.type === 'chatMessage') await writer.remove(id);
-        else if (row.type === 'serviceEntry')
+        else if (row.type === 'serviceEntry' || row.type === 'receipt')
           writer.update(row.type, id, { byUserId: null, byName: null });
         else writer.update(row.type, id, { byUserId: null });
       }

@@ -1,4 +1,3 @@
-import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { jest } from '@jest/globals';
 
 import { downloadDossier } from '@home-equipment/data/api/fleet';
@@ -12,19 +11,9 @@ import { ReaderError } from '@home-equipment/label-reader';
 
 import { drawReceipt } from '../../../../label-reader/test/draw-receipt';
 import { startTestServer } from '../../../test/harness';
+import { pagesOf, textOf } from '../../../test/pdf-text';
 
 let server, owner, home, furnace, photo;
-
-async function pagesOf(bytes) {
-  const library = await PDFiumLibrary.init();
-  const pdf = await library.loadDocument(bytes);
-  const pages = [...pdf.pages()].map(page => page.getText());
-  pdf.destroy();
-  library.destroy();
-  return pages;
-}
-
-const textOf = async bytes => (await pagesOf(bytes)).join('\n');
 
 beforeAll(async () => {
   server = await startTestServer();
