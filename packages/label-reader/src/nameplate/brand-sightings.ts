@@ -66,7 +66,7 @@ const SPELLINGS = BRANDS.filter(brand => !brand.ordinaryWord)
       key: plainKey(name),
     })),
   )
-  .filter(({ key }) => !isWording(key));
+  .filter(({ key }) => !isWording(key, 1));
 
 function misreadWeight(key: string, text: string): number {
   if (key.length <= SHORT_NAME)
@@ -113,7 +113,8 @@ function mentionWeight(
   if (OPENS_WITH_SUFFIX.test(text.slice(text.indexOf(name) + name.length)))
     return WEIGHT.inText;
   // "WATTS" and "AIR TEMP" are on plates of every make.
-  if (isWording(matched) && (ordinaryWord || !isAlone)) return WEIGHT.inPassing;
+  if (isWording(matched, 1) && (ordinaryWord || !isAlone))
+    return WEIGHT.inPassing;
   if (!ordinaryWord && name.length > SHORT_NAME)
     return isAlone ? WEIGHT.alone : WEIGHT.inText;
   if (isAlone) return ordinaryWord ? WEIGHT.wordAlone : WEIGHT.shortAlone;

@@ -15,6 +15,8 @@ export type CodeKind = 'model' | 'serial';
 export interface Candidate extends Span {
   /** How surely this is the plate's model or serial, whatever its exact characters. From 0 to 1. */
   score: number;
+  /** The user drew its line's ends, so nothing past them is read. */
+  isBoxed?: boolean;
 }
 
 export interface PlateLayout {

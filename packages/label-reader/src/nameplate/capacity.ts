@@ -17,6 +17,7 @@ import {
   type Span,
   spansMatching,
   weakestChar,
+  withZeros,
 } from './plate-line';
 
 interface Measure {
@@ -213,7 +214,7 @@ export function readCapacity(
     findEquipmentType(type)?.module ?? '',
   ].join(' ');
   const printed = MEASURES.filter(({ sizes }) => sizes.test(kinds))
-    .map(measure => printedIn(lines, measure))
+    .map(measure => printedIn(lines.map(withZeros), measure))
     .find(Boolean);
   const coded = model.value
     ? describeModel({ brand, model: model.value, type }).capacity

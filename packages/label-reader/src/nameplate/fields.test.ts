@@ -24,6 +24,7 @@ describe('the date of manufacture', () => {
     ['Build Date 07/24/2015', '2015-07-24'],
     ['Date 24.07.2015', '2015-07-24'],
     ['Production date 2021.05', '2021-05'],
+    ['MFG DATE 1O/2O19', '2019-10'],
     ['DATE  MAY  2011', '2011-05'],
     ['YEAR OF MANUFACTURE 2011', '2011'],
   ])('is read from "%s"', (text, value) => {
@@ -67,6 +68,7 @@ test.each([
   ],
   ['Gas water heater', ['CAP.50(GAL.)', 'INPUT 40,000 BTUH'], '50 gal'],
   ['Gas water heater', ['INPUT 40,000 BTUH'], null],
+  ['Furnace', ['INPUT 80,OO0BTU/HR'], '80,000 BTU/h'],
   ['Pool pump', ['HP3'], '3 HP'],
   ['Refrigerator', ['21.4 CU. FT.', '115V 6.5A'], '21.4 cu ft'],
   ['Pool pump', ['1.5 HP 230V'], '1.5 HP'],

@@ -18,6 +18,7 @@ import {
   spansMatching,
   weakestChar,
   wholeOf,
+  withZeros,
 } from './plate-line';
 import type { CodeContext } from './read-code';
 
@@ -120,12 +121,12 @@ function toIsoDate(
 function datesOn(line: TextLine, today: string): PrintedDate[] {
   const dates: PrintedDate[] = [];
   for (const { pattern, unlabelled } of SPELLINGS) {
-    for (const span of spansMatching(line, pattern)) {
+    for (const span of spansMatching(withZeros(line), pattern)) {
       const value = toIsoDate(span.match.groups!, today);
       const isTaken = dates.some(
         ({ start, end }) => start < span.end && span.start < end,
       );
-      if (value && !isTaken) dates.push({ ...span, value, unlabelled });
+      if (value && !isTaken) dates.push({ ...span, line, value, unlabelled });
     }
   }
   return dates;

@@ -99,7 +99,7 @@ const charsOf = ({ line, start, end }: Span) => line.chars.slice(start, end);
 /** Reads a code's part of its line again, with a little of what surrounds it. */
 async function lookAgain(
   image: Raster,
-  code: Span,
+  code: Span & Pick<Candidate, 'isBoxed'>,
   { trim, ...treatment }: (typeof SECOND_LOOKS)[number],
 ): Promise<ReadChar[] | undefined> {
   const { line } = code;
@@ -107,6 +107,7 @@ async function lookAgain(
   const between = (index: number) =>
     (line.chars[index - 1]!.at + line.chars[index]!.at) / 2;
   // Past the line's own ends there may be a character that the detector clipped.
+  const overrun = code.isBoxed ? 0 : HALF_CHAR * step;
   // The label before a code is read too: a cut through print would leave half a character.
   const opening = findLabels(line).findLast(
     label => label.end <= code.start && label.end > code.start - LABEL_GAP,
@@ -116,13 +117,13 @@ async function lookAgain(
     : code.start;
   const from =
     start === 0
-      ? -HALF_CHAR * step
+      ? -overrun
       : Math.min(between(start), line.chars[start]!.at - HALF_CHAR * step);
   // The first reading may have broken the code off, so a short rest of the line is read too.
   const isNearEnd = 1 - line.chars[code.end - 1]!.at < SHORT_REST * step;
   const to =
     isNearEnd || code.end === line.chars.length
-      ? 1 + HALF_CHAR * step
+      ? 1 + overrun
       : Math.max(
           between(code.end),
           line.chars[code.end - 1]!.at + HALF_CHAR * step,

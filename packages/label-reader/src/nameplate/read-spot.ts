@@ -87,7 +87,7 @@ function find(
   field: PlateSpot['field'],
   image: Raster,
   lines: TextLine[],
-  point: Point,
+  { point, isBoxed }: { point: Point; isBoxed: boolean },
   context: CodeContext,
 ): Finding | Promise<Finding> {
   // The nearest line that gives a value counts, so a tap on a heading finds what stands by it.
@@ -101,7 +101,11 @@ function find(
       return readCode(
         field,
         image,
-        codesAt(field, lines, point).map(span => ({ ...span, score: 1 })),
+        codesAt(field, lines, point).map(span => ({
+          ...span,
+          score: 1,
+          isBoxed,
+        })),
         context,
       );
     case 'brand':
@@ -137,11 +141,17 @@ export async function readPlateSpot({
     : linesInBox(image, box));
   const [line] = lines;
   if (!line) return { reading: NOT_FOUND, text: '' };
-  const finding = await find(field, image, lines, point, {
-    brand: findBrand(brand)?.name ?? null,
-    type: findEquipmentType(systemType)?.name ?? null,
-    today: new Date().toISOString().slice(0, 10),
-  });
+  const finding = await find(
+    field,
+    image,
+    lines,
+    { point, isBoxed: !isTap },
+    {
+      brand: findBrand(brand)?.name ?? null,
+      type: findEquipmentType(systemType)?.name ?? null,
+      today: new Date().toISOString().slice(0, 10),
+    },
+  );
   return {
     reading: {
       ...(await toField(image, finding, true)),

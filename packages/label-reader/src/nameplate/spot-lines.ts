@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { range, sortBy, uniqWith } from 'es-toolkit';
 
 import {
   type Box,
@@ -11,19 +11,21 @@ import {
 import type { Raster } from '../image/raster';
 import { findReadingAngle } from '../ocr/orient';
 import type { TextLine } from '../ocr/read-text';
-import { withChars } from '../ocr/spacing';
 
 import { tidyLine } from './plate-line';
 import { study } from './skim';
 import { boxAt, centreOf, detectIn, holds, uncut } from './view';
 
-/** The squares around a tap in which its line is sought, as shares of the photo's longer side. */
-const TAP_WINDOWS = [0.2, 0.5, 2];
+/** The squares around a point in which its line is sought, as shares of the photo's longer side, and at least in pixels. */
+const WINDOWS = [0.25, 0.6, 2];
+const SMALLEST_WINDOW = 500;
 const WINDOW_PIXELS = 400_000;
 /** In line thicknesses: how far a finger may miss a line, and how far a label's value may stand from it. */
 const TAP_REACH = 1.5;
 const NEIGHBOUR_REACH = 2.5;
-const HALF_CHAR = 0.3;
+/** Along its row, a value's label or unit is this near. */
+const VALUE_REACH = 6;
+const SAME_ROW = 0.5;
 const MAX_LINES = 8;
 
 /** How far a point is outside a patch, along it and across it, in its thicknesses. */
@@ -43,6 +45,32 @@ export function distanceTo(patch: Patch, point: Point): number {
   return Math.hypot(x, y);
 }
 
+/** The lines around a point, found at the size that suits the nearest of them. */
+async function patchesAround(image: Raster, point: Point): Promise<Patch[]> {
+  const longer = Math.max(image.width, image.height);
+  for (const share of WINDOWS) {
+    const window = boxAt(point, Math.max(SMALLEST_WINDOW, share * longer));
+    const { patches } = await detectIn(image, window, WINDOW_PIXELS);
+    const whole = uncut(image, window, patches);
+    const within = (reach: number) =>
+      patches.filter(
+        patch =>
+          missOf(patch, point).y <= TAP_REACH &&
+          distanceTo(patch, point) <= reach,
+      );
+    const isFound =
+      within(TAP_REACH).length > 0 &&
+      within(VALUE_REACH).every(
+        patch => whole.includes(patch) || missOf(patch, point).y > SAME_ROW,
+      );
+    if (isFound) return whole;
+  }
+  return [];
+}
+
+const nearestFirst = (patches: Patch[], point: Point) =>
+  sortBy(patches, [patch => distanceTo(patch, point)]);
+
 async function readAll(
   image: Raster,
   patches: Patch[],
@@ -60,57 +88,42 @@ export async function linesAtTap(
   image: Raster,
   tap: Point,
 ): Promise<TextLine[]> {
-  for (const share of TAP_WINDOWS) {
-    const side = share * Math.max(image.width, image.height);
-    const window = boxAt(tap, side);
-    const { patches } = await detectIn(image, window, WINDOW_PIXELS);
-    const tapped = minBy(patches, patch => distanceTo(patch, tap));
-    if (!tapped || distanceTo(tapped, tap) > TAP_REACH) continue;
-    if (uncut(image, window, [tapped]).length === 0) continue;
-    const near = patches
-      .filter(patch => missOf(patch, tap).y < NEIGHBOUR_REACH)
-      .sort((a, b) => distanceTo(a, tap) - distanceTo(b, tap));
-    return readAll(image, near, patches);
-  }
-  return [];
+  const patches = await patchesAround(image, tap);
+  const near = patches.filter(patch => missOf(patch, tap).y < NEIGHBOUR_REACH);
+  return readAll(image, nearestFirst(near, tap), patches);
 }
 
-/** The print inside a box, the line nearest its middle first. Where no line is found, the box is read as one. */
+/** A line's row from one side of a box to the other, wherever the detector took the line to end. */
+function rowAcross(box: Box, patch: Patch): Patch | undefined {
+  const straight = { ...patch, bend: 0 };
+  const reach =
+    patch.length + Math.hypot(box.right - box.left, box.bottom - box.top);
+  const inside = range(-Math.ceil(reach), Math.ceil(reach)).filter(along =>
+    holds(box, pointOf(straight, along)),
+  );
+  const [from = 0, to = 0] = [inside[0], inside.at(-1)];
+  const isMissed = to < -patch.length / 2 || from > patch.length / 2;
+  return isMissed || to - from < patch.thickness
+    ? undefined
+    : slicePatch(straight, from / patch.length + 0.5, to / patch.length + 0.5);
+}
+
+/** The print inside a box, the row nearest its middle first. Where no line is found, the box is read as one. */
 export async function linesInBox(image: Raster, box: Box): Promise<TextLine[]> {
   const centre = centreOf(box);
-  const [width, height] = [box.right - box.left, box.bottom - box.top];
-  const [thickness, length] = [
-    Math.min(width, height),
-    Math.max(width, height),
-  ];
-  const { patches } = await detectIn(
-    image,
-    boxAt(centre, width + 3 * thickness, height + 3 * thickness),
-    WINDOW_PIXELS,
-    thickness,
+  const patches = await patchesAround(image, centre);
+  const rows = uniqWith(
+    nearestFirst(patches, centre).flatMap(patch => rowAcross(box, patch) ?? []),
+    (a, b) => missOf(a, b).y < SAME_ROW,
   );
-  const inside = patches
-    .filter(patch => distanceTo(patch, centre) * patch.thickness < length / 2)
-    .sort((a, b) => distanceTo(a, centre) - distanceTo(b, centre));
-  const lines = (await readAll(image, inside, patches)).flatMap(line => {
-    const chars = line.chars.filter(({ at }) =>
-      holds(box, pointOf(line.patch, (at - 0.5) * line.patch.length)),
-    );
-    if (chars.length < 2) return [];
-    // The line is cut to the box, so that a second look takes in nothing that the user left out.
-    const halfChar = (HALF_CHAR * line.patch.thickness) / line.patch.length;
-    const from = chars[0] === line.chars[0] ? 0 : chars[0]!.at - halfChar;
-    const to =
-      chars.at(-1) === line.chars.at(-1) ? 1 : chars.at(-1)!.at + halfChar;
-    return tidyLine(
-      withChars(
-        { ...line, patch: slicePatch(line.patch, from, to) },
-        chars.map(read => ({ ...read, at: (read.at - from) / (to - from) })),
-      ),
-    );
-  });
-  if (lines.length > 0) return lines;
-  const angle = width >= height ? 0 : Math.PI / 2;
-  const drawn = { ...centre, length, thickness, angle, bend: 0 };
+  if (rows.length > 0) return readAll(image, rows, patches);
+  const [width, height] = [box.right - box.left, box.bottom - box.top];
+  const drawn = {
+    ...centre,
+    length: Math.max(width, height),
+    thickness: Math.min(width, height),
+    angle: width >= height ? 0 : Math.PI / 2,
+    bend: 0,
+  };
   return readAll(image, [drawn], [drawn]);
 }

@@ -48,6 +48,14 @@ export const patchesOf = ({ lines, unread }: Skimmed): Patch[] => [
   ...unread,
 ];
 
+const legibleIn = ({ lines }: Survey) =>
+  lines
+    .filter(
+      ({ text, confidence }) =>
+        text.length >= LEGIBLE.chars && confidence > LEGIBLE.confidence,
+    )
+    .map(({ patch }) => patch);
+
 /** A quick look at the whole photo, or at a box on it. */
 export async function glance(
   image: Raster,
@@ -76,6 +84,8 @@ export async function findDistantPlates(
   const isSparse = seen.length <= MANY_LINES;
   // A photo with no more pixels than the glance had hides nothing.
   if (survey.scale >= 1 || hasBothCodes(survey)) return [];
+  // With this much read, the plate is found, and a closer look will do.
+  if (legibleIn(survey).length > MANY_LINES) return [];
   if (!isSparse && usualThickness(seen) * survey.scale >= BARELY_SEEN)
     return [];
   if (seen.length < STUDIED_LINES)
@@ -116,12 +126,7 @@ export async function lookCloser(
   first: Survey,
   values?: Patch[],
 ): Promise<TextLine[]> {
-  const legible = first.lines
-    .filter(
-      ({ text, confidence }) =>
-        text.length >= LEGIBLE.chars && confidence > LEGIBLE.confidence,
-    )
-    .map(({ patch }) => patch);
+  const legible = legibleIn(first);
   const region = values ?? (legible.length > 1 ? legible : undefined);
   const thickness = region && usualThickness(region);
   if (
