@@ -68,7 +68,7 @@ test.each([
   ],
   ['Gas water heater', ['CAP.50(GAL.)', 'INPUT 40,000 BTUH'], '50 gal'],
   ['Gas water heater', ['INPUT 40,000 BTUH'], null],
-  ['Furnace', ['INPUT 80,OO0BTU/HR'], '80,000 BTU/h'],
+  ['Furnace', ['INPUT 8O,OO0BTU/HR'], '80,000 BTU/h'],
   ['Pool pump', ['HP3'], '3 HP'],
   ['Refrigerator', ['21.4 CU. FT.', '115V 6.5A'], '21.4 cu ft'],
   ['Pool pump', ['1.5 HP 230V'], '1.5 HP'],

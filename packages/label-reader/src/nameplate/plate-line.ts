@@ -84,7 +84,7 @@ export function perLine<Result>(
 /** A line whose figures have zeros where an O was read. */
 export const withZeros = perLine(line => ({
   ...line,
-  text: line.text.replace(/(?<=\d[,./]?O*)O(?=[O\d\W]|BTU|$)/g, '0'),
+  text: line.text.replace(/(?<=\d[O,./]{0,4})O(?=[O\d\W]|BTU|$)/g, '0'),
 }));
 
 export function weakestChar({ line, start, end }: Span): number {
