@@ -53,6 +53,11 @@ export const platePhoto = z.object({
   problem: z.enum(['small', 'blurred']).optional(),
 });
 
+/** How to show a photo so that its plate fills the picture. */
+export const plateFrame = platePhoto
+  .pick({ plate: true, turn: true })
+  .extend({ aspect: z.number().positive() });
+
 /** A place on a photo to read one field from. A tap is a box with no width or height. */
 export const plateSpot = z.object({
   field: nameplateReading.keyof().exclude(['module']),
@@ -80,6 +85,7 @@ export type ReadField<Value = string> = z.infer<
 export type NameplateReading = z.infer<typeof nameplateReading>;
 export type PhotoBox = z.infer<typeof photoBox>;
 export type PlatePhoto = z.infer<typeof platePhoto>;
+export type PlateFrame = z.infer<typeof plateFrame>;
 export type PlateSpot = z.infer<typeof plateSpot>;
 export type ReceiptReading = z.infer<typeof receiptReading>;
 export type PartLabelReading = z.infer<typeof partLabelReading>;

@@ -8,6 +8,17 @@ export interface Position {
   lng: number;
 }
 
+/** A device's reading of where it is. */
+export interface Fix extends Position {
+  /** How far off it may be. */
+  accuracyMeters?: number;
+}
+
+/** With approximate location on, a phone reports a point kilometres away. */
+export function isFitToLock({ accuracyMeters = 0 }: Fix): boolean {
+  return accuracyMeters <= HOME_RADIUS_METRES;
+}
+
 export function metresBetween(a: Position, b: Position): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine =
@@ -20,8 +31,9 @@ export function metresBetween(a: Position, b: Position): number {
 
 export function isAtHomeBase(
   { lat, lng }: Pick<Property, 'lat' | 'lng'>,
-  position: Position | null,
+  fix: Fix | null,
 ): boolean {
-  if (lat === null || lng === null || !position) return false;
-  return metresBetween({ lat, lng }, position) <= HOME_RADIUS_METRES;
+  if (lat === null || lng === null || !fix) return false;
+  const reach = HOME_RADIUS_METRES + (fix.accuracyMeters ?? 0);
+  return metresBetween({ lat, lng }, fix) <= reach;
 }

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 
-import type { Position } from '@home-equipment/data/rules/home-base';
+import {
+  isFitToLock,
+  type Position,
+} from '@home-equipment/data/rules/home-base';
 
 import useConfirm from '@app/hooks/useConfirm';
 import { getPosition } from '@app/modules/location';
@@ -10,6 +13,8 @@ const PROBLEMS = {
     'Location access is off. Allow it in your settings to lock the home base.',
   unavailable:
     'Your location could not be found. Try again outside or near a window.',
+  rough:
+    'Your location is only approximate. Turn on precise location for this app in your settings, or try again outside.',
 };
 
 export interface HomeBase {
@@ -36,8 +41,12 @@ export default function useHomeBase(): HomeBase {
     setLocating(true);
     const fix = await getPosition();
     setLocating(false);
-    setProblem(fix.status === 'found' ? undefined : PROBLEMS[fix.status]);
-    return fix.status === 'found' ? { lat: fix.lat, lng: fix.lng } : null;
+    if (fix.status !== 'found' || !isFitToLock(fix)) {
+      setProblem(PROBLEMS[fix.status === 'found' ? 'rough' : fix.status]);
+      return null;
+    }
+    setProblem(undefined);
+    return { lat: fix.lat, lng: fix.lng };
   }
 
   return { locate, isLocating, problem };

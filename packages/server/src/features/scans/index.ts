@@ -18,8 +18,17 @@ import {
 } from '../../records/writer';
 import type { Services } from '../../services';
 
+import { addMending } from './mend';
 import { runScan } from './run-scan';
 import { scans } from './tables';
+
+const NO_PLATE = {
+  none: 'No nameplate could be read in this photo. Move closer, so that the label fills the picture.',
+  small:
+    'The print in this photo is too small to read. Move closer, so that the label fills the picture.',
+  blurred:
+    'This photo is too blurred to read. Hold still, and add light if you can.',
+};
 
 /** An asset that names an unused scan of its property takes an AI slot. With none free, it stays manual. */
 async function claimAiSlot(
@@ -39,13 +48,14 @@ async function claimAiSlot(
       ),
     )
     .returning();
-  if (!scan || !hasAiSlot(await loadOwner(writer.tx, ownerId, writer.now)))
-    return;
+  if (!scan || after.aiAsset) return;
+  if (!hasAiSlot(await loadOwner(writer.tx, ownerId, writer.now))) return;
   writer.update('asset', id, { aiAsset: true });
   await writer.save();
 }
 
 export function addScans(api: Api, services: Services): void {
+  addMending(api, services);
   services.writeHooks.push(async (changes, writer) => {
     for (const change of changesTo('asset', changes))
       await claimAiSlot(change, writer);
@@ -66,29 +76,26 @@ export function addScans(api: Api, services: Services): void {
               `You are not within ${HOME_RADIUS_METRES} m of this property's home base. Confirm that you are scanning away from home.`,
             );
           }
-          const fields = await services.reader.run(
-            'readNameplate',
-            {
-              path,
-              strips: true,
-            },
-            callerOf(reply),
+          const caller = callerOf(reply);
+          const { fields, photo } = await services.reader.run(
+            'scanNameplate',
+            { path, strips: true },
+            caller,
           );
+          // Whoever stopped waiting is not charged.
+          caller.signal.throwIfAborted();
           if (
-            !fields.brand.value &&
-            !fields.model.value &&
-            !fields.serial.value
-          ) {
+            ![fields.brand, fields.model, fields.serial].some(one => one.value)
+          )
             throw new Refusal(
               422,
               'no_plate',
-              'No nameplate could be read in this photo.',
+              NO_PLATE[photo.problem ?? 'none'],
             );
-          }
-          return fields;
+          return { fields, photo };
         },
       });
-      return { scanId, fields: reading };
+      return { scanId, ...reading };
     },
   );
 }

@@ -22,7 +22,7 @@ import { findUploaded } from '../files/upload';
 import { scans } from './tables';
 
 // Unreadable photos and retries cost no scan, so this is what bounds them.
-const READS = { what: 'photos read', most: 200, perMinutes: 60 };
+export const READS = { what: 'photos read', most: 200, perMinutes: 60 };
 
 export interface ScanRequest<Reading> {
   kind: ScanKind;
@@ -60,7 +60,7 @@ export async function runScan<Reading>(
           eq(scans.kind, kind),
         ),
       );
-    if (paid) return paid.id;
+    if (paid) return paid.partOf ?? paid.id;
     const refusal =
       scanRefusal(
         await loadOwner(on, owner.id, now()),

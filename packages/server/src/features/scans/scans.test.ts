@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { mapValues, omit } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { getAccount } from '@home-equipment/data/api/auth';
 import { linkFiles, uploadFile } from '@home-equipment/data/api/files';
-import { scanNameplate } from '@home-equipment/data/api/scans';
+import {
+  scanCloserPhoto,
+  scanNameplate,
+  scanSpot,
+} from '@home-equipment/data/api/scans';
 
 import { drawPlate } from '../../../../label-reader/test/draw-plate';
 import { HOME, startTestServer } from '../../../test/harness';
@@ -51,6 +56,58 @@ test('a scan costs one however often it is retried, and makes one AI asset', asy
     (await user.newAsset(property, { scanId, aiAsset: true })).aiAsset,
   ).toBe(false);
   expect(await usage()).toMatchObject({ scans: 1, aiAssets: 1 });
+});
+
+test('a rough position counts as far as its accuracy reaches', async () => {
+  const { user, property, scan } = await newHome();
+  const photo = await user.upload(property, plate);
+  const from = accuracyMeters =>
+    scan(photo, {
+      position: { ...HOME, lat: HOME.lat + 0.02, accuracyMeters },
+    });
+  expect((await from(1000)).body.reason).toBe('away_from_home');
+  expect((await from(3000)).status).toBe(200);
+});
+
+test("pointing and three closer photos are free, but only on one's own unsaved scan", async () => {
+  const { user, property, scan, usage } = await newHome();
+  const documentId = await user.upload(property, plate);
+  const { scanId: id, fields } = (await scan(documentId)).body;
+  const point = (photo, by = user) =>
+    by.send(scanSpot, {
+      params: { id },
+      body: { documentId: photo, field: 'serial', box: fields.serial.box },
+    });
+  const earlier = mapValues(fields, field => omit(field, ['strip']));
+  const addCloser = photo =>
+    user.send(scanCloserPhoto, {
+      params: { id },
+      body: { documentId: photo, earlier },
+    });
+  expect((await point(documentId)).body.reading.value).toBe('Q231944712');
+
+  const closer = [];
+  for (const width of [1000, 990, 980, 970])
+    closer.push(
+      await user.upload(property, await sharp(plate).resize(width).toBuffer()),
+    );
+  expect((await point(closer[0])).status).toBe(404);
+  const answers = await Promise.all(closer.map(addCloser));
+  expect(answers.map(({ status }) => status).sort()).toEqual([
+    200, 200, 200, 409,
+  ]);
+  const taken = closer[answers.findIndex(({ status }) => status === 200)];
+  expect((await addCloser(taken)).body.fromThisPhoto).toContain('serial');
+  expect((await point(taken)).body.reading.value).toBe('Q231944712');
+  expect((await scan(taken)).body.scanId).toBe(id);
+  expect((await usage()).scans).toBe(1);
+
+  const stranger = await newHome();
+  const theirs = await stranger.user.upload(stranger.property, plate);
+  expect((await point(theirs, stranger.user)).status).toBe(404);
+  await user.newAsset(property, { scanId: id });
+  expect((await point(documentId)).body.reason).toBe('scan_used');
+  expect((await addCloser(taken)).body.reason).toBe('scan_used');
 });
 
 test('the limits hold under parallel requests', async () => {

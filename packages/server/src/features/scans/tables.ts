@@ -4,7 +4,7 @@ import type { ScanKind } from '@home-equipment/data/rules/plans';
 
 import { userColumn } from '../../database/tables';
 
-/** Each scan that was paid for. */
+/** Each scan that was paid for, and the closer photos that were read into it. */
 export const scans = pgTable(
   'scans',
   {
@@ -14,8 +14,10 @@ export const scans = pgTable(
     documentId: uuid().notNull(),
     fileKey: text().notNull(),
     kind: text().$type<ScanKind>().notNull(),
+    /** On a closer photo: the scan that paid for it. */
+    partOf: uuid(),
     /** An asset has named it. */
     used: boolean().notNull().default(false),
   },
-  table => [index().on(table.documentId)],
+  table => [index().on(table.documentId), index().on(table.partOf)],
 );
