@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { changeSchemaOf } from '../edits';
+import { asset } from '../entities/asset';
 import { id, instant } from '../fields';
 import { entityOf, type RecordType } from '../records';
 
@@ -27,8 +28,15 @@ export interface RecordEndpoints {
   remove: OnOne;
 }
 
+/** An asset's model can tell the rest, so what is left out stays apart from what is empty. */
+function creationSchemaOf(type: RecordType): z.ZodObject {
+  if (type !== 'asset') return entityOf(type).input;
+  const { propertyId, model } = asset.fields;
+  return changeSchemaOf(type).extend({ propertyId, model });
+}
+
 export function recordEndpoints(type: RecordType): RecordEndpoints {
-  const { plural, input, record } = entityOf(type);
+  const { plural, record } = entityOf(type);
   const path = `/api/${plural}`;
   const one = { path: `${path}/:id`, params, response: record };
   return {
@@ -44,7 +52,9 @@ export function recordEndpoints(type: RecordType): RecordEndpoints {
       method: 'POST',
       path,
       summary: `Create one ${type}`,
-      body: input.extend({ id: id.optional(), ...stamp }).loose(),
+      body: creationSchemaOf(type)
+        .extend({ id: id.optional(), ...stamp })
+        .loose(),
       response: record,
     },
     update: {

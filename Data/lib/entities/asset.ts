@@ -16,6 +16,15 @@ import { declareEntity, IN_PROPERTY } from './declare';
 /** The brand or model of a thing that has none, such as a roof. Recall and part matching skip it. */
 export const UNKNOWN = 'Unknown';
 
+/** In the order in which they follow from one another. */
+export const WORKED_OUT_FIELDS = [
+  'brand',
+  'systemType',
+  'module',
+  'capacity',
+  'mfgDate',
+] as const;
+
 export const asset = declareEntity({
   plural: 'assets',
   fields: {
@@ -30,6 +39,8 @@ export const asset = declareEntity({
     mfgDate: orNull(partialDate),
     /** Null where the date was typed or imported. */
     mfgDateSource: orNull(z.enum(['printed', 'serial'])),
+    /** The values that were worked out from the model or the serial. A field follows them while it still holds its value here. */
+    workedOut: orNull(z.partialRecord(z.enum(WORKED_OUT_FIELDS), text())),
     installDate: orNull(partialDate),
     /** A retired unit keeps its record, and has no reminders or recall warnings. */
     retiredOn: orNull(calendarDate),

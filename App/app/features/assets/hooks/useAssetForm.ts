@@ -20,6 +20,7 @@ const fields = asset.input.omit({
   partnerId: true,
   nameplatePhotoId: true,
   scanId: true,
+  workedOut: true,
   importId: true,
   importKey: true,
   retiredOn: true,

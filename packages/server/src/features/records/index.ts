@@ -1,4 +1,5 @@
 import { recordEndpoints } from '@home-equipment/data/api/records';
+import { todayIn } from '@home-equipment/data/dates';
 import { type Edit, type Fields, nextStamp } from '@home-equipment/data/edits';
 import { newId } from '@home-equipment/data/ids';
 import {
@@ -22,6 +23,8 @@ import { listRows } from '../../records/queries';
 import { writeAsUser } from '../../records/write';
 import type { Services } from '../../services';
 
+import { completeAsset } from './complete-asset';
+
 function addRoutesOf(type: RecordType, api: Api, services: Services): void {
   const { db } = services;
   const { list, get, create, update, remove } = recordEndpoints(type);
@@ -42,6 +45,11 @@ function addRoutesOf(type: RecordType, api: Api, services: Services): void {
         await loadForEdits(writer, [edit]);
         const row = writer.row(recordId);
         if (row && !row.record) throw notFound();
+        if (type === 'asset' && action !== 'delete') {
+          const today = todayIn(writer.owner(userId).timeZone, writer.now);
+          const before = writer.get('asset', recordId);
+          edit.fields = completeAsset(fields, before, today);
+        }
         edit.updatedAt =
           (updatedAt as string | undefined) ??
           nextStamp(writer.now, row?.record ?? undefined);
