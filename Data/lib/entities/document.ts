@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, orNull, text } from '../fields';
 import { extensionOfMime, withoutExtension } from '../file-types';
+import { plateFrame } from '../readings';
 import { safeFileName } from '../words';
 
 import { declareEntity, ON_ASSET } from './declare';
@@ -37,6 +38,8 @@ export const document = declareEntity({
     serviceEntryId: orNull(id),
     kind: z.enum(DOCUMENT_KINDS),
     title: text().default(''),
+    /** On a nameplate photo that was read. */
+    frame: plateFrame.optional(),
     /** What was found in a manual and turned down, so that no device offers it again. */
     rejectedOffers: z.array(text(300)).max(5000).optional(),
   },

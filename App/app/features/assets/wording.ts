@@ -4,6 +4,7 @@ import {
   formatDate,
   type PartialDate,
 } from '@home-equipment/data/dates';
+import type { Asset } from '@home-equipment/data/entities/asset';
 import type { RecordType } from '@home-equipment/data/records';
 import type { DeletionPlan } from '@home-equipment/data/rules/deletion';
 import { countOf } from '@home-equipment/data/words';
@@ -58,7 +59,10 @@ export function unknownAgeHint(candidates: PartialDate[]): string {
     : 'A manufacture or install date gives the age.';
 }
 
-export function deletionMessage({ deleted, changed }: DeletionPlan): string {
+export function deletionMessage(
+  { aiAsset }: Asset,
+  { deleted, changed }: DeletionPlan,
+): string {
   const counts = DELETED_WITH_ASSET.flatMap(([type, singular, plural]) => {
     const count = deleted.filter(one => one.type === type).length;
     return count ? [countOf(count, singular, plural)] : [];
@@ -69,6 +73,7 @@ export function deletionMessage({ deleted, changed }: DeletionPlan): string {
     counts.length && `This also deletes ${listed(counts, 'and')}.`,
     kept &&
       `${countOf(kept, 'receipt')} will stay in this rental's tax ledger.`,
+    aiAsset && 'It frees one of the plan’s AI asset slots.',
     'This cannot be undone.',
   ]
     .filter(Boolean)

@@ -10,7 +10,7 @@ import SegmentedTabs from '@app/components/SegmentedTabs';
 import type { Action, Option } from '@app/components/types';
 import { useDevice, usePropertyAccess, useRecord } from '@app/data';
 import { BlueprintTab } from '@app/features/blueprint';
-import { AttachedPhoto, DocumentsTab } from '@app/features/documents';
+import { DocumentsTab } from '@app/features/documents';
 import { LifecycleTab } from '@app/features/lifecycle';
 import { RecallBanners } from '@app/features/recalls';
 import { AssetReceipts } from '@app/features/receipts';
@@ -19,9 +19,9 @@ import { PartnerPanel } from '@app/features/requests';
 import { ServiceLogTab } from '@app/features/service-log';
 import type { AssetTab } from '@app/routes';
 
+import AssetDetails from './AssetDetails';
 import AssetFacts from './AssetFacts';
 import DeleteAsset from './DeleteAsset';
-import ReadPhotoOffer from './ReadPhotoOffer';
 
 const TABS: Option<AssetTab>[] = [
   { value: 'blueprint', label: 'Blueprint' },
@@ -77,14 +77,6 @@ export default function AssetCard({
       {banner}
       {access?.readOnly && <Banner message={access.readOnly.message} />}
       <RecallBanners propertyId={asset.propertyId} assetId={assetId} />
-      {asset.nameplatePhotoId && (
-        <AttachedPhoto
-          documentId={asset.nameplatePhotoId}
-          label="Nameplate photo"
-          aspectRatio={2.4}
-        />
-      )}
-      {canEdit && <ReadPhotoOffer asset={asset} />}
       <AssetFacts asset={asset} onEdit={canEdit ? edit : undefined} />
       <PartnerPanel asset={asset} />
       <SegmentedTabs
@@ -104,6 +96,7 @@ export default function AssetCard({
       )}
       {tab === 'documents' && <DocumentsTab asset={asset} />}
       {tab === 'lifecycle' && <LifecycleTab asset={asset} />}
+      <AssetDetails asset={asset} canEdit={!!canEdit} />
       <ShareAssetRecord asset={asset} />
       <DeleteAsset asset={asset} onDeleted={() => navigation.goBack()} />
     </Page>

@@ -9,19 +9,26 @@ import {
   ageOf,
   formatAge,
 } from '@home-equipment/data/rules/age';
+import { datesOfSerial } from '@home-equipment/equipment-catalog/work-out';
 
+import { assetLook } from '@app/assetLook';
 import AppText from '@app/components/AppText';
 import Badge from '@app/components/Badge';
 import CustomRow from '@app/components/CustomRow';
 import DetailRow from '@app/components/DetailRow';
 import Group from '@app/components/Group';
+import Hairline from '@app/components/Hairline';
 import IconSquare from '@app/components/IconSquare';
+import Row from '@app/components/Row';
 import { useToday } from '@app/data';
-import { METRICS, MODULE_LOOKS } from '@app/theme';
+import { METRICS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
-import { serialDates } from '../hooks/useAssetForm';
+import useNewNameplate from '../hooks/useNewNameplate';
 import { unknownAgeHint, warrantyBadge } from '../wording';
+
+import NameplateTile from './NameplateTile';
+import ReadPhotoOffer from './ReadPhotoOffer';
 
 interface Props {
   asset: Asset;
@@ -32,58 +39,91 @@ interface Props {
 export default function AssetFacts({ asset, onEdit }: Props): ReactElement {
   const today = useToday();
   const age = ageOf(asset, today);
-  const type = asset.systemType || MODULE_NAMES[asset.module];
-  const hasBrand = asset.brand !== UNKNOWN;
-  const summary = dotted(
-    hasBrand ? type : 'Brand unknown',
+  const addPhoto = useNewNameplate(asset);
+  // The page's title has the brand and the type, unless the asset has a name.
+  const [headline, ...rest] = [
+    asset.name &&
+      [asset.brand, asset.systemType]
+        .filter(word => word !== UNKNOWN)
+        .join(' ')
+        .trim(),
     asset.capacity,
     asset.place,
+  ].filter(Boolean);
+  const summary = dotted(
+    ...rest,
+    asset.installDate && `Installed ${formatDate(asset.installDate)}`,
   );
   return (
     <Group>
       <CustomRow>
         <View style={styles.identity}>
-          <IconSquare {...MODULE_LOOKS[asset.module]} size={44} />
+          <IconSquare {...assetLook(asset)} size={44} />
           <View style={styles.words}>
             <AppText variant="headline">
-              {hasBrand ? asset.brand : type}
+              {headline ?? MODULE_NAMES[asset.module]}
             </AppText>
-            <AppText variant="subhead" tone="neutral">
-              {summary}
-            </AppText>
+            {!!summary && (
+              <AppText variant="subhead" tone="neutral">
+                {summary}
+              </AppText>
+            )}
             {asset.warrantyEndDate && (
               <Badge {...warrantyBadge(asset.warrantyEndDate, today)} />
             )}
           </View>
+          {asset.aiAsset && (
+            <View>
+              <Badge label="AI asset" tone="accent" icon="creation" />
+            </View>
+          )}
         </View>
       </CustomRow>
-      <DetailRow
-        label="Model"
-        value={asset.model === UNKNOWN ? null : asset.model}
-        placeholder={UNKNOWN}
-        mono
-      />
-      <DetailRow label="Serial" value={asset.serial} mono />
+      <View style={styles.plate}>
+        <Hairline inset={METRICS.margin} />
+        <View style={styles.codes}>
+          <DetailRow
+            label="Model"
+            value={asset.model === UNKNOWN ? null : asset.model}
+            placeholder={UNKNOWN}
+            mono
+          />
+          <DetailRow
+            label="Serial"
+            value={asset.serial}
+            placeholder="Not recorded"
+            mono
+          />
+        </View>
+        <NameplateTile asset={asset} onAdd={onEdit && addPhoto.run} />
+      </View>
+      {!!addPhoto.error && (
+        <Row
+          title="The photo was not added"
+          subtitle={addPhoto.error}
+          tone="danger"
+        />
+      )}
       <DetailRow
         label="Age"
         value={formatAge(age)}
         hint={
           age
             ? `${formatDate(age.since)}, from ${AGE_SOURCE_NAMES[age.source]}`
-            : unknownAgeHint(serialDates(asset, today))
+            : unknownAgeHint(
+                datesOfSerial(asset, today).candidates.map(one => one.date),
+              )
         }
         onPress={age ? undefined : onEdit}
       />
-      <DetailRow
-        label="Installed"
-        value={asset.installDate && formatDate(asset.installDate)}
-      />
-      <DetailRow label="Notes" value={asset.notes} />
+      {onEdit && <ReadPhotoOffer asset={asset} />}
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: METRICS.gap },
+  plate: { flexDirection: 'row' },
+  codes: { flex: 1 },
   words: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -6,11 +6,11 @@ import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import { ageOf, formatAge } from '@home-equipment/data/rules/age';
 import type { TaskStanding } from '@home-equipment/data/rules/due';
 
+import { assetLook } from '@app/assetLook';
 import AppText from '@app/components/AppText';
 import Row from '@app/components/Row';
 import { useToday } from '@app/data';
 import { usePhotoUri } from '@app/features/documents';
-import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 interface Props {
@@ -34,7 +34,7 @@ export default function AssetRow({ asset, tasks }: Props): ReactElement {
 
   return (
     <Row
-      {...MODULE_LOOKS[asset.module]}
+      {...assetLook(asset)}
       thumbnail={usePhotoUri(asset.nameplatePhotoId, 'thumbnail')}
       title={title}
       subtitle={subtitle}

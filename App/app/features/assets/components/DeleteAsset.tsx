@@ -26,7 +26,10 @@ export default function DeleteAsset({
   const remove = usePending(async () => {
     const isSure = await confirm({
       title: `Delete ${assetTitle(asset)}?`,
-      message: deletionMessage(await device.previewDeletion('asset', asset.id)),
+      message: deletionMessage(
+        asset,
+        await device.previewDeletion('asset', asset.id),
+      ),
       confirmLabel: 'Delete',
       destructive: true,
     });

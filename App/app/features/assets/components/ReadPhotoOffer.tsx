@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { scanRefusal } from '@home-equipment/data/rules/plans';
 
-import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import {
   useNow,
@@ -34,13 +33,12 @@ export default function ReadPhotoOffer({
     return null;
   if (scanRefusal(access.owner, property, 'nameplate', now)) return null;
   return (
-    <Group footer="Uses one scan. Nothing that you typed is replaced.">
-      <Row
-        title="Read this photo"
-        icon="line-scan"
-        button
-        onPress={() => navigation.navigate('ReadPhoto', { assetId: asset.id })}
-      />
-    </Group>
+    <Row
+      title="Read this photo"
+      subtitle="Uses one scan, and keeps what you typed"
+      icon="line-scan"
+      button
+      onPress={() => navigation.navigate('ReadPhoto', { assetId: asset.id })}
+    />
   );
 }

@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import type { ChatMessage } from '@home-equipment/data/entities/chat-message';
 
+import { assetLook } from '@app/assetLook';
 import AppText from '@app/components/AppText';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { useRecords } from '@app/data';
 import { BuyRow } from '@app/features/blueprint';
 import useTheme from '@app/hooks/useTheme';
-import { METRICS, MODULE_LOOKS } from '@app/theme';
+import { METRICS } from '@app/theme';
 
 const REQUEST_TITLES = {
   service: 'Request service',
@@ -59,7 +60,7 @@ function Answer({ message }: { message: ChatMessage }): ReactElement {
       {cited.map(asset => (
         <Row
           key={asset.id}
-          {...MODULE_LOOKS[asset.module]}
+          {...assetLook(asset)}
           title={assetTitle(asset)}
           onPress={() => navigation.navigate('Asset', { assetId: asset.id })}
         />

@@ -7,9 +7,9 @@ import {
   UNKNOWN,
 } from '@home-equipment/data/entities/asset';
 
+import { assetLook } from '@app/assetLook';
 import Row from '@app/components/Row';
 import { usePhotoUri } from '@app/features/documents';
-import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 export default function RecentAsset({ asset }: { asset: Asset }): ReactElement {
@@ -19,7 +19,7 @@ export default function RecentAsset({ asset }: { asset: Asset }): ReactElement {
 
   return (
     <Row
-      {...MODULE_LOOKS[asset.module]}
+      {...assetLook(asset)}
       title={title}
       subtitle={dotted(showsModel && asset.model, asset.place)}
       lines={2}

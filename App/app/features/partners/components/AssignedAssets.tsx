@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { Property } from '@home-equipment/data/entities/property';
 
+import { assetLook } from '@app/assetLook';
 import ChoiceRow from '@app/components/ChoiceRow';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
@@ -12,7 +13,6 @@ import {
   usePropertyAccess,
   useRecords,
 } from '@app/data';
-import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 interface Props {
@@ -56,7 +56,7 @@ export default function AssignedAssets({
     return (
       <Row
         key={asset.id}
-        {...MODULE_LOOKS[asset.module]}
+        {...assetLook(asset)}
         title={assetTitle(asset)}
         subtitle={dotted(asset.place, note)}
         multiple

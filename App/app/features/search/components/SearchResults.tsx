@@ -5,12 +5,12 @@ import { formatDate } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import { formatCents } from '@home-equipment/data/money';
 
+import { assetLook } from '@app/assetLook';
 import Banner from '@app/components/Banner';
 import EmptyState from '@app/components/EmptyState';
 import Group from '@app/components/Group';
 import { useRecords } from '@app/data';
 import { DOCUMENT_LOOKS, documentTitle } from '@app/features/documents';
-import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 import usePageMatches from '../hooks/usePageMatches';
@@ -69,7 +69,7 @@ export default function SearchResults({
           id: asset.id,
           title: assetTitle(asset),
           subtitle: dotted(asset.model, asset.serial, asset.place),
-          ...MODULE_LOOKS[asset.module],
+          ...assetLook(asset),
           onPress: () => navigation.navigate('Asset', { assetId: asset.id }),
         }))}
       />

@@ -1,0 +1,118 @@
+import type { Asset } from '@home-equipment/data/entities/asset';
+
+import { type IconLook, type IconName, MODULE_LOOKS } from './theme';
+
+/** By the catalogue's type id. */
+export const TYPE_GLYPHS: Partial<Record<string, IconName>> = {
+  furnace: 'fire',
+  'oil-furnace': 'barrel',
+  'electric-furnace': 'heating-coil',
+  'air-conditioner': 'snowflake',
+  'heat-pump': 'heat-pump',
+  'geothermal-heat-pump': 'earth',
+  'mini-split': 'air-conditioner',
+  'air-handler': 'hvac',
+  'evaporator-coil': 'snowflake-melt',
+  'packaged-unit': 'sun-snowflake-variant',
+  'room-air-conditioner': 'snowflake-thermometer',
+  boiler: 'radiator',
+  thermostat: 'thermostat',
+  humidifier: 'air-humidifier',
+  dehumidifier: 'water-percent',
+  'air-cleaner': 'air-purifier',
+  ventilator: 'swap-horizontal',
+  'exhaust-fan': 'fan-chevron-up',
+  'evaporative-cooler': 'weather-windy',
+  fireplace: 'fireplace',
+  'wood-stove': 'campfire',
+  'space-heater': 'heat-wave',
+
+  'water-heater': 'water-boiler',
+  'gas-water-heater': 'water-boiler',
+  'electric-water-heater': 'water-boiler',
+  'heat-pump-water-heater': 'water-boiler-auto',
+  'tankless-water-heater': 'water-thermometer',
+  'water-softener': 'water-sync',
+  'water-filter': 'filter',
+  'reverse-osmosis': 'cup-water',
+  'uv-purifier': 'water-check',
+  'sump-pump': 'home-flood',
+  'well-pump': 'water-well',
+  'pressure-tank': 'gauge',
+  'circulator-pump': 'pump',
+  'garbage-disposal': 'countertop',
+  toilet: 'toilet',
+  faucet: 'faucet',
+  'septic-system': 'storage-tank',
+
+  'electrical-panel': 'fuse',
+  'standby-generator': 'generator-stationary',
+  'portable-generator': 'generator-portable',
+  'transfer-switch': 'electric-switch',
+  'ev-charger': 'ev-station',
+  'surge-protector': 'flash-alert',
+  'smoke-alarm': 'smoke-detector',
+  'co-alarm': 'molecule-co',
+  'ceiling-fan': 'ceiling-fan',
+  'electric-meter': 'meter-electric',
+
+  'solar-panel': 'solar-panel',
+  'solar-inverter': 'current-ac',
+  'home-battery': 'home-battery',
+  'charge-controller': 'battery-charging',
+
+  refrigerator: 'fridge',
+  freezer: 'fridge-industrial',
+  'wine-cooler': 'glass-wine',
+  'ice-maker': 'cube-outline',
+  dishwasher: 'dishwasher',
+  washer: 'washing-machine',
+  'washer-dryer': 'washing-machine',
+  dryer: 'tumble-dryer',
+  'gas-dryer': 'tumble-dryer',
+  'electric-dryer': 'tumble-dryer',
+  range: 'stove',
+  'gas-range': 'stove',
+  'electric-range': 'stove',
+  'wall-oven': 'toaster-oven',
+  cooktop: 'gas-burner',
+  microwave: 'microwave',
+  'range-hood': 'pot-steam',
+  'central-vacuum': 'vacuum',
+
+  'pool-pump': 'pump',
+  'pool-filter': 'filter',
+  'pool-heater': 'pool-thermometer',
+  'salt-chlorinator': 'shaker',
+  'pool-cleaner': 'robot-vacuum',
+  'pool-controller': 'tune',
+  'hot-tub': 'hot-tub',
+
+  'shingle-roof': 'home-roof',
+  'metal-roof': 'warehouse',
+  'flat-roof': 'home-modern',
+  gutters: 'weather-pouring',
+  skylight: 'window-closed-variant',
+  'attic-fan': 'fan',
+
+  'garage-door-opener': 'garage',
+  'irrigation-controller': 'sprinkler-variant',
+  'lawn-mower': 'mower',
+  'snow-blower': 'weather-snowy-heavy',
+  'pressure-washer': 'spray',
+  grill: 'grill',
+  deck: 'fence',
+
+  'radon-fan': 'radioactive',
+  'fire-extinguisher': 'fire-extinguisher',
+  'air-compressor': 'gauge-full',
+};
+
+/** An asset takes its module's colour and its type's glyph. */
+export function assetLook({
+  module,
+  typeKey,
+}: Pick<Asset, 'module'> & Partial<Pick<Asset, 'typeKey'>>): IconLook {
+  const { icon, iconColor } = MODULE_LOOKS[module];
+  return { icon: TYPE_GLYPHS[typeKey ?? ''] ?? icon, iconColor };
+}
