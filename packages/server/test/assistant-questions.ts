@@ -21,6 +21,8 @@ export const QUESTIONS = [
   ['is the dishwaser still under waranty', /^Bosch.*until Feb 1, 2027/],
   ["What's the oldest thing in the house?", /^Oldest first:\nGAF/],
   ['How many gallons does the hot water tank hold?', /^Rheem.*50 gal/],
+  ['what size is the generator', /^Generac.*22 kW\.$/],
+  ['how much was the water heater', /^Rheem.*\$1,350\.00/],
   ['How big is the Trane?', /^Trane.*3 tons/],
   ['s/n for the refrigerator please', /^Whirlpool.*HRA1234567/],
   ['Where is the water heater?', /Basement/],

@@ -36,13 +36,17 @@ import { due, howTo, overdue } from './topics/upkeep';
 
 const SUBJECTS =
   "a unit's age, warranty, parts, upkeep, history or costs, a fault code, or what is wrong with it";
+const ASKS_COST = /much|cost|pay|paid|price/;
 const says =
   (text: string): Topic =>
   () => [{ text }];
 
 const TOPICS: Record<Exclude<Intent, Symptom>, Topic> = {
   age,
-  purchase,
+  purchase: question =>
+    !question.namesAssets && ASKS_COST.test(question.text)
+      ? spending(question)
+      : purchase(question),
   size,
   identity,
   summary,
@@ -78,7 +82,8 @@ const TOPICS: Record<Exclude<Intent, Symptom>, Topic> = {
 const FOR_A_PART: Partial<Record<Intent, Topic>> = {
   age: history,
   purchase: question =>
-    /much|cost|pay|price|where/.test(question.text)
+    ASKS_COST.test(question.text) ||
+    /\b(where|buy|bought)\b/.test(question.text)
       ? spending(question)
       : history(question),
   size: parts,

@@ -45,6 +45,7 @@ const NEVER_GUESSED: Intent[] = [
   'inventory',
   'fault',
   'broken',
+  'requests',
 ];
 const ASKED_OF_TROUBLE: Intent[] = ['outlook', 'warranty', 'partner'];
 /** "What about the dryer?" */
@@ -56,8 +57,13 @@ const BLOWERS = ['furnace', 'oil-furnace', 'electric-furnace', 'air-handler'];
 /** A clause's intents that are about as likely as the best, best first. */
 function readingsOf({ ranking, words }: Clause): Ranked[] {
   const namesThing = words.includes('UNIT') || words.includes('PART');
+  const mayBeOfParts = /PART|\b(parts?|order|buy|spare|fits?|wear)\b/.test(
+    words.join(' '),
+  );
   const ranked = ranking.filter(
-    ({ intent }) => intent !== 'aside' || !namesThing,
+    ({ intent }) =>
+      (intent !== 'aside' || !namesThing) &&
+      (intent !== 'parts' || mayBeOfParts),
   );
   const best = ranked[0]?.likeness ?? 0;
   const near = ranked.filter(({ likeness }) => likeness >= best * NEARLY);

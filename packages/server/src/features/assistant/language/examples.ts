@@ -343,7 +343,8 @@ export const QUESTION_EXAMPLES = {
     add a job | add UNIT to the list | mark PART as done | log a service | delete UNIT | remove the reminder
     update the serial number | rename UNIT | remind me to replace PART WHEN | set a reminder
     i replaced PART WHEN log it | record that i cleaned UNIT | snooze the reminder | dismiss the recall
-    cancel my subscription | export my data | invite my wife | i just replaced PART`,
+    cancel my subscription | export my data | invite my wife | i just replaced PART | i replaced UNIT PART
+    i replaced UNIT PART WHEN | i flushed UNIT WHEN | i cleaned UNIT WHEN`,
   help: `
     what can you do | what can i ask | who are you | how does this work | good morning | what do you know
     are you a real person | what can you help with | are you a licensed PRO`,
@@ -404,5 +405,5 @@ export const QUESTION_EXAMPLES = {
     what is the best way to get rid of ants | write me an email | play some music | when is my doctor appointment
     how do i get a stain out | need to shut off the water | where is the shutoff | where do i turn off the water
     where is the water main | where is the gas shutoff | where is the PART panel | should i get a home warranty plan
-    book me a flight`,
+    book me a flight | what do i do if the power goes out | the power is out | the internet is out`,
 };

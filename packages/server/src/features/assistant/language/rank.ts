@@ -151,7 +151,13 @@ export function rankIntents(words: string[]): Ranked[] {
         SHARES.map((share, at) => share * (nearest[at]?.cosine ?? 0)),
       );
       const vote = sumBy(terms, term => massOf([term]) * shareOf(term)) / mass;
-      return { intent, likeness: (nearness + vote) / 2, unexplained };
+      // An example that is all but the same settles it, so that adding one mends a misreading.
+      const sameness = (nearest[0]?.cosine ?? 0) ** 20;
+      return {
+        intent,
+        likeness: Math.max((nearness + vote) / 2, sameness),
+        unexplained,
+      };
     })
     .sort((a, b) => b.likeness - a.likeness);
 }

@@ -83,7 +83,7 @@ export const SYMPTOM_EXAMPLES: Record<Symptom, string> = {
     UNIT drains slowly | UNIT is backing up | water stays in the drum | UNIT is not pumping | the pit is filling up
     why is UNIT not draining | water in the bottom of UNIT | water will not go down
     UNIT has water in the bottom after it finishes | UNIT is stuck full of water | UNIT is not draining the water
-    dirty water left in UNIT | UNIT will not pump out | UNIT is not emptying | the sink backs up`,
+    dirty water left in UNIT | UNIT will not PART out | UNIT is not emptying | the sink backs up`,
   noSpin: `
     UNIT will not spin | UNIT is not spinning | the drum does not turn | UNIT will not tumble | UNIT will not agitate
     the fan is not spinning | the turntable does not rotate | UNIT runs but the drum is not moving
@@ -133,7 +133,7 @@ export const SYMPTOM_EXAMPLES: Record<Symptom, string> = {
     UNIT still chirps with a new PART | UNIT chirps every 30 seconds | UNIT goes off for no reason | low PART warning
     false alarms | how do i shut up UNIT | how do i silence UNIT | how do i make UNIT stop beeping
     UNIT chirps at night | replaced PART and UNIT still chirps | UNIT keeps beeping | what does the chirping mean
-    how do i stop the chirping`,
+    how do i stop the chirping | UNIT is going off but there is no smoke | UNIT keeps going off`,
   door: `
     UNIT will not close | UNIT will not open | the door will not latch | UNIT door is stuck | UNIT door is locked
     UNIT goes down then back up | UNIT reverses | the remote does not work | UNIT only opens halfway

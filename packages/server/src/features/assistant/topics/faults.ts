@@ -14,7 +14,7 @@ export const fault: Topic = async question => {
   if (!code)
     return [
       {
-        text: 'Tell me the unit, and the code that it shows or how its light flashes: how many times, short and long.',
+        text: `Tell me ${namesAssets ? '' : 'the unit, and '}the code that it shows, or how its light flashes: how many times, short and long.`,
       },
     ];
   const matches = uniqBy(

@@ -170,7 +170,7 @@ export const spending: Topic = async question => {
   if (!named.length && (part || namesWork(question)))
     return [
       {
-        text: `I don't know: no cost is recorded for ${part ? `the ${part.said}` : 'that'}.`,
+        text: `I don't know: no cost is recorded for ${part ? `the ${part.said}` : 'that'}${question.periods ? ' in that time' : ''}.`,
       },
     ];
   const shown = named.length ? named : items;
@@ -212,7 +212,9 @@ export const spending: Topic = async question => {
   const asksPrice =
     question.namesAssets &&
     !question.periods &&
-    /(pay|paid) for (the |my |our )?UNIT$|UNIT cost( me| us)?$/.test(text);
+    /(pay for|paid for|much was) (the |my |our )?UNIT$|UNIT cost( me| us)?$|buy|purchase/.test(
+      text,
+    );
   return [
     ...(asksPrice ? await purchase(question) : []),
     describeTotal(question, cents, bills.payee),

@@ -22,7 +22,7 @@ const HEADINGS: Record<Symptom, string> = {
   noFlame: 'it will not light',
   leak: 'it leaks water',
   noise: 'it is noisy or shakes',
-  smell: 'it smells, or its water does',
+  smell: 'something smells or looks off',
   noDrain: 'it will not drain',
   noSpin: 'it will not turn',
   noFill: 'it gets no water',
