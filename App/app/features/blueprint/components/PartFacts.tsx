@@ -1,5 +1,5 @@
+import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
 import {
   type BlueprintPart,
@@ -15,6 +15,9 @@ import { dotted } from '@app/utils/dotted';
 
 import { FIT_TONES } from '../wording';
 
+/** More would push Buy out of sight. */
+const NUMBERS_AT_FIRST = 4;
+
 function groundOf({ fit, listedModel, maker }: ListedFit): string {
   if (fit === 'range') return `One of ${maker}’s parts for this job`;
   return /[*?[]/.test(listedModel)
@@ -29,6 +32,11 @@ export default function PartFacts({
   part: BlueprintPart;
 }): ReactElement {
   const navigation = useNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const numbers = showsAll
+    ? part.replaces
+    : part.replaces.slice(0, NUMBERS_AT_FIRST);
+  const hidden = part.replaces.length - numbers.length;
   const { template, listing, fit, manualId, manualPage } = part;
   if (!isIdentified(part)) {
     return (
@@ -63,7 +71,13 @@ export default function PartFacts({
         label="Quantity"
         value={part.qty > 1 ? String(part.qty) : ''}
       />
-      <DetailRow mono label="Also numbered" value={part.replaces.join(', ')} />
+      <DetailRow
+        mono
+        label="Also numbered"
+        value={numbers.join(', ')}
+        hint={hidden ? `and ${hidden} more` : undefined}
+        onPress={hidden ? () => setShowsAll(true) : undefined}
+      />
       <DetailRow
         label="Fit"
         value={fit && FIT_LABELS[fit]}
