@@ -65,7 +65,7 @@ const perCopy = <Rows extends object, Result>(
   work: (rows: Rows) => Result,
 ): ((rows: Rows) => Result) => memoize(work, { cache: new WeakMap() as never });
 
-const unitsOf = perCopy((rows: LiveRow<'asset'>[]) => {
+const unitsOf = perCopy(async (rows: LiveRow<'asset'>[]) => {
   const all: Asset[] = rows.map(row => row.record);
   const assets = all
     .filter(asset => !asset.retiredOn)
@@ -73,7 +73,7 @@ const unitsOf = perCopy((rows: LiveRow<'asset'>[]) => {
   return {
     assets,
     byId: new Map(all.map(asset => [asset.id, asset])),
-    units: unitNames(assets),
+    units: await unitNames(assets),
   };
 });
 const partNamesOf = perCopy((rows: LiveRow<'part'>[]) =>
@@ -133,7 +133,7 @@ export async function openHome(
     copyOf(propertyId, 'part'),
     listReadable(db, access, 'partner', {}),
   ]);
-  const { assets, byId, units } = unitsOf(assetRows);
+  const { assets, byId, units } = await unitsOf(assetRows);
   const isFew = (of: Asset[]): boolean => of !== assets && of.length <= FEW;
   const among = <Item>(
     of: Asset[],

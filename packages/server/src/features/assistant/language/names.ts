@@ -12,6 +12,8 @@ import {
   typeLineage,
 } from '@home-equipment/equipment-catalog';
 
+import { pacer } from '../../../give-way';
+
 import {
   ANY_TRADE,
   HINTS,
@@ -132,7 +134,8 @@ export interface UnitNames extends Names {
   ofTypes(typeIds: string[]): Asset[];
 }
 
-export function unitNames(assets: Asset[]): UnitNames {
+export async function unitNames(assets: Asset[]): Promise<UnitNames> {
+  const pace = pacer();
   const common = commonNames();
   const found = new Map<string, Name & { assets: Asset[] }>();
   const byType = new Map<string, Asset[]>();
@@ -158,6 +161,7 @@ export function unitNames(assets: Asset[]): UnitNames {
   ]);
   const lineages = new Map<string, string[]>();
   for (const asset of assets) {
+    await pace();
     const add = (kind: 'label' | 'brand' | 'place', phrase: string): void => {
       if (phrase.length < 2) return;
       const name = found.get(phrase) ?? { kind, assets: [] };
@@ -176,8 +180,10 @@ export function unitNames(assets: Asset[]): UnitNames {
     for (const number of [asset.model, asset.serial])
       if (number.length > 3) add('label', plain(number));
   }
+  const names = namesOf([...found]);
+  await pace();
   return {
-    ...namesOf([...found]),
+    ...names,
     ofTypes: typeIds => [
       ...new Set(typeIds.flatMap(id => byType.get(id) ?? [])),
     ],
