@@ -61,8 +61,15 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
+/** Whole months. The last day of a short month completes one. The library's `diff` is too slow for a fleet's ages. */
 export function monthsBetween(from: PartialDate, to: CalendarDate): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'month');
+  const [fromYear = 0, fromMonth = 1, fromDay = 1] = from
+    .split('-')
+    .map(Number);
+  const [year = 0, month = 1, day = 1] = to.split('-').map(Number);
+  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const months = (year - fromYear) * 12 + month - fromMonth;
+  return day < Math.min(fromDay, lastDay) ? months - 1 : months;
 }
 
 export function formatDate(date: PartialDate): string {
