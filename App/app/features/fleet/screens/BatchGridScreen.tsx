@@ -17,13 +17,15 @@ import BatchChoices from '../components/BatchChoices';
 import RowReports from '../components/RowReports';
 import useBatch from '../hooks/useBatch';
 
+const BLANK_ROWS: AssetCells[] = [{}, {}, {}, {}];
+
 export default function BatchGridScreen({
   route,
 }: ScreenProps<'BatchGrid'>): ReactElement {
   const batch = useBatch(route.params.propertyId);
   const leave = useLeave();
   const toast = useToast();
-  const [rows, setRows] = useState<AssetCells[]>([{}, {}, {}, {}]);
+  const [rows, setRows] = useState(BLANK_ROWS);
   // A row that is half typed is not yet wrong.
   const [fault, setFault] = useState<{ column?: AssetColumn }>();
   const preview = previewGrid(rows, batch.options);
@@ -48,9 +50,8 @@ export default function BatchGridScreen({
       );
     }
     if (!skipped.length) return leave();
-    setRows(
-      rows.filter((_, index) => skipped.some(({ row }) => row === index + 1)),
-    );
+    const left = rows.filter((_, index) => skipped.some(({ row }) => row === index + 1));
+    setRows([...left, ...BLANK_ROWS.slice(left.length)]);
     setFault({ column: firstError?.problems[0]?.column });
   }
 
