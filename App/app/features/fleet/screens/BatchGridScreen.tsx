@@ -50,7 +50,9 @@ export default function BatchGridScreen({
       );
     }
     if (!skipped.length) return leave();
-    const left = rows.filter((_, index) => skipped.some(({ row }) => row === index + 1));
+    const left = rows.filter((_, index) =>
+      skipped.some(({ row }) => row === index + 1),
+    );
     setRows([...left, ...BLANK_ROWS.slice(left.length)]);
     setFault({ column: firstError?.problems[0]?.column });
   }

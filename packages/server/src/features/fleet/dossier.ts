@@ -12,6 +12,7 @@ import {
 import { sortByPlace } from '@home-equipment/data/rules/places';
 import { isUnknown } from '@home-equipment/data/rules/unknown';
 
+import { pacer } from '../../give-way';
 import type { Services } from '../../services';
 import { lastRecallCheck } from '../recalls/status';
 
@@ -58,16 +59,9 @@ export async function loadDossier(
   const assets = (await list('asset')).filter(
     asset => !asset.retiredOn && isCovered(asset),
   );
-  const entries = await list('serviceEntry');
-  const logOf = groupBy(entries, one => one.assetId);
-  const assetsOf = groupBy(assets, one => one.propertyId);
-  const standings = taskStandings({
-    assets,
-    tasks: await list('lifecycleTask'),
-    entries,
-    parts: await list('part'),
-  });
-  const tasksOf = groupBy(standings, one => one.asset.id);
+  const logOf = groupBy(await list('serviceEntry'), one => one.assetId);
+  const tasksOf = groupBy(await list('lifecycleTask'), one => one.assetId);
+  const partsOf = groupBy(await list('part'), one => one.assetId);
   // Dismissing a warning hides its banner. The insurer is still told.
   const recallsOf = groupBy(await list('recall'), one => one.assetId);
 
@@ -81,12 +75,24 @@ export async function loadDossier(
       recallsOf[asset.id] ?? [],
       Boolean(checkedAt),
     ),
-    tasks: tasksOf[asset.id] ?? [],
+    tasks: taskStandings({
+      assets: [asset],
+      tasks: tasksOf[asset.id] ?? [],
+      entries: logOf[asset.id] ?? [],
+      parts: partsOf[asset.id] ?? [],
+    }),
     lastService: logOf[asset.id]
       ?.map(entry => entry.date)
       .sort()
       .at(-1),
   });
+  const pause = pacer();
+  const entries: DossierEntry[] = [];
+  for (const asset of assets) {
+    entries.push(entryOf(asset));
+    await pause();
+  }
+  const entriesOf = groupBy(entries, one => one.asset.propertyId);
   return {
     name,
     date,
@@ -94,7 +100,7 @@ export async function loadDossier(
     sections: properties.map(property => ({
       property,
       entries: sortByPlace(
-        (assetsOf[property.id] ?? []).map(entryOf),
+        entriesOf[property.id] ?? [],
         ({ asset, title }) => ({ place: asset.place, title }),
       ),
     })),
