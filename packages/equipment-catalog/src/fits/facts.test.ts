@@ -66,7 +66,7 @@ test('every row has a source, and every fit is of one kind', () => {
       fitsOf(part).every(
         ({ models, series, range }) =>
           [models, series, range].filter(Boolean).length === 1 &&
-          !/[*?[]/.test(models ?? '') &&
+          wordsOf(models).every(model => /^[A-Z\d][^*?[]*$/.test(model)) &&
           /^[A-Z\d*?[\]./ -]*$/.test(series ?? range ?? ''),
       ),
     ),

@@ -63,13 +63,14 @@ function variantsOf(type: string | undefined): string[] {
 }
 
 function patternClaims(brand: string, model: string, types: string[]): Claim[] {
-  const patterns = [
-    ...types.flatMap(type => findPatterns(brand, model, type)),
-    // A "Dryer" takes a gas dryer's igniter only where its model says that it is one.
-    ...variantsOf(types[0])
-      .flatMap(type => findPatterns(brand, model, type))
-      .filter(({ fixed }) => fixed > 0),
-  ];
+  // A "Dryer" takes a gas dryer's igniter only where its model says that it is one.
+  const patterns = findPatterns(brand, model, [
+    ...types,
+    ...variantsOf(types[0]),
+  ]).filter(
+    ({ part, fixed }) =>
+      fixed > 0 || wordsOf(part.type).some(type => types.includes(type)),
+  );
   return patterns.map(({ part, fact, kind, text, fixed }) => ({
     part,
     fact,
@@ -77,6 +78,14 @@ function patternClaims(brand: string, model: string, types: string[]): Claim[] {
     fit: kind === 'series' ? 'likely' : 'range',
     strength: STRENGTHS[kind] + fixed,
   }));
+}
+
+const partsByFact = new WeakMap<FitFact, CatalogPart>();
+
+function partOf({ part, fact }: Claim): CatalogPart {
+  const known = partsByFact.get(fact) ?? toPart(part, fact.source);
+  partsByFact.set(fact, known);
+  return known;
 }
 
 /** One slot's best claims, and behind any that is not certain, the narrowest range. */
@@ -99,7 +108,7 @@ function settle(claims: Claim[]): Fit[] {
   ];
   return uniqBy([...leaders, ...best, ...others], ({ part }) => part).map(
     claim => ({
-      ...toPart(claim.part, claim.fact.source),
+      ...partOf(claim),
       fit: claim.fit,
       listedModel: claim.listedModel,
       isTied: leaders.length > 1 && leaders.includes(claim),

@@ -1,4 +1,4 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, memoize, once } from 'es-toolkit';
 
 import { PART_FACTS } from '../facts/fits';
 import type { FitFact, PartFact } from '../facts/fits/shapes';
@@ -16,12 +16,17 @@ export interface Listing {
 /** Kenmore's own numbering, whoever made the unit. */
 const KENMORE_MODEL = /^\d{8}/;
 
-const listingsByStem = once(() => {
-  const listings = PART_FACTS.flatMap(part =>
+const allListings = once(() =>
+  PART_FACTS.flatMap(part =>
     (part.fits ?? []).flatMap(fact =>
       wordsOf(fact.models).map((model): Listing => ({ part, fact, model })),
     ),
-  );
+  ),
+);
+
+/** Working out stems is the costly step, so it is done for one initial at a time. */
+const listingsByStem = memoize((initial: string) => {
+  const listings = allListings().filter(({ model }) => model[0] === initial);
   return new Map(
     Object.entries(groupBy(listings, ({ model }) => modelStem(model))),
   );
@@ -37,7 +42,8 @@ function isSoldFor({ part, model }: Listing, brand: string): boolean {
 
 /** Where sources list this model, in any revision. */
 export function findListings(brand: string, model: string): Listing[] {
-  const listings = listingsByStem().get(modelStem(model)) ?? [];
+  const stem = modelStem(model);
+  const listings = listingsByStem(stem.charAt(0)).get(stem) ?? [];
   // A part names only its main brands. If one of a maker's parts is for this unit, the model is that maker's.
   const makers = new Set(
     listings

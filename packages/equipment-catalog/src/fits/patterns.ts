@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 
+import { findBrand } from '../brands';
 import { PART_FACTS } from '../facts/fits';
 import type { FitFact, PartFact } from '../facts/fits/shapes';
 import { brandKey, modelKey } from '../model-keys';
@@ -55,14 +56,18 @@ const patternsFor = memoize((unit: string): Pattern[] => {
     );
 });
 
-/** The series and ranges of one equipment type that cover a model, the narrowest first. */
+/** The series and ranges of these equipment types that cover a model. */
 export function findPatterns(
   brand: string,
   model: string,
-  type: string,
+  types: string[],
 ): Pattern[] {
+  // Only the catalogue's brands have parts, and only their lists may be kept.
+  const known = findBrand(brand)?.name;
+  if (!known) return [];
   const key = modelKey(model);
-  return patternsFor(`${brandKey(brand)} ${builderKey(brand, model)} ${type}`)
-    .filter(({ matcher }) => matcher.test(key))
-    .sort((a, b) => b.fixed - a.fixed);
+  const unit = `${brandKey(known)} ${builderKey(known, key)}`;
+  return types.flatMap(type =>
+    patternsFor(`${unit} ${type}`).filter(({ matcher }) => matcher.test(key)),
+  );
 }
