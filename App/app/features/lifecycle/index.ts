@@ -9,7 +9,6 @@ export { default as DueTaskRow } from './components/DueTaskRow';
 export { default as LifecycleTab } from './components/LifecycleTab';
 export { default as NeedsAttention } from './components/NeedsAttention';
 export { default as ReminderScheduler } from './components/ReminderScheduler';
-export { listDueTasks } from './dueLists';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
 export { DUE_TOPICS, readStandings, refreshStandings } from './standings';
 
