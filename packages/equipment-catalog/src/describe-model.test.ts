@@ -26,6 +26,7 @@ test.each([
   ['WRF555SDFZ11', 'Whirlpool', 'refrigerator', '24.7 cu ft'],
   ['GSX130241EB', 'Goodman', 'air-conditioner', '2 tons'],
   ['XG50T06EC38U1', 'Rheem', 'gas-water-heater', '50 gal'],
+  ['153.586320', 'Kenmore', 'water-heater', undefined],
   ['SB7.7-1SP-US-40', 'SMA', 'solar-inverter', undefined],
 ])('%s is a %s %s of %s', (model, ...facts) => {
   expect(told({ model })).toEqual(facts);

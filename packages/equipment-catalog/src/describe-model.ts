@@ -39,7 +39,7 @@ interface Match {
   source: Source;
 }
 
-/** With no brand to go by, a shorter match, or one of digits alone, could be any maker's. */
+/** With no brand to go by, a shorter match, or one of digits alone, could be any maker's. Kenmore's "106." is its own. */
 export const TELLING_LENGTH = 6;
 
 const sole = <Value>(values: (Value | undefined)[]): Value | undefined => {
@@ -54,7 +54,7 @@ function closest(matches: Match[], { brand, model }: ModelQuery): Match[] {
   const possible = brandKey(brand)
     ? matches.filter(match => findBrand(match.brand)?.maker === given?.maker)
     : matches.filter(
-        ({ fixed }) => fixed >= TELLING_LENGTH && /[A-Z]/i.test(model),
+        ({ fixed }) => fixed >= TELLING_LENGTH && /[A-Z]|^\d{3}\./i.test(model),
       );
   const kept = own.length > 0 ? own : possible;
   return kept.filter(({ fixed }) => fixed === kept[0]!.fixed);

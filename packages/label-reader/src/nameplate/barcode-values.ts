@@ -21,8 +21,6 @@ const UNCONFIRMED = DISPUTED;
 const NAMED = 0.9;
 /** A barcode proves the characters, but a part number has one too, so it adds only this to the value's place. */
 const CONFIRMATION = 0.15;
-/** A value this long that is only part of a barcode's has this confidence at least. */
-const EMBEDDED = { length: 7, confidence: 0.7 };
 const SAME_VALUE = 0.65;
 const SHORTEST = 4;
 
@@ -80,21 +78,6 @@ export function applyBarcodes(
         ? { ...confirmed, value: nearest }
         : { ...read, alternatives: [nearest, ...(read.alternatives ?? [])] };
     }
-    const embedded = [read.value, ...(read.alternatives ?? [])].find(
-      text =>
-        text.length >= EMBEDDED.length &&
-        values.some(value => plainKey(value).includes(plainKey(text))),
-    );
-    if (embedded)
-      return {
-        ...read,
-        value: embedded,
-        confidence: Math.min(
-          read.placed,
-          Math.max(read.confidence, EMBEDDED.confidence),
-        ),
-        alternatives: [],
-      };
     if (read.confidence > UNCONFIRMED) return read;
   }
   const named = barcodes

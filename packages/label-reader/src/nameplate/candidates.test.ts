@@ -106,6 +106,14 @@ test('an outdoor unit is not its indoor half', () => {
   ).toBe(M);
 });
 
+test('a code belongs to its nearest label, not to a blank one above', () => {
+  const { model } = chooseCodes(
+    layOut(typedLines('MODEL NUMBER', 'FCC ID BEJ4471X')),
+    null,
+  );
+  expect(model.filter(({ score }) => score >= 0.5)).toEqual([]);
+});
+
 test('a serial may end like a rating', () => {
   expect(choose(['SERIAL:184075A'])[1]).toBe('184075A');
 });

@@ -31,7 +31,6 @@ const WEIGHT = {
   brandsNumbering: 0.65,
   brandsSerial: 0.55,
   anyNumbering: 0.4,
-  brandsSerialMisread: 0.3,
 };
 /** A code alone on its line is a guess for when no label is legible, by how much of it is digits. */
 const ALONE = {
@@ -48,8 +47,6 @@ const NEARER_LABEL = { ahead: 0.05, takes: 0.7 };
 /** A code placed this well is some label's value; a claim this strong is worth heeding. */
 const SPOKEN_FOR = 0.7;
 const FAIR_CLAIM = 0.4;
-/** A line read with no confidence keeps this much of its score, and gains the rest at this rate. */
-const LEGIBILITY = { floor: 0.3, gain: 0.75 };
 const MIN_SCORE = 0.18;
 /** With no digits a code could be any word, so it needs this much. */
 const MIN_SCORE_OF_LETTERS = 0.45;
@@ -84,8 +81,7 @@ function familiarity(
 ): number {
   if (kind === 'serial') {
     const { format } = settleSerial({ brand, serial: text });
-    if (format === 'fits') return WEIGHT.brandsSerial;
-    return format === 'corrected' ? WEIGHT.brandsSerialMisread : 0;
+    return format === 'fits' ? WEIGHT.brandsSerial : 0;
   }
   if (isModelOf(text, brand)) return WEIGHT.brandsNumbering;
   return recogniseModel(text).some(({ isTelling }) => isTelling)
@@ -112,10 +108,10 @@ interface Claim {
 }
 
 /** For each code, how well it is placed to be each label's value. */
-function claimsOn({ lines, labels, codes }: PlateLayout): Claim[][] {
+function claimsOn({ labels, codes }: PlateLayout): Claim[][] {
   const likeness = codes.map(code => resemblance('model', textOf(code)));
   const byLabel = labels.map(label => {
-    const fits = codes.map(code => placement(label, code, lines));
+    const fits = codes.map(code => placement(label, code));
     const best = Math.max(...fits.map((fit, i) => fit * likeness[i]!));
     return fits.map(fit => ({
       label,
@@ -154,11 +150,7 @@ function scoreOf(
       familiarity(kind, text, brand),
       isGuessable || own > 0 ? prominence(kind, code) : 0,
     ) * (foreign > Math.max(own, FAIR_CLAIM) ? 1 - foreign : 1);
-  return (
-    either(WEIGHT.label * labelled, unlabelled) *
-    resemblance(kind, text) *
-    Math.min(1, LEGIBILITY.floor + LEGIBILITY.gain * code.line.confidence)
-  );
+  return either(WEIGHT.label * labelled, unlabelled) * resemblance(kind, text);
 }
 
 /** A plate for several models marks its own with a cross. With no mark, none of them is sure. */

@@ -119,7 +119,7 @@ function captionOf(figure: Span, lines: TextLine[]): string {
   const own = wordsAround(figure);
   if ([PREFERRED, SECONDARY, HEAT_OUTPUT].some(words => words.test(own)))
     return own;
-  const fit = (heading: Span) => placement(heading, figure, lines);
+  const fit = (heading: Span) => placement(heading, figure);
   const heading = bestOf(
     lines.flatMap(line => spansMatching(line, CAPTION)),
     fit,
@@ -152,7 +152,7 @@ function printedIn(
   const loneUnit = new RegExp(`^(?:${printed})\\D{0,4}$`, 'g');
   const units = lines.flatMap(line => spansMatching(line, loneUnit));
   const isNextTo = (figure: Span, span: Span) =>
-    unit.length > 1 && placement(figure, span, lines) > PLACED.unit;
+    unit.length > 1 && placement(figure, span) > PLACED.unit;
   const isHeat = unit === 'BTU/h';
   const wording = (caption: string) => {
     if (SECONDARY.test(caption) || (isHeat && HEAT_OUTPUT.test(caption)))
@@ -169,10 +169,7 @@ function printedIn(
       fit: units.some(span => isNextTo(figure.span, span))
         ? FIT.withUnit
         : FIT.byHeading *
-          Math.max(
-            0,
-            ...headings.map(label => placement(label, figure.span, lines)),
-          ),
+          Math.max(0, ...headings.map(label => placement(label, figure.span))),
     })),
   ]
     .filter(({ fit }) => fit >= MIN_SCORE)

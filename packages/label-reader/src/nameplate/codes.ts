@@ -16,8 +16,8 @@ const STARTS_WITH_UNIT = new RegExp(`^ ?(?=[A-Z]{2})${UNIT}(?![A-Z\\d])`);
 /** Phone numbers, addresses, standards, refrigerants and dates. */
 const NEVER_A_CODE =
   /\d\d?HZ|^[12]\d\dV.*[56]0H|BOX\d|^\d(?:,\d{3}){2}$|PHASE|^(?:1-?)?8\d\d[-.]\w{2,3}[-.]\w{4,5}$|^\d{3}[-.]\d{3}[-.]\d{4}$|WWW|\.COM|Z21\.|^\d{2,3}[.,]\d00$|^C22\.|^UL\d|^R-?(?:22|32|134A|290|4\d\d[A-C]|600A)$|^\d{1,2}([/.-])(?:\d{1,2}\1)?(?:19|20)\d\d$|^(?:1[12]|2[0-4])\d[/-][1-4]\d0V|W\.C/;
-/** A code may open with a word, as PRO50 does; with a longer one it is a rating or prose. */
-const WORD_RUN = /[A-Z]{4}/;
+/** A code may open with a word, as PRO50 does; with a longer one, or as a figure and a word, it is a rating or prose. */
+const WORD_RUN = /[A-Z]{4}|^\d+[A-Z]{3}$/;
 const SHORT_WORD = /^(?:PH|NAT|REF)$/;
 /** The heading of the next box on a row can touch a code's end. */
 const NEXT_HEADING = /(?<=\d{3}[A-Z]{0,3})(?:RPM|VOLT|AMPS|HERTZ|FACTORY)/g;
@@ -28,7 +28,6 @@ const COLUMN_GAP = 1.5;
 
 /** In letters and digits: a run this long can be a code by itself. */
 const WHOLE_CODE = 7;
-const SHORT_STEM = 6;
 const LONGEST_SUFFIX = { ofStem: 4, ofWhole: 2 };
 const LENGTH = { least: 3, short: 4, most: 26, mostWords: 4, mostLetters: 8 };
 /** How much each shape of text looks like a code. */
@@ -84,13 +83,7 @@ export function findCodes(line: TextLine, labels: Label[]): Span[] {
   const codes: Span[] = [];
   for (const word of words) {
     const code = codes.at(-1);
-    // After a short stem, "3170W" is the rest of a code and not a wattage.
-    const completesStem =
-      code &&
-      lengthOf(textOf(code)) < SHORT_STEM &&
-      /^\d+[AVW]$/.test(textOf(word)) &&
-      word.end === line.text.length;
-    // So is "8500W", straight after the label of a model.
+    // Straight after the label of a model, "8500W" is no wattage.
     const isAnnounced =
       /^[\d-]{3,}[AW]$/.test(textOf(word)) &&
       labels.some(
@@ -100,7 +93,7 @@ export function findCodes(line: TextLine, labels: Label[]): Span[] {
           /^\W*$/.test(line.text.slice(label.end, word.start)) &&
           label.end <= word.start,
       );
-    if (isNoise(word) && !completesStem && !isAnnounced) continue;
+    if (isNoise(word) && !isAnnounced) continue;
     if (FOLLOWS_MONTH.test(line.text.slice(0, word.end))) continue;
     if (code && continues(code, word)) code.end = word.end;
     else codes.push(word);

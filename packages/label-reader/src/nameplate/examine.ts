@@ -8,14 +8,10 @@ import { readBarcodes } from '../ocr/barcodes';
 import type { TextLine } from '../ocr/read-text';
 
 import { applyBarcodes } from './barcode-values';
-import { layOut } from './candidates';
 import { DISPUTED, MAX_ALTERNATIVES, TIE } from './evidence';
 import { contextOf, identify, type Identity } from './identify';
-import { doubtfulDateLines } from './made-date';
-import { tidyLine } from './plate-line';
 import type { CodeFinding } from './read-code';
 import { similarity } from './similarity';
-import { study } from './skim';
 import {
   findDistantPlates,
   glance,
@@ -159,14 +155,8 @@ async function findPlate(
   return best;
 }
 
-/** Finds the plate on a photo, and settles its model, serial and date. */
+/** Finds the plate on a photo, and settles its model and serial. */
 export async function examine(path: string, today: string): Promise<Examined> {
   const { image, survey } = await findPlate(path);
-  const examined = await settle(image, survey, today);
-  const lines = [...examined.lines];
-  for (const line of new Set(doubtfulDateLines(layOut(lines), today))) {
-    const again = tidyLine((await study(image, line.patch, survey.angle)).line);
-    if (again.confidence > line.confidence) lines[lines.indexOf(line)] = again;
-  }
-  return { ...examined, lines };
+  return settle(image, survey, today);
 }

@@ -7,7 +7,6 @@ import { dateBySerial } from '@home-equipment/equipment-catalog/serial-narrowing
 import type { TextLine } from '../ocr/read-text';
 
 import type { PlateLayout } from './candidates';
-import { isClear } from './labels';
 import { placement } from './placement';
 import {
   bestOf,
@@ -61,7 +60,6 @@ const MIN_SCORE = 0.4;
 /** A printed date in the year that the serial gives, and a date from the serial alone. */
 const BACKED = 0.85;
 const CODED = 0.9;
-const CLEAR = 0.7;
 
 /** Earlier spellings win. */
 const SPELLINGS = (
@@ -141,8 +139,7 @@ function withMonthBefore(date: PrintedDate, lines: TextLine[]): PrintedDate {
   if (!/^\d{4}$/.test(date.value)) return date;
   const month = lines.find(
     line =>
-      LONE_MONTH.test(line.text) &&
-      placement(wholeOf(line), date, lines) > ADJACENT,
+      LONE_MONTH.test(line.text) && placement(wholeOf(line), date) > ADJACENT,
   );
   const name = month && LONE_MONTH.exec(month.text)!.groups!.name;
   const value =
@@ -165,8 +162,8 @@ function printedDate(
     .map(date => withMonthBefore(date, lines))
     .flatMap(date => {
       const { text } = date.line;
-      const claim = bestOf(labels, label => placement(label, date, lines));
-      const fit = claim ? placement(claim, date, lines) : 0;
+      const claim = bestOf(labels, label => placement(label, date));
+      const fit = claim ? placement(claim, date) : 0;
       const standsAlone = date.end - date.start >= text.length - STRAY_CHARS;
       const isLabelled = claim?.kind === 'date' && fit > CLAIMED.byDate;
       const bare =
@@ -184,29 +181,6 @@ function printedDate(
 
 export const hasPrintedDate = (layout: PlateLayout): boolean =>
   Boolean(printedDate(layout, new Date().toISOString()));
-
-/** The lines to read again, with care, where a date's label has no clearly read date. */
-export function doubtfulDateLines(
-  layout: PlateLayout,
-  today: string,
-): TextLine[] {
-  if ((printedDate(layout, today)?.confidence ?? 0) >= CLEAR) return [];
-  const { lines, labels } = layout;
-  return labels
-    .filter(label => label.kind === 'date' && isClear(label))
-    .flatMap(label => {
-      const fit = (line: TextLine) => placement(label, wholeOf(line), lines);
-      const value = /\d/.test(label.line.text.slice(label.end))
-        ? label.line
-        : bestOf(
-            lines.filter(
-              line => /\d/.test(line.text) && fit(line) > CLAIMED.byDate,
-            ),
-            fit,
-          );
-      return value ?? [];
-    });
-}
 
 /** The first date on lines that the user pointed at, which need no label. */
 export function readPointedDate(lines: TextLine[], today: string): Finding {

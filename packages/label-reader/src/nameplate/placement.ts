@@ -16,8 +16,6 @@ const BESIDE = {
   freeDrop: 0.2,
   perDrop: 0.6,
   perGap: 0.012,
-  /** A line this level with the label stands between it and anything further on. */
-  blockingDrop: 0.4,
 };
 const UNDER = {
   fit: 0.88,
@@ -30,16 +28,13 @@ const UNDER = {
   maxGap: 1,
   apart: 0.2,
 };
-const ABOVE = { fit: 0.45, maxRise: 2, perRise: 0.1 };
 /** Factors for what speaks against a place. */
 const DOUBT = {
-  blocked: 0.3,
   midLine: 0.4,
   labelHasValue: 0.35,
-  afterWords: 0.5,
 };
 /** The next line of a block of text is no further than this. */
-const NEXT_LINE = { gap: 1, drop: 1.4 };
+const NEXT_LINE = { level: 0.4, gap: 1, drop: 1.4 };
 
 /** Where `span` lies as seen from `label`: the gaps between their edges, and the drop. */
 function offset(label: Span, span: Span) {
@@ -76,22 +71,7 @@ function onSameLine(label: Span, span: Span): number {
   return /:\W*$/.test(between) ? SAME_LINE.afterColon : SAME_LINE.afterWords;
 }
 
-function beside(
-  label: Span,
-  span: Span,
-  { after, drop }: Offset,
-  lines: TextLine[],
-): number {
-  const isBlocked = lines.some(other => {
-    if (other === label.line || other === span.line || !/\d/.test(other.text))
-      return false;
-    const place = offset(label, wholeOf(other));
-    return (
-      Math.abs(place.drop) < BESIDE.blockingDrop &&
-      place.after > -1 &&
-      place.after < after - 1
-    );
-  });
+function beside(span: Span, { after, drop }: Offset): number {
   // The detector can cut a label in two, and leave its "No." with the value.
   const before = span.line.text
     .slice(0, span.start)
@@ -100,39 +80,28 @@ function beside(
     BESIDE.fit -
     BESIDE.perGap * Math.max(0, after) -
     BESIDE.perDrop * Math.max(0, Math.abs(drop) - BESIDE.freeDrop);
-  return (
-    fit *
-    unless(isBlocked, DOUBT.blocked) *
-    unless(!isBlank(before), DOUBT.midLine)
-  );
+  return fit * unless(!isBlank(before), DOUBT.midLine);
 }
 
-function stacked(span: Span, { drop, overlap, misalignment }: Offset): number {
-  if (overlap < -UNDER.maxGap || drop < -ABOVE.maxRise || drop > UNDER.maxDrop)
-    return 0;
-  const fit =
-    (drop > 0
-      ? UNDER.fit - UNDER.perDrop * Math.max(0, drop - UNDER.freeDrop)
-      : ABOVE.fit + ABOVE.perRise * drop) -
+function under({ drop, overlap, misalignment }: Offset): number {
+  if (overlap < -UNDER.maxGap || drop <= 0 || drop > UNDER.maxDrop) return 0;
+  return (
+    UNDER.fit -
+    UNDER.perDrop * Math.max(0, drop - UNDER.freeDrop) -
     UNDER.perMisalignment * Math.min(UNDER.maxMisalignment, misalignment) -
-    (overlap < 0 ? UNDER.apart : 0);
-  const followsWords = /[A-Z]{3}\W*$/.test(
-    span.line.text.slice(0, span.start).replace(/\S*\d\S*/g, '0'),
+    (overlap < 0 ? UNDER.apart : 0)
   );
-  return fit * unless(followsWords, DOUBT.afterWords);
 }
 
 /** How well a span's place fits being the label's value: after it, right of it, or under it. From 0 to 1. */
-export function placement(label: Span, span: Span, lines: TextLine[]): number {
+export function placement(label: Span, span: Span): number {
   if (span.line === label.line) return onSameLine(label, span);
   const place = offset(label, span);
   if (!place.parallel) return 0;
   const rest = label.line.text.slice(label.end);
   const isBeside =
     place.after > -BESIDE.maxOverlap && Math.abs(place.drop) < BESIDE.maxDrop;
-  const fit = isBeside
-    ? beside(label, span, place, lines)
-    : stacked(span, place);
+  const fit = isBeside ? beside(span, place) : under(place);
   const hasValue = isBeside ? hasFigure(rest) : /^\W*\S*\d\S*\d/.test(rest);
   return Math.max(0, fit) * unless(hasValue, DOUBT.labelHasValue);
 }
@@ -149,7 +118,7 @@ export function lineAfter(
     );
     if (other === line || !parallel) return [];
     const follows =
-      Math.abs(drop) < BESIDE.blockingDrop
+      Math.abs(drop) < NEXT_LINE.level
         ? Math.abs(after) < NEXT_LINE.gap
         : drop > 0 && drop < NEXT_LINE.drop && overlap > 0;
     return follows ? { other, drop } : [];
