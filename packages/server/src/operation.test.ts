@@ -5,6 +5,8 @@ import path from 'node:path';
 import { jest } from '@jest/globals';
 
 import { requestSignIn, signInWithCode } from '@home-equipment/data/api/auth';
+import { pathOf } from '@home-equipment/data/api/endpoint';
+import { passportPdf } from '@home-equipment/data/api/reports';
 import { searchDocuments } from '@home-equipment/data/api/search';
 import { sendInvitation } from '@home-equipment/data/api/sharing';
 
@@ -83,6 +85,30 @@ test("an account's jobs take turns with those queued before them", async () => {
   job.wake();
   await until(() => order.length === 8);
   expect(order.slice(0, 4).sort().join('')).toBe('aabb');
+});
+
+test("a report stops when its client leaves, and the account's next one starts", async () => {
+  const user = await server.newUser();
+  const params = { id: (await user.newProperty()).id };
+  const { printer } = server.services;
+  const { print } = printer;
+  const leaving = new AbortController();
+  let ending;
+  jest.spyOn(printer, 'print').mockImplementationOnce((title, caller) => {
+    leaving.abort();
+    return (ending = print(title, caller, async report => {
+      for (;;) await report.pause();
+    }));
+  });
+  const headers = { authorization: `Bearer ${user.token}` };
+  await expect(
+    fetch(server.url + pathOf(passportPdf, params), {
+      headers,
+      signal: leaving.signal,
+    }),
+  ).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(ending).rejects.toMatchObject({ reason: 'client_left' });
+  expect((await user.send(passportPdf, { params })).status).toBe(200);
 });
 
 test('a failed request is logged with its time, route and account, and none of its content', async () => {

@@ -119,7 +119,8 @@ export function openLane(options: LaneOptions): Lane {
     const running = free.pool.exec(task, [input], {
       on: (bytes: number) => (residentBytes = bytes),
     });
-    const stop = (): unknown => running.cancel();
+    // A listener that returned the cancelled promise would end this process.
+    const stop = (): void => void running.cancel();
     if (stopsAbandoned) signal?.addEventListener('abort', stop);
     try {
       return await running.timeout(options.timeoutMs);

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { openLane } from './lane';
 import { ReaderError } from './reader-error';
 import { createReaderPool, type ReaderPool } from './reader-pool';
 
@@ -76,4 +77,25 @@ test("one account's hung work and full queue hold up no other's, and the failure
   expect(failures).toMatchObject([
     { task: 'readNameplate', account: 'heavy', error: { code: 'timeout' } },
   ]);
+});
+
+test('a lane can stop a running task that is abandoned, and goes on with the next', async () => {
+  const lane = (pool = openLane({
+    name: 'any',
+    workerFile,
+    workers: 1,
+    threads: 1,
+    queueLimit: 1,
+    timeoutMs: 600_000,
+    stopsAbandoned: true,
+  }));
+  const run = (path, signal) =>
+    lane.run('readNameplate', { path }, { account: 'one', signal });
+  await run('fine');
+  const [abandoned, next] = await Promise.allSettled([
+    run('hang', AbortSignal.timeout(200)),
+    run('fine'),
+  ]);
+  expect(abandoned.reason.name).toBe('TimeoutError');
+  expect(next.value).toBe('any');
 });

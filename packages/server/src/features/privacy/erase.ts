@@ -89,7 +89,7 @@ async function deleteInSteps(
   for (let isLeft = true; isLeft; await giveWay()) {
     const gone = await queryRows(
       db,
-      sql`delete from ${table} where ${which} and ctid = any(array(
+      sql`delete from ${table} where ctid = any(array(
         select ctid from ${table} where ${which} limit ${ROWS_PER_STEP})) returning 1`,
     );
     isLeft = gone.length > 0;

@@ -49,7 +49,10 @@ const FIELDS = {
 };
 const add = type => (user, place) =>
   user.send(recordEndpoints(type).create, {
-    body: { ...place, ...FIELDS[type] },
+    body: {
+      ...(type === 'asset' ? { propertyId: place.propertyId } : place),
+      ...FIELDS[type],
+    },
   });
 /** Acts on a record that the owner made. */
 const on = (type, action) => async (user, place) => {
