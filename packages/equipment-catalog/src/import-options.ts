@@ -1,23 +1,33 @@
+import { memoize } from 'es-toolkit';
+
 import type { RowCatalog } from '@home-equipment/data/csv/read-row';
 
 import { describeModel } from './describe-model';
 import { findEquipmentType } from './equipment-types';
 import { dateBySerial } from './serial-narrowing';
 
+// A list names the same few types and models again and again, and is previewed anew at each choice.
+const typeOf = memoize((text: string) => findEquipmentType(text));
+const describe = memoize(
+  ([brand, model, type]: [string, string, string?]) =>
+    describeModel({ brand, model, type: type && (typeOf(type) ?? type) }),
+  { getCacheKey: JSON.stringify },
+);
+
 /** What the catalogue adds to an import of assets. */
 export const CATALOG_IMPORT_OPTIONS: RowCatalog = {
-  moduleOfEquipment: text => findEquipmentType(text)?.module,
-  moduleOfModel: (brand, model) => describeModel({ brand, model }).module,
+  moduleOfEquipment: text => typeOf(text)?.module,
+  moduleOfModel: (brand, model) => describe([brand, model]).module,
   complete(asset, today) {
     const { brand, model, module } = asset;
-    const named = findEquipmentType(asset.name);
+    const named = typeOf(asset.name);
     const given =
       asset.systemType || (named?.module === module ? named.name : '');
-    const known = describeModel({ brand, model, type: given });
+    const known = describe([brand, model, given]);
     const fits = !known.module || known.module === module;
     const type = given || (fits && known.type?.name) || '';
     const made =
-      !asset.mfgDate && dateBySerial({ ...asset, type, today }).settled;
+      asset.serial && !asset.mfgDate && dateBySerial({ ...asset, type: typeOf(type), today }).settled;
     return {
       ...asset,
       systemType: type,
