@@ -27,7 +27,9 @@ export const CATALOG_IMPORT_OPTIONS: RowCatalog = {
     const fits = !known.module || known.module === module;
     const type = given || (fits && known.type?.name) || '';
     const made =
-      asset.serial && !asset.mfgDate && dateBySerial({ ...asset, type: typeOf(type), today }).settled;
+      asset.serial &&
+      !asset.mfgDate &&
+      dateBySerial({ ...asset, type: typeOf(type), today }).settled;
     return {
       ...asset,
       systemType: type,
