@@ -44,11 +44,12 @@ const WEIGHT = {
   aboutAnother: 0.5,
 };
 const SHORT_NAME = 4;
+/** Letters that a name needs for each misread one, or ordinary words would pass for it. */
 const DISTINCTIVE = 8;
 /** A line with no more than this many other characters holds only the name. */
 const STRAY_CHARS = 2;
 /** One letter in so many may be misread: in a name alone on its line, in one within text, and in one that is as good as exact. */
-const LETTERS_PER_ERROR = { alone: 4.5, inText: 9, barely: 8 };
+const LETTERS_PER_ERROR = { alone: 4.5, inText: 12, barely: 9 };
 const SHORTEST_CUT_OFF = 10;
 /** Times the plate's usual line. */
 export const LARGE = 1.3;
@@ -72,7 +73,8 @@ function misreadWeight(key: string, text: string): number {
   if (key.length <= SHORT_NAME)
     return text.slice(1) === key && key.length > 2 ? WEIGHT.afterEmblem : 0;
   if (text.length < key.length - STRAY_CHARS)
-    return text.length >= SHORTEST_CUT_OFF && editDistance(text, key, true) <= 1
+    return text.length >= SHORTEST_CUT_OFF &&
+      editDistance(text, key.slice(0, text.length + 1), true) <= 1
       ? WEIGHT.cutOff
       : 0;
   const isAlone = text.length <= key.length + STRAY_CHARS;
@@ -85,9 +87,9 @@ function misreadWeight(key: string, text: string): number {
   for (let i = 0; i <= allowed && allowed > 0; i++)
     hasPiece ||= text.includes(key.slice(i * piece, (i + 1) * piece));
   if (!hasPiece) return 0;
-  const errors = editDistance(key, text, key.length > LETTERS_PER_ERROR.barely);
+  const errors = editDistance(key, text, key.length > DISTINCTIVE);
   if (errors > allowed) return 0;
-  if (key.length < DISTINCTIVE) return WEIGHT.shortMisread;
+  if (key.length < DISTINCTIVE * errors) return WEIGHT.shortMisread;
   return errors <= key.length / LETTERS_PER_ERROR.barely
     ? WEIGHT.barelyMisread
     : WEIGHT.misread;

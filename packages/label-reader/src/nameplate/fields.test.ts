@@ -136,6 +136,10 @@ describe('the brand', () => {
     'PROTECT',
     'PRODUCTION DATE',
     'OHIO',
+    'FASTENING',
+    'INDUSTRIES',
+    'OF WOOD CONSTRUCTION',
+    'BEFORE ACTIVATION',
   ])('is not made of "%s"', words => {
     expect(readBrand(typedLines(words), null).value).toBeNull();
   });

@@ -218,7 +218,7 @@ export const APPLIANCES_BRANDS: BrandFact[] = [
   { name: 'Hamilton Beach', modules: ['appliances'] },
   { name: 'Fagor', modules: ['appliances'] },
   { name: 'Bomann', modules: ['appliances'] },
-  { name: 'Privileg', modules: ['appliances'] },
+  { name: 'Privileg', modules: ['appliances'], ordinaryWord: true },
   { name: 'Grundig', modules: ['appliances'] },
   { name: 'Vestel', modules: ['appliances'] },
   { name: 'Arcelik', modules: ['appliances'] },

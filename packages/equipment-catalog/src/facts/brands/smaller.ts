@@ -6,12 +6,12 @@ import type { BrandFact } from '../shapes';
 const SMALLER: { modules: HomeModule[]; names: string; words?: string }[] = [
   {
     modules: ['appliances'],
-    names: `Absocold, Arctic King, Arctic Wind, Ascoli, Avallon, Bangson, BlueStar, CHiQ, Comfee, Commercial Cool,
-      Empava, Farberware, Fhiaba, Finlux, Forno, Frestec, Fulgor Milano, Godrej, Hestan, Hoshizaki, Huebsch, Impecca,
-      Ivation, Kegco, Koolatron, KoolMore, Kucht, Manitowoc, MicroFridge, Perlick, Premium Levella,
+    names: `Absocold, Arctic King, Arctic Wind, Ascoli, Avallon, Bangson, BlueStar, CHiQ, Comfee,
+      Empava, Farberware, Fhiaba, Finlux, Forno, Frestec, Fulgor Milano, Godrej, Hestan, Hoshizaki, Huebsch,
+      Kegco, Koolatron, KoolMore, Kucht, MicroFridge, Perlick, Premium Levella,
       Signature Kitchen Suite, Thor Kitchen, Twin Eagles, Upstreman, Vent-A-Hood, Verona Appliances, Vitara, Voltas,
-      West Bend, Elica, Amica, Constructa, Balay, Brastemp, Rangemaster, Litton`,
-    words: `Conserv, Conservator, Cosmo, Criterion, DCS, Element, Equator, Faber, Igloo, RCA, Seasons, Smad, SPT,
+      West Bend, Elica, Amica, Balay, Brastemp, Rangemaster, Litton`,
+    words: `Commercial Cool, Impecca, Ivation, Manitowoc, Conserv, Conservator, Cosmo, Criterion, DCS, Element, Equator, Faber, Igloo, RCA, Seasons, Smad, SPT,
       Sunbeam, Thomson, Unique, XO`,
   },
   {
@@ -21,10 +21,10 @@ const SMALLER: { modules: HomeModule[]; names: string; words?: string }[] = [
       RenewAire, Royalton, SmartComfort, Tetco, Thermal Zone, Tosot, Unico, AAON, Advanced Distributor Products,
       Allstyle, Magic Aire, MasterCool, Ultra-Aire, Valor Fireplaces, Brötje, Remeha, De Dietrich, Saunier Duval,
       Immergas, Intergas, Alpha Innotec, Chigo, Sinclair Global, Kiturami,
-      Heatcraft, Liebert, Greenheck, Loren Cook, Copeland, Tecumseh, Desert Aire, Dri-Eaz, Nortec, DriSteem, Hydrotherm,
+      Heatcraft, Liebert, Greenheck, Loren Cook, Desert Aire, Dri-Eaz, Nortec, DriSteem, Hydrotherm,
       Teledyne Laars, Williamson-Thermoflo, Inter-City Products, Snyder General, ActronAir, Temperzone, Breezair`,
     words:
-      'Bohn, Larkin, Carnes, Sterling, ADP, Airco, Garrison, IBC, NTI, Nordic, Ideal',
+      'Copeland, Tecumseh, Bohn, Larkin, Carnes, Sterling, ADP, Airco, Garrison, IBC, NTI, Nordic, Ideal',
   },
   {
     modules: ['plumbing'],
