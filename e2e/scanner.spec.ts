@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { scanNameplate } from '@home-equipment/data/api/scans';
 
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
@@ -54,6 +56,9 @@ test('acceptance 2: a scanned nameplate becomes an asset, and usage shows 1/3 an
   await field(page, 'Model').fill('GMVC960803BNAA');
   await press(page, 'Save');
   await see(page, 'Mar 2019, from the date on the nameplate');
+  await see(page, 'AI asset');
+  await expect(shown(page, /^(Air filter|Filter)/).first()).toBeInViewport();
+  await expectAccessible(page, 'ScannedAsset', 'read');
   await press(page, 'Scan another');
   await see(page, '1/3');
   await see(page, '1/10');
@@ -157,9 +162,113 @@ test('with no signal, the photo is kept, and a missing module is scrolled into s
   await see(page, 'Scan another');
 
   await page.context().setOffline(false);
-  await press(page, 'Read this photo');
+  await press(page, /^Read this photo/);
   await see(page, 'Empty fields are filled in', { timeout: 60_000 });
   await expectAccessible(page, 'ReadPhoto', 'read');
   await press(page, 'Save');
   await see(page, PLATE.serial);
+});
+
+test('a scan is mended by a closer photo and by pointing, within the one scan', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const user = await openScanner({ page, server, signIn });
+  const plate = await drawPlate(PLATE);
+  const topHalf = sharp(plate).extract({
+    left: 60,
+    top: 60,
+    width: 800,
+    height: 270,
+  });
+  await choosePhoto(page, 'Choose photo', await topHalf.toBuffer());
+  await see(page, 'Not found: serial.', { timeout: 60_000 });
+  await field(page, 'Brand').fill('Amana');
+
+  await press(page, 'Add a closer photo');
+  await choosePhoto(
+    page,
+    'Choose photo',
+    await sharp(plate).rotate(90).toBuffer(),
+  );
+  await expect(field(page, 'Serial')).toHaveValue(PLATE.serial, {
+    timeout: 60_000,
+  });
+  await expect(field(page, 'Brand')).toHaveValue('Amana');
+  await see(page, 'Plate read.');
+
+  await field(page, 'Serial').fill('');
+  await press(page, 'Point at the serial');
+  const outline = text =>
+    page.getByTestId(new RegExp(`^plate-line-.*${text}`, 'i')).boundingBox();
+  const model = await outline(PLATE.model);
+  await page.mouse.click(
+    model.x + model.width * 0.8,
+    model.y + model.height / 2,
+  );
+  await expect(page.getByTestId('spot-value')).toHaveText(PLATE.model);
+  const serial = await outline(PLATE.serial);
+  await page.mouse.move(serial.x - 4, serial.y - 3);
+  await page.mouse.down();
+  await page.mouse.move(
+    serial.x + serial.width + 4,
+    serial.y + serial.height + 3,
+    { steps: 8 },
+  );
+  await page.mouse.up();
+  await expect(page.getByTestId('spot-value')).toHaveText(PLATE.serial);
+  await expectAccessible(page, 'ReviewScan', 'pointing');
+  await press(page, 'Use as the serial');
+  await expectAccessible(page, 'ReviewScan', 'two photos');
+  await press(page, 'Save');
+  await see(page, PLATE.serial);
+  await press(page, 'Scan another');
+  await see(page, '1/10');
+  await expect
+    .poll(async () => (await user.list('document')).filter(one => one.fileKey))
+    .toHaveLength(2);
+  const [asset] = await user.list('asset');
+  expect((await user.get('document', asset.nameplatePhotoId)).frame.turn).toBe(
+    270,
+  );
+});
+
+test('the checklist leads from one plate to the next, and a typed asset is given its photo', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const user = await server.newUser();
+  await user.newProperty();
+  await signIn(user);
+  await press(page, 'Skip Hot water');
+  await expectAccessible(page, 'Home', 'checklist');
+  await press(page, 'To record: Heating');
+  await see(page, /behind the upper front panel/);
+  await expectAccessible(page, 'Scanner', 'checklist');
+  await press(page, 'Enter manually');
+  await field(page, 'Model').pressSequentially('GMSS960803BN');
+  await expect(field(page, 'Brand')).toHaveValue('Goodman');
+  await field(page, 'Install date').fill('2019');
+  await expectAccessible(page, 'EditAsset', 'known model');
+  await press(page, 'Save');
+  await see(page, 'Installed 2019');
+  await expectAccessible(page, 'Asset', 'typed');
+
+  await press(page, 'Add nameplate');
+  await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
+  await press(page, /^Read this photo/);
+  await see(page, /It reads differently for: model/, { timeout: 60_000 });
+  await press(page, PLATE.model);
+  await press(page, 'Save');
+  await see(page, PLATE.serial);
+  await press(page, 'Back');
+  await see(page, 'Scan: breaker panel');
+  await press(page, 'Back');
+  await see(page, '1 of 10 done');
+  await press(page, 'Hide');
+  await expect(shown(page, 'Walk through the house')).toHaveCount(0);
 });

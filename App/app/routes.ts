@@ -18,6 +18,12 @@ export const id = z.string().min(1);
 const text = z.string();
 const homeModule = z.enum(HOME_MODULES);
 const assetTab = z.enum(['blueprint', 'service', 'documents', 'lifecycle']);
+/** What the user set out to add: from a module's list, the checklist, or a unit that is being replaced. */
+const origin = {
+  module: homeModule.optional(),
+  typeKey: id.optional(),
+  replacesId: id.optional(),
+};
 const { role } = grant.shape;
 
 export type AssetTab = z.infer<typeof assetTab>;
@@ -57,13 +63,13 @@ export const ROUTES = {
   Places: page({ propertyId: id }),
   Place: page({ propertyId: id, placeId: id }),
   Asset: page({ assetId: id, tab: assetTab.optional() }),
-  EditAsset: modal({ assetId: id.optional(), module: homeModule.optional() }),
+  EditAsset: modal({ assetId: id.optional(), ...origin }),
 
-  Scanner: page({ module: homeModule.optional() }),
+  Scanner: page(origin),
   ReviewScan: modal({
     propertyId: id,
     photoId: id.optional(),
-    module: homeModule.optional(),
+    ...origin,
     scan: z.custom<Scan>().optional(),
     obstacle: z.custom<Obstacle>().optional(),
   }),

@@ -102,6 +102,14 @@ export const GLYPH_GROUNDS = {
   grey: '#85858B',
 } as const;
 
+/** For what is drawn on a photo, the same in both themes. */
+export const OVER_PHOTO = {
+  ground: '#000000',
+  control: 'rgba(44, 44, 46, 0.85)',
+  outline: 'rgba(10, 122, 255, 0.75)',
+  mark: '#FFD60A',
+} as const;
+
 export type IconColor = keyof typeof GLYPH_GROUNDS;
 
 export interface IconLook {

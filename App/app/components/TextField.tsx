@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import ActionButton from './ActionButton';
 import Chips from './Chips';
 import FieldFrame from './FieldFrame';
 import Input from './Input';
-import type { FieldProps } from './types';
+import type { Action, FieldProps } from './types';
 
 const KINDS = {
   text: {},
@@ -46,6 +47,8 @@ interface Props<Values extends FieldValues, Output>
   /** Offered as chips, as given: the caller narrows them to what is typed. */
   suggestions?: readonly string[];
   suggestionsCaption?: string;
+  /** An icon button at the end of the input. */
+  action?: Action;
   /** Called after the user types or takes a suggestion. */
   onEdit?: (text: string) => void;
 }
@@ -63,6 +66,7 @@ export default function TextField<Values extends FieldValues, Output>({
   nullable,
   suggestions = [],
   suggestionsCaption,
+  action,
   onEdit,
   onFocus,
   ...input
@@ -125,12 +129,22 @@ export default function TextField<Values extends FieldValues, Output>({
           setFocused(false);
           field.onBlur();
         }}
-        style={input.multiline && styles.multiline}
+        style={[
+          input.multiline && styles.multiline,
+          action && styles.besideAction,
+        ]}
       />
+      {action && (
+        <View style={styles.action}>
+          <ActionButton {...action} />
+        </View>
+      )}
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 110 },
+  besideAction: { marginRight: 36 },
+  action: { position: 'absolute', right: -8, bottom: 6 },
 });

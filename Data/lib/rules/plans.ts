@@ -74,15 +74,30 @@ export function featureRefusal(
   );
 }
 
+type Lockable = Pick<Property, 'lockedAt'> &
+  Partial<Pick<Property, 'lat' | 'lng'>>;
+
+/** True for a lock that was made on this device and waits for the next sync, which starts any trial. */
+export function isLockPending({
+  lockedAt,
+  lat = null,
+  lng = null,
+}: Lockable): boolean {
+  return !lockedAt && lat !== null && lng !== null;
+}
+
 /** Why an AI feature cannot be used in this property. The owner's first lock, anywhere, started their trial's clock. */
 export function aiRefusal(
   owner: PlanHolder,
-  property: Pick<Property, 'lockedAt'>,
+  property: Lockable,
   feature: Feature,
   now: Date,
 ): Refusal | null {
   const { name, needs } = FEATURES[feature];
-  const refusal = featureRefusal(owner, feature, now);
+  const trialStartedAt =
+    owner.trialStartedAt ??
+    (isLockPending(property) ? now.toISOString() : null);
+  const refusal = featureRefusal({ ...owner, trialStartedAt }, feature, now);
   if (refusal && needs !== 'trial')
     return new Refusal(402, refusal.reason, refusal.message);
   if (refusal && owner.trialStartedAt) {
@@ -92,8 +107,7 @@ export function aiRefusal(
       `The free trial has ended. ${refusal.message}`,
     );
   }
-  if (refusal || !(property.lockedAt || owner.trialStartedAt))
-    return notLocked(name);
+  if (refusal || !(property.lockedAt || trialStartedAt)) return notLocked(name);
   return null;
 }
 
@@ -112,20 +126,22 @@ export function hasAiSlot(owner: Pick<Owner, 'plan' | 'usage'>): boolean {
 /** Why a photo cannot be read now. Full AI slots refuse a nameplate before a scan is spent on it. */
 export function scanRefusal(
   owner: PlanHolder & Pick<Owner, 'usage'>,
-  property: Pick<Property, 'lockedAt'>,
+  property: Lockable,
   kind: ScanKind,
   now: Date,
+  /** The asset that the photo is of, which may hold a slot already. */
+  asset?: { aiAsset: boolean },
 ): Refusal | null {
   const feature = kind === 'receipt' ? 'receiptReading' : 'scanning';
   const refusal = aiRefusal(owner, property, feature, now);
   if (refusal) return refusal;
   // A nameplate is photographed on site. A receipt or a part's label may be read at a desk.
-  if (kind === 'nameplate' && !property.lockedAt)
+  if (kind === 'nameplate' && !property.lockedAt && !isLockPending(property))
     return notLocked(FEATURES.scanning.name);
   const { aiAssets, scans } = PLAN_LIMITS[owner.plan];
   const isTrial = owner.plan === 'free';
   const plan = isTrial ? 'the trial' : `the ${PLAN_NAMES[owner.plan]} plan`;
-  if (kind === 'nameplate' && !hasAiSlot(owner)) {
+  if (kind === 'nameplate' && !asset?.aiAsset && !hasAiSlot(owner)) {
     return new Refusal(
       402,
       'ai_assets_full',

@@ -1,6 +1,10 @@
+import { changedFields } from '@home-equipment/data/edits';
+import type { Asset } from '@home-equipment/data/entities/asset';
 import type { PlateFrame } from '@home-equipment/data/readings';
 
 import type { Write } from '@app/data';
+
+import type { AssetValues } from './hooks/useAssetForm';
 
 /** A photo of a plate, kept on the device under its document's id. */
 export interface KeptPlate {
@@ -18,4 +22,63 @@ export function photoWrite(
     id,
     fields: { ...place, kind: 'photo', title: 'Nameplate', frame },
   };
+}
+
+/** What a scan or the camera adds to the values in the form. */
+export interface PlateEvidence {
+  scanId?: string;
+  /** The nameplate photo first. */
+  photos: KeptPlate[];
+}
+
+interface Saving {
+  id: string;
+  propertyId: string;
+  values: AssetValues;
+  evidence: PlateEvidence;
+  /** As the form found it. Left out for a new asset. */
+  original?: Asset;
+  replacesId?: string;
+}
+
+export function assetWrites({
+  id,
+  propertyId,
+  values,
+  evidence: { scanId, photos },
+  original,
+  replacesId,
+}: Saving): Write[] {
+  const fields = {
+    ...values,
+    ...(scanId && { scanId }),
+    ...(photos[0] && { nameplatePhotoId: photos[0].id }),
+  };
+  const documents = photos.map((photo): Write =>
+    photo.id === original?.nameplatePhotoId
+      ? {
+          action: 'update',
+          type: 'document',
+          id: photo.id,
+          fields: { frame: photo.frame },
+        }
+      : photoWrite(photo, { propertyId, assetId: id }),
+  );
+  if (!original) {
+    return [
+      {
+        action: 'create',
+        type: 'asset',
+        id,
+        fields: { ...fields, propertyId, ...(replacesId && { replacesId }) },
+      },
+      ...documents,
+    ];
+  }
+  // Only what changed here, so that another person's edit in the meantime stands.
+  const changes = changedFields('asset', original, fields);
+  return [
+    ...documents,
+    { action: 'update', type: 'asset', id, fields: changes },
+  ];
 }

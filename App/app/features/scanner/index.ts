@@ -5,6 +5,7 @@ import ReviewScreen from './screens/ReviewScreen';
 import ScannedAssetScreen from './screens/ScannedAssetScreen';
 import ScannerScreen from './screens/ScannerScreen';
 
+export { default as Checklist } from './components/Checklist';
 export { default as ScanUsage } from './components/ScanUsage';
 
 export const screens = {

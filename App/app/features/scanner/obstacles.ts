@@ -23,3 +23,8 @@ export function obstacleOf(error: unknown): Obstacle {
 export function opensManualForm({ kind }: Obstacle): boolean {
   return kind === 'offline' || kind === 'plan' || kind === 'unlocked';
 }
+
+export const PHOTO_PROBLEMS = {
+  small: 'The print is too small to read well.',
+  blurred: 'The print is blurred.',
+};

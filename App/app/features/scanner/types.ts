@@ -1,8 +1,18 @@
-import type { NameplateReading } from '@home-equipment/data/readings';
+import type {
+  NameplateReading,
+  PlatePhoto,
+} from '@home-equipment/data/readings';
 
 export interface Scan {
   scanId: string;
   fields: NameplateReading;
+  photo?: PlatePhoto;
+}
+
+/** One of a scan's photos, under its document's id. */
+export interface ScanPhoto {
+  id: string;
+  photo?: PlatePhoto;
 }
 
 /** Why a photo was not read. */

@@ -1,42 +1,29 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatDate } from '@home-equipment/data/dates';
 import { UNKNOWN } from '@home-equipment/data/entities/asset';
 import { HOME_MODULES, MODULE_NAMES } from '@home-equipment/data/modules';
-import {
-  type NameplateReading,
-  needsReview,
-} from '@home-equipment/data/readings';
-import { AGE_SOURCE_NAMES } from '@home-equipment/data/rules/age';
 import { BRANDS, EQUIPMENT_TYPES } from '@home-equipment/equipment-catalog';
+import { describeModel } from '@home-equipment/equipment-catalog/describe-model';
+import {
+  isWorkedOut,
+  type Unit,
+  type WorkedOutField,
+} from '@home-equipment/equipment-catalog/work-out';
 
-import Chips from '@app/components/Chips';
 import ChoiceField from '@app/components/ChoiceField';
 import DateField from '@app/components/DateField';
 import Group from '@app/components/Group';
 import TextField from '@app/components/TextField';
 import { useToday } from '@app/data';
 
-import {
-  type AssetFormState,
-  readTypedDate,
-  serialDates,
-} from '../hooks/useAssetForm';
+import { type AssetFormState, unitOf } from '../hooks/useAssetForm';
 import { usePlaceSuggestions } from '../places/usePlaces';
+import type { PlateReview } from '../plateReview';
+import { dateConflict, typedDate, typedDateHint } from '../typedDates';
 
-import PlateStrip from './PlateStrip';
-
-const PLATE_LABELS = {
-  brand: 'Brand',
-  model: 'Model',
-  serial: 'Serial',
-  mfgDate: 'Manufacture date',
-  systemType: 'Type',
-  capacity: 'Capacity',
-} as const;
-
-type PlateField = keyof typeof PLATE_LABELS;
+import MadeDateField from './MadeDateField';
+import PlateField from './PlateField';
 
 const MODULE_OPTIONS = HOME_MODULES.map(value => ({
   value,
@@ -51,135 +38,69 @@ function completions(names: string[], typed = ''): string[] {
   return names.filter(name => ` ${name.toLowerCase()}`.includes(` ${start}`));
 }
 
+/** The brands that sell the model come first, unless the one given is known to go with it. */
+function brandOffers({ brand, model = '' }: Unit): string[] {
+  const isSettled = brand && describeModel({ model, brand }).basis;
+  return [
+    ...(isSettled ? [] : describeModel({ model }).brands),
+    ...(brand ? completions(BRAND_NAMES, brand) : [UNKNOWN]),
+  ];
+}
+
 interface Props {
   form: AssetFormState;
   propertyId: string;
-  /** Puts each value beside its strip of the photo, and marks the doubtful ones. */
-  reading?: NameplateReading;
+  review?: PlateReview;
 }
 
 export default function AssetFields({
   form,
   propertyId,
-  reading,
+  review,
 }: Props): ReactElement {
-  const { control, setValue, getFieldState, formState } = form;
+  const { control } = form;
   const values = useWatch({ control });
   const today = useToday();
   const places = usePlaceSuggestions(propertyId, values.place);
-  const candidates = serialDates(values, today);
-  const isAmbiguous =
-    candidates.length > 1 &&
-    (!values.mfgDate || values.mfgDateSource === 'serial');
-
-  function plateField(name: PlateField, offers: string[] = []) {
-    const read = reading?.[name];
-    const label = PLATE_LABELS[name];
-    const isDoubtful =
-      read?.value && read.value === values[name] && needsReview(read);
-    const readings = read?.value
-      ? [read.value, ...(read.alternatives ?? [])]
-      : [];
-    return {
-      control,
-      name,
-      label,
-      warning: isDoubtful ? 'Check this against the plate' : undefined,
-      suggestions: [...readings, ...offers],
-      suggestionsCaption: readings.length ? 'Could be' : undefined,
-      accessory: read?.strip ? (
-        <PlateStrip uri={read.strip} label={label} />
-      ) : undefined,
-    };
-  }
-
-  const date = plateField('mfgDate');
-  const isCapacityDecoded =
-    !!reading?.capacity.strip &&
-    reading.capacity.strip === reading.model.strip &&
-    reading.capacity.value === values.capacity;
-  const isModuleDoubtful =
-    reading?.module.value &&
-    values.module === reading.module.value &&
-    needsReview(reading.module) &&
-    !getFieldState('module', formState).isDirty;
-  function dateHint(): string | undefined {
-    const { mfgDate, mfgDateSource } = values;
-    if (!mfgDate)
-      return isAmbiguous
-        ? 'This serial’s date code repeats. Pick the date that fits.'
-        : undefined;
-    if (mfgDateSource) return `From ${AGE_SOURCE_NAMES[mfgDateSource]}`;
-    const read = readTypedDate(mfgDate, today);
-    return read === mfgDate.trim() ? undefined : formatDate(read);
-  }
+  const unit = {
+    ...unitOf(values, today),
+    installDate: typedDate(values.installDate, today),
+  };
+  const onPlate = { control, unit, review };
+  const origin = (field: WorkedOutField): string | undefined =>
+    isWorkedOut(unit, field) ? 'From the model number' : undefined;
   return (
     <>
       <Group header="Nameplate">
-        <TextField
-          {...plateField(
-            'brand',
-            values.brand ? completions(BRAND_NAMES, values.brand) : [UNKNOWN],
-          )}
+        <PlateField
+          {...onPlate}
+          name="model"
+          suggestions={unit.model ? [] : [UNKNOWN]}
+          placeholder="Required; often fills in the rest"
+          kind="code"
+        />
+        <PlateField
+          {...onPlate}
+          name="brand"
+          suggestions={brandOffers(unit)}
+          hint={origin('brand')}
           placeholder="Required"
           autoCapitalize="words"
         />
-        <TextField
-          {...plateField('model', values.model ? [] : [UNKNOWN])}
-          placeholder="Required"
-          kind="code"
-        />
-        <TextField
-          {...plateField('serial')}
+        <PlateField
+          {...onPlate}
+          name="serial"
           placeholder="Often gives the age"
           kind="code"
         />
-        <TextField
-          {...date}
-          nullable
-          // A date decoded from a serial that has since been corrected is no longer on offer.
-          suggestions={
-            reading?.mfgDate.source === 'printed' ? date.suggestions : []
-          }
-          placeholder="Such as 2019 or 03/2019"
-          hint={dateHint()}
-          onEdit={text =>
-            setValue(
-              'mfgDateSource',
-              (text === reading?.mfgDate.value && reading.mfgDate.source) ||
-                null,
-              { shouldDirty: true },
-            )
-          }
-          accessory={
-            isAmbiguous ? (
-              <Chips
-                label="Possible manufacture dates"
-                options={candidates.map(value => ({
-                  value,
-                  label: formatDate(value),
-                }))}
-                value={values.mfgDate ?? null}
-                onChange={value => {
-                  setValue('mfgDate', value, {
-                    shouldDirty: true,
-                    shouldValidate: true,
-                  });
-                  setValue('mfgDateSource', 'serial', { shouldDirty: true });
-                }}
-              />
-            ) : (
-              reading?.mfgDate.source === 'printed' && date.accessory
-            )
-          }
-        />
+        <MadeDateField form={form} unit={unit} review={review} />
       </Group>
       <Group header="Equipment">
-        <TextField
-          {...plateField(
-            'systemType',
-            completions(TYPE_NAMES, values.systemType),
-          )}
+        <PlateField
+          {...onPlate}
+          name="systemType"
+          suggestions={completions(TYPE_NAMES, unit.systemType)}
+          hint={origin('systemType')}
           placeholder="Such as gas furnace"
         />
         <ChoiceField
@@ -187,15 +108,12 @@ export default function AssetFields({
           name="module"
           label="Module"
           options={MODULE_OPTIONS}
-          warning={isModuleDoubtful ? 'Check the module' : undefined}
         />
-        <TextField
-          {...plateField('capacity')}
+        <PlateField
+          {...onPlate}
+          name="capacity"
+          hint={origin('capacity')}
           placeholder="Tons, BTU/h or gallons"
-          {...(isCapacityDecoded && {
-            hint: 'From the model number',
-            accessory: undefined,
-          })}
         />
       </Group>
       <Group header="Optional">
@@ -212,11 +130,14 @@ export default function AssetFields({
           placeholder="Such as unit 2, attic"
           suggestions={places}
         />
-        <DateField
+        <TextField
           control={control}
           name="installDate"
           label="Install date"
-          max={today}
+          nullable
+          placeholder="A year, a month or a day"
+          hint={typedDateHint(values.installDate, today)}
+          warning={dateConflict(values, today)}
         />
         <DateField
           control={control}

@@ -1,21 +1,23 @@
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 
-import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { newId } from '@home-equipment/data/ids';
-import type { NameplateReading } from '@home-equipment/data/readings';
+import { datesOfSerial } from '@home-equipment/equipment-catalog/work-out';
 
+import AppText from '@app/components/AppText';
 import FormModal from '@app/components/FormModal';
-import { useDevice, type Write } from '@app/data';
-import { AttachedPhoto } from '@app/features/documents';
+import { useDevice, useProperties, useToday } from '@app/data';
+import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import { successFeedback } from '@app/modules/haptics';
+import { BLOCK, METRICS } from '@app/theme';
 
-import useAssetForm, {
-  type AssetDraft,
-  type AssetValues,
-} from '../hooks/useAssetForm';
+import { assetWrites, type PlateEvidence } from '../assetWrites';
+import type { AssetFormState, AssetValues } from '../hooks/useAssetForm';
+import type { PlateReview } from '../plateReview';
+import { dateConflict } from '../typedDates';
 
 import AssetFields from './AssetFields';
 import DeleteAsset from './DeleteAsset';
@@ -23,72 +25,70 @@ import DuplicateBanner from './DuplicateBanner';
 
 interface Props {
   title: string;
+  form: AssetFormState;
   propertyId: string;
   /** Left out for a new asset. */
   asset?: Asset;
-  /** Values to begin with, laid over the asset's. */
-  proposed?: Partial<AssetDraft>;
-  /** A photo that is kept on the device, and becomes a new asset's nameplate. */
-  photoId?: string;
-  scan?: { scanId: string; fields: NameplateReading };
-  banner?: ReactNode;
+  /** The unit that a new asset takes over from. */
+  replacesId?: string;
+  evidence?: PlateEvidence;
+  review?: PlateReview;
   /** Where a new asset opens once it is saved. */
   cardRoute?: 'Asset' | 'ScannedAsset';
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 export default function AssetForm({
   title,
+  form,
   propertyId,
   asset,
-  proposed,
-  photoId,
-  scan,
-  banner,
+  replacesId,
+  evidence = { photos: [] },
+  review,
   cardRoute = 'Asset',
+  children,
 }: Props): ReactElement {
   const device = useDevice();
   const leave = useLeave();
+  const confirm = useConfirm();
+  const today = useToday();
   const container = useContext(NavigationContainerRefContext);
+  const property = useProperties().find(one => one.id === propertyId);
   const [id] = useState(() => asset?.id ?? newId());
   const [original] = useState(asset);
-  const form = useAssetForm({ ...original, ...proposed });
-  const scanned = scan && { scanId: scan.scanId };
-  const shownPhotoId = photoId ?? asset?.nameplatePhotoId;
+
+  async function acceptsDates(values: AssetValues): Promise<boolean> {
+    const conflict = dateConflict(values, today);
+    if (!conflict || conflict === dateConflict(original ?? {}, today))
+      return true;
+    return confirm({
+      title: 'Installed before it was made?',
+      message: conflict,
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Keep editing',
+    });
+  }
 
   async function save(values: AssetValues): Promise<void> {
-    if (original) {
-      // Only what changed here, so that another person's edit in the meantime stands.
-      await device.update('asset', id, {
-        ...changedFields('asset', original, values),
-        ...scanned,
-      });
-    } else {
-      const photo: Write[] = photoId
-        ? [
-            {
-              action: 'create',
-              type: 'document',
-              id: photoId,
-              fields: {
-                propertyId,
-                assetId: id,
-                kind: 'photo',
-                title: 'Nameplate',
-              },
-            },
-          ]
-        : [];
-      const fields = {
-        ...values,
-        ...scanned,
+    if (!(await acceptsDates(values))) return;
+    // A picked date stays when its serial changes, but is then the user's word.
+    const isStale =
+      values.mfgDateSource === 'serial' &&
+      !datesOfSerial(values, today).candidates.some(
+        one => one.date === values.mfgDate,
+      );
+    await device.write(
+      assetWrites({
+        id,
         propertyId,
-        nameplatePhotoId: photoId,
-      };
-      await device.write([
-        { action: 'create', type: 'asset', id, fields },
-        ...photo,
-      ]);
-    }
+        values: isStale ? { ...values, mfgDateSource: null } : values,
+        evidence,
+        original,
+        replacesId,
+      }),
+    );
     successFeedback();
     leave();
     // The container opens the card inside the current tab; the modal's own navigator would cover the tabs.
@@ -102,19 +102,34 @@ export default function AssetForm({
     if (below?.assetId === id) container?.goBack();
   }
 
+  const { dirtyFields } = form.formState;
   return (
     <FormModal
       title={title}
-      dirty={form.formState.isDirty || !!photoId || !!scan}
+      dirty={
+        Object.keys(dirtyFields).some(name => name !== 'workedOut') ||
+        evidence.photos.length > 0
+      }
       onSave={form.handleSubmit(save)}
     >
-      {banner}
-      <DuplicateBanner form={form} propertyId={propertyId} assetId={id} />
-      {shownPhotoId && (
-        <AttachedPhoto documentId={shownPhotoId} label="Nameplate photo" />
+      {property && (
+        <AppText
+          variant="subhead"
+          tone="neutral"
+          centered
+          style={styles.property}
+        >
+          {`${original ? 'In' : 'Adding to'} ${property.name}`}
+        </AppText>
       )}
-      <AssetFields form={form} propertyId={propertyId} reading={scan?.fields} />
-      {asset && !scan && <DeleteAsset asset={asset} onDeleted={leaveCard} />}
+      <DuplicateBanner form={form} propertyId={propertyId} assetId={id} />
+      {children}
+      <AssetFields form={form} propertyId={propertyId} review={review} />
+      {asset && !review && <DeleteAsset asset={asset} onDeleted={leaveCard} />}
     </FormModal>
   );
 }
+
+const styles = StyleSheet.create({
+  property: { ...BLOCK, marginBottom: METRICS.gap },
+});

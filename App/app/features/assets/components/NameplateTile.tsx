@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 
-import AppText from '@app/components/AppText';
-import Icon from '@app/components/Icon';
-import Touchable from '@app/components/Touchable';
 import { useRecord } from '@app/data';
-import useTheme from '@app/hooks/useTheme';
 import { METRICS } from '@app/theme';
 
+import AddPhotoTile from './AddPhotoTile';
 import PlatePicture from './PlatePicture';
 
 interface Props {
@@ -23,7 +20,6 @@ export default function NameplateTile({
   asset: { nameplatePhotoId },
   onAdd,
 }: Props): ReactElement | null {
-  const { washes } = useTheme();
   const { data: photo } = useRecord('document', nameplatePhotoId);
   if (nameplatePhotoId) {
     return (
@@ -36,16 +32,7 @@ export default function NameplateTile({
   }
   if (!onAdd) return null;
   return (
-    <Touchable
-      onPress={onAdd}
-      aria-label="Add nameplate"
-      style={[styles.tile, styles.empty, { backgroundColor: washes.accent }]}
-    >
-      <Icon name="camera-plus-outline" size={26} tone="accent" />
-      <AppText variant="footnote" tone="accent" weight="600" centered>
-        Add nameplate
-      </AppText>
-    </Touchable>
+    <AddPhotoTile label="Add nameplate" onPress={onAdd} style={styles.tile} />
   );
 }
 
@@ -57,5 +44,4 @@ const styles = StyleSheet.create({
     margin: METRICS.gap,
     marginLeft: 0,
   },
-  empty: { alignItems: 'center', gap: 4, borderRadius: METRICS.radius },
 });

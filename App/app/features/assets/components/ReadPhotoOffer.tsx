@@ -31,7 +31,7 @@ export default function ReadPhotoOffer({
     !access
   )
     return null;
-  if (scanRefusal(access.owner, property, 'nameplate', now)) return null;
+  if (scanRefusal(access.owner, property, 'nameplate', now, asset)) return null;
   return (
     <Row
       title="Read this photo"

@@ -1,68 +1,34 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
-import { readDate } from '@home-equipment/data/csv/read-date';
 import type { CalendarDate } from '@home-equipment/data/dates';
 import { asset } from '@home-equipment/data/entities/asset';
 import { orNull, partialDate } from '@home-equipment/data/fields';
 import {
-  decodeSerial,
-  findEquipmentType,
-} from '@home-equipment/equipment-catalog';
+  guessWorkedOut,
+  type Unit,
+  workOut,
+} from '@home-equipment/equipment-catalog/work-out';
 
 import { useToday } from '@app/data';
 
-const fields = asset.input.omit({
-  propertyId: true,
-  partnerId: true,
-  nameplatePhotoId: true,
-  scanId: true,
-  workedOut: true,
-  importId: true,
-  importKey: true,
-  retiredOn: true,
-  declinedTasks: true,
-});
-const IN_FUTURE = 'This date is in the future';
+import { readTypedDate } from '../typedDates';
 
-/** A date as a plate prints it, such as 03/2019 or Mar 2019. Anything else is left for validation. */
-export function readTypedDate(text: string, today: CalendarDate): string {
-  // Bare digits are a year or a slip, never a spreadsheet's day number.
-  const date =
-    /\D/.test(text.trim()) &&
-    readDate(text, 'month-first', parseInt(today, 10));
-  return date || text.trim();
-}
-
-function schemaOn(today: CalendarDate): z.ZodType<AssetValues, AssetDraft> {
-  const isPast = (date: string | null): boolean => !date || date <= today;
-  return fields.extend({
-    mfgDate: orNull(
-      z
-        .string()
-        .transform(text => readTypedDate(text, today))
-        .pipe(partialDate),
-    ).refine(isPast, IN_FUTURE),
-    installDate: fields.shape.installDate.refine(isPast, IN_FUTURE),
-  });
-}
-
-export type AssetDraft = z.input<typeof fields>;
-export type AssetValues = z.output<typeof fields>;
-export type AssetFormState = UseFormReturn<AssetDraft, unknown, AssetValues>;
-
-const BLANK: Omit<AssetValues, 'module'> = {
+const BLANK = {
   name: '',
   brand: '',
   model: '',
   serial: '',
   systemType: '',
+  module: undefined,
   capacity: '',
   mfgDate: null,
   mfgDateSource: null,
+  workedOut: null,
   installDate: null,
   priceCents: null,
   seller: '',
@@ -73,55 +39,88 @@ const BLANK: Omit<AssetValues, 'module'> = {
   place: '',
   notes: '',
 };
+const NAMES = Object.keys(BLANK) as (keyof typeof BLANK)[];
+const fields = z.object(pick(asset.fields, NAMES));
 
-const DECIDES_DATE = ['brand', 'serial', 'systemType', 'module'];
+export type AssetDraft = z.input<typeof fields>;
+export type AssetValues = z.output<typeof fields>;
+export type AssetFormState = UseFormReturn<AssetDraft, unknown, AssetValues>;
 
-/** The manufacture dates that the serial can stand for, newest first. */
-export function serialDates(
-  { brand, serial = '', systemType, module }: Partial<AssetDraft>,
-  today: CalendarDate,
-): string[] {
-  return decodeSerial({ brand, serial, type: systemType, module, today }).map(
-    one => one.date,
-  );
+function schemaOn(today: CalendarDate): z.ZodType<AssetValues, AssetDraft> {
+  const pastDate = orNull(
+    z
+      .string()
+      .transform(text => readTypedDate(text, today))
+      .pipe(partialDate),
+  ).refine(date => !date || date <= today, 'This date is in the future');
+  return fields.extend({ mfgDate: pastDate, installDate: pastDate });
 }
 
-/** The manufacture date follows the serial unless it was printed or typed, and the module follows the type unless it was chosen. */
+/** The form's values, to work others out from. The install date is left out: one that contradicts the serial is asked about. */
+export function unitOf(values: Partial<AssetDraft>, today: CalendarDate): Unit {
+  const unit = pick(values, [
+    'brand',
+    'model',
+    'serial',
+    'systemType',
+    'module',
+    'capacity',
+    'mfgDate',
+    'mfgDateSource',
+  ]);
+  return {
+    ...unit,
+    workedOut: values.workedOut ?? guessWorkedOut(unit, today),
+  };
+}
+
+export function showUnit(form: AssetFormState, unit: Unit): void {
+  const { defaultValues } = form.formState;
+  const next: Partial<AssetDraft> = {
+    ...unit,
+    module: unit.module ?? defaultValues?.module,
+  };
+  // The record of what was worked out goes with the value that stands in.
+  if (!unit.module && next.module)
+    next.workedOut = { ...unit.workedOut, module: next.module };
+  for (const name of NAMES) {
+    if (!(name in next) || isEqual(next[name], form.getValues(name))) continue;
+    form.setValue(name, next[name], {
+      shouldDirty: name !== 'workedOut',
+      shouldValidate: !!form.getFieldState(name).error,
+    });
+  }
+}
+
+/** Sets values that the user chose, as typing them would. */
+export function choose(
+  form: AssetFormState,
+  chosen: Unit,
+  today: CalendarDate,
+): void {
+  const unit = { ...unitOf(form.getValues(), today), ...chosen };
+  showUnit(form, workOut(unit, Object.keys(chosen), today));
+}
+
+/** What a model and a serial tell is filled in as they are typed, and follows them. `start` is called once. */
 export default function useAssetForm(
-  start: Partial<AssetDraft>,
+  start: (today: CalendarDate) => Partial<AssetDraft>,
 ): AssetFormState {
   const today = useToday();
+  const [defaultValues] = useState(() => {
+    const values = pick({ ...BLANK, ...start(today) }, NAMES);
+    return { ...values, ...unitOf(values, today) };
+  });
   const form = useForm<AssetDraft, unknown, AssetValues>({
     resolver: zodResolver(schemaOn(today)),
-    defaultValues: { ...BLANK, ...start },
+    defaultValues,
   });
   useEffect(() => {
-    const { unsubscribe } = form.watch((values, { name = '' }) => {
-      if (!DECIDES_DATE.includes(name)) return;
-      if (values.mfgDate && values.mfgDateSource !== 'serial') return;
-      const dates = serialDates(values, today);
-      if (values.mfgDate && dates.includes(values.mfgDate)) return;
-      const date = dates.length === 1 ? dates[0] : null;
-      form.setValue('mfgDate', date, { shouldDirty: true });
-      form.setValue('mfgDateSource', date ? 'serial' : null, {
-        shouldDirty: true,
-      });
+    const { unsubscribe } = form.watch((_, { name, type }) => {
+      if (type !== 'change' || !name) return;
+      showUnit(form, workOut(unitOf(form.getValues(), today), [name], today));
     });
     return unsubscribe;
   }, [form, today]);
-  useEffect(() => {
-    let implied = findEquipmentType(form.getValues('systemType') ?? '')?.module;
-    const { unsubscribe } = form.watch(
-      ({ systemType = '', module }, { name }) => {
-        const next =
-          name === 'systemType' && findEquipmentType(systemType)?.module;
-        if (!next || (module && module !== implied)) return;
-        implied = next;
-        form.setValue('module', next, { shouldValidate: true });
-      },
-    );
-    return unsubscribe;
-  }, [form]);
-
   return form;
 }

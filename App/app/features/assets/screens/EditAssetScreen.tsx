@@ -6,12 +6,12 @@ import Gone from '@app/components/Gone';
 import { useCurrentProperty, useRecords } from '@app/data';
 import type { ScreenProps } from '@app/routes';
 
-import AssetForm from '../components/AssetForm';
+import ManualAssetForm from '../components/ManualAssetForm';
 
 export default function EditAssetScreen({
   route,
 }: ScreenProps<'EditAsset'>): ReactElement {
-  const { assetId, module } = route.params ?? {};
+  const { assetId, ...origin } = route.params ?? {};
   const property = useCurrentProperty();
   const { data, isLoading } = useRecords(
     'asset',
@@ -33,11 +33,11 @@ export default function EditAssetScreen({
     );
   }
   return (
-    <AssetForm
+    <ManualAssetForm
       title={title}
       propertyId={propertyId}
       asset={asset}
-      proposed={module && { module }}
+      {...origin}
     />
   );
 }

@@ -10,6 +10,7 @@ import Group from '@app/components/Group';
 import Tile from '@app/components/Tile';
 import TileGrid from '@app/components/TileGrid';
 import { useCountsBy, useRecords } from '@app/data';
+import { Checklist } from '@app/features/scanner';
 import { MODULE_LOOKS } from '@app/theme';
 
 import RecentAsset from './RecentAsset';
@@ -23,9 +24,12 @@ interface Props {
 
 export default function Equipment({ propertyId, canAdd }: Props): ReactElement {
   const navigation = useNavigation();
-  const counts = useCountsBy('asset', 'module', { propertyId }).data;
+  const counts = useCountsBy('asset', 'module', {
+    propertyId,
+    retiredOn: null,
+  }).data;
   const recent = useRecords('asset', {
-    where: { propertyId },
+    where: { propertyId, retiredOn: null },
     orderBy: '-createdAt',
     limit: RECENT_ASSETS,
   }).data;
@@ -49,6 +53,7 @@ export default function Equipment({ propertyId, canAdd }: Props): ReactElement {
           />
         </Block>
       )}
+      {canAdd && <Checklist propertyId={propertyId} />}
       <TileGrid>
         {HOME_MODULES.map(module => (
           <Tile

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Property } from '@home-equipment/data/entities/property';
+import { isLockPending } from '@home-equipment/data/rules/plans';
 
 import Banner from '@app/components/Banner';
-import { usePropertyAccess } from '@app/data';
+import { usePropertyAccess, useSyncStatus } from '@app/data';
 
 import useLock from '../hooks/useLock';
 
@@ -17,6 +18,7 @@ export default function PropertyBanners({
   const navigation = useNavigation();
   const access = usePropertyAccess(property.id);
   const lock = useLock(property);
+  const { isOffline } = useSyncStatus();
   if (access?.readOnly) {
     const seePlans = {
       label: 'See plans',
@@ -32,6 +34,15 @@ export default function PropertyBanners({
       />
     );
   }
+  if (isLockPending(property)) {
+    return isOffline ? (
+      <Banner
+        icon="map-marker-check"
+        title="Home base locked"
+        message="AI features start once there is a connection."
+      />
+    ) : null;
+  }
   if (property.lat !== null) return null;
   return (
     <Banner
@@ -40,7 +51,7 @@ export default function PropertyBanners({
       title="Home base not locked"
       message={
         lock.problem ??
-        'AI features wait for the lock. You can add equipment by hand meanwhile.'
+        `${access?.owner.trialStartedAt ? 'Reading nameplates here waits' : 'AI features wait'} for the lock. You can add equipment by hand meanwhile.`
       }
       actions={access?.can('update', 'property') ? [lock.action] : []}
     />

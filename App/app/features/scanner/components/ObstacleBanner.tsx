@@ -16,12 +16,6 @@ const TITLES: Record<Obstacle['kind'], string> = {
   stopped: 'The photo was not read',
 };
 
-const MESSAGES: Partial<Record<Obstacle['kind'], string>> = {
-  offline: 'The photo can be read later, from the asset’s card.',
-  noPlate:
-    'Move closer, so that the label fills the picture. No scan was used.',
-};
-
 interface Props {
   obstacle: Obstacle;
   propertyId: string;
@@ -50,9 +44,11 @@ export default function ObstacleBanner({
       label: 'Lock home base',
       onPress: () => navigation.navigate('Property', { propertyId }),
     });
-  const sentences = [MESSAGES[kind] ?? message, next];
-  // The title has said why, so what to do now comes before what can be done later.
-  if (kind === 'offline') sentences.reverse();
+  // Offline, the title has said why, so what to do now comes before what can be done later.
+  const sentences =
+    kind === 'offline'
+      ? [next, 'The photo can be read later, from the asset’s card.']
+      : [message, kind === 'noPlate' && 'No scan was used.', next];
 
   return (
     <Banner

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { omit } from 'es-toolkit';
+
 import { scanNameplate } from '@home-equipment/data/api/scans';
 import type { Property } from '@home-equipment/data/entities/property';
 import {
@@ -22,6 +24,7 @@ interface PlateReader {
     property: Property,
     documentId: string,
     send: () => Promise<unknown>,
+    assetId?: string,
   ): Promise<Outcome | null>;
   cancel(): void;
 }
@@ -30,15 +33,22 @@ export default function useReadPlate(): PlateReader {
   const device = useDevice();
   const confirm = useConfirm();
   const [step, setStep] = useState<Step | null>(null);
-  const running = useRef<symbol | null>(null);
+  const running = useRef<AbortController | null>(null);
   const cancel = useCallback(() => {
+    // The server charges nothing for a reading that its caller has left.
+    running.current?.abort();
     running.current = null;
     setStep(null);
   }, []);
   useEffect(() => cancel, [cancel]);
 
-  const read: PlateReader['read'] = async (property, documentId, send) => {
-    const run = Symbol();
+  const read: PlateReader['read'] = async (
+    property,
+    documentId,
+    send,
+    assetId,
+  ) => {
+    const run = new AbortController();
     running.current = run;
     const isCancelled = (): boolean => running.current !== run;
 
@@ -50,8 +60,7 @@ export default function useReadPlate(): PlateReader {
       setStep('locating');
       const fix = await locating;
       if (isCancelled()) return null;
-      const position =
-        fix?.status === 'found' ? { lat: fix.lat, lng: fix.lng } : null;
+      const position = fix?.status === 'found' ? omit(fix, ['status']) : null;
       const awayFromHome = !isAtHomeBase(property, position);
       const where = position
         ? `You are more than ${HOME_RADIUS_METRES} m from ${property.name}.`
@@ -71,12 +80,14 @@ export default function useReadPlate(): PlateReader {
       // Away from home, the server has no need to know where.
       const body = {
         documentId,
+        assetId,
         position: awayFromHome ? null : position,
         awayFromHome,
       };
-      const scan = await device.callApi(scanNameplate, { body });
-      // Brings the new count of scans.
-      device.syncNow().catch(() => {});
+      const scan = await device
+        .callApi(scanNameplate, { body }, { signal: run.signal })
+        // Brings the new count of scans.
+        .finally(() => void device.syncNow().catch(() => {}));
       return { scan };
     }
 

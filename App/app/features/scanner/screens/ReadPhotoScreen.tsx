@@ -1,23 +1,21 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
-import Banner from '@app/components/Banner';
 import FormModal from '@app/components/FormModal';
 import Gone from '@app/components/Gone';
 import { useDevice, useProperties, useRecord } from '@app/data';
-import { AssetForm } from '@app/features/assets';
 import { usePhotoUri } from '@app/features/documents';
 import type { ScreenProps } from '@app/routes';
 
 import ObstacleBanner from '../components/ObstacleBanner';
 import ReadingProgress from '../components/ReadingProgress';
+import ReviewForm from '../components/ReviewForm';
 import Viewfinder from '../components/Viewfinder';
 import useReadPlate from '../hooks/useReadPlate';
-import { proposalFrom } from '../proposal';
 import type { Outcome } from '../types';
 
 const TITLE = 'Read this photo';
 
-/** Reads the photo of an asset that was typed in, and proposes what is missing. */
+/** Reads the new photo of a saved asset, and proposes what is missing. */
 export default function ReadPhotoScreen({
   route,
 }: ScreenProps<'ReadPhoto'>): ReactElement {
@@ -35,27 +33,28 @@ export default function ReadPhotoScreen({
     hasStarted.current = true;
     setOutcome(null);
     setOutcome(
-      await read(property, photoId, async () => {
-        const photo = await device.get('document', photoId);
-        if (!photo?.fileKey) await device.uploads.sendNow(photoId);
-      }),
+      await read(
+        property,
+        photoId,
+        async () => {
+          const photo = await device.get('document', photoId);
+          if (!photo?.fileKey) await device.uploads.sendNow(photoId);
+        },
+        asset.aiAsset ? asset.id : undefined,
+      ),
     );
   }
   useEffect(() => {
     if (!hasStarted.current) start();
   });
 
-  if (asset && outcome?.scan) {
+  if (asset && photoId && outcome?.scan) {
     return (
-      <AssetForm
-        title="Review"
+      <ReviewForm
         propertyId={asset.propertyId}
         asset={asset}
         scan={outcome.scan}
-        proposed={proposalFrom(outcome.scan.fields, asset)}
-        banner={
-          <Banner message="Empty fields are filled in from the photo. What you typed stays, with the photo’s reading under it." />
-        }
+        photoId={photoId}
       />
     );
   }

@@ -61,41 +61,34 @@ export function addScans(api: Api, services: Services): void {
       await claimAiSlot(change, writer);
   });
 
-  api.route(
-    scanNameplate,
-    async ({ userId, reply, body: { documentId, position, awayFromHome } }) => {
-      const { scanId, reading } = await runScan(services, {
-        kind: 'nameplate',
-        userId,
-        documentId,
-        async read(path, { property }) {
-          if (!awayFromHome && !isAtHomeBase(property, position)) {
-            throw new Refusal(
-              409,
-              'away_from_home',
-              `You are not within ${HOME_RADIUS_METRES} m of this property's home base. Confirm that you are scanning away from home.`,
-            );
-          }
-          const caller = callerOf(reply);
-          const { fields, photo } = await services.reader.run(
-            'scanNameplate',
-            { path, strips: true },
-            caller,
+  api.route(scanNameplate, async ({ userId, reply, body }) => {
+    const { documentId, assetId, position, awayFromHome } = body;
+    const { scanId, reading } = await runScan(services, {
+      kind: 'nameplate',
+      userId,
+      documentId,
+      assetId,
+      async read(path, { property }) {
+        if (!awayFromHome && !isAtHomeBase(property, position)) {
+          throw new Refusal(
+            409,
+            'away_from_home',
+            `You are not within ${HOME_RADIUS_METRES} m of this property's home base. Confirm that you are scanning away from home.`,
           );
-          // Whoever stopped waiting is not charged.
-          caller.signal.throwIfAborted();
-          if (
-            ![fields.brand, fields.model, fields.serial].some(one => one.value)
-          )
-            throw new Refusal(
-              422,
-              'no_plate',
-              NO_PLATE[photo.problem ?? 'none'],
-            );
-          return { fields, photo };
-        },
-      });
-      return { scanId, ...reading };
-    },
-  );
+        }
+        const caller = callerOf(reply);
+        const { fields, photo } = await services.reader.run(
+          'scanNameplate',
+          { path, strips: true },
+          caller,
+        );
+        // Whoever stopped waiting is not charged.
+        caller.signal.throwIfAborted();
+        if (![fields.brand, fields.model, fields.serial].some(one => one.value))
+          throw new Refusal(422, 'no_plate', NO_PLATE[photo.problem ?? 'none']);
+        return { fields, photo };
+      },
+    });
+    return { scanId, ...reading };
+  });
 }

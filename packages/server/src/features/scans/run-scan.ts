@@ -11,6 +11,7 @@ import { usageCounters } from '../../database/tables';
 import {
   type Access,
   getPropertyAccess,
+  getReadable,
   loadAccess,
   type PropertyAccess,
 } from '../../records/access';
@@ -28,6 +29,8 @@ export interface ScanRequest<Reading> {
   kind: ScanKind;
   userId: string;
   documentId: string;
+  /** The asset that the photo is of, where it exists already. */
+  assetId?: string;
   /** Throws a `Refusal` where the photo gives no fields, and the scan then costs nothing. */
   read(
     file: string,
@@ -38,7 +41,7 @@ export interface ScanRequest<Reading> {
 /** Checks the plan, reads an uploaded photo, and charges the property's owner once for it. */
 export async function runScan<Reading>(
   services: Services,
-  { kind, userId, documentId, read }: ScanRequest<Reading>,
+  { kind, userId, documentId, assetId, read }: ScanRequest<Reading>,
 ): Promise<{ scanId: string; reading: Reading }> {
   const { db, files, now } = services;
   const access = await loadAccess(db, userId);
@@ -47,6 +50,10 @@ export async function runScan<Reading>(
   if (!fileKey) throw notFound();
   const place = await getPropertyAccess(db, access, uploaded.propertyId, now());
   const { property, actor, owner } = place;
+  const asset = assetId
+    ? (await getReadable(db, access, 'asset', assetId)).record
+    : undefined;
+  if (asset && asset.propertyId !== property.id) throw notFound();
 
   /** The scan that already paid for this upload; otherwise it checks that one can be paid for. */
   async function paidScanId(on: Database): Promise<string | undefined> {
@@ -67,6 +74,7 @@ export async function runScan<Reading>(
         property,
         kind,
         now(),
+        asset,
       ) ?? readOnlyRefusal(actor.role, owner, property, now());
     if (refusal) throw refusal;
     return undefined;
