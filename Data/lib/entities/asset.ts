@@ -57,6 +57,8 @@ export const asset = declareEntity({
     notes: text(10_000).default(''),
     nameplatePhotoId: orNull(id),
     partnerId: orNull(id),
+    /** The unit that this one took over from. */
+    replacesId: orNull(id),
     /** The scan that filled this asset in. An unused one makes it an AI asset, while a slot is free. */
     scanId: orNull(id),
     /** The batch that added this asset, by which it can be undone. */
@@ -68,12 +70,15 @@ export const asset = declareEntity({
     aiAsset: z.boolean().default(false),
     /** The catalogue's type that `systemType` named when it was written. */
     typeKey: orNull(z.string()),
+    /** The properties that it has been moved from. */
+    formerPropertyIds: z.array(id).default([]),
   },
   references: {
     ...IN_PROPERTY,
     nameplatePhotoId: { to: 'document', onDelete: 'clear' },
     warrantyDocumentId: { to: 'document', onDelete: 'clear' },
     partnerId: { to: 'partner', onDelete: 'clear' },
+    replacesId: { to: 'asset', onDelete: 'clear' },
   },
   fixed: ['propertyId'],
   usedOnce: ['scanId'],

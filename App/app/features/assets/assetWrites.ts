@@ -70,7 +70,7 @@ export function assetWrites({
         action: 'create',
         type: 'asset',
         id,
-        fields: { ...fields, propertyId, ...(replacesId && { replacesId }) },
+        fields: { ...fields, propertyId, replacesId },
       },
       ...documents,
     ];

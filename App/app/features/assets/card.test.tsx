@@ -87,6 +87,53 @@ test('the form takes a date as plates print it, refuses a future one, and follow
   );
 });
 
+test('what the model gave follows it after a save, and what was typed or picked stays', async () => {
+  const { server, open } = setUp();
+  const app = await open('EditAsset');
+  const shows = async (label, value) =>
+    expect(await field(label)).toHaveDisplayValue(value);
+  await type('Model', 'GSX130361EB');
+  await shows('Capacity', '3 tons');
+  await save(app);
+  const { id } = server.all('asset').find(one => one.model === 'GSX130361EB');
+  const edit = () =>
+    act(() => app.navigation.navigate('EditAsset', { assetId: id }));
+
+  edit();
+  await type('Model', 'GSX130241EB');
+  await shows('Capacity', '2 tons');
+  await type('Capacity', '2 ton');
+  await type('Capacity', '2 tons');
+  await save(app);
+
+  edit();
+  await type('Model', 'MI5036FBN');
+  await type('Brand', 'Bradford White');
+  await type('Type', 'Water heater');
+  await type('Serial', 'DD1234567');
+  await press('Apr 2007');
+  await type('Brand', 'Bradford');
+  await type('Brand', 'Bradford White');
+  await type('Type', 'Gas water heater');
+  await type('Install date', '2001');
+  await pressSave();
+  expect((await answerQuestion('Keep editing')).message).toMatch(
+    /2001, is before .* Apr 2007/,
+  );
+  await type('Install date', '2091');
+  await pressSave();
+  await find('This date is in the future');
+  await type('Install date', 'June 2007');
+  await save(app);
+  expect(server.all('asset').find(one => one.id === id)).toMatchObject({
+    capacity: '2 tons',
+    module: 'plumbing',
+    mfgDate: '2007-04',
+    mfgDateSource: 'serial',
+    installDate: '2007-06',
+  });
+});
+
 test('the card names the dates that a repeating serial fits, and its form deletes it', async () => {
   const { server, open, on } = setUp({
     brand: 'Bradford White',

@@ -1,12 +1,19 @@
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { scanNameplate } from '@home-equipment/data/api/scans';
+import { scanNameplate, scanSpot } from '@home-equipment/data/api/scans';
 import { newId } from '@home-equipment/data/ids';
 import { Refusal } from '@home-equipment/data/refusal';
 
 import InterfaceProvider from '@app/components/InterfaceProvider';
-import { answerQuestion } from '@app/components/test/prompts';
+import { answerQuestion, chooseOption } from '@app/components/test/prompts';
 import { screens as assetScreens } from '@app/features/assets';
+import { propertySelected } from '@app/redux/preferencesSlice';
 
 import {
   FakeServer,
@@ -30,10 +37,18 @@ const READING = {
   module: sure('hvac'),
 };
 
+const PHOTO = {
+  aspect: 2,
+  plate: null,
+  turn: 90,
+  lines: [],
+  problem: 'blurred',
+};
+
 jest.setTimeout(120_000);
 
-function setUp(usage = {}, kind = 'residence') {
-  const server = new FakeServer(makeAccount({ plan: 'pro', usage }));
+function setUp(usage = {}, kind = 'residence', plan = 'pro') {
+  const server = new FakeServer(makeAccount({ plan, usage }));
   const home = server.add('property', {
     name: 'Home',
     kind,
@@ -42,7 +57,11 @@ function setUp(usage = {}, kind = 'residence') {
     lockedAt: '2024-01-01T00:00:00.000Z',
     isPrimary: true,
   });
-  server.on(scanNameplate, () => ({ scanId: newId(), fields: READING }));
+  server.on(scanNameplate, () => ({
+    scanId: newId(),
+    fields: READING,
+    photo: PHOTO,
+  }));
   const addAsset = fields =>
     server.add('asset', {
       propertyId: home.id,
@@ -84,7 +103,9 @@ test('a photo becomes an asset, with the second-best serial taken in one tap', a
   await photograph();
   await find('Check this against the plate');
   expect(screen.getAllByText('Could be')).toHaveLength(1);
+  await find(/The print is blurred.*Check 1 marked value/);
   await press('X12845');
+  await find('Plate read. Look it over and save.');
   expect(
     screen.queryByText('Check this against the plate'),
   ).not.toBeOnTheScreen();
@@ -101,6 +122,90 @@ test('a photo becomes an asset, with the second-best serial taken in one tap', a
       scanId: expect.any(String),
       nameplatePhotoId: photo.id,
     },
+  ]);
+});
+
+test('a tap on a sideways photo reads that place of the upright one', async () => {
+  const { server, open } = setUp();
+  server.on(scanSpot, () => ({ reading: sure('X12845'), text: 'S/N X12845' }));
+  await open('Scanner');
+  await photograph();
+  await press('Point at it');
+  fireEvent(screen.getByTestId('plate-frame'), 'layout', {
+    nativeEvent: { layout: { width: 200, height: 400 } },
+  });
+  act(() =>
+    fireGestureHandler(getByGestureTestId('plate-tap'), [
+      { state: State.BEGAN, x: 50, y: 200 },
+      { state: State.ACTIVE, x: 50, y: 200 },
+      { state: State.END, x: 50, y: 200 },
+    ]),
+  );
+  await press('Use as the serial');
+  expect(server.callsTo(scanSpot)).toMatchObject([
+    {
+      body: {
+        field: 'serial',
+        brand: 'Acme',
+        box: { x: 0.5, y: 0.75, width: 0, height: 0 },
+      },
+    },
+  ]);
+  expect(screen.getByLabelText('Serial')).toHaveDisplayValue('X12845');
+  await find('Plate read. Look it over and save.');
+});
+
+test('a photo that failed in one property is saved in the one that is on screen', async () => {
+  const { server, open } = setUp({}, 'rental', 'fleet');
+  const other = server.add('property', { name: 'Oak Duplex' });
+  server.on(scanNameplate, () => {
+    throw new Refusal(422, 'no_plate', 'No nameplate could be read.');
+  });
+  const { store, sync } = await open('Scanner', { module: 'hvac' });
+  await photograph();
+  await find('Retake photo');
+  act(() => void store.dispatch(propertySelected(other.id)));
+  await press('Enter manually');
+  await screen.findByLabelText('Model', {}, PATIENT);
+  await find('Adding to Oak Duplex');
+  type('Model', 'GSX130361EB');
+  await save();
+  await find('Scan another');
+  await sync();
+  expect([...server.all('asset'), ...server.all('document')]).toMatchObject([
+    { propertyId: other.id },
+    { propertyId: other.id },
+  ]);
+});
+
+test("an AI asset's plate is retaken and read with every slot in use", async () => {
+  const { server, addAsset, open } = setUp({ aiAssets: 25 });
+  const { id } = addAsset({ aiAsset: true, scanId: newId() });
+  const { sync } = await open('Asset', { assetId: id });
+  for (const title of ['Add nameplate', 'Retake nameplate photo']) {
+    phone.willPickPhotos({ mime: 'image/jpeg', content: title });
+    await press(title);
+    await chooseOption('Take photo');
+    await find('Read this photo');
+  }
+  await find(/The earlier one is under Documents/);
+  await press('Read this photo');
+  await press('Looks right');
+  await save();
+  await sync();
+  expect(server.callsTo(scanNameplate)).toMatchObject([
+    { body: { assetId: id } },
+  ]);
+  const [{ nameplatePhotoId, serial }] = server.all('asset');
+  expect(serial).toBe('X12B45');
+  expect(
+    server
+      .all('document')
+      .map(one => [one.id === nameplatePhotoId, one.frame?.turn])
+      .sort(),
+  ).toEqual([
+    [false, undefined],
+    [true, 90],
   ]);
 });
 

@@ -48,7 +48,7 @@ export default function Scanner({
     : undefined;
   const successors = useCount(
     'asset',
-    { propertyId: property.id, ...(replacesId && { replacesId }) },
+    { propertyId: property.id, replacesId },
     { enabled: !!replacesId },
   ).data;
   const origin = {
