@@ -29,12 +29,13 @@ export async function furnishWorld(server, files) {
     partnerId: partner.id,
   });
   const [propertyId, assetId] = [home.id, asset.id];
-  const place = { propertyId, assetId, date: '2026-01-02' };
+  const place = { propertyId, assetId };
+  const date = '2026-01-02';
   const records = {
     part: { kind: 'filter', description: 'Air filter' },
     lifecycleTask: { title: 'Clean', intervalDays: 90 },
-    serviceEntry: { description: 'Tune-up' },
-    receipt: { vendor: 'Northside', totalCents: 100 },
+    serviceEntry: { date, description: 'Tune-up' },
+    receipt: { date, vendor: 'Northside', totalCents: 100 },
   };
   for (const [type, fields] of Object.entries(records))
     await owner.create(type, { ...place, ...fields });
@@ -50,6 +51,7 @@ export async function furnishWorld(server, files) {
   await writeForOwner(server.services, owner.id, async writer =>
     writer.create('recall', owner.id, {
       ...place,
+      date,
       id: randomUUID(),
       createdAt: asset.createdAt,
       updatedAt: asset.createdAt,
