@@ -17,6 +17,7 @@ const UNCOMPILED = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'stemmer',
   'uuid',
   '@exodus',
 ];

@@ -123,3 +123,8 @@ test("the browser's hand-over names this Android app", () => {
     `;package=${id};`,
   );
 });
+
+test("the phone's SQLite is built with the full-text search that the device database needs", () => {
+  expect(read('app/db/migrations.ts')).toContain('USING fts5');
+  expect(JSON.parse(read('package.json'))['op-sqlite'].fts5).toBe(true);
+});

@@ -74,9 +74,13 @@ test.each(['0.1.0', '0.2.0'])('the data of %s opens whole', async release => {
     expect(RECORD_TYPES).toContain(type);
     expect(await device.list(type)).toMatchObject(records);
   }
-  expect((await searchRecords(device.sql, 'ab120x')).asset).toMatchObject([
-    furnace,
-  ]);
+  expect(
+    (
+      await searchRecords(device.sql, 'ab120x', {
+        propertyId: furnace.propertyId,
+      })
+    ).asset,
+  ).toMatchObject([furnace]);
   expect(await device.readNote(`requests:${furnace.id}`)).toMatchObject([
     { message: 'No heat.', status: 'failed' },
   ]);

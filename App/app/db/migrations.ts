@@ -1,4 +1,5 @@
 import type { Sql } from './connection';
+import { markedTerms } from './termMark';
 
 const RECORD_COLUMNS = `
   id TEXT PRIMARY KEY, type TEXT NOT NULL, feed TEXT, property_id TEXT, asset_id TEXT,
@@ -85,6 +86,16 @@ const MIGRATIONS: string[][] = [
         WHEN ${row}.type IN ('asset', 'lifecycleTask', 'serviceEntry', 'part')
         BEGIN INSERT OR IGNORE INTO stale_assets VALUES (coalesce(${row}.asset_id, ${row}.id)); END`,
     ),
+    // Every row gets its search text anew when the store is brought up to date.
+    'DROP INDEX records_by_text',
+    "UPDATE records SET search = '' WHERE search != ''",
+    // A prefix of 8 is the mark and one character.
+    `CREATE VIRTUAL TABLE record_terms USING fts5(
+      terms, content = '', detail = none, columnsize = 0, prefix = 8, tokenize = "ascii tokenchars '_'")`,
+    `CREATE TRIGGER terms_after_insert AFTER INSERT ON records WHEN new.search != ''
+      BEGIN INSERT INTO record_terms (rowid, terms) VALUES (new.rowid, ${markedTerms('new')}); END`,
+    `CREATE TRIGGER terms_after_delete AFTER DELETE ON records WHEN old.search != ''
+      BEGIN INSERT INTO record_terms (record_terms, rowid, terms) VALUES ('delete', old.rowid, ${markedTerms('old')}); END`,
   ],
 ];
 

@@ -103,6 +103,86 @@ test("search finds numbers from the operator's catalogue", async () => {
   ]);
 });
 
+test('search finds a part by the name on its box and by its older numbers, listed or typed', async () => {
+  const { server, propertyId, addAsset, findParts } = await setUp();
+  const listed = addAsset({
+    brand: 'Maytag',
+    model: 'MFI2570FEZ',
+    systemType: 'Refrigerator',
+    typeKey: 'refrigerator',
+  });
+  const typed = addAsset();
+  server.add('part', {
+    propertyId,
+    assetId: typed.id,
+    kind: 'filter',
+    description: 'Cartridge',
+    partNumber: 'EDR4RXD1',
+  });
+  for (const text of ['EveryDrop 4', 'UKF8001', '4RXD']) {
+    const parts = await findParts(text);
+    expect(parts.map(part => part.assetId).sort()).toEqual([
+      listed.id,
+      typed.id,
+    ]);
+  }
+});
+
+test('search puts the closest match first, however many looser ones are newer', async () => {
+  const { server, device, propertyId, addAsset } = await setUp();
+  const unit = addAsset({ place: 'Unit 2', module: 'hvac' });
+  const retired = addAsset({ place: 'Unit 2', retiredOn: '2024-01-01' });
+  for (const place of ['Unit 8', 'Unit 20', 'Unit 21', 'Unit 3, bay 2'])
+    for (const serial of ['SN1000012', 'SN222']) addAsset({ place, serial });
+  const receipt = server.add('receipt', {
+    propertyId,
+    vendor: 'Dishwasherville',
+    date: '2025-03-01',
+    totalCents: 24950,
+  });
+  await device.syncNow();
+  const find = text =>
+    searchRecords(device.sql, text, { propertyId, limit: 2 });
+
+  expect((await find('Unit 2')).asset).toMatchObject([
+    { id: unit.id },
+    { id: retired.id },
+  ]);
+  expect((await find('hvac')).asset).toMatchObject([{ id: unit.id }]);
+  expect((await find('$249.50')).receipt).toMatchObject([{ id: receipt.id }]);
+  expect((await find('dishwasher')).order).toEqual(['asset', 'receipt']);
+  expect((await find('dishwasherville')).order).toEqual(['receipt']);
+});
+
+test('the search index follows edits, moves and deletes, queued or synced', async () => {
+  const { server, device, propertyId, addAsset } = await setUp();
+  const { id } = addAsset({ notes: 'first' });
+  const found = async () => {
+    const hits = [];
+    for (const word of ['first', 'second', 'third'])
+      if ((await searchRecords(device.sql, word, { propertyId })).asset.length)
+        hits.push(word);
+    return hits;
+  };
+  await device.syncNow();
+  await device.update('asset', id, { notes: 'second' });
+  expect(await found()).toEqual(['second']);
+  await device.syncNow();
+  server.change(id, { notes: 'third' });
+  await device.syncNow();
+  expect(await found()).toEqual(['third']);
+  server.change(id, { propertyId: server.add('property', { name: 'B' }).id });
+  await device.syncNow();
+  expect(await found()).toEqual([]);
+
+  await device.delete('asset', id);
+  expect(
+    await device.sql(
+      "SELECT rowid FROM record_terms WHERE record_terms MATCH 'a*'",
+    ),
+  ).toEqual([]);
+});
+
 test('twins share a model, however it is spelt', async () => {
   const { device, addAsset } = await setUp();
   const [asset, twin, , unknown] = [

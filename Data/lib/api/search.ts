@@ -18,11 +18,16 @@ export type PageMatch = z.infer<typeof pageMatch>;
 export const searchDocuments = {
   method: 'GET',
   path: '/api/search',
-  summary: "Find the pages of a property's documents that hold every word",
+  summary:
+    "Find the pages of a property's documents that hold every word, best first",
   query: z.object({
     query: z.string().max(MAX_QUERY_LENGTH),
     propertyId: id,
     assetId: id.optional(),
   }),
-  response: z.object({ matches: z.array(pageMatch) }),
+  response: z.object({
+    matches: z.array(pageMatch),
+    /** How many of the documents are still being read. Their later pages cannot be found yet. */
+    unread: z.number().default(0),
+  }),
 } satisfies Endpoint;

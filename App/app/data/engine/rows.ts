@@ -6,7 +6,7 @@ import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 import type { Sql, SqlValue } from '../../db/connection';
 
 import { IN_LIST, selectJson } from './lists';
-import { searchTextOf } from './searchText';
+import { searchColumnOf } from './searchText';
 
 export async function putRows(
   sql: Sql,
@@ -22,12 +22,17 @@ export async function putRows(
       feed,
       propertyIdOf(row),
       record.assetId ?? null,
-      searchTextOf({ type, record }),
+      searchColumnOf({ type, record }),
       record,
     ];
   });
+  // Not REPLACE, which would skip the triggers that take a row out of the search index.
+  await deleteRows(
+    sql,
+    rows.map(row => row.record.id),
+  );
   await sql(
-    `INSERT OR REPLACE INTO records
+    `INSERT INTO records
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
      FROM jsonb_each(?)`,
     [JSON.stringify(values)],

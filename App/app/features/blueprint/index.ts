@@ -13,7 +13,12 @@ export {
   readBlueprint,
   default as useBlueprint,
 } from './hooks/useBlueprint';
-export { type FoundPart, searchBlueprints } from './queries';
+export {
+  type FoundPart,
+  readShownParts,
+  searchShownParts,
+  type ShownParts,
+} from './queries';
 export { codeOf } from './wording';
 export { storePart } from './writes';
 

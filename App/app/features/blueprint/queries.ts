@@ -1,6 +1,6 @@
 // A blueprint is computed from the catalogue, so no stored text holds its parts. Units of one kind share them.
 import type { Asset } from '@home-equipment/data/entities/asset';
-import type { PartFields } from '@home-equipment/data/entities/part';
+import type { Part, PartFields } from '@home-equipment/data/entities/part';
 import { newId } from '@home-equipment/data/ids';
 import {
   type BlueprintPart,
@@ -8,6 +8,10 @@ import {
   numbersOf,
   slotPartId,
 } from '@home-equipment/data/rules/blueprint';
+import type { SearchQuery } from '@home-equipment/data/search/query';
+import { rankAll, type Ranked } from '@home-equipment/data/search/rank';
+import { fieldsOfPart } from '@home-equipment/data/search/records';
+import { searchTextOf } from '@home-equipment/data/search/terms';
 import {
   brandKey,
   findFits,
@@ -15,13 +19,7 @@ import {
 } from '@home-equipment/equipment-catalog';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
-import {
-  conditionOf,
-  IN_LIST,
-  listRecords,
-  searchTextOf,
-  selectJson,
-} from '@app/data';
+import { conditionOf, IN_LIST, selectJson } from '@app/data';
 import type { Sql, SqlValue } from '@app/db/connection';
 
 export type FoundPart = PartFields & { id: string };
@@ -91,7 +89,7 @@ function assetsIn({ propertyId, assetId }: Place): {
     assetId ? { id: assetId } : { propertyId },
   );
   const index = assetId ? '' : 'INDEXED BY assets_by_kind';
-  return { assets: `records ${index} WHERE ${condition}`, params };
+  return { assets: `records AS unit ${index} WHERE ${condition}`, params };
 }
 
 function listKinds(sql: Sql, place: Place = {}): Promise<string[]> {
@@ -122,8 +120,7 @@ export async function listTwinIds(
 }
 
 function slotOf(part: BlueprintPart): Slot {
-  const record = { ...part, partNumber: numbersOf(part).join(' ') };
-  return { part, text: searchTextOf({ type: 'part', record }) };
+  return { part, text: searchTextOf(fieldsOfPart(part, numbersOf(part))) };
 }
 
 function computeSlots(kind: Kind, loadedFits?: ListedFit[]): Slot[] {
@@ -153,73 +150,94 @@ export async function readLoadedFits(
   return new Map(notes);
 }
 
-/** The parts that assets' blueprints show with every one of `words`, newest asset first. */
-export async function searchBlueprints(
+/** What the blueprints of a place's units show before anything is stored. */
+export interface ShownParts {
+  place: Place;
+  loaded: Map<string, ListedFit[]>;
+  /** By the text of their kind. */
+  slots: Map<string, Slot[]>;
+  /** Each part's search text, with the kinds that have it. */
+  texts: [text: string, kinds: string[]][];
+}
+
+export async function readShownParts(
   sql: Sql,
-  words: string[],
   place: Place,
-  limit: number,
-): Promise<FoundPart[]> {
+): Promise<ShownParts> {
   const [loaded, present] = await Promise.all([
     readLoadedFits(sql),
     listKinds(sql, place),
   ]);
-  const matched = new Map<Slot[], FoundPart[]>();
-  const partsMatching = (slots: Slot[]): FoundPart[] => {
-    const parts =
-      matched.get(slots) ??
-      slots
-        .filter(({ text }) => words.every(word => text.includes(word)))
-        .map(({ part }) => part);
-    matched.set(slots, parts);
-    return parts;
-  };
-  const partsByKind = new Map<string, FoundPart[]>();
-  for (const text of present) {
-    const kind = kindOf(text);
+  const slots = new Map<string, Slot[]>();
+  const texts = new Map<string, string[]>();
+  for (const kindText of present) {
+    const kind = kindOf(kindText);
     const fits = loaded.size ? loaded.get(nameOf(kind)) : undefined;
-    const parts = partsMatching(
-      fits ? computeSlots(kind, fits) : (kind.slots ??= builtInSlots(kind)),
-    );
-    if (parts.length) partsByKind.set(text, parts);
+    const own = fits
+      ? computeSlots(kind, fits)
+      : (kind.slots ??= builtInSlots(kind));
+    slots.set(kindText, own);
+    for (const { text } of own) {
+      const having = texts.get(text) ?? [];
+      having.push(kindText);
+      texts.set(text, having);
+    }
+  }
+  return { place, loaded, slots, texts: [...texts] };
+}
+
+type Unit = [id: string, propertyId: string, kind: string, stored: Part[]];
+
+/** Units of these kinds, in the kinds' order. */
+function listUnits(
+  sql: Sql,
+  place: Place,
+  kindTexts: string[],
+  limit: number,
+  offset: number,
+): Promise<Unit[]> {
+  const { assets, params } = assetsIn(place);
+  return selectJson(
+    sql,
+    `SELECT json_array(id, property_id, wanted || '', json((
+       SELECT json_group_array(json(data)) FROM records WHERE asset_id = unit.id AND +type = 'part'))) AS data
+     FROM (SELECT value AS wanted FROM json_each(?)) CROSS JOIN ${assets} AND asset_kind = wanted LIMIT ? OFFSET ?`,
+    [JSON.stringify(kindTexts), ...params, limit, offset],
+  );
+}
+
+/** At least the `limit` parts that match best, where there are so many. */
+export async function searchShownParts(
+  sql: Sql,
+  { place, loaded, slots, texts }: ShownParts,
+  query: SearchQuery,
+  limit: number,
+): Promise<Ranked<FoundPart>[]> {
+  const matched = rankAll(query, texts, ([text]) => text);
+  const rankByText = new Map(matched.map(one => [one.item[0], one.rank]));
+  const bestKinds = [...new Set(matched.flatMap(one => one.item[1]))];
+
+  function partsOf([id, propertyId, kindText, stored]: Unit): typeof found {
+    if (stored.length) {
+      const unit = { ...kindOf(kindText), id, propertyId };
+      const loadedFits = loaded.get(nameOf(unit));
+      const parts = blueprintOf(unit, stored, { loadedFits });
+      return rankAll(query, parts, part => slotOf(part).text);
+    }
+    return (slots.get(kindText) ?? []).flatMap(({ part, text }) => {
+      const rank = rankByText.get(text);
+      if (rank === undefined) return [];
+      const partId = slotPartId(id, part.slot as string);
+      return { item: { ...part, id: partId, assetId: id, propertyId }, rank };
+    });
   }
 
-  const { assets, params } = assetsIn(place);
-  const found: FoundPart[] = [];
+  const found: Ranked<FoundPart>[] = [];
   // A unit's own parts can hide those of its kind, and then more units are needed.
-  for (
-    let offset = 0;
-    partsByKind.size && found.length < limit;
-    offset += limit
-  ) {
-    const units = await selectJson<[string, string, string]>(
-      sql,
-      `SELECT json_array(id, property_id, asset_kind || '') AS data FROM (
-         SELECT id, property_id, asset_kind FROM ${assets}
-         AND asset_kind ${IN_LIST} ORDER BY id DESC LIMIT ? OFFSET ?)`,
-      [...params, JSON.stringify([...partsByKind.keys()]), limit, offset],
-    );
-    const stored = await listRecords(sql, 'part', {
-      where: { assetId: units.map(([id]) => id) },
-    });
-    for (const [id, inProperty, text] of units) {
-      if (found.length >= limit) break;
-      const unit = { ...kindOf(text), id, propertyId: inProperty };
-      const own = stored.filter(part => part.assetId === id);
-      const parts = own.length
-        ? partsMatching(
-            blueprintOf(unit, own, {
-              loadedFits: loaded.get(nameOf(unit)),
-            }).map(slotOf),
-          )
-        : (partsByKind.get(text) ?? []).map(part => ({
-            ...part,
-            id: slotPartId(id, part.slot as string),
-            assetId: id,
-            propertyId: inProperty,
-          }));
-      found.push(...parts);
-    }
+  for (let from = 0; bestKinds.length && found.length < limit; from += limit) {
+    const wanted = bestKinds.slice(0, from + limit);
+    const units = await listUnits(sql, place, wanted, limit, from);
+    found.push(...units.flatMap(partsOf));
     if (units.length < limit) break;
   }
   return found;

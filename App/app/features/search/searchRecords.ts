@@ -1,61 +1,91 @@
-import type { RecordOf } from '@home-equipment/data/records';
+import { orderBy, uniqBy } from 'es-toolkit';
 
+import type { RecordOf } from '@home-equipment/data/records';
+import { parseQuery } from '@home-equipment/data/search/query';
+import { rankAll, type Ranked } from '@home-equipment/data/search/rank';
 import {
-  conditionOf,
   SEARCHED,
   type SearchedType,
-  selectJson,
-  wordsOf,
-} from '@app/data';
+} from '@home-equipment/data/search/records';
+
 import type { Sql } from '@app/db/connection';
-import { type FoundPart, searchBlueprints } from '@app/features/blueprint';
+import {
+  type FoundPart,
+  readShownParts,
+  searchShownParts,
+  type ShownParts,
+} from '@app/features/blueprint';
+
+import { listOfAsset, listOfProperty } from './candidates';
+
+const TYPES = Object.keys(SEARCHED) as SearchedType[];
 
 /** Parts include those that a blueprint shows, but that have no record yet. */
 export type SearchResults = {
   [Type in SearchedType]: (Type extends 'part' ? FoundPart : RecordOf<Type>)[];
+} & {
+  /** The types that have results, the one with the closest match first. */
+  order: SearchedType[];
 };
 
 export interface SearchScope {
-  propertyId?: string;
+  propertyId: string;
   assetId?: string;
   /** Results of each type; 50 unless given. */
   limit?: number;
 }
 
-/** The records that hold every word of `text`, newest first. */
+type Found = Ranked<{ id: string; retiredOn?: string | null }>;
+
+/** Of equally close matches, units in use come before retired ones. At last the newest comes first. */
+function bestFirst(found: Found[]): Found[] {
+  return orderBy(
+    found,
+    [
+      ({ rank }) => Math.floor(rank),
+      ({ item }) => !!item.retiredOn,
+      ({ rank }) => rank,
+      ({ item }) => item.id,
+    ],
+    ['asc', 'asc', 'asc', 'desc'],
+  );
+}
+
+/** The records that match `text`, best first. One who searches again passes the scope's `readShownParts`. */
 export async function searchRecords(
   sql: Sql,
   text: string,
-  { propertyId, assetId, limit = 50 }: SearchScope = {},
+  { propertyId, assetId, limit = 50 }: SearchScope,
+  shownParts?: ShownParts,
 ): Promise<SearchResults> {
-  const words = wordsOf(text);
-  const find = async (type: SearchedType): Promise<unknown[]> => {
-    if (!words.length) return [];
-    const { condition, params } = conditionOf(
-      type,
-      assetId
-        ? { [type === 'asset' ? 'id' : 'assetId']: assetId }
-        : { propertyId },
-    );
-    return selectJson(
-      sql,
-      `SELECT data FROM records WHERE rowid IN (
-         SELECT rowid FROM records ${assetId ? '' : 'INDEXED BY records_by_text'}
-         WHERE ${condition} AND search != '' ${'AND instr(search, ?) '.repeat(words.length)}
-         ORDER BY id DESC LIMIT ?)
-       ORDER BY id DESC LIMIT ?`,
-      [...params, ...words, limit, limit],
-    );
-  };
-  const types = Object.keys(SEARCHED) as SearchedType[];
-  const [byType, shown] = await Promise.all([
-    Promise.all(types.map(async type => [type, await find(type)])),
-    words.length
-      ? searchBlueprints(sql, words, { propertyId, assetId }, limit)
-      : [],
+  const query = parseQuery(text);
+  const parts =
+    shownParts ?? (await readShownParts(sql, { propertyId, assetId }));
+  const [stored, shown] = await Promise.all([
+    assetId
+      ? listOfAsset(sql, query, assetId)
+      : listOfProperty(sql, query, TYPES, propertyId, limit),
+    searchShownParts(sql, parts, query, limit),
   ]);
-  const found: SearchResults = Object.fromEntries(byType);
-  // A stored part with no number of its own is shown with the catalogue's.
-  const parts = new Map([...found.part, ...shown].map(part => [part.id, part]));
-  return { ...found, part: [...parts.values()].slice(0, limit) };
+  const ranked = rankAll(query, stored, match => match.searchText);
+  const groups = TYPES.map(type => {
+    const own = ranked
+      .filter(({ item }) => item.type === type)
+      .map(({ item, rank }): Found => ({ item: item.record, rank }));
+    // A stored part with no number of its own is shown with the catalogue's.
+    const all =
+      type === 'part' ? uniqBy([...shown, ...own], one => one.item.id) : own;
+    return { type, found: bestFirst(all).slice(0, limit) };
+  });
+  const order = orderBy(
+    groups.filter(({ found }) => found.length),
+    [({ found }) => Math.floor(found[0]?.rank ?? 0)],
+    ['asc'],
+  ).map(({ type }) => type);
+  return {
+    ...Object.fromEntries(
+      groups.map(({ type, found }) => [type, found.map(one => one.item)]),
+    ),
+    order,
+  } as SearchResults;
 }

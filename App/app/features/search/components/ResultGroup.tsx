@@ -5,13 +5,16 @@ import Row, { type RowProps } from '@app/components/Row';
 
 const SHOWN_AT_FIRST = 5;
 
-interface Props {
+export interface ResultGroupProps {
   header: string;
   results: (RowProps & { id: string })[];
 }
 
 /** A few results of one kind, so that the other kinds stay in sight. */
-export default function ResultGroup({ header, results }: Props): ReactElement {
+export default function ResultGroup({
+  header,
+  results,
+}: ResultGroupProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? results : results.slice(0, SHOWN_AT_FIRST);
   return (

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { formatDate } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import { formatCents } from '@home-equipment/data/money';
+import type { SearchedType } from '@home-equipment/data/search/records';
+import { countOf } from '@home-equipment/data/words';
 
 import { assetLook } from '@app/assetLook';
 import Banner from '@app/components/Banner';
@@ -16,7 +18,7 @@ import { dotted } from '@app/utils/dotted';
 import usePageMatches from '../hooks/usePageMatches';
 import useSearch from '../hooks/useSearch';
 
-import ResultGroup from './ResultGroup';
+import ResultGroup, { type ResultGroupProps } from './ResultGroup';
 import Snippet from './Snippet';
 
 interface Props {
@@ -55,81 +57,86 @@ export default function SearchResults({
 
   const nameOf = (id: string | null): string | undefined => {
     const asset = assetId ? undefined : assets?.find(one => one.id === id);
-    return asset && assetTitle(asset);
+    return asset && assetTitle(asset) + (asset.retiredOn ? ' (retired)' : '');
   };
-  const hasAny = [...Object.values(found), pages.matches].some(
-    results => results.length,
-  );
+  const hasAny = found.order.length > 0 || pages.matches.length > 0;
+
+  const groups: Record<SearchedType, ResultGroupProps> = {
+    asset: {
+      header: 'Assets',
+      results: found.asset.map(asset => ({
+        id: asset.id,
+        title: assetTitle(asset),
+        subtitle: dotted(asset.model, asset.serial, asset.place),
+        badge: asset.retiredOn ? { label: 'Retired' } : undefined,
+        ...assetLook(asset),
+        onPress: () => navigation.navigate('Asset', { assetId: asset.id }),
+      })),
+    },
+    part: {
+      header: 'Parts',
+      results: parts.map(part => ({
+        id: part.id,
+        title: part.description,
+        subtitle: dotted(part.partNumber, part.size, nameOf(part.assetId)),
+        icon: 'cog',
+        iconColor: 'purple',
+        onPress: () =>
+          navigation.navigate('Part', {
+            assetId: part.assetId,
+            partId: part.id,
+          }),
+      })),
+    },
+    serviceEntry: {
+      header: 'Service log',
+      results: entries.map(entry => ({
+        id: entry.id,
+        title: entry.description,
+        subtitle: dotted(formatDate(entry.date), nameOf(entry.assetId)),
+        icon: 'wrench',
+        iconColor: 'teal',
+        onPress: () =>
+          navigation.navigate('EditServiceEntry', {
+            assetId: entry.assetId,
+            entryId: entry.id,
+          }),
+      })),
+    },
+    receipt: {
+      header: 'Receipts',
+      results: receipts.map(receipt => ({
+        ...DOCUMENT_LOOKS.receipt,
+        id: receipt.id,
+        title: receipt.vendor,
+        subtitle: dotted(formatDate(receipt.date), nameOf(receipt.assetId)),
+        detail: formatCents(receipt.totalCents),
+        onPress: () =>
+          navigation.navigate('EditReceipt', {
+            propertyId,
+            receiptId: receipt.id,
+          }),
+      })),
+    },
+    document: {
+      header: 'Documents',
+      results: documents
+        .filter(({ id }) => !receipts.some(one => one.documentId === id))
+        .map(({ id, ...document }) => ({
+          ...DOCUMENT_LOOKS[document.kind],
+          id,
+          title: documentTitle(document),
+          subtitle: nameOf(document.assetId),
+          onPress: () => navigation.navigate('Document', { documentId: id }),
+        })),
+    },
+  };
 
   return (
     <>
-      <ResultGroup
-        header="Assets"
-        results={found.asset.map(asset => ({
-          id: asset.id,
-          title: assetTitle(asset),
-          subtitle: dotted(asset.model, asset.serial, asset.place),
-          ...assetLook(asset),
-          onPress: () => navigation.navigate('Asset', { assetId: asset.id }),
-        }))}
-      />
-      <ResultGroup
-        header="Parts"
-        results={parts.map(part => ({
-          id: part.id,
-          title: part.description,
-          subtitle: dotted(part.partNumber, part.size, nameOf(part.assetId)),
-          icon: 'cog',
-          iconColor: 'purple',
-          onPress: () =>
-            navigation.navigate('Part', {
-              assetId: part.assetId,
-              partId: part.id,
-            }),
-        }))}
-      />
-      <ResultGroup
-        header="Service log"
-        results={entries.map(entry => ({
-          id: entry.id,
-          title: entry.description,
-          subtitle: dotted(formatDate(entry.date), nameOf(entry.assetId)),
-          icon: 'wrench',
-          iconColor: 'teal',
-          onPress: () =>
-            navigation.navigate('EditServiceEntry', {
-              assetId: entry.assetId,
-              entryId: entry.id,
-            }),
-        }))}
-      />
-      <ResultGroup
-        header="Receipts"
-        results={receipts.map(receipt => ({
-          ...DOCUMENT_LOOKS.receipt,
-          id: receipt.id,
-          title: receipt.vendor,
-          subtitle: dotted(formatDate(receipt.date), nameOf(receipt.assetId)),
-          detail: formatCents(receipt.totalCents),
-          onPress: () =>
-            navigation.navigate('EditReceipt', {
-              propertyId,
-              receiptId: receipt.id,
-            }),
-        }))}
-      />
-      <ResultGroup
-        header="Documents"
-        results={documents
-          .filter(({ id }) => !receipts.some(one => one.documentId === id))
-          .map(({ id, ...document }) => ({
-            ...DOCUMENT_LOOKS[document.kind],
-            id,
-            title: documentTitle(document),
-            subtitle: nameOf(document.assetId),
-            onPress: () => navigation.navigate('Document', { documentId: id }),
-          }))}
-      />
+      {found.order.map(type => (
+        <ResultGroup key={type} {...groups[type]} />
+      ))}
       <ResultGroup
         header="Inside documents"
         results={pages.matches.map(({ documentId, page, ...match }) => ({
@@ -144,10 +151,15 @@ export default function SearchResults({
         <Group header="Inside documents" loading />
       )}
       {pages.failure && <Banner message={pages.failure} />}
+      {pages.unread > 0 && (
+        <Banner
+          message={`${countOf(pages.unread, 'document is', 'documents are')} still being read. More may be found shortly.`}
+        />
+      )}
       {!hasAny && !pages.isSearching && (
         <EmptyState
           icon="magnify"
-          title="Nothing found"
+          title={pages.unread ? 'Nothing found yet' : 'Nothing found'}
           message="Try fewer words, or part of a model or serial number."
         />
       )}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import AppText from '@app/components/AppText';
+import { parseQuery } from '@home-equipment/data/search/query';
+import { foundBy } from '@home-equipment/data/search/rank';
 
-const BETWEEN_WORDS = /([^\p{L}\p{N}]+)/u;
+import AppText from '@app/components/AppText';
 
 /** A page's text, with the words that were searched for in bold. */
 export default function Snippet({
@@ -12,11 +13,11 @@ export default function Snippet({
   text: string;
   query: string;
 }): ReactElement {
-  const wanted = query.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  const wanted = parseQuery(query);
   return (
     <AppText variant="subhead" tone="neutral" numberOfLines={4}>
-      {text.split(BETWEEN_WORDS).map((piece, index) =>
-        wanted.some(word => piece.toLowerCase().startsWith(word)) ? (
+      {text.split(/( )/).map((piece, index) =>
+        foundBy(wanted, piece) ? (
           <AppText key={index} variant="subhead" weight="600">
             {piece}
           </AppText>

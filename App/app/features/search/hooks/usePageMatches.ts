@@ -6,15 +6,16 @@ import {
   searchDocuments,
 } from '@home-equipment/data/api/search';
 
-import { OfflineError, useDevice, useSyncStatus } from '@app/data';
+import { OfflineError, useCount, useDevice, useSyncStatus } from '@app/data';
 import useDebounced from '@app/hooks/useDebounced';
 
-/** A document that was just added may still be being read. */
-const ASK_AGAIN_MS = 5000;
+const ASK_AGAIN_MS = 3000;
 
 interface PageMatches {
   matches: PageMatch[];
   isSearching: boolean;
+  /** How many documents the server has yet to receive or to read. */
+  unread: number;
   /** Why the text inside documents was not searched. */
   failure: string | null;
 }
@@ -26,10 +27,15 @@ export default function usePageMatches(
 ): PageMatches {
   const device = useDevice();
   const { isOffline } = useSyncStatus();
+  const place = assetId ? { assetId } : { propertyId };
+  const { data: unsent = 0 } = useCount('document', {
+    ...place,
+    fileKey: null,
+  });
   const typed = text.trim().slice(0, MAX_QUERY_LENGTH);
   const query = useDebounced(typed);
   const { data, error, isLoading, isPlaceholderData } = useQuery({
-    queryKey: ['pageMatches', propertyId, assetId, query],
+    queryKey: ['pageMatches', propertyId, assetId, query, unsent],
     queryFn: () =>
       device.callApi(searchDocuments, {
         query: { query, propertyId, ...(assetId && { assetId }) },
@@ -38,8 +44,7 @@ export default function usePageMatches(
     placeholderData: keepPreviousData,
     staleTime: 0,
     retry: false,
-    refetchInterval: ({ state }) =>
-      state.data?.matches.length ? false : ASK_AGAIN_MS,
+    refetchInterval: ({ state }) => (state.data?.unread ? ASK_AGAIN_MS : false),
   });
 
   if (isOffline || error) {
@@ -47,11 +52,12 @@ export default function usePageMatches(
       !error || error instanceof OfflineError
         ? 'Searching the text inside documents needs a connection.'
         : error.message;
-    return { matches: [], isSearching: false, failure };
+    return { matches: [], isSearching: false, unread: 0, failure };
   }
   return {
     matches: data?.matches ?? [],
     isSearching: isLoading || isPlaceholderData || query !== typed,
+    unread: unsent + (data?.unread ?? 0),
     failure: null,
   };
 }

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { RECORD_TYPES } from '@home-equipment/data/records';
 
 import { useDeviceQuery } from '@app/data';
+import { readShownParts } from '@app/features/blueprint';
 
 import {
   searchRecords,
@@ -12,12 +13,18 @@ import {
 
 export default function useSearch(
   text: string,
-  scope?: SearchScope,
+  scope: SearchScope,
 ): UseQueryResult<SearchResults> {
+  // Read when the assets change, and not for every letter typed.
+  const { data: shownParts, dataUpdatedAt } = useDeviceQuery(
+    ['shownParts', scope],
+    ['asset', 'notes'],
+    ({ sql }) => readShownParts(sql, scope),
+  );
   return useDeviceQuery(
-    ['search', text, scope],
-    [...RECORD_TYPES, 'notes'],
-    ({ sql }) => searchRecords(sql, text, scope),
-    { keepPrevious: true },
+    ['search', text, scope, dataUpdatedAt],
+    RECORD_TYPES,
+    ({ sql }) => searchRecords(sql, text, scope, shownParts),
+    { enabled: !!shownParts, keepPrevious: true },
   );
 }

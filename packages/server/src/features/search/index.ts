@@ -10,7 +10,7 @@ import { ownerOfKey } from '../files/keys';
 
 import { unindexedFiles } from './backlog';
 import { type FileToIndex, indexForATurn } from './indexing';
-import { searchPages } from './pages';
+import { countUnread, listSearched, searchPagesOf } from './pages';
 
 export async function addSearch(api: Api, services: Services): Promise<void> {
   const { db } = services;
@@ -48,6 +48,11 @@ export async function addSearch(api: Api, services: Services): Promise<void> {
     const access = await loadAccess(db, userId);
     await getReadable(db, access, 'property', query.propertyId);
     if (query.assetId) await getReadable(db, access, 'asset', query.assetId);
-    return { matches: await searchPages(db, access, query) };
+    const documents = await listSearched(db, access, query);
+    const [matches, unread] = await Promise.all([
+      searchPagesOf(db, documents, query.query),
+      countUnread(db, documents),
+    ]);
+    return { matches, unread };
   });
 }

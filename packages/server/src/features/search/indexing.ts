@@ -6,6 +6,7 @@ import { storedFiles } from '../files/tables';
 
 import { isIndexed } from './pages';
 import { filePages, indexedFiles, type PageText } from './tables';
+import { wordsOfPage } from './words';
 
 export interface FileToIndex {
   fileKey: string;
@@ -40,6 +41,7 @@ function savePages(
       ...page,
       fileKey,
       text: storable(page.text),
+      words: wordsOfPage(page.text),
       runs: page.runs.map(([text, ...box]): PageText['runs'][number] => [
         storable(text),
         ...box,

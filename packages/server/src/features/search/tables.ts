@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -29,10 +28,7 @@ export const filePages = pgTable(
     text: text().notNull(),
     scanned: boolean().notNull(),
     runs: jsonb().$type<PageText['runs']>().notNull(),
-    // Without punctuation, or "filter/drier" would be indexed whole, as a path.
-    words: tsvector().generatedAlwaysAs(
-      sql`to_tsvector('english', regexp_replace("text", '[[:punct:]]+', ' ', 'g'))`,
-    ),
+    words: tsvector().notNull(),
   },
   table => [
     primaryKey({ columns: [table.fileKey, table.page] }),
