@@ -8,9 +8,10 @@ import {
   importAssets,
 } from '@home-equipment/data/api/fleet';
 import { exportAssets } from '@home-equipment/data/csv/export-assets';
+import { assetTitle } from '@home-equipment/data/entities/asset';
 import { notFound } from '@home-equipment/data/refusal';
 import { ledgerCsv, ledgerOf } from '@home-equipment/data/rules/ledger';
-import { placeKey } from '@home-equipment/data/rules/places';
+import { placeKey, sortByPlace } from '@home-equipment/data/rules/places';
 import { featureRefusal } from '@home-equipment/data/rules/plans';
 
 import type { Api } from '../../http/api';
@@ -72,7 +73,13 @@ export function addFleet(api: Api, services: Services): void {
 
   api.route(downloadAssets, async ({ userId, query, reply }) => {
     const { properties, name, list } = await openScope(services, userId, query);
-    const assetsOf = groupBy(await list('asset'), one => one.propertyId);
+    const assetsOf = groupBy(
+      sortByPlace(await list('asset'), one => ({
+        place: one.place,
+        title: assetTitle(one),
+      })),
+      one => one.propertyId,
+    );
     return sendDownload(reply, {
       name: `Assets - ${name}.csv`,
       mime: CSV,
