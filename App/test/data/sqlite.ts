@@ -51,3 +51,7 @@ export function connectInMemory(name: string) {
     destroy: async () => destroy(name),
   };
 }
+
+export async function bytesOf(name: string): Promise<Uint8Array> {
+  return (await loadSqlite()).capi.sqlite3_js_db_export(databases.get(name));
+}

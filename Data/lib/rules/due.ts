@@ -54,10 +54,10 @@ export function dueAfter(
   return seasonAfter(months, addDays(done, Math.min(4, ...gaps) * 15));
 }
 
-export function dueAt(
+function dueAt(
   task: Timing,
   { installDate }: Pick<Asset, 'installDate'>,
-  lastDone: CalendarDate | null = null,
+  lastDone: CalendarDate | null,
 ): CalendarDate {
   if (task.onceOn) return task.onceOn;
   if (lastDone) return dueAfter(task, lastDone);

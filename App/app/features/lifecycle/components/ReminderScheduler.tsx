@@ -14,6 +14,7 @@ import {
 } from '@home-equipment/data/rules/reminders';
 
 import { useDeviceQuery, useRecords, useToday } from '@app/data';
+import { logFailure } from '@app/log';
 import {
   onNotificationPress,
   replaceScheduled,
@@ -63,7 +64,9 @@ function recallNotifications({
 }
 
 function schedule(notifications: ScheduledNotification[]): void {
-  replaceScheduled(notifications).catch(console.warn);
+  replaceScheduled(notifications).catch(error =>
+    logFailure('Scheduling reminders', error),
+  );
 }
 
 /** Keeps the phone's waiting notifications in step with the records, and tops them up each day. */
