@@ -4,7 +4,7 @@ import { drawReceipt } from '../packages/label-reader/test/draw-receipt';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { choosePhoto, exactButton, field, press } from './steps';
+import { choosePhoto, exactButton, field, press, see } from './steps';
 
 async function newFurnace(server, plan = 'pro') {
   const user = await server.newUser({ plan });
@@ -219,4 +219,128 @@ test("acceptance 9: a photographed receipt is filled in, and reaches that year's
   expect(String(await download(page, /^Export CSV/))).toMatch(
     /2025-03-14.*ace hardware.*42\.50/i,
   );
+});
+
+test('one invoice for two units is logged once, split, and done by a contractor added on the spot', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { user, on } = await newFurnace(server);
+  await user.newAsset({ id: on.propertyId }, { name: 'Air conditioner' });
+  const costs = async () =>
+    (await user.list('serviceEntry')).map(entry => entry.costCents);
+  await signIn(user);
+  await openLog(page);
+  await press(page, 'Add receipt');
+  await typeReceipt(page);
+  await field(page, 'Total').fill('353');
+  await press(page, 'Save and log service');
+  await field(page, 'Work done').fill('Tune-up');
+  await field(page, 'Done by').selectOption({ label: 'Add a contractor…' });
+  await expect(field(page, 'Contractor’s name')).toHaveValue('Ace Hardware');
+  await field(page, 'Also covers').selectOption({ label: 'Air conditioner' });
+  await field(page, 'Air conditioner').fill('400');
+  await press(page, 'Save');
+  await see(page, /no less than its shares/);
+  await field(page, 'Air conditioner').fill('153');
+  await expectAccessible(page, 'NewServiceEntry', 'for two units');
+  await press(page, 'Save');
+  await expect(exactButton(page, /^Total cost/)).toContainText('$200.00');
+  await expect.poll(costs).toEqual([20000, 15300]);
+
+  await field(page, 'Back').click();
+  await press(page, /^Air conditioner/);
+  await page.getByRole('tab', { name: 'Service' }).click();
+  await press(
+    page,
+    /^Tune-up.*Ace Hardware, \$153\.00, With Furnace · \$353\.00 in all · 1 receipt$/,
+  );
+  await press(page, 'Remove Furnace');
+  await press(page, 'Save');
+  await expect(exactButton(page, /^Total cost/)).toContainText('$353.00');
+  await expect.poll(costs).toEqual([35300]);
+  const [entry] = await user.list('serviceEntry');
+  expect(await user.list('receipt')).toMatchObject([
+    { serviceEntryId: entry.id, assetId: entry.assetId },
+  ]);
+});
+
+test("a typed cost is weighed against its receipts, and another device's receipt stays apart", async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const { user, on } = await newFurnace(server);
+  const paid = (vendor, totalCents, fields) =>
+    user.create('receipt', {
+      ...on,
+      date: '2025-03-14',
+      vendor,
+      totalCents,
+      ...fields,
+    });
+  await paid('Nordic', 30000);
+  await signIn(user);
+  await openLog(page);
+  await press(page, 'Log service');
+  await field(page, 'Work done').fill('Blower');
+  await field(page, 'Date').fill('2025-03-14');
+  await field(page, 'Cost').fill('300');
+  await press(page, 'Attach a saved receipt');
+  await context.setOffline(true);
+  await paid('Elsewhere', 50000);
+  await context.setOffline(false);
+  await expect(exactButton(page, 'Attach Elsewhere')).toBeVisible();
+  await press(page, 'Save');
+  await press(page, 'Link them');
+  await expect(exactButton(page, /^Total cost/)).toContainText('$800.00');
+
+  await expect.poll(() => user.list('serviceEntry')).toHaveLength(1);
+  const [{ id: serviceEntryId }] = await user.list('serviceEntry');
+  await context.setOffline(true);
+  await paid('Refund', -2000, { serviceEntryId });
+  await context.setOffline(false);
+  await press(page, /^Blower.*Its receipts total \$280\.00/);
+  await expectAccessible(page, 'EditServiceEntry', 'costs differ');
+  await page.getByRole('radio', { name: 'The typed cost, $300.00' }).click();
+  await press(page, 'Save');
+  await press(page, /^Blower.*2 receipts$/);
+  await press(page, 'Add receipt');
+  await typeReceipt(page);
+  await press(page, 'Save');
+  await expect(exactButton(page, 'Detach Ace Hardware')).toBeVisible();
+  await press(page, 'Save');
+  await press(page, 'The receipts, $322.50');
+  await expect(exactButton(page, /^Total cost/)).toContainText('$822.50');
+
+  await press(page, /^Nordic.*In the log/);
+  await press(page, 'Open the entry');
+  await expect(field(page, 'Work done')).toHaveValue('Blower');
+});
+
+test("removing a receipt's file leaves it to another receipt that uses it", async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { user, on } = await newFurnace(server);
+  const file = await user.create('document', { ...on, kind: 'receipt' });
+  const bill = {
+    ...on,
+    documentId: file.id,
+    date: '2025-03-14',
+    totalCents: 1,
+  };
+  for (const vendor of ['First', 'Second'])
+    await user.create('receipt', { ...bill, vendor });
+  await signIn(user);
+  await openLog(page);
+  await press(page, /^First/);
+  await press(page, 'Remove file');
+  await press(page, 'Save');
+  await expect
+    .poll(() => user.list('receipt'))
+    .toMatchObject([{ documentId: null }, { documentId: file.id }]);
 });

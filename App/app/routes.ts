@@ -65,6 +65,11 @@ export const ROUTES = {
   Asset: page({ assetId: id, tab: assetTab.optional() }),
   EditAsset: modal({ assetId: id.optional(), ...origin }),
 
+  EditPurchase: modal({ assetId: id }),
+  RetireAsset: modal({ assetId: id }),
+  MoveAsset: modal({ assetId: id }),
+  PastEquipment: page({ propertyId: id }),
+
   Scanner: page(origin),
   ReviewScan: modal({
     propertyId: id,
@@ -105,6 +110,8 @@ export const ROUTES = {
     propertyId: id,
     receiptId: id.optional(),
     assetId: id.optional(),
+    /** The id that a new receipt gets, for a form that waits for it. */
+    newId: id.optional(),
   }),
 
   EditServiceEntry: modal({ assetId: id, entryId: id.optional() }),
@@ -114,6 +121,7 @@ export const ROUTES = {
     description: text.optional(),
     partId: id.optional(),
     receiptId: id.optional(),
+    kind: z.enum(['claim']).optional(),
   }),
   EditTask: modal({ assetId: id, taskId: id.optional() }),
   MarkDone: modal({ propertyId: id.optional() }),
@@ -129,6 +137,7 @@ export const ROUTES = {
 
   Properties: page(),
   Property: page({ propertyId: id }),
+  Passport: page({ propertyId: id }),
   SwitchProperty: page(),
   EditProperty: modal({ propertyId: id.optional() }),
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { asset } from './entities/asset';
 import { chatMessage } from './entities/chat-message';
-import type { Entity } from './entities/declare';
+import type { Entity, Reference } from './entities/declare';
 import { document } from './entities/document';
 import { lifecycleTask } from './entities/lifecycle-task';
 import { part } from './entities/part';
@@ -61,6 +61,15 @@ export function isRecordType(type: string): type is RecordType {
 export function entityOf(type: RecordType): Entity {
   return ENTITIES[type] as unknown as Entity;
 }
+
+/** Every field that names other records. */
+export const REFERENCES = RECORD_TYPES.flatMap(type =>
+  Object.entries(entityOf(type).references).map(([field, reference]) => ({
+    ...(reference as Reference & { to: RecordType }),
+    type,
+    field,
+  })),
+);
 
 /** Null for a partner, which belongs to an account. */
 export function propertyIdOf({ type, record }: TypedRecord): string | null {

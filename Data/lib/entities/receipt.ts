@@ -37,8 +37,11 @@ export const receipt = declareEntity({
     notes: text(2000).default(''),
   },
   serverFields: {
-    /** The name of the asset that it was for, once that asset is deleted. */
+    /** The name of the asset that it was for, once that asset is deleted or has moved. */
     formerAssetName: orNull(z.string()),
+    /** What it was linked to when its asset moved to another property, and is linked to again if that returns. */
+    formerAssetId: orNull(id),
+    formerEntryId: orNull(id),
     /** Who added it, as they were then called. */
     byName: orNull(z.string()),
     /** Saved while the owner's plan had the tax ledger. */

@@ -12,6 +12,11 @@ export const serviceEntry = declareEntity({
     date: calendarDate,
     description: requiredText('Say what was done', 5000),
     costCents: orNull(cents),
+    /** The total that its receipts had when the user said that the typed cost counts instead. */
+    overruledCents: orNull(cents),
+    /** The same on each unit's entry, where one visit covered several. `costCents` is then this unit's share. */
+    visitId: orNull(id),
+    isWarrantyClaim: z.boolean().default(false),
     /** Null where the household did the work itself. */
     partnerId: orNull(id),
     /** The parts that were replaced. */
@@ -24,6 +29,8 @@ export const serviceEntry = declareEntity({
     byName: orNull(z.string()),
     /** Who did it, once that partner is deleted. */
     formerPartnerName: orNull(z.string()),
+    /** The property that kept its receipts when the asset moved away. */
+    paidByProperty: orNull(id),
   },
   references: {
     ...ON_ASSET,

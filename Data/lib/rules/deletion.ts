@@ -1,15 +1,17 @@
 import { effectsOf } from '../effects';
-import type { Reference } from '../entities/declare';
 import type { RecordStore } from '../entities/effect-types';
+import type { ServiceEntry } from '../entities/service-entry';
 import {
   type AnyRecord,
   entityOf,
   propertyIdOf,
-  RECORD_TYPES,
   type RecordType,
+  REFERENCES,
   type TypedRecord,
   withoutIds,
 } from '../records';
+
+import { handOverReceipts } from './visits';
 
 export interface DeletionPlan {
   /** The target and all that goes with it. */
@@ -17,14 +19,6 @@ export interface DeletionPlan {
   /** Records that stay, with their references to deleted ones cleared. */
   changed: TypedRecord[];
 }
-
-const REFERENCES = RECORD_TYPES.flatMap(type =>
-  Object.entries(entityOf(type).references).map(([field, reference]) => ({
-    ...(reference as Reference & { to: RecordType }),
-    type,
-    field,
-  })),
-);
 
 /** What deleting a record takes with it. */
 export async function planDeletion(
@@ -67,6 +61,10 @@ export async function planDeletion(
   if (target.record.id === propertyId)
     return { deleted: [...deleted.values()], changed: [] };
 
+  const entries = deletedOf('serviceEntry') as ServiceEntry[];
+  const handedOver = await handOverReceipts(entries, store);
+  for (const { record } of handedOver) deleted.delete(record.id);
+
   for (const reference of REFERENCES) {
     const { type, field, to, holds } = reference;
     if (!holds) continue;
@@ -94,8 +92,12 @@ export async function planDeletion(
     }
   }
   const gone = new Set(deleted.keys());
+  for (const one of handedOver) keep(one);
   const cleared = [...changed.values()].map(one => {
-    const record = { ...one.record, ...outlive(one) };
+    const record = {
+      ...one.record,
+      ...(!handedOver.includes(one) && outlive(one)),
+    };
     for (const field in entityOf(one.type).references)
       record[field] = withoutIds(record[field], gone);
     return { type: one.type, record };

@@ -10,6 +10,7 @@ import {
 import type { ServiceEntry } from '../entities/service-entry';
 
 import { ascending } from './order';
+import { visitKey } from './visits';
 
 /** From Schedule E (Form 1040), 2025, Part I. */
 export const SCHEDULE_E_LINES: Record<TaxCategory, number> = {
@@ -63,7 +64,12 @@ export function ledgerOf(
       receipts.filter(one => one.date.startsWith(year) && matches(one)),
       one => one.totalCents,
     );
-  const receipted = new Set(receipts.map(one => one.serviceEntryId));
+  const linked = new Set(receipts.map(one => one.serviceEntryId));
+  const receipted = new Set(
+    entries
+      .filter(one => linked.has(one.id) || one.paidByProperty)
+      .map(visitKey),
+  );
   const lines = TAX_CATEGORIES.map(category => ({
     category,
     line: SCHEDULE_E_LINES[category],
@@ -76,7 +82,9 @@ export function ledgerOf(
     unreceipted: subtotal(
       entries.filter(
         one =>
-          one.date.startsWith(year) && one.costCents && !receipted.has(one.id),
+          one.date.startsWith(year) &&
+          one.costCents &&
+          !receipted.has(visitKey(one)),
       ),
       one => one.costCents ?? 0,
     ),

@@ -5,7 +5,7 @@ import { changedFields } from '@home-equipment/data/edits';
 import type { Document } from '@home-equipment/data/entities/document';
 import type { Receipt, receipt } from '@home-equipment/data/entities/receipt';
 
-import type { Write } from '@app/data';
+import type { Device, Write } from '@app/data';
 
 export type ReceiptInput = z.input<typeof receipt.input>;
 export type ReceiptValues = z.output<typeof receipt.input>;
@@ -14,17 +14,36 @@ function titleOf({ vendor, date }: ReceiptValues): string {
   return `${[...vendor].slice(0, 80).join('')}, ${formatDate(date)}`;
 }
 
-/** Saves a receipt, and keeps its document beside it. `file` is the saved receipt's document as it is now. */
-export function writesToSave(
+/** The saved receipt's document as it is now, unless it is more than this receipt's file. */
+async function ownFileOf(
+  device: Device,
+  { id, propertyId, documentId }: Receipt,
+): Promise<Document | null> {
+  const file = documentId ? await device.get('document', documentId) : null;
+  if (file?.kind !== 'receipt') return null;
+  const sharers = await device.list('receipt', {
+    where: { propertyId, documentId, id: { not: id } },
+    limit: 1,
+  });
+  return sharers.length ? null : file;
+}
+
+/** Saves a receipt, and keeps its document beside it. */
+export async function writesToSave(
+  device: Device,
   id: string,
   values: ReceiptValues,
   before: Receipt | null,
-  file: Document | null,
-): Write[] {
+): Promise<Write[]> {
+  const file = before && (await ownFileOf(device, before));
   const { propertyId, assetId, documentId } = values;
   const hasMoved = !!before && before.assetId !== assetId;
-  // A log entry belongs to the asset that the receipt is leaving.
-  const fields = hasMoved ? { ...values, serviceEntryId: null } : values;
+  const entry =
+    values.serviceEntryId &&
+    (await device.get('serviceEntry', values.serviceEntryId));
+  // A link holds only to an entry of the receipt's own asset.
+  const isLinked = entry && entry.assetId === assetId;
+  const fields = isLinked ? values : { ...values, serviceEntryId: null };
   const writes: Write[] = [];
   if (documentId && documentId !== before?.documentId) {
     writes.push({
@@ -55,7 +74,7 @@ export function writesToSave(
         }
       : { action: 'create', type: 'receipt', id, fields },
   );
-  if (before?.documentId && before.documentId !== documentId)
-    writes.push({ action: 'delete', type: 'document', id: before.documentId });
+  if (file && file.id !== documentId)
+    writes.push({ action: 'delete', type: 'document', id: file.id });
   return writes;
 }

@@ -1,24 +1,40 @@
-import type { z } from 'zod';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
 
 import { today } from '@home-equipment/data/dates';
-import { changedFields } from '@home-equipment/data/edits';
 import type { Document } from '@home-equipment/data/entities/document';
+import { partner } from '@home-equipment/data/entities/partner';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import {
   type ServiceEntry,
   serviceEntry,
 } from '@home-equipment/data/entities/service-entry';
-import { id } from '@home-equipment/data/fields';
+import { cents, id, orNull, text } from '@home-equipment/data/fields';
 import { newId } from '@home-equipment/data/ids';
+import {
+  receiptsOf,
+  splitCost,
+  typedCostOf,
+} from '@home-equipment/data/rules/costs';
+import { plainCode } from '@home-equipment/data/words';
 
-import type { Device, Write } from '@app/data';
-import { type Blueprint, storePart } from '@app/features/blueprint';
+import type { Device } from '@app/data';
 
-export const entryForm = serviceEntry.input.extend({
+/** `costCents` is the whole visit's. A unit with no share typed takes an even part. */
+export const entryForm = serviceEntry.input.omit({ visitId: true }).extend({
   photoIds: id.array(),
   receiptIds: id.array(),
+  otherUnits: z.array(z.object({ assetId: id, shareCents: orNull(cents) })),
+  newPartner: z.object({ name: text(), phone: partner.fields.phone }),
 });
 export type EntryValues = z.output<typeof entryForm>;
+export type EntryForm = UseFormReturn<
+  z.input<typeof entryForm>,
+  unknown,
+  EntryValues
+>;
 
 export interface EntryStart {
   assetId: string;
@@ -26,42 +42,82 @@ export interface EntryStart {
   description?: string;
   partId?: string;
   receiptId?: string;
+  kind?: 'claim';
 }
 
 export interface EntryDraft {
   id: string;
   saved: ServiceEntry | null;
+  /** The same visit's entries on other units. */
+  others: ServiceEntry[];
+  /** Stands for the contractor that the form would add. */
+  newPartnerId: string;
   values: EntryValues;
-  /** What was attached, and the asset's receipts, when the form opened. */
+  /** What was attached when the form opened. */
   photos: Document[];
   receipts: Receipt[];
 }
 
+function unitsOf(
+  saved: ServiceEntry,
+  others: ServiceEntry[],
+): EntryValues['otherUnits'] {
+  const visit = [saved, ...others];
+  const shares = visit.map(entry => entry.costCents ?? 0);
+  const even = splitCost(
+    typedCostOf(visit) ?? 0,
+    visit.map(() => null),
+  );
+  const isEven = isEqual([...shares].sort(), even.sort());
+  return others.map(({ assetId, costCents }) => ({
+    assetId,
+    shareCents: isEven ? null : costCents,
+  }));
+}
+
 export async function loadDraft(
   device: Device,
-  { assetId, entryId, description, partId, receiptId }: EntryStart,
+  { assetId, entryId, description, partId, receiptId, kind }: EntryStart,
 ): Promise<EntryDraft | null> {
   const asset = await device.get('asset', assetId);
   const saved = entryId ? await device.get('serviceEntry', entryId) : null;
   if (!asset || (entryId && !saved)) return null;
 
+  const { propertyId } = asset;
   const draftId = entryId ?? newId();
-  const receipts = await device.list('receipt', { where: { assetId } });
+  const others = saved?.visitId
+    ? await device.list('serviceEntry', {
+        where: { propertyId, visitId: saved.visitId, id: { not: saved.id } },
+      })
+    : [];
+  const visit = saved ? [saved, ...others] : [];
+  const receipts = receiptsOf(
+    visit,
+    await device.list('receipt', {
+      where: { assetId: visit.map(entry => entry.assetId) },
+    }),
+  );
   const photos = await device.list('document', {
     where: { assetId, serviceEntryId: draftId },
   });
-  const source = receipts.find(one => one.id === receiptId);
-  const partners = source ? await device.list('partner', {}) : [];
-  const vendor = partners.find(
-    one => one.name.toLowerCase() === source?.vendor.toLowerCase(),
-  );
+  const source = receiptId ? await device.get('receipt', receiptId) : null;
+  const property = await device.get('property', propertyId);
+  const vendor =
+    source &&
+    (
+      await device.list('partner', { where: { ownerId: property?.ownerId } })
+    ).find(
+      ({ name }) =>
+        (plainCode(name) || name) ===
+        (plainCode(source.vendor) || source.vendor),
+    );
   const fields = saved ?? {
-    propertyId: asset.propertyId,
+    propertyId,
     assetId,
     date: source?.date ?? today(device.now()),
     description: description ?? source?.notes ?? '',
-    // With no cost of its own, an entry follows its receipts.
-    costCents: null,
+    overruledCents: null,
+    isWarrantyClaim: kind === 'claim',
     partnerId: vendor?.id ?? null,
     partIds: partId ? [partId] : [],
     taskIds: [],
@@ -69,71 +125,20 @@ export async function loadDraft(
   return {
     id: draftId,
     saved,
+    others,
+    newPartnerId: newId(),
     photos,
     receipts,
     values: {
       ...fields,
+      // With no cost of its own, an entry follows its receipts.
+      costCents: typedCostOf(visit),
+      overruledCents:
+        visit.find(one => one.overruledCents !== null)?.overruledCents ?? null,
       photoIds: photos.map(one => one.id),
-      receiptIds: receipts
-        .filter(one => one === source || one.serviceEntryId === draftId)
-        .map(one => one.id),
+      receiptIds: (source ? [source] : receipts).map(one => one.id),
+      otherUnits: saved ? unitsOf(saved, others) : [],
+      newPartner: { name: '', phone: '' },
     },
   };
-}
-
-/** `receipts` and the blueprint are the asset's as they are now. */
-export function writesToSave(
-  { id: entryId, saved, photos, receipts: receiptsBefore }: EntryDraft,
-  { photoIds, receiptIds, ...fields }: EntryValues,
-  receipts: Receipt[],
-  { parts }: Pick<Blueprint, 'parts'>,
-): Write[] {
-  const { propertyId, assetId } = fields;
-  const writes: Write[] = [
-    ...parts
-      .filter(part => fields.partIds.includes(part.id))
-      .flatMap(storePart),
-    saved
-      ? {
-          action: 'update',
-          type: 'serviceEntry',
-          id: entryId,
-          fields: changedFields('serviceEntry', saved, fields),
-        }
-      : { action: 'create', type: 'serviceEntry', id: entryId, fields },
-  ];
-  for (const photoId of photoIds) {
-    if (photos.some(one => one.id === photoId)) continue;
-    writes.push({
-      action: 'create',
-      type: 'document',
-      id: photoId,
-      fields: {
-        propertyId,
-        assetId,
-        serviceEntryId: entryId,
-        kind: 'photo',
-        title: [...fields.description].slice(0, 60).join(''),
-      },
-    });
-  }
-  for (const photo of photos) {
-    if (!photoIds.includes(photo.id))
-      writes.push({ action: 'delete', type: 'document', id: photo.id });
-  }
-  for (const receipt of receipts) {
-    const isChosen = receiptIds.includes(receipt.id);
-    // Only what changed here, so that a receipt attached on another device meanwhile stays.
-    const wasChosen = receiptsBefore.some(
-      one => one.id === receipt.id && one.serviceEntryId === entryId,
-    );
-    if (isChosen === wasChosen) continue;
-    writes.push({
-      action: 'update',
-      type: 'receipt',
-      id: receipt.id,
-      fields: { serviceEntryId: isChosen ? entryId : null },
-    });
-  }
-  return writes;
 }

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 
 import Row from '@app/components/Row';
 
-export default function AddReceiptRow({
-  propertyId,
-  assetId,
-}: {
+export default function AddReceiptRow(params: {
   propertyId: string;
   assetId: string;
+  newId?: string;
 }): ReactElement {
   const navigation = useNavigation();
   return (
@@ -16,9 +14,7 @@ export default function AddReceiptRow({
       button
       icon="plus"
       title="Add receipt"
-      onPress={() =>
-        navigation.navigate('EditReceipt', { propertyId, assetId })
-      }
+      onPress={() => navigation.navigate('EditReceipt', params)}
     />
   );
 }

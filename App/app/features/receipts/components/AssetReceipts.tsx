@@ -8,14 +8,16 @@ import { usePropertyAccess, useRecords } from '@app/data';
 
 import AddReceiptRow from './AddReceiptRow';
 import ReceiptRow from './ReceiptRow';
+import ReceiptsLeftBehind from './ReceiptsLeftBehind';
 
 const STEP = 10;
 
 export default function AssetReceipts({
-  asset: { id: assetId, propertyId },
+  asset,
 }: {
   asset: Asset;
 }): ReactElement {
+  const { id: assetId, propertyId, formerPropertyIds } = asset;
   const [shown, setShown] = useState(STEP);
   const access = usePropertyAccess(propertyId);
   const { data: receipts = [], isPending } = useRecords(
@@ -24,20 +26,23 @@ export default function AssetReceipts({
     { keepPrevious: true },
   );
   return (
-    <Group title="Receipts" loading={isPending} empty="No receipts yet.">
-      {receipts.slice(0, shown).map(receipt => (
-        <ReceiptRow key={receipt.id} receipt={receipt} />
-      ))}
-      {receipts.length > shown && (
-        <Row
-          button
-          title="Show older receipts"
-          onPress={() => setShown(shown + 3 * STEP)}
-        />
-      )}
-      {access?.can('create', 'receipt') && (
-        <AddReceiptRow propertyId={propertyId} assetId={assetId} />
-      )}
-    </Group>
+    <>
+      <Group title="Receipts" loading={isPending} empty="No receipts yet.">
+        {receipts.slice(0, shown).map(receipt => (
+          <ReceiptRow key={receipt.id} receipt={receipt} />
+        ))}
+        {receipts.length > shown && (
+          <Row
+            button
+            title="Show older receipts"
+            onPress={() => setShown(shown + 3 * STEP)}
+          />
+        )}
+        {access?.can('create', 'receipt') && (
+          <AddReceiptRow propertyId={propertyId} assetId={assetId} />
+        )}
+      </Group>
+      {formerPropertyIds.length > 0 && <ReceiptsLeftBehind asset={asset} />}
+    </>
   );
 }

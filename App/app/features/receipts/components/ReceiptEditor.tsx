@@ -28,10 +28,13 @@ import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
 
+import { findLoggedEntry } from '../findLoggedEntry';
+import useLinkOffer from '../hooks/useLinkOffer';
 import useReceiptReader from '../hooks/useReceiptReader';
 import { type ReceiptValues, writesToSave } from '../receiptWrites';
 
 import ReadFields from './ReadFields';
+import ReceiptEntry from './ReceiptEntry';
 import ReceiptFile from './ReceiptFile';
 
 const CATEGORIES = TAX_CATEGORIES.map(value => ({
@@ -42,21 +45,24 @@ const CATEGORIES = TAX_CATEGORIES.map(value => ({
 interface Props {
   propertyId: string;
   assetId?: string;
+  newId?: string;
   saved: Receipt | null;
 }
 
 export default function ReceiptEditor({
   propertyId,
   assetId: givenAssetId,
+  newId: givenId,
   saved,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const device = useDevice();
   const confirm = useConfirm();
   const leave = useLeave();
+  const offerLink = useLinkOffer();
   const today = useToday();
   const access = usePropertyAccess(propertyId);
-  const [id] = useState(() => saved?.id ?? newId());
+  const [id] = useState(() => saved?.id ?? givenId ?? newId());
   const assetOptions = useAssetOptions(propertyId);
   const form = useForm({
     resolver: zodResolver(receipt.input),
@@ -64,6 +70,7 @@ export default function ReceiptEditor({
       propertyId,
       assetId: givenAssetId ?? null,
       documentId: null,
+      serviceEntryId: null,
       vendor: '',
       date: today,
       taxCategory: 'other',
@@ -101,13 +108,31 @@ export default function ReceiptEditor({
     );
   }
 
+  /** Undefined where the user backs out. */
+  async function withLink(
+    values: ReceiptValues,
+  ): Promise<ReceiptValues | undefined> {
+    const isDecided =
+      isInEntry ||
+      values.serviceEntryId ||
+      (saved && isSamePurchase(saved, values));
+    const entry = !isDecided && (await findLoggedEntry(device, values));
+    if (!entry) return values;
+    const links = await offerLink(
+      `“${entry.description}” is logged on ${formatDate(entry.date)} for the same amount.`,
+    );
+    if (links === undefined) return undefined;
+    return links
+      ? { ...values, assetId: entry.assetId, serviceEntryId: entry.id }
+      : values;
+  }
+
   const saveThen = (next?: () => void) =>
     form.handleSubmit(async values => {
       if (!(await isWanted(values))) return;
-      const file = saved?.documentId
-        ? await device.get('document', saved.documentId)
-        : null;
-      await device.write(writesToSave(id, values, saved, file));
+      const linked = next ? values : await withLink(values);
+      if (!linked) return;
+      await device.write(await writesToSave(device, id, linked, saved));
       leave(next);
     });
   const startEntry = usePending(
@@ -187,6 +212,9 @@ export default function ReceiptEditor({
           disabled={disabled}
         />
       </Group>
+      {!!assetId && !isInEntry && (
+        <ReceiptEntry form={form} assetId={assetId} disabled={disabled} />
+      )}
       <Group footer={saved?.byName ? `Added by ${saved.byName}` : undefined}>
         <TextField
           control={control}

@@ -33,6 +33,7 @@ export default function ReceiptRow({
         !!row.trailing && total,
         formatDate(receipt.date),
         assetName,
+        !row.trailing && !!receipt.serviceEntryId && 'In the log',
         receipt.totalCents < 0 && 'Refund',
         receipt.isImprovement && 'Improvement',
         isOthers && receipt.byName && `Added by ${receipt.byName}`,

@@ -8,7 +8,6 @@ import { formatCents } from '@home-equipment/data/money';
 import { totalOf } from '@home-equipment/data/rules/costs';
 
 import Banner from '@app/components/Banner';
-import ChoiceField from '@app/components/ChoiceField';
 import DateField from '@app/components/DateField';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
@@ -16,17 +15,22 @@ import MoneyField from '@app/components/MoneyField';
 import Row from '@app/components/Row';
 import TextField from '@app/components/TextField';
 import { useDevice, usePropertyAccess, useRecords, useToday } from '@app/data';
-import { readBlueprint, useBlueprint } from '@app/features/blueprint';
+import { useBlueprint } from '@app/features/blueprint';
 import useConfirm from '@app/hooks/useConfirm';
 import useLeave from '@app/hooks/useLeave';
 import usePending from '@app/hooks/usePending';
 
-import { type EntryDraft, entryForm, writesToSave } from '../entryDraft';
+import { type EntryDraft, entryForm, type EntryValues } from '../entryDraft';
+import { sharesOf, writesToDelete } from '../entryWrites';
+import useSaveEntry from '../hooks/useSaveEntry';
 
+import CostQuestion from './CostQuestion';
+import EntryPartner from './EntryPartner';
 import EntryParts from './EntryParts';
 import EntryPhotos from './EntryPhotos';
 import EntryReceipts from './EntryReceipts';
 import EntryTasks from './EntryTasks';
+import EntryUnits from './EntryUnits';
 
 export default function EntryEditor({
   draft,
@@ -42,25 +46,26 @@ export default function EntryEditor({
   const access = usePropertyAccess(propertyId);
 
   const { data: blueprint } = useBlueprint(assetId);
-  const { data: receipts = draft.receipts } = useRecords('receipt', {
-    where: { assetId },
-    orderBy: '-date',
-  });
-  const { data: partners = [] } = useRecords('partner', {
-    where: { ownerId: access?.owner.id },
-    orderBy: 'name',
-  });
   const form = useForm({
     resolver: zodResolver(entryForm),
     defaultValues: draft.values,
   });
   const { control } = form;
   const {
-    partIds = [],
-    taskIds = [],
-    photoIds = [],
-    receiptIds = [],
-  } = useWatch({ control });
+    partIds,
+    taskIds,
+    photoIds,
+    receiptIds,
+    otherUnits,
+    costCents,
+    overruledCents,
+  } = useWatch({ control }) as EntryValues;
+  const units = [draft.values, ...otherUnits, ...draft.others];
+  const { data: receipts = draft.receipts } = useRecords(
+    'receipt',
+    { where: { assetId: units.map(unit => unit.assetId) }, orderBy: '-date' },
+    { keepPrevious: true },
+  );
   const toggle = (
     name: 'partIds' | 'taskIds' | 'photoIds' | 'receiptIds',
     id: string,
@@ -75,21 +80,21 @@ export default function EntryEditor({
   const disabled = !!refusal;
   const attached = receipts.filter(one => receiptIds.includes(one.id));
 
-  const save = form.handleSubmit(async values => {
-    const current = await readBlueprint(device, assetId);
-    if (!current) throw new Error('This asset has been deleted.');
-    await device.write(writesToSave(draft, values, receipts, current));
-    leave();
-  });
+  // What cannot be read as an amount is held as NaN.
+  const typedCents = Number.isNaN(costCents) ? null : costCents;
+  const receiptCents = totalOf(attached);
+  const save = form.handleSubmit(useSaveEntry(draft, receipts, form));
   const remove = usePending(async () => {
     const isSure = await confirm({
       title: 'Delete this entry?',
-      message: 'Its photos and receipts stay with the asset.',
+      message: draft.others.length
+        ? `It is deleted from all ${draft.others.length + 1} units of the visit. Its photos and receipts stay.`
+        : 'Its photos and receipts stay with the asset.',
       confirmLabel: 'Delete',
       destructive: true,
     });
     if (!isSure) return;
-    await device.delete('serviceEntry', draft.id);
+    await device.write(writesToDelete(draft));
     leave();
   });
 
@@ -121,10 +126,8 @@ export default function EntryEditor({
         <MoneyField
           control={control}
           name="costCents"
-          label="Cost"
-          placeholder={
-            attached.length ? formatCents(totalOf(attached)) : 'Optional'
-          }
+          label={otherUnits.length ? 'Cost of the visit' : 'Cost'}
+          placeholder={attached.length ? formatCents(receiptCents) : 'Optional'}
           hint={
             attached.length
               ? "Leave empty to use the receipts' total."
@@ -132,15 +135,36 @@ export default function EntryEditor({
           }
           disabled={disabled}
         />
-        <ChoiceField
-          control={control}
-          name="partnerId"
-          label="Done by"
-          noneLabel={saved?.formerPartnerName ?? 'Ourselves'}
-          options={partners.map(one => ({ value: one.id, label: one.name }))}
-          disabled={disabled}
-        />
       </Group>
+      {typedCents !== null &&
+        attached.length > 0 &&
+        typedCents !== receiptCents && (
+          <CostQuestion
+            typedCents={typedCents}
+            receiptCents={receiptCents}
+            keepsTyped={overruledCents === receiptCents}
+            disabled={disabled}
+            onChoose={source =>
+              source === 'typed'
+                ? form.setValue('overruledCents', receiptCents, {
+                    shouldDirty: true,
+                  })
+                : form.setValue('costCents', null, { shouldDirty: true })
+            }
+          />
+        )}
+      <EntryPartner
+        draft={draft}
+        form={form}
+        vendor={attached[0]?.vendor}
+        disabled={disabled}
+      />
+      <EntryUnits
+        draft={draft}
+        form={form}
+        shares={sharesOf({ costCents: typedCents, otherUnits }, attached)}
+        disabled={disabled}
+      />
       <EntryReceipts
         draft={draft}
         receipts={receipts}

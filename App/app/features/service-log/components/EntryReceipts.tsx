@@ -1,18 +1,18 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Receipt } from '@home-equipment/data/entities/receipt';
+import { newId } from '@home-equipment/data/ids';
 
 import Button from '@app/components/Button';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { useAccount } from '@app/data';
 import { AddReceiptRow, ReceiptRow } from '@app/features/receipts';
 
 import type { EntryDraft } from '../entryDraft';
 
 interface Props {
   draft: EntryDraft;
-  /** All of the asset's. */
+  /** All that the visit's units have. */
   receipts: Receipt[];
   receiptIds: string[];
   disabled: boolean;
@@ -28,21 +28,18 @@ export default function EntryReceipts({
 }: Props): ReactElement {
   const { propertyId, assetId } = draft.values;
 
-  const userId = useAccount().user.id;
   const [isChoosing, setChoosing] = useState(false);
   const isFree = (one: Receipt) =>
     !receiptIds.includes(one.id) &&
-    (one.serviceEntryId ?? draft.id) === draft.id;
+    (!one.serviceEntryId || draft.receipts.some(({ id }) => id === one.id));
 
-  // A receipt that the user adds while this form is open is for this entry.
-  const seen = useRef(new Set(draft.receipts.map(one => one.id)));
+  // The receipt that this form asks for is known by its id, so none from another device passes for it.
+  const [awaitedId, setAwaitedId] = useState(newId);
   useEffect(() => {
-    for (const one of receipts) {
-      if (seen.current.has(one.id)) continue;
-      seen.current.add(one.id);
-      if (one.byUserId === userId && isFree(one)) onToggle(one.id);
-    }
-  });
+    if (!receipts.some(({ id }) => id === awaitedId)) return;
+    if (!receiptIds.includes(awaitedId)) onToggle(awaitedId);
+    setAwaitedId(newId());
+  }, [receipts, receiptIds, awaitedId, onToggle]);
 
   const free = disabled ? [] : receipts.filter(isFree);
   const attached = receipts.filter(one => receiptIds.includes(one.id));
@@ -77,7 +74,13 @@ export default function EntryReceipts({
           onPress={() => setChoosing(true)}
         />
       )}
-      {!disabled && <AddReceiptRow propertyId={propertyId} assetId={assetId} />}
+      {!disabled && (
+        <AddReceiptRow
+          propertyId={propertyId}
+          assetId={assetId}
+          newId={awaitedId}
+        />
+      )}
     </Group>
   );
 }

@@ -11,8 +11,10 @@ import Chips from '@app/components/Chips';
 import CustomRow from '@app/components/CustomRow';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
-import { usePropertyAccess, useRecords } from '@app/data';
+import { useDevice, useDeviceQuery, usePropertyAccess } from '@app/data';
 import { useBlueprint } from '@app/features/blueprint';
+
+import { LOG_TOPICS, readLog } from '../readLog';
 
 import Timeline from './Timeline';
 
@@ -41,16 +43,19 @@ export default function ServiceLogTab({
 }): ReactElement {
   const navigation = useNavigation();
   const [showsYears, setShowsYears] = useState(false);
-  const canLog = usePropertyAccess(propertyId)?.can('create', 'serviceEntry');
-  const where = { assetId };
-  const { data: entries } = useRecords('serviceEntry', {
-    where,
-    orderBy: ['-date', '-createdAt'],
-  });
-  const { data: receipts } = useRecords('receipt', { where });
+  const device = useDevice();
+  const access = usePropertyAccess(propertyId);
+  const canLog = access?.can('create', 'serviceEntry');
+  const { data: log } = useDeviceQuery(
+    ['log', assetId, propertyId],
+    LOG_TOPICS,
+    () => readLog(device, { id: assetId, propertyId }),
+  );
   const parts = useBlueprint(assetId).data?.parts ?? [];
-  if (!entries || !receipts) return <Group loading />;
+  if (!log) return <Group loading />;
 
+  const { entries } = log;
+  const receipts = log.receipts.filter(one => one.assetId === assetId);
   const [latest] = entries;
   const filters = parts.filter(one => one.kind === 'filter' && !one.dismissed);
   const onlyFilter = filters.length === 1 ? filters[0] : undefined;
@@ -60,9 +65,11 @@ export default function ServiceLogTab({
       <Group
         empty="No service has been logged."
         footer={
-          latest || !canLog
-            ? undefined
-            : 'Log repairs and upkeep, so that the next technician sees what was done.'
+          access?.role === 'employee'
+            ? 'Costs leave out the receipts that others added.'
+            : latest || !canLog
+              ? undefined
+              : 'Log repairs and upkeep, so that the next technician sees what was done.'
         }
       >
         {canLog && (
@@ -109,12 +116,7 @@ export default function ServiceLogTab({
             <Row key={year} title={year} detail={formatCents(cents)} />
           ))}
       </Group>
-      <Timeline
-        assetId={assetId}
-        entries={entries}
-        receipts={receipts}
-        parts={parts}
-      />
+      <Timeline assetId={assetId} log={log} parts={parts} />
     </>
   );
 }

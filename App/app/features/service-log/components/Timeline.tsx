@@ -2,11 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatDate } from '@home-equipment/data/dates';
-import type { Receipt } from '@home-equipment/data/entities/receipt';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 import { formatCents } from '@home-equipment/data/money';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
-import { costOf } from '@home-equipment/data/rules/costs';
+import {
+  costOf,
+  disputedTotal,
+  receiptsOf,
+  typedCostOf,
+} from '@home-equipment/data/rules/costs';
+import { visitKey } from '@home-equipment/data/rules/visits';
 import { countOf } from '@home-equipment/data/words';
 
 import AppText from '@app/components/AppText';
@@ -15,20 +20,19 @@ import Row from '@app/components/Row';
 import { useCountsBy, useRecords } from '@app/data';
 import { dotted } from '@app/utils/dotted';
 
+import type { Log } from '../readLog';
+
 const STEP = 15;
 
 interface Props {
   assetId: string;
-  /** Latest first. */
-  entries: ServiceEntry[];
-  receipts: Receipt[];
+  log: Log;
   parts: BlueprintPart[];
 }
 
 export default function Timeline({
   assetId,
-  entries,
-  receipts,
+  log: { entries, visits, receipts, titles },
   parts,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -42,10 +46,17 @@ export default function Timeline({
 
   function rowOf(entry: ServiceEntry): ReactElement {
     const cost = costOf(entry, receipts);
-    const linked = receipts.filter(one => one.serviceEntryId === entry.id);
+    const visit = visits[visitKey(entry)] ?? [entry];
+    const linked = receiptsOf(visit, receipts);
+    const disputed = disputedTotal(visit, receipts);
+    const whole = typedCostOf(visit);
+    const otherUnits = visit.flatMap(one => titles.get(one.assetId) ?? []);
     const photos = photoCounts[entry.id];
     const partner = partners.find(one => one.id === entry.partnerId);
     const extras = dotted(
+      entry.isWarrantyClaim && 'Warranty claim',
+      otherUnits.length && `With ${otherUnits.join(', ')}`,
+      otherUnits.length && whole !== null && `${formatCents(whole)} in all`,
       ...parts
         .filter(part => entry.partIds.includes(part.id))
         .map(part => part.partNumber || part.description)
@@ -53,15 +64,29 @@ export default function Timeline({
       linked.length && countOf(linked.length, 'receipt'),
       photos && countOf(photos, 'photo'),
     );
+    const question =
+      disputed !== null &&
+      `Its receipts total ${formatCents(disputed)}. Choose which counts.`;
+    const subtitle = dotted(
+      formatDate(entry.date),
+      partner?.name ?? entry.formerPartnerName,
+    );
+    const detail = cost === null ? undefined : formatCents(cost);
     return (
       <Row
         key={entry.id}
         title={entry.description}
-        subtitle={dotted(
-          formatDate(entry.date),
-          partner?.name ?? entry.formerPartnerName,
-        )}
-        detail={cost === null ? undefined : formatCents(cost)}
+        subtitle={subtitle}
+        detail={detail}
+        accessibilityLabel={[
+          entry.description,
+          subtitle,
+          detail,
+          extras,
+          question,
+        ]
+          .filter(Boolean)
+          .join(', ')}
         lines={3}
         onPress={() =>
           navigation.navigate('EditServiceEntry', {
@@ -73,6 +98,11 @@ export default function Timeline({
         {!!extras && (
           <AppText variant="footnote" tone="neutral">
             {extras}
+          </AppText>
+        )}
+        {!!question && (
+          <AppText variant="footnote" tone="warning">
+            {question}
           </AppText>
         )}
       </Row>
