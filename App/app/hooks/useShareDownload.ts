@@ -3,7 +3,11 @@ import type { Endpoint, RequestOf } from '@home-equipment/data/api/endpoint';
 import { useDevice } from '@app/data';
 import { shareFile } from '@app/modules/share';
 
-const MIMES = { csv: 'text/csv', pdf: 'application/pdf' };
+const MIMES = {
+  csv: 'text/csv',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+};
 
 type ShareDownload = <Route extends Endpoint & { method: 'GET' }>(
   endpoint: Route,

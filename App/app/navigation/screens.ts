@@ -5,10 +5,12 @@ import { screens as documents } from '@app/features/documents';
 import { screens as fleet } from '@app/features/fleet';
 import { screens as home } from '@app/features/home';
 import { screens as lifecycle } from '@app/features/lifecycle';
+import { screens as ownership } from '@app/features/ownership';
 import { screens as partners } from '@app/features/partners';
 import { screens as plans } from '@app/features/plans';
 import { screens as properties } from '@app/features/properties';
 import { screens as receipts } from '@app/features/receipts';
+import { screens as reports } from '@app/features/reports';
 import { screens as requests } from '@app/features/requests';
 import { screens as scanner } from '@app/features/scanner';
 import { screens as search } from '@app/features/search';
@@ -25,10 +27,12 @@ export const SCREENS: Screens = {
   ...fleet,
   ...home,
   ...lifecycle,
+  ...ownership,
   ...partners,
   ...plans,
   ...properties,
   ...receipts,
+  ...reports,
   ...requests,
   ...scanner,
   ...search,

@@ -56,14 +56,25 @@ async function reviseTasks(
   );
 }
 
+/** A successor takes over the place and the partner, where it has none of its own. */
+function inherited(heir: Asset, former: Asset | undefined): Partial<Asset> {
+  return {
+    place: heir.place || (former?.place ?? ''),
+    partnerId: heir.partnerId ?? former?.partnerId ?? null,
+  };
+}
+
 export const assetEffects: Effects<Asset> = {
   upgrade: ({ typeKey, systemType = '' }, catalog) =>
     typeKey === undefined ? { typeKey: catalog.typeKeyOf(systemType) } : {},
 
-  follow: ({ systemType }, before, { catalog }) =>
-    systemType === before?.systemType
-      ? {}
-      : { typeKey: catalog.typeKeyOf(systemType) },
+  follow: async (after, before, { catalog, store }) => ({
+    ...(after.systemType !== before?.systemType && {
+      typeKey: catalog.typeKeyOf(after.systemType),
+    }),
+    ...(after.replacesId !== before?.replacesId &&
+      inherited(after, await store.get('asset', after.replacesId))),
+  }),
 
   async spread(after, before, context) {
     const { day, catalog } = context;

@@ -67,6 +67,11 @@ export async function dropUploads(
 
 /** Brings each upload's state in line with its document's. */
 export async function settleUploads(sql: Sql): Promise<void> {
+  // Its asset may have moved to another property.
+  await sql(
+    `UPDATE uploads SET property_id = records.property_id FROM records
+     WHERE state IN ('queued', 'refused') AND records.id = document_id`,
+  );
   await sql(
     `UPDATE uploads SET state = 'queued' WHERE state = 'staged' AND ${HAS_DOCUMENT}`,
   );

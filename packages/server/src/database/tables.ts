@@ -91,6 +91,8 @@ export const records = pgTable(
     propertyId: uuid(),
     assetId: uuid(),
     partnerId: uuid(),
+    /** Makes the row a marker, which tells the property's readers that this record has moved away. */
+    departedId: uuid(),
     change: bigint({ mode: 'number' }).notNull(),
     /** Null once deleted. The row stays, so that a delete wins over a late edit. */
     record: jsonb().$type<AnyRecord>(),

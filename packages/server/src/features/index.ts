@@ -10,6 +10,7 @@ import { addBilling } from './billing';
 import { addBlueprint } from './blueprint';
 import { addFiles } from './files';
 import { addFleet } from './fleet';
+import { addMoves } from './moves';
 import { addOperator } from './operator';
 import { addPrivacy } from './privacy';
 import { addProperties } from './properties';
@@ -35,6 +36,7 @@ export const FEATURES: ((
   addProperties,
   addSync,
   addFiles,
+  addMoves,
   addScans,
   addSearch,
   addReceipts,

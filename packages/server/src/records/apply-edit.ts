@@ -12,6 +12,7 @@ import {
   withoutFutureStamps,
 } from '@home-equipment/data/edits';
 import { effectsOf, writeWithEffects } from '@home-equipment/data/effects';
+import type { Asset } from '@home-equipment/data/entities/asset';
 import type { WriteContext } from '@home-equipment/data/entities/effect-types';
 import { id as idSchema } from '@home-equipment/data/fields';
 import {
@@ -47,15 +48,14 @@ export async function loadForEdits(
         idsIn(fields[name]),
       ),
     );
-  await writer.load([
-    ...edits.map(edit => edit.recordId),
-    ...[...new Set(referenced)].flatMap(
-      id => idSchema.safeParse(id).data ?? [],
-    ),
-  ]);
-  await writer.load(
-    edits.flatMap(edit => writer.row(edit.recordId)?.propertyId ?? []),
+  const targetIds = [...new Set(referenced)].flatMap(
+    id => idSchema.safeParse(id).data ?? [],
   );
+  await writer.load([...edits.map(edit => edit.recordId), ...targetIds]);
+  await writer.load([
+    ...edits.flatMap(edit => writer.row(edit.recordId)?.propertyId ?? []),
+    ...targetIds.flatMap(id => idsIn(writer.row(id)?.record?.assetId)),
+  ]);
 }
 
 /** Throws a `Refusal` before it changes anything, so one bad edit spoils no other. */
@@ -163,7 +163,9 @@ async function create(
     : actorInAccount(access, ownerId);
   if (!actor) throw notFound();
   const deleted = writer.row(record.id);
-  if (deleted && deleted.propertyId !== propertyId) throw notFound();
+  const unit = writer.get('asset', record.assetId as string | null);
+  const homes = unit ? homesOf(unit) : [propertyId];
+  if (deleted && !homes.includes(deleted.propertyId)) throw notFound();
 
   const row: RecordRow = {
     id: record.id,
@@ -208,6 +210,33 @@ function authorise(
   if (refusal) throw refusal;
 }
 
+function homesOf({ propertyId, formerPropertyIds }: Asset): (string | null)[] {
+  return [propertyId, ...formerPropertyIds];
+}
+
+function assetIdOf(
+  { id, type, record }: RecordRow,
+  fields: Fields = {},
+): unknown {
+  if (type === 'asset') return id;
+  return fields.assetId ?? record?.assetId ?? record?.formerAssetId;
+}
+
+/** A device may not have heard that an asset moved. Its edit is taken, and the asset's records are then gathered again. */
+function isPartedByMove(
+  writer: RecordWriter,
+  from: RecordRow,
+  fields: Fields,
+  target: RecordRow,
+): boolean {
+  const unit = writer.get('asset', assetIdOf(target) as string | null);
+  if (!unit || unit.id !== assetIdOf(from, fields)) return false;
+  const homes = homesOf(unit);
+  const isParted = [from, target].every(row => homes.includes(row.propertyId));
+  if (isParted) writer.scattered.add(unit.id);
+  return isParted;
+}
+
 /** A reference stays within its property, and to what the user can read. One to a deleted record is cleared. */
 function checkReferences(
   writer: RecordWriter,
@@ -223,7 +252,8 @@ function checkReferences(
       const isNear =
         target?.type === to &&
         target.ownerId === from.ownerId &&
-        (target.propertyId ?? from.propertyId) === from.propertyId;
+        ((target.propertyId ?? from.propertyId) === from.propertyId ||
+          isPartedByMove(writer, from, fields, target));
       if (!isNear || (target.record && !isReadable(access, target)))
         throw notFound();
       if (target.record) continue;

@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit';
 
 import type { User } from '@home-equipment/data/entities/account';
 import type { RecordStore } from '@home-equipment/data/entities/effect-types';
+import { newId } from '@home-equipment/data/ids';
 import {
   type AnyRecord,
   propertyIdOf,
@@ -55,13 +56,13 @@ export function changesTo<Type extends RecordType>(
 const ROWS_PER_STATEMENT = 2000;
 
 const saveRows = prepareSql(sql`
-  insert into records (id, type, owner_id, property_id, asset_id, partner_id, change, record, stamps)
-  select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, change, record, stamps
+  insert into records (id, type, owner_id, property_id, asset_id, partner_id, departed_id, change, record, stamps)
+  select id, type, "ownerId", "propertyId", (record->>'assetId')::uuid, (record->>'partnerId')::uuid, "departedId", change, record, stamps
   from jsonb_to_recordset(${sql.placeholder('rows')}::jsonb)
-    as given(id uuid, type text, "ownerId" uuid, "propertyId" uuid, change bigint, record jsonb, stamps jsonb)
+    as given(id uuid, type text, "ownerId" uuid, "propertyId" uuid, "departedId" uuid, change bigint, record jsonb, stamps jsonb)
   on conflict (id) do update
-  set asset_id = excluded.asset_id, partner_id = excluded.partner_id, change = excluded.change,
-    record = excluded.record, stamps = excluded.stamps
+  set property_id = excluded.property_id, asset_id = excluded.asset_id, partner_id = excluded.partner_id,
+    change = excluded.change, record = excluded.record, stamps = excluded.stamps
   where records.owner_id = excluded.owner_id`);
 
 const saveOwner = prepareSql(sql`
@@ -88,6 +89,9 @@ export class RecordWriter {
   readonly afterCommit: (() => Promise<void> | void)[] = [];
   /** Records that an edit here made again, though they existed. */
   remade = new Set<string>();
+  /** Assets for which an edit here named a property that they have left. */
+  readonly scattered = new Set<string>();
+  private readonly departures: (RecordRow & { departedId: string })[] = [];
   private readonly owners: Map<string, UserRow>;
   private readonly rows = new Map<string, RecordRow | undefined>();
   private readonly unsaved = new Set<string>();
@@ -164,7 +168,11 @@ export class RecordWriter {
       put: (type, record) => {
         const row = this.rows.get(record.id);
         if (row?.record && row.ownerId === ownerId)
-          this.put({ ...row, record });
+          this.put({
+            ...row,
+            propertyId: propertyIdOf({ type, record }),
+            record,
+          });
         else this.create(type, ownerId, record);
       },
       drop: ({ record: { id } }) => this.drop([this.rows.get(id) as RecordRow]),
@@ -191,6 +199,11 @@ export class RecordWriter {
       ? earlier.before
       : (this.rows.get(id)?.record ?? null);
     this.changes.set(id, { id, type, ownerId, before, after } as RecordChange);
+    const { propertyId = row.propertyId } = this.rows.get(id) ?? {};
+    if (propertyId !== row.propertyId) {
+      const gone = { type, ownerId, propertyId, record: null, stamps: {} };
+      this.departures.push({ ...gone, id: newId(), departedId: id });
+    }
     this.rows.set(id, row);
     this.unsaved.add(id);
   }
@@ -267,8 +280,8 @@ export class RecordWriter {
   async save(): Promise<void> {
     if (!this.unsaved.size) return;
     const owners = new Set<UserRow>();
-    const values = [...this.unsaved].map(id => {
-      const row = this.rows.get(id) as RecordRow;
+    const changed = [...this.unsaved].map(id => this.rows.get(id) as RecordRow);
+    const values = [...changed, ...this.departures.splice(0)].map(row => {
       const owner = this.lockedOwner(row.ownerId);
       owners.add(owner);
       enterEra(owner, this.startedAt);

@@ -12,6 +12,11 @@ import { useDevice, usePropertyAccess, useRecord } from '@app/data';
 import { BlueprintTab } from '@app/features/blueprint';
 import { DocumentsTab } from '@app/features/documents';
 import { LifecycleTab } from '@app/features/lifecycle';
+import {
+  OwnershipRows,
+  PurchaseAndWarranty,
+  RetiredBanner,
+} from '@app/features/ownership';
 import { RecallBanners } from '@app/features/recalls';
 import { AssetReceipts } from '@app/features/receipts';
 import { ShareAssetRecord } from '@app/features/reports';
@@ -76,6 +81,7 @@ export default function AssetCard({
     >
       {banner}
       {access?.readOnly && <Banner message={access.readOnly.message} />}
+      <RetiredBanner asset={asset} />
       <RecallBanners propertyId={asset.propertyId} assetId={assetId} />
       <AssetFacts asset={asset} onEdit={canEdit ? edit : undefined} />
       <PartnerPanel asset={asset} />
@@ -94,9 +100,15 @@ export default function AssetCard({
           <AssetReceipts asset={asset} />
         </>
       )}
-      {tab === 'documents' && <DocumentsTab asset={asset} />}
+      {tab === 'documents' && (
+        <>
+          <DocumentsTab asset={asset} />
+          <PurchaseAndWarranty asset={asset} />
+        </>
+      )}
       {tab === 'lifecycle' && <LifecycleTab asset={asset} />}
       <AssetDetails asset={asset} canEdit={!!canEdit} />
+      <OwnershipRows asset={asset} />
       <ShareAssetRecord asset={asset} />
       <DeleteAsset asset={asset} onDeleted={() => navigation.goBack()} />
     </Page>

@@ -10,6 +10,7 @@ import Row from '@app/components/Row';
 import { usePropertyAccess, useSyncStatus } from '@app/data';
 import { FleetTools } from '@app/features/fleet';
 import { NeedsAttention } from '@app/features/lifecycle';
+import { PastEquipmentRow } from '@app/features/ownership';
 import { PropertyBanners } from '@app/features/properties';
 import { LastRecallCheck, RecallBanners } from '@app/features/recalls';
 import { PendingInvitations } from '@app/features/sharing';
@@ -64,6 +65,7 @@ export default function Overview({
           iconColor="orange"
           onPress={() => navigation.navigate('ShoppingList')}
         />
+        <PastEquipmentRow propertyId={propertyId} />
         <Row
           title="Property details"
           icon="home"

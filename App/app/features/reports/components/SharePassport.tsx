@@ -1,30 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { passportPdf } from '@home-equipment/data/api/reports';
 import type { Property } from '@home-equipment/data/entities/property';
 
 import Group from '@app/components/Group';
-import TaskRow from '@app/components/TaskRow';
-import useShareDownload from '@app/hooks/useShareDownload';
+import Row from '@app/components/Row';
 
 export default function SharePassport({
   property,
 }: {
   property: Property;
 }): ReactElement {
-  const share = useShareDownload();
+  const navigation = useNavigation();
   return (
-    <Group footer="One PDF with every asset's record, costs and receipts, for a buyer or an insurer.">
-      <TaskRow
-        title="Share home passport"
-        icon="export-variant"
-        task={() =>
-          share(
-            passportPdf,
-            { params: { id: property.id } },
-            `${property.name} home passport`,
-            'pdf',
-          )
+    <Group footer="Every asset's record and upkeep schedule, for a buyer or an insurer.">
+      <Row
+        title="Home passport"
+        icon="passport"
+        iconColor="blue"
+        onPress={() =>
+          navigation.navigate('Passport', { propertyId: property.id })
         }
       />
     </Group>

@@ -67,7 +67,7 @@ export function keepCopies(db: Database): CopyOf {
       .limit(MOST_CHANGES);
     if (!changed.length) return rows;
     if (changed.length === MOST_CHANGES) return undefined;
-    const ids = new Set(changed.map(row => row.id));
+    const ids = new Set(changed.map(row => row.departedId ?? row.id));
     return [
       ...rows.filter(row => !ids.has(row.id)),
       ...(changed as RecordRow[]).filter(

@@ -1,7 +1,4 @@
 import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
-
-import { ZipFile } from 'yazl';
 
 import { fileNameOf } from '@home-equipment/data/entities/document';
 import { entityOf, RECORD_TYPES } from '@home-equipment/data/records';
@@ -10,6 +7,7 @@ import { log } from '../../log';
 import { listReadable, loadAccess, readablePages } from '../../records/access';
 import { loadAccount } from '../../records/account';
 import type { Services } from '../../services';
+import { streamZip } from '../../zip';
 
 const MISSING_NOTE =
   'The server has lost these files. To restore one, upload it again for its document.';
@@ -26,32 +24,14 @@ async function* asJsonList(
   yield opening === '[' ? '[]' : '\n]';
 }
 
-/** Entries are made one at a time, as the download reaches them. */
 export async function zipAccount(
   { db, files, now }: Services,
   userId: string,
 ): Promise<Readable> {
   const access = await loadAccess(db, userId);
   const { account } = await loadAccount(db, access, now());
-  const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
-  const fail = (error: Error): void => void output.destroy(error);
-  let reading: Readable | undefined;
-  zip.on('error', fail);
-  output.on('close', () => reading?.destroy());
 
-  async function add(
-    name: string,
-    stream: Readable,
-    compress = true,
-  ): Promise<void> {
-    reading = stream;
-    if (output.destroyed) stream.destroy();
-    else zip.addReadStream(stream, name, { compress });
-    await finished(stream);
-  }
-
-  async function addAll(): Promise<void> {
+  return streamZip(async ({ add, addStored }) => {
     await add('account.json', Readable.from(JSON.stringify(account, null, 2)));
     for (const type of RECORD_TYPES) {
       const pages = readablePages(db, access, type, {});
@@ -65,12 +45,7 @@ export async function zipAccount(
       const { id, fileKey } = document;
       if (!fileKey) continue;
       const name = `files/${id}/${fileNameOf(document)}`;
-      const file = await files.read(fileKey).catch(async (error: unknown) => {
-        if (await files.has(fileKey)) throw error;
-      });
-      // Photos and PDFs are compressed already.
-      if (file) await add(name, file.stream, false);
-      else {
+      if (!(await addStored(name, files, fileKey))) {
         log.error(
           { account: userId, document: id },
           'A stored file is missing',
@@ -83,9 +58,5 @@ export async function zipAccount(
         'missing-files.txt',
         Readable.from([MISSING_NOTE, ...missing, ''].join('\n')),
       );
-    zip.end();
-  }
-
-  addAll().catch(fail);
-  return output;
+  });
 }

@@ -1,6 +1,7 @@
 import { formatDate } from '@home-equipment/data/dates';
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
+import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 import { MODULE_NAMES } from '@home-equipment/data/modules';
 import { formatCents } from '@home-equipment/data/money';
 import {
@@ -13,15 +14,32 @@ import {
   isIdentified,
   originLabel,
 } from '@home-equipment/data/rules/blueprint';
-import { costOf, spendingOf } from '@home-equipment/data/rules/costs';
+import {
+  costOf,
+  disputedTotal,
+  spendingOf,
+} from '@home-equipment/data/rules/costs';
+import { formatSchedule } from '@home-equipment/data/rules/due';
+import {
+  formatPurchase,
+  formatWarranty,
+} from '@home-equipment/data/rules/warranty';
 
 import type { Report } from '../../printer';
+import type { Column } from '../../printer/report';
 import type { Services } from '../../services';
 
-import { type Holdings, partsUsedIn } from './load';
+import { doneBy, type Holdings, partsUsedIn, visitOf } from './load';
 import { addPicture } from './pictures';
 
 export const PLATE_HEIGHT = 200;
+
+const HISTORY_COLUMNS: Column[] = [
+  { title: 'Date', width: 3 },
+  { title: 'Work done', width: 8 },
+  { title: 'Done by', width: 4 },
+  { title: 'Cost', width: 3, align: 'right' },
+];
 
 function lines(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join('\n');
@@ -35,7 +53,6 @@ export function subtitleOf({ property, today }: Holdings): string {
 
 function addIdentity(report: Report, asset: Asset, held: Holdings): void {
   const age = ageOf(asset, held.today);
-  const warranty = asset.warrantyEndDate;
   report.fields([
     ['Brand', asset.brand],
     ['Model', asset.model],
@@ -50,11 +67,14 @@ function addIdentity(report: Report, asset: Asset, held: Holdings): void {
       'Age',
       formatAge(age) + (age ? `, by ${AGE_SOURCE_NAMES[age.source]}` : ''),
     ],
+    ['Retired', asset.retiredOn && formatDate(asset.retiredOn)],
     [
-      'Warranty',
-      warranty &&
-        `${warranty < held.today ? 'Ended' : 'Until'} ${formatDate(warranty)}`,
+      'Bought',
+      formatPurchase(held.shows.costs ? asset : { ...asset, priceCents: null }),
     ],
+    ['Parts warranty', formatWarranty(asset.warrantyEndDate, held.today)],
+    ['Labor warranty', formatWarranty(asset.laborWarrantyEndDate, held.today)],
+    ['Warranty contact', asset.warrantyContact],
     ['Serviced by', held.partnerNames.get(asset.partnerId)],
     ['Notes', asset.notes],
   ]);
@@ -87,36 +107,74 @@ async function addParts(
   );
 }
 
-async function addHistory(report: Report, held: Holdings): Promise<void> {
-  const { entries, receipts, parts, partnerNames } = held;
-  report.heading('Service history');
-  if (!entries.length) return report.note('No service has been logged.');
+async function addSchedule(
+  report: Report,
+  { standings }: Holdings,
+): Promise<void> {
+  if (!standings.length) return;
+  report.heading('Upkeep schedule');
   await report.table(
     [
-      { title: 'Date', width: 3 },
-      { title: 'Work done', width: 8 },
-      { title: 'Done by', width: 4 },
-      { title: 'Cost', width: 3, align: 'right' },
+      { title: 'Task', width: 7 },
+      { title: 'How often', width: 5 },
+      { title: 'Last done', width: 3 },
+      { title: 'Next due', width: 3 },
     ],
-    entries.map(entry => {
-      const cost = costOf(entry, receipts);
-      const used = partsUsedIn(entry, parts);
-      return [
-        formatDate(entry.date),
-        lines(entry.description, used && `Parts: ${used}`),
-        partnerNames.get(entry.partnerId) ?? '',
-        cost === null ? '' : formatCents(cost),
-      ];
-    }),
+    standings.map(({ task, lastDone, due, state }) => [
+      task.title,
+      formatSchedule(task),
+      lastDone ? formatDate(lastDone) : 'No record',
+      state === 'tracked' ? formatDate(due) : '',
+    ]),
   );
+}
+
+function historyCells(entry: ServiceEntry, held: Holdings): string[] {
+  const { entries, receipts } = visitOf(entry, held);
+  const used = partsUsedIn(entry, held.parts);
+  const cost = costOf(entry, receipts);
+  const disputed = held.shows.costs ? disputedTotal(entries, receipts) : null;
+  return [
+    formatDate(entry.date),
+    lines(
+      entry.description,
+      entry.isWarrantyClaim && 'Warranty claim',
+      entries.length > 1 && `One visit for ${entries.length} units`,
+      used && `Parts: ${used}`,
+      disputed !== null && `Its receipts total ${formatCents(disputed)}`,
+    ),
+    doneBy(entry, held) ?? '',
+    cost === null ? '' : formatCents(cost),
+  ];
+}
+
+async function addHistory(report: Report, held: Holdings): Promise<void> {
+  report.heading('Service history');
+  if (!held.entries.length) return report.note('No service has been logged.');
+  const shown = held.shows.costs ? undefined : -1;
+  await report.table(
+    HISTORY_COLUMNS.slice(0, shown),
+    held.entries.map(entry => historyCells(entry, held).slice(0, shown)),
+  );
+}
+
+/** Said whether or not there are any, which is not an employee's to know. */
+export function noteLeftOut(
+  report: Report,
+  { lacksReceipts, shows }: Holdings,
+): void {
+  if (lacksReceipts && (shows.costs || shows.receipts))
+    report.note(
+      "An employee's copy: receipts that others added are left out, so costs may be lower than in the owner's.",
+    );
 }
 
 export async function addCosts(
   report: Report,
-  { entries, receipts }: Holdings,
+  { entries, receipts, shows }: Holdings,
 ): Promise<void> {
   const { totalCents, byYear } = spendingOf(entries, receipts);
-  if (!byYear.length) return;
+  if (!shows.costs || !byYear.length) return;
   report.heading('Cost by year');
   await report.table(
     [
@@ -133,9 +191,9 @@ export async function addCosts(
 export async function addReceiptPages(
   report: Report,
   services: Services,
-  { receipts, documents }: Holdings,
+  { receipts, documents, shows }: Holdings,
 ): Promise<void> {
-  if (!receipts.length) return;
+  if (!shows.receipts || !receipts.length) return;
   const cellsOf = (receipt: Receipt): string[] => [
     formatDate(receipt.date),
     receipt.vendor,
@@ -173,6 +231,7 @@ export async function addAssetRecord(
   });
   addIdentity(report, asset, held);
   await addParts(report, asset, held);
+  await addSchedule(report, held);
   await addHistory(report, held);
   await addCosts(report, held);
   await addReceiptPages(report, services, held);

@@ -1,9 +1,14 @@
+import type { Readable } from 'node:stream';
+
 import {
   assetRecordPdf,
   passportPdf,
+  passportZip,
+  type ReportChoices,
   serviceLogCsv,
 } from '@home-equipment/data/api/reports';
 import { assetTitle } from '@home-equipment/data/entities/asset';
+import type { Caller } from '@home-equipment/label-reader';
 
 import type { Api } from '../../http/api';
 import { callerOf } from '../../http/caller';
@@ -11,10 +16,11 @@ import { sendDownload } from '../../http/downloads';
 import { getReadable, listReadable, loadAccess } from '../../records/access';
 import type { Services } from '../../services';
 
-import { addAssetRecord } from './asset-record';
+import { addAssetRecord, noteLeftOut } from './asset-record';
 import { loadHoldings } from './load';
 import { writeLogCsv } from './log-csv';
 import { addPassport } from './passport';
+import { zipPassport } from './passport-zip';
 
 export function addReports(api: Api, services: Services): void {
   const { db, printer, oneAtATime } = services;
@@ -33,9 +39,10 @@ export function addReports(api: Api, services: Services): void {
     const { asset, held } = await loadAsset(userId, params.id);
     const caller = callerOf(reply);
     const pdf = await oneAtATime(caller, () =>
-      printer.print(`${assetTitle(asset)} record`, caller, report =>
-        addAssetRecord(report, services, asset, held),
-      ),
+      printer.print(`${assetTitle(asset)} record`, caller, async report => {
+        await addAssetRecord(report, services, asset, held);
+        noteLeftOut(report, held);
+      }),
     );
     return sendDownload(reply, pdf);
   });
@@ -49,19 +56,46 @@ export function addReports(api: Api, services: Services): void {
     });
   });
 
-  api.route(passportPdf, async ({ userId, params, reply }) => {
-    const caller = callerOf(reply);
-    const pdf = await oneAtATime(caller, async () => {
+  function printPassport(
+    userId: string,
+    propertyId: string,
+    shows: ReportChoices,
+    caller: Caller,
+  ) {
+    return oneAtATime(caller, async () => {
       const access = await loadAccess(db, userId);
-      const filter = { propertyId: params.id };
+      const filter = { propertyId };
       const assets = await listReadable(db, access, 'asset', filter);
-      const all = await loadHoldings(services, access, filter, assets);
-      return printer.print(
-        `${all.property.name} home passport`,
-        caller,
-        report => addPassport(report, services, all),
+      const all = await loadHoldings(services, access, filter, assets, shows);
+      const title = `${all.property.name} home passport`;
+      const pdf = await printer.print(title, caller, report =>
+        addPassport(report, services, all),
       );
+      return { title, all, pdf };
     });
+  }
+
+  api.route(passportPdf, async ({ userId, params, query, reply }) => {
+    const { pdf } = await printPassport(
+      userId,
+      params.id,
+      query,
+      callerOf(reply),
+    );
     return sendDownload(reply, pdf);
+  });
+
+  api.route(passportZip, async ({ userId, params, query, reply }) => {
+    const { title, all, pdf } = await printPassport(
+      userId,
+      params.id,
+      query,
+      callerOf(reply),
+    );
+    return sendDownload(reply, {
+      name: `${title}.zip`,
+      mime: 'application/zip',
+      body: zipPassport(services.files, all, pdf.body as Readable),
+    });
   });
 }

@@ -1,25 +1,32 @@
 import { writeCsv } from '@home-equipment/data/csv/write-csv';
 import { costOf } from '@home-equipment/data/rules/costs';
 
-import { type Holdings, partsUsedIn } from './load';
+import { doneBy, type Holdings, partsUsedIn, visitOf } from './load';
 
 export function writeLogCsv(held: Holdings): string {
-  const { entries, receipts, parts, partnerNames } = held;
   return writeCsv([
-    ['Date', 'Work done', 'Cost', 'Done by', 'Logged by', 'Parts', 'Receipts'],
-    ...entries.map(entry => {
+    [
+      'Date',
+      'Work done',
+      'Cost',
+      'Done by',
+      'Logged by',
+      'Parts',
+      'Receipts',
+      'Warranty claim',
+    ],
+    ...held.entries.map(entry => {
+      const { receipts } = visitOf(entry, held);
       const cents = costOf(entry, receipts);
       return [
         entry.date,
         entry.description,
         cents === null ? null : { cents },
-        partnerNames.get(entry.partnerId) ?? null,
+        doneBy(entry, held),
         entry.byName,
-        partsUsedIn(entry, parts),
-        receipts
-          .filter(one => one.serviceEntryId === entry.id)
-          .map(one => one.vendor)
-          .join(', '),
+        partsUsedIn(entry, held.parts),
+        receipts.map(one => one.vendor).join(', '),
+        entry.isWarrantyClaim ? 'Yes' : null,
       ];
     }),
   ]);

@@ -1,9 +1,11 @@
 import { jest } from '@jest/globals';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { downloadDossier } from '@home-equipment/data/api/fleet';
 import {
   assetRecordPdf,
   passportPdf,
+  passportZip,
   serviceLogCsv,
 } from '@home-equipment/data/api/reports';
 import { scanReceipt } from '@home-equipment/data/api/scans';
@@ -116,6 +118,7 @@ test("an employee's copy has no one else's receipts, and a stranger gets none", 
   const text = await textOf(bytes);
   expect(text).toContain('Replaced igniter');
   expect(text).not.toMatch(/Miller|42\.50/);
+  expect(text).toContain('receipts that others added are left out');
   expect(bytes.includes('/DCTDecode')).toBe(false);
 }, 120_000);
 
@@ -169,3 +172,78 @@ test('letters that the font lacks are marked, and the mark is explained', async 
   expect(text).toContain('Leaks [text left out] badly');
   expect(text).toContain('stands for letters or emoji');
 });
+
+test("a buyer's passport has the schedule, past equipment and manuals, and money only where asked for", async () => {
+  const house = await owner.newProperty();
+  const propertyId = house.id;
+  const heater = { name: 'Heater', systemType: 'Gas water heater' };
+  const old = await owner.newAsset(house, {
+    ...heater,
+    retiredOn: '2025-06-01',
+  });
+  const bought = {
+    priceCents: 89900,
+    seller: 'Depot',
+    laborWarrantyEndDate: '2150-01-01',
+  };
+  const units = [
+    old,
+    await owner.newAsset(house, { ...heater, ...bought }),
+    await owner.newAsset(house, heater),
+  ];
+  for (const { id: assetId } of units)
+    await owner.newDocument(house, photo, {
+      assetId,
+      kind: 'manual',
+      title: '../Guide',
+    });
+  const on = { propertyId, assetId: units[1].id };
+  await owner.create('document', { ...on, kind: 'manual', title: 'Unsent' });
+  const slip = await owner.newDocument(house, photo, {
+    ...on,
+    kind: 'receipt',
+    title: 'Slip',
+  });
+  await owner.update('asset', on.assetId, { warrantyDocumentId: slip.id });
+  const partner = await owner.create('partner', { name: 'Gone Plumbing' });
+  const date = '2025-07-01';
+  await owner.create('serviceEntry', {
+    ...on,
+    date,
+    description: 'Flushed',
+    costCents: 12345,
+    partnerId: partner.id,
+  });
+  await owner.create('receipt', {
+    ...on,
+    date,
+    vendor: 'Miller',
+    totalCents: 4250,
+    documentId: slip.id,
+  });
+  await owner.remove('partner', partner.id);
+
+  async function archive(query) {
+    const params = { id: propertyId };
+    const files = unzipSync(
+      (await owner.send(passportZip, { params, query })).bytes,
+    );
+    return { files, text: await textOf(files['Home passport.pdf']) };
+  }
+  const { files, text } = await archive({ costs: 'false', receipts: 'false' });
+  expect(Object.keys(files).sort()).toEqual([
+    'Home passport.pdf',
+    'Manuals/Heater (2)/Guide.jpg',
+    'Manuals/Heater/Guide.jpg',
+    'missing-files.txt',
+  ]);
+  expect(strFromU8(files['missing-files.txt'])).toContain('Unsent');
+  expect(text).toMatch(/Past equipment.*Jun 1, 2025.*Upkeep schedule/s);
+  expect(text).toMatch(/Flushed\s+Gone Plumbing/);
+  expect(text).toMatch(/From Depot\s+Labor warranty\s+Until Jan 1, 2150/);
+  expect(text).not.toMatch(/\$|Miller|left out/);
+
+  const whole = await archive({});
+  expect(whole.text).toMatch(/\$899\.00 from Depot.*\$123\.45.*Miller/s);
+  expect(Object.keys(whole.files).join()).toContain('Slip.jpg');
+}, 120_000);

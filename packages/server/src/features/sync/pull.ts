@@ -1,6 +1,7 @@
 import { and, eq, gt, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Change, Cursor } from '@home-equipment/data/api/sync';
+import type { Membership } from '@home-equipment/data/entities/account';
 import { canTurnPrivate } from '@home-equipment/data/rules/permissions';
 
 import type { Database } from '../../database/open';
@@ -13,21 +14,21 @@ import { records } from '../../database/tables';
 import { giveWay } from '../../give-way';
 import { type Access, isReadable } from '../../records/access';
 import { type History, isAhead } from '../../records/eras';
-import type { RecordRow } from '../../records/queries';
+import { findRows, type RecordRow } from '../../records/queries';
 import { hashOf } from '../../secrets';
 
 const PAGE_SIZE = 5000;
 const ROWS_PER_QUERY = 1000;
 
 type SelectChanges = Prepared<
-  (Omit<RecordRow, 'stamps'> & { change: number })[]
+  (Omit<RecordRow, 'stamps'> & { change: number; departedId: string | null })[]
 >;
 
 function changesWhere(holds: SQL): SelectChanges {
-  const { id, type, ownerId, propertyId, record, change } = records;
+  const { id, type, ownerId, propertyId, record, change, departedId } = records;
   return prepareSelect(query =>
     query
-      .select({ id, type, ownerId, propertyId, record, change })
+      .select({ id, type, ownerId, propertyId, record, change, departedId })
       .from(records)
       .where(
         and(
@@ -60,6 +61,26 @@ interface Feed {
   keys?: string[];
 }
 
+function feedNameOf({ propertyId, role }: Membership): string {
+  return `property:${propertyId}:${role}`;
+}
+
+/** Records that left a shared property: as they are now for whoever can still read them, and gone for anyone else. */
+async function departedFrom(
+  db: Database,
+  access: Access,
+  feed: string,
+  ids: string[],
+): Promise<Change[]> {
+  return (await findRows(db, ids)).map(row => {
+    const { id, type, record } = row;
+    const share = access.memberships.get(row.propertyId ?? '');
+    return share && isReadable(access, row)
+      ? { feed: feedNameOf(share), type, id, record }
+      : { feed, type, id, record: null };
+  });
+}
+
 function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
   const partnerFeeds = [...new Set(sharedPartners.values())].map(ownerId => {
     const ids = [...sharedPartners.keys()]
@@ -76,11 +97,11 @@ function feedsOf({ userId, memberships, sharedPartners }: Access): Feed[] {
     // First, because a renamed one must be refilled in the page that drops the old.
     ...partnerFeeds,
     { name: 'account', ownerId: userId, select: OF_ACCOUNT },
-    ...[...memberships.values()].map(({ propertyId, ownerId, role }) => ({
-      name: `property:${propertyId}:${role}`,
-      ownerId,
+    ...[...memberships.values()].map(share => ({
+      name: feedNameOf(share),
+      ownerId: share.ownerId,
       select: OF_PROPERTY,
-      propertyId,
+      propertyId: share.propertyId,
     })),
   ];
 }
@@ -136,6 +157,7 @@ export async function pullChanges(
       reached = rows[limit - 1]?.change ?? end;
       room -= rows.length;
       for (const row of rows) {
+        if (row.departedId) continue;
         const { id, type, record } = row;
         const readable = isReadable(access, row);
         // What has become private must leave the devices that hold it.
@@ -146,6 +168,10 @@ export async function pullChanges(
             id,
             record: readable ? record : null,
           });
+      }
+      if (feed.propertyId) {
+        const ids = rows.flatMap(row => row.departedId ?? []);
+        changes.push(...(await departedFrom(db, access, name, ids)));
       }
       if (rows.length === ROWS_PER_QUERY) await giveWay();
     }

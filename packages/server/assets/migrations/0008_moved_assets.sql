@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "departed_id" uuid;
