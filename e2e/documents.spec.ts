@@ -186,10 +186,29 @@ test('with no signal, a kept manual is found and opened, and photos wait to beco
   await chooseFiles(page, 'Choose photos', [
     await photo('Permit.jpg', 1),
     await photo('Back.jpg', 2),
+    await photo('Stamp.jpg', 3),
   ]);
   await page.getByRole('switch', { name: 'Pages of one document' }).click();
+  await chooseFiles(page, 'Choose files', [await pdf('Terms.pdf')]);
+  await expect(page.getByText(/joined. Remove Terms.pdf/)).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Remove Terms.pdf').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Waiting to upload')).toBeVisible();
+
+  await button(page, /^Permit/).click();
+  await page.getByLabel('Page number').fill('3');
+  await expect(
+    page.getByRole('img', { name: 'Page 3 of 3' }).first(),
+  ).toBeVisible();
+  const shared = [];
+  page.on('download', one => shared.push(one.suggestedFilename()));
+  await button(page, 'Document options').click();
+  await button(page, /^Share$/).click();
+  await expect
+    .poll(() => shared.sort())
+    .toEqual(['Permit 1.jpg', 'Permit 2.jpg', 'Permit 3.jpg']);
+  await page.goBack();
 
   await button(page, /^Search$/).click();
   await page.getByRole('searchbox').last().fill('install');
@@ -200,5 +219,33 @@ test('with no signal, a kept manual is found and opened, and photos wait to beco
   await context.setOffline(false);
   await expect
     .poll(() => user.list('document'), { timeout: 45_000 })
-    .toContainEqual(expect.objectContaining({ title: 'Permit', pageCount: 2 }));
+    .toContainEqual(expect.objectContaining({ title: 'Permit', pageCount: 3 }));
+});
+
+test('a page that the server refuses is removed, and the others are joined', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { user } = await newFurnace(server);
+  await signIn(user);
+  await openDocuments(page);
+  await button(page, 'Add documents').click();
+  await chooseFiles(page, 'Choose photos', [
+    await photo('Permit.jpg', 1),
+    { name: 'Bad.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') },
+    await photo('Back.jpg', 2),
+  ]);
+  await page.getByRole('switch', { name: 'Pages of one document' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Not uploaded: /)).toBeVisible({
+    timeout: 30_000,
+  });
+  await button(page, /^Permit/).click();
+  await button(page, 'Next page').click();
+  await button(page, 'Remove this page').click();
+  await button(page, /^Remove$/).click();
+  await expect
+    .poll(() => user.list('document'), { timeout: 45_000 })
+    .toMatchObject([{ pageCount: 2 }]);
 });

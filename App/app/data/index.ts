@@ -3,6 +3,7 @@ export { useDevice, useSession } from './contexts';
 export { default as DataProvider } from './DataProvider';
 export type { Access } from './engine/access';
 export type { Device } from './engine/device';
+export type { LocalFile } from './engine/downloads';
 export type { RefusedChange } from './engine/refused';
 export type { Write } from './engine/writes';
 export * from './hooks/account';

@@ -18,18 +18,28 @@ import { missingFile, safeFileName } from './fileStoreRules';
 const OUTBOX = `${CachesDirectoryPath}/outbox`;
 
 /** Offers a stored file to other apps, under the given name. Cancelling is no error. */
-export async function shareFile(
-  key: string,
-  { name, mime }: FileDescription,
+export function shareFile(key: string, file: FileDescription): Promise<void> {
+  return shareFiles([{ ...file, key }]);
+}
+
+/** The same for several files, which need different names. */
+export async function shareFiles(
+  files: (FileDescription & { key: string })[],
 ): Promise<void> {
-  const stored = await fileStore.uri(key);
-  if (!stored) throw missingFile();
-  // The last copy goes only now, because its receiver may read it after the sheet has closed.
+  // The last copies go only now, because their receiver may read them after the sheet has closed.
   if (await exists(OUTBOX)) await unlink(OUTBOX);
   await mkdir(OUTBOX);
-  const copy = `${OUTBOX}/${safeFileName(name)}`;
-  await copyFile(pathOfUri(stored), copy);
-  await openSheet({ url: uriOfPath(copy), type: mime });
+  const urls: string[] = [];
+  for (const { key, name } of files) {
+    const stored = await fileStore.uri(key);
+    if (!stored) throw missingFile();
+    const copy = `${OUTBOX}/${safeFileName(name)}`;
+    await copyFile(pathOfUri(stored), copy);
+    urls.push(uriOfPath(copy));
+  }
+  await openSheet(
+    urls.length > 1 ? { urls } : { url: urls[0], type: files[0]?.mime },
+  );
 }
 
 /** Offers text as a message. The browser saves it as `<title>.txt`. */

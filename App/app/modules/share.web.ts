@@ -18,6 +18,12 @@ export async function shareFile(
   saveAs(uri, name);
 }
 
+export async function shareFiles(
+  files: (FileDescription & { key: string })[],
+): Promise<void> {
+  for (const file of files) await shareFile(file.key, file);
+}
+
 export async function shareText(text: string, title: string): Promise<void> {
   saveAs(
     `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`,

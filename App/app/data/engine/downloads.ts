@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import type { Endpoint, RequestOf } from '@home-equipment/data/api/endpoint';
 import { linkFiles } from '@home-equipment/data/api/files';
 import type {
@@ -20,6 +22,8 @@ import { type KeptFile, readUploads } from './uploadRows';
 export interface LocalFile extends KeptFile {
   /** An `Image` source. */
   uri: string;
+  /** Stands in for a joined PDF that is not on this device: every photo that it is made of, this one first. */
+  pages?: LocalFile[];
 }
 
 export type DocumentFile = Pick<Document, 'id'> &
@@ -146,8 +150,13 @@ export class Downloads {
   ): Promise<LocalFile | null> {
     const { sql } = this.context.database;
     const [upload] = await readUploads(sql, 'document_id = ?', [documentId]);
-    const own = await this.locate(upload?.files[0]);
-    if (variant === 'original') return own;
+    const picked = upload?.files ?? [];
+    const own = await this.locate(picked[0]);
+    if (variant === 'original') {
+      if (!own || picked.length === 1) return own;
+      const pages = await Promise.all(picked.map(file => this.locate(file)));
+      return { ...own, pages: compact(pages) };
+    }
     const sizes = ['display', 'original', 'thumbnail'] as const;
     const others = sizes.map(size => this.stored(documentId, size));
     const found = [own, ...(await Promise.all(others))];

@@ -98,6 +98,18 @@ export class Uploads {
     return this.send(upload);
   }
 
+  /** Takes one photo out of several that the server refused to join, and sends the rest again. */
+  async removePage(documentId: string, fileKey: string): Promise<void> {
+    const { database, changed } = this.context;
+    await database.sql(
+      `UPDATE uploads SET state = 'queued', refusal = NULL, retry_at = 0,
+         files = (SELECT json_group_array(json(value)) FROM json_each(files) WHERE value ->> 'key' != ?)
+       WHERE document_id = ? AND state = 'refused' AND json_array_length(files) > 1`,
+      [fileKey, documentId],
+    );
+    await changed(['queue']);
+  }
+
   /** Sends what is due, and says whether anything arrived. */
   async sendQueued(): Promise<boolean> {
     const { database, clock, changed } = this.context;

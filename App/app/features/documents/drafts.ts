@@ -47,10 +47,13 @@ export function draftOf(file: PickedFile): Draft {
   };
 }
 
-export function canCombine(drafts: Draft[]): boolean {
-  return (
-    drafts.length > 1 &&
-    drafts.length <= MAX_PHOTOS_PER_DOCUMENT &&
-    drafts.every(({ file }) => isPhoto(file))
-  );
+/** What keeps these from being the pages of one document, if anything. */
+export function whyNotJoined(drafts: Draft[]): string | null {
+  const others = drafts.flatMap(({ file }) => (isPhoto(file) ? [] : file.name));
+  if (others.length)
+    return `Only photos can be joined. Remove ${others.join(', ')}, or switch this off to keep each file by itself.`;
+  const excess = drafts.length - MAX_PHOTOS_PER_DOCUMENT;
+  return excess > 0
+    ? `One document takes ${MAX_PHOTOS_PER_DOCUMENT} photos. Remove ${excess}.`
+    : null;
 }

@@ -9,7 +9,7 @@ import { useDevice, usePropertyAccess } from '@app/data';
 import useActionMenu from '@app/hooks/useActionMenu';
 import useConfirm from '@app/hooks/useConfirm';
 import useToast from '@app/hooks/useToast';
-import { shareFile } from '@app/modules/share';
+import { shareFiles } from '@app/modules/share';
 
 import { roleOf } from '../roleOf';
 import { titleOf } from '../wording';
@@ -36,8 +36,13 @@ export default function useDocumentMenu(
   async function share(document: Document): Promise<void> {
     const file = await device.downloads.open(document, 'original');
     if (!file) throw new Error('This file has not been uploaded yet.');
-    const { key, mime } = file;
-    await shareFile(key, { mime, name: fileNameOf({ ...document, mime }) });
+    await shareFiles(
+      (file.pages ?? [file]).map(({ key, mime }, index) => {
+        const name = fileNameOf({ ...document, mime });
+        const numbered = name.replace(/(\.\w+)?$/, ` ${index + 1}$&`);
+        return { key, mime, name: file.pages ? numbered : name };
+      }),
+    );
   }
 
   async function remove(document: Document): Promise<void> {

@@ -1,18 +1,10 @@
 import type { FileVariant } from '@home-equipment/data/entities/document';
 
-import { useDocumentFile, useRecords } from '@app/data';
+import usePhoto from './usePhoto';
 
-/** A document's picture, also while its file is kept on the device and the document is not saved yet. */
 export default function usePhotoUri(
   documentId: string | null | undefined,
   variant: FileVariant,
 ): string | null {
-  const { data } = useRecords(
-    'document',
-    { where: { id: documentId ?? undefined } },
-    { enabled: !!documentId },
-  );
-  const document = documentId && data ? (data[0] ?? { id: documentId }) : null;
-  const { data: file } = useDocumentFile(document, variant);
-  return file?.mime.startsWith('image/') ? file.uri : null;
+  return usePhoto(documentId, variant)?.uri ?? null;
 }

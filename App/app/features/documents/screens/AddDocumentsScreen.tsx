@@ -8,6 +8,7 @@ import { KEPT_FILES } from '@home-equipment/data/file-types';
 import { countOf } from '@home-equipment/data/words';
 
 import ActionButton from '@app/components/ActionButton';
+import Banner from '@app/components/Banner';
 import ChoiceField from '@app/components/ChoiceField';
 import FormModal from '@app/components/FormModal';
 import Group from '@app/components/Group';
@@ -18,10 +19,11 @@ import { useDevice, type Write } from '@app/data';
 import useLeave from '@app/hooks/useLeave';
 import useToast from '@app/hooks/useToast';
 import type { ScreenProps } from '@app/routes';
+import { dotted } from '@app/utils/dotted';
 
 import AssetChoice from '../components/AssetChoice';
 import AttachRows from '../components/AttachRows';
-import { canCombine, draftOf, draftSchema, isPhoto } from '../drafts';
+import { draftOf, draftSchema, isPhoto, whyNotJoined } from '../drafts';
 import { formatSize, KIND_OPTIONS } from '../wording';
 
 const schema = z.object({
@@ -46,7 +48,9 @@ export default function AddDocumentsScreen({
     },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'drafts' });
-  const isOne = useWatch({ control, name: 'asOne' }) && canCombine(fields);
+  const isOne = useWatch({ control, name: 'asOne' }) && fields.length > 1;
+  const obstacle = whyNotJoined(fields);
+  const photos = fields.filter(({ file }) => isPhoto(file));
 
   const drafts = useWatch({ control, name: 'drafts' });
 
@@ -73,7 +77,7 @@ export default function AddDocumentsScreen({
     <Row
       key={id}
       title={isOne ? `Page ${index + 1}` : file.name}
-      subtitle={formatSize(file.size)}
+      subtitle={dotted(isOne ? file.name : undefined, formatSize(file.size))}
       lines={1}
       thumbnail={isPhoto(file) ? file.uri : null}
       icon="file-document"
@@ -92,7 +96,7 @@ export default function AddDocumentsScreen({
     <FormModal
       title="Add documents"
       dirty={fields.length > 0}
-      saveDisabled={!fields.length}
+      saveDisabled={!fields.length || (isOne && !!obstacle)}
       onSave={save}
     >
       {!givenAssetId && <AssetChoice control={control} name="assetId" />}
@@ -105,7 +109,7 @@ export default function AddDocumentsScreen({
           onPick={picked => append(picked.map(draftOf), { shouldFocus: false })}
         />
       </Group>
-      {canCombine(fields) && (
+      {(isOne || photos.length > 1) && (
         <Group>
           <SwitchField
             control={control}
@@ -114,6 +118,7 @@ export default function AddDocumentsScreen({
           />
         </Group>
       )}
+      {isOne && obstacle && <Banner tone="danger" message={obstacle} />}
       {(isOne ? fields.slice(0, 1) : fields).map(({ id }, index) => (
         <Group key={id}>
           {isOne ? fileRows : fileRows[index]}

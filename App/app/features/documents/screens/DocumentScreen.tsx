@@ -1,21 +1,16 @@
-import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-import {
-  type Document,
-  fileNameOf,
-} from '@home-equipment/data/entities/document';
-import { isPicture, PDF_MIME } from '@home-equipment/data/file-types';
+import type { Document } from '@home-equipment/data/entities/document';
 
 import EmptyState from '@app/components/EmptyState';
 import Gone from '@app/components/Gone';
 import Page from '@app/components/Page';
-import ZoomablePhoto from '@app/components/ZoomablePhoto';
 import { OfflineError, useDocumentFile, useRecord } from '@app/data';
-import PdfView from '@app/modules/PdfView';
 import type { ScreenProps } from '@app/routes';
 
-import PageBar from '../components/PageBar';
+import FilePage from '../components/FilePage';
+import RefusedPages from '../components/RefusedPages';
 import useDocumentMenu from '../hooks/useDocumentMenu';
 import { titleOf } from '../wording';
 
@@ -60,75 +55,18 @@ function Viewer({
   const file = needsPreview(document)
     ? preview.data
     : (original.data ?? preview.data);
-  const [page, setPage] = useState(openAt);
-  const [pageCount, setPageCount] = useState(0);
-  const [unreadable, setUnreadable] = useState<string>();
-  const title = titleOf(document);
-
-  function content(): ReactElement {
-    if (unreadable) {
-      return (
-        <EmptyState
-          icon="file-alert"
-          title="This PDF cannot be shown"
-          message={unreadable}
-          action={{ label: 'Share', onPress: () => menu.share(document) }}
-        />
-      );
-    }
-    // A TIFF becomes a JPEG or a PDF when it is uploaded.
-    if (file && isPicture(file.mime) && file.mime !== 'image/tiff')
-      return <ZoomablePhoto uri={file.uri} label={title} />;
-    if (file && file.mime !== PDF_MIME) {
-      return (
-        <EmptyState
-          icon="file-export-outline"
-          title="This file opens in another app"
-          message={`${fileNameOf({ ...document, mime: file.mime })} is kept here. Share it to open it or to save a copy.`}
-          action={{ label: 'Share', onPress: () => menu.share(document) }}
-        />
-      );
-    }
-    if (file) {
-      return (
-        <PdfView
-          fileKey={file.key}
-          page={page}
-          onPageChange={(inView, count) => {
-            setPage(inView);
-            setPageCount(count);
-          }}
-          onError={error => setUnreadable(error.message)}
-        />
-      );
-    }
-    if (original.isFetching || preview.isFetching)
-      return <EmptyState loading title="Opening" />;
-    const error = original.error ?? preview.error;
-    const retry = (): void => {
-      original.refetch();
-      preview.refetch();
-    };
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title="Not on this device yet"
-        message={
-          error instanceof OfflineError
-            ? 'Connect to open it once. After that it opens with no signal.'
-            : (error?.message ??
-              'The device that added it has not uploaded the file yet.')
-        }
-        action={error ? { label: 'Try again', onPress: retry } : undefined}
-      />
-    );
-  }
+  const error = original.error ?? preview.error;
+  const retry = (): void => {
+    original.refetch();
+    preview.refetch();
+  };
 
   return (
-    <Page
-      title={title}
-      largeTitle={false}
-      scroll={false}
+    <FilePage
+      title={titleOf(document)}
+      file={file}
+      openAt={openAt}
+      onShare={() => menu.share(document)}
       actions={[
         {
           label: 'Document options',
@@ -136,13 +74,29 @@ function Viewer({
           onPress: () => menu.open(document),
         },
       ]}
-      footer={
-        pageCount > 1 && !unreadable ? (
-          <PageBar page={page} pageCount={pageCount} onJump={setPage} />
-        ) : undefined
-      }
+      noticeFor={photo => (
+        <RefusedPages
+          documentId={document.id}
+          shown={photo}
+          onRemoved={retry}
+        />
+      )}
     >
-      {content()}
-    </Page>
+      {original.isFetching || preview.isFetching ? (
+        <EmptyState loading title="Opening" />
+      ) : (
+        <EmptyState
+          icon="cloud-off-outline"
+          title="Not on this device yet"
+          message={
+            error instanceof OfflineError
+              ? 'Connect to open it once. After that it opens with no signal.'
+              : (error?.message ??
+                'The device that added it has not uploaded the file yet.')
+          }
+          action={error ? { label: 'Try again', onPress: retry } : undefined}
+        />
+      )}
+    </FilePage>
   );
 }
