@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+
 import sharp from 'sharp';
 
+import { getAccount } from '@home-equipment/data/api/auth';
 import { scanNameplate } from '@home-equipment/data/api/scans';
 
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
+import { HOME } from '../packages/server/test/harness';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
@@ -220,7 +224,13 @@ test('a scan is mended by a closer photo and by pointing, within the one scan', 
   await page.mouse.up();
   await expect(page.getByTestId('spot-value')).toHaveText(PLATE.serial);
   await expectAccessible(page, 'ReviewScan', 'pointing');
+  await press(page, 'Fix a character');
+  await page.getByRole('radio', { name: 'Character 3, 0' }).click();
+  await expectAccessible(page, 'ReviewScan', 'mending');
+  await press(page, 'O');
   await press(page, 'Use as the serial');
+  await expect(field(page, 'Serial')).toHaveValue('19O3456782');
+  await field(page, 'Serial').fill(PLATE.serial);
   await expectAccessible(page, 'ReviewScan', 'two photos');
   await press(page, 'Save');
   await see(page, PLATE.serial);
@@ -271,4 +281,56 @@ test('the checklist leads from one plate to the next, and a typed asset is given
   await see(page, '1 of 10 done');
   await press(page, 'Hide');
   await expect(shown(page, 'Walk through the house')).toHaveCount(0);
+});
+
+test('a rough position locks nothing, a lock made offline holds, and Stop costs no scan', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const user = await server.newUser();
+  await user.newProperty({ lat: null, lng: null });
+  const standAt = accuracy =>
+    context.setGeolocation({
+      latitude: HOME.lat,
+      longitude: HOME.lng,
+      accuracy,
+    });
+  await standAt(3000);
+  await signIn(user);
+  await press(page, 'Lock home base');
+  await see(page, 'Your location is only approximate');
+  await standAt(20);
+  await context.setOffline(true);
+  await press(page, 'Lock home base');
+  await see(page, 'AI features start once there is a connection');
+  await openTab(page, 'Scan');
+  await see(page, 'No connection');
+  await expect(shown(page, 'Home base not locked')).toHaveCount(0);
+  await context.setOffline(false);
+  await expect(shown(page, 'No connection')).toHaveCount(0);
+
+  // The server holds its reading until the app has left.
+  const { reader } = server.services;
+  const { run } = reader;
+  let isHeld = false;
+  reader.run = async (task, input, caller) => {
+    const result = await run.call(reader, task, input, caller);
+    if (task !== 'scanNameplate') return result;
+    reader.run = run;
+    isHeld = true;
+    await once(caller.signal, 'abort');
+    isHeld = false;
+    return result;
+  };
+  await choosePhoto(page, 'Choose photo', await drawPlate(PLATE));
+  await expect.poll(() => isHeld, { timeout: 60_000 }).toBe(true);
+  await press(page, 'Stop');
+  await expect.poll(() => isHeld).toBe(false);
+  await see(page, 'You stopped the reading');
+  expect((await user.call(getAccount)).owners[0].usage.scans).toBe(0);
+  await press(page, 'Try again');
+  await see(page, 'Plate read.', { timeout: 60_000 });
 });

@@ -116,7 +116,7 @@ test('what the model gave follows it after a save, and what was typed or picked 
   await type('Brand', 'Bradford White');
   await type('Type', 'Gas water heater');
   await type('Install date', '2001');
-  await pressSave();
+  await press('Save');
   expect((await answerQuestion('Keep editing')).message).toMatch(
     /2001, is before .* Apr 2007/,
   );

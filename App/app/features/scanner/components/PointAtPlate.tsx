@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -115,7 +115,7 @@ export default function PointAtPlate({
             />
           )}
         </View>
-        <View style={styles.result}>
+        <ScrollView style={styles.panel} contentContainerStyle={styles.result}>
           <SpotResult
             field={field}
             answer={spot.data}
@@ -123,7 +123,7 @@ export default function PointAtPlate({
             error={spot.error?.message}
             onTake={onTake}
           />
-        </View>
+        </ScrollView>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -141,10 +141,12 @@ const styles = StyleSheet.create({
   },
   tabs: { marginBottom: 4 },
   stage: { flex: 1, overflow: 'hidden', backgroundColor: OVER_PHOTO.ground },
-  // Tall enough for any answer, so that the photo does not shift under the finger.
+  panel: { flexGrow: 0, maxHeight: '55%' },
+  // Tall enough for most answers, so that the photo does not shift under the finger.
   result: {
     ...COLUMN,
-    minHeight: 224,
+    marginHorizontal: 'auto',
+    minHeight: 232,
     justifyContent: 'center',
     gap: 6,
     padding: METRICS.margin,

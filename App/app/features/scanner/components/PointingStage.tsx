@@ -33,7 +33,7 @@ interface Props {
   onPoint: (box: PhotoBox) => void;
 }
 
-/** The photo with its lines outlined. One finger taps or draws a box; two move and zoom it, as do the buttons. */
+/** The photo with the lines that were read outlined: the small print's would hide it. One finger taps or draws a box; two move and zoom it, as do the buttons. */
 export default function PointingStage({
   uri,
   photo,
@@ -128,13 +128,15 @@ export default function PointingStage({
         >
           <View aria-hidden style={styles.drawing}>
             {!!uri && <PlacedPhoto uri={uri} at={at} turn={turn} />}
-            {photo.lines.map(({ box, text = '' }, i) => (
-              <View
-                key={i}
-                testID={`plate-line-${text}`}
-                style={[styles.line, onStage(box, at, turn)]}
-              />
-            ))}
+            {photo.lines
+              .filter(line => line.text)
+              .map(({ box, text }, i) => (
+                <View
+                  key={i}
+                  testID={`plate-line-${text}`}
+                  style={[styles.line, onStage(box, at, turn)]}
+                />
+              ))}
             {markAt && (
               <View
                 style={[

@@ -1,22 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { formatDate } from '@home-equipment/data/dates';
-import { needsReview } from '@home-equipment/data/readings';
-
 import AppText from '@app/components/AppText';
-import Button from '@app/components/Button';
-import Chips from '@app/components/Chips';
 import Icon from '@app/components/Icon';
 import Spinner from '@app/components/Spinner';
-import {
-  PLATE_LABELS,
-  type PlateField,
-  PlateStrip,
-} from '@app/features/assets';
+import { PLATE_LABELS, type PlateField } from '@app/features/assets';
 
 import type { SpotAnswer } from '../hooks/useReview';
 import { PHOTO_PROBLEMS } from '../obstacles';
+
+import SpotValue from './SpotValue';
 
 interface Props {
   field: PlateField;
@@ -46,56 +39,28 @@ export default function SpotResult({
   error,
   onTake,
 }: Props): ReactElement {
-  const label = PLATE_LABELS[field];
   if (isReading) return <Spinner large label="Reading" />;
-  if (!answer?.reading.value) {
-    const tone = error ? 'danger' : answer ? 'warning' : 'neutral';
+  if (answer?.reading.value)
     return (
-      <View accessible role="status" style={styles.advice}>
-        <Icon
-          name={error || answer ? 'alert' : 'gesture-tap'}
-          size={32}
-          tone={tone}
-        />
-        <AppText tone={tone} centered>
-          {error ?? adviceOn(label.toLowerCase(), answer)}
-        </AppText>
-      </View>
-    );
-  }
-
-  const { reading, problem } = answer;
-  const { strip, alternatives = [] } = reading;
-  const isCode = field === 'model' || field === 'serial';
-  const shown = (value: string): string =>
-    field === 'mfgDate' ? formatDate(value) : value;
-  return (
-    <>
-      {!!strip && <PlateStrip uri={strip} label={label} />}
-      <View accessible role="status">
-        <AppText testID="spot-value" variant="title" mono={isCode}>
-          {shown(answer.reading.value)}
-        </AppText>
-        {needsReview(reading) && (
-          <AppText variant="footnote" tone="warning">
-            {`${problem ? `${PHOTO_PROBLEMS[problem]} ` : ''}Compare each character.`}
-          </AppText>
-        )}
-      </View>
-      {alternatives.length > 0 && (
-        <Chips
-          label="Other readings"
-          caption="Or use"
-          mono={isCode}
-          options={alternatives.map(value => ({ value, label: shown(value) }))}
-          onChange={value => onTake({ ...reading, value, alternatives: [] })}
-        />
-      )}
-      <Button
-        label={`Use as the ${label.toLowerCase()}`}
-        onPress={() => onTake({ ...reading, alternatives: [] })}
+      <SpotValue
+        field={field}
+        answer={answer}
+        value={answer.reading.value}
+        onTake={onTake}
       />
-    </>
+    );
+  const tone = error ? 'danger' : answer ? 'warning' : 'neutral';
+  return (
+    <View accessible role="status" style={styles.advice}>
+      <Icon
+        name={error || answer ? 'alert' : 'gesture-tap'}
+        size={32}
+        tone={tone}
+      />
+      <AppText tone={tone} centered>
+        {error ?? adviceOn(PLATE_LABELS[field].toLowerCase(), answer)}
+      </AppText>
+    </View>
   );
 }
 
