@@ -7,6 +7,7 @@ import { taskStandings } from '@home-equipment/data/rules/due';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import { listRecords } from '@app/data';
+import { listByPlace } from '@app/features/assets/places/listByPlace';
 import { fitsNote, listTwinIds } from '@app/features/blueprint/queries';
 import { listDueDays, listDueTasks } from '@app/features/lifecycle/dueLists';
 import { searchRecords } from '@app/features/search/searchRecords';
@@ -211,7 +212,7 @@ test('properties come primary first, then by name and number', async () => {
 });
 
 test('assets are ordered by the title that they show', async () => {
-  const { device, addAsset } = await setUp();
+  const { device, propertyId, addAsset } = await setUp();
   const titles = [
     { name: 'attic fan' },
     { brand: 'Bosch' },
@@ -223,8 +224,8 @@ test('assets are ordered by the title that they show', async () => {
     .map(fields => assetTitle(addAsset(fields)))
     .reverse();
   await device.syncNow();
-  const listed = await device.list('asset', { orderBy: 'assetTitle' });
-  expect(listed.map(assetTitle)).toEqual(titles);
+  const listed = await listByPlace(device, { propertyId });
+  expect(listed.map(({ asset }) => assetTitle(asset))).toEqual(titles);
 });
 
 test('the order and counts of due tasks follow the due date rule', async () => {
@@ -284,19 +285,19 @@ test('the order and counts of due tasks follow the due date rule', async () => {
   );
 });
 
-test.each([
-  [{ where: { propertyId: 'p', module: 'hvac' }, orderBy: 'assetTitle' }],
-  [{ where: { propertyId: 'p' }, orderBy: '-createdAt' }],
-])('a page of %j is read from an index, with no sorting', async query => {
-  const { device } = await setUp();
-  let plan;
-  await listRecords(
-    async (statement, params) =>
-      (plan = await device.sql(`EXPLAIN QUERY PLAN ${statement}`, params)),
-    'asset',
-    query,
-  );
-  const steps = plan.map(step => step.detail).join();
-  expect(steps).toMatch(/INDEX assets_by/);
-  expect(steps).not.toMatch(/TEMP B-TREE/);
-});
+test.each([[{ where: { propertyId: 'p' }, orderBy: '-createdAt' }]])(
+  'a page of %j is read from an index, with no sorting',
+  async query => {
+    const { device } = await setUp();
+    let plan;
+    await listRecords(
+      async (statement, params) =>
+        (plan = await device.sql(`EXPLAIN QUERY PLAN ${statement}`, params)),
+      'asset',
+      query,
+    );
+    const steps = plan.map(step => step.detail).join();
+    expect(steps).toMatch(/INDEX assets_by/);
+    expect(steps).not.toMatch(/TEMP B-TREE/);
+  },
+);

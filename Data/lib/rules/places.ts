@@ -39,12 +39,14 @@ export function sortByPlace<Item>(
 ): Item[] {
   const orderOf = memoize((place: string): string => {
     const key = placeKey(place);
-    return `${Number(!key)}${key}\n${spotKey(place)}\n`;
+    const spot = place.includes(',') ? spotKey(place) : '';
+    return `${Number(!key)}${key}\n${spot}\n`;
   });
+  const titleKey = memoize(naturalKey);
   return items
     .map(item => {
       const { place, title } = describe(item);
-      return { item, order: orderOf(place) + naturalKey(title) };
+      return { item, order: orderOf(place) + titleKey(title) };
     })
     .sort((a, b) => ascending(a.order, b.order))
     .map(({ item }) => item);

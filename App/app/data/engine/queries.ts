@@ -15,11 +15,8 @@ export type Where<Type extends RecordType> = {
   [Field in FieldOf<Type>]?: Match<RecordOf<Type>[Field]>;
 };
 
-/** `-date` is latest first. Text is ordered without regard to case, and assets can be ordered by their title. */
-type Order<Type extends RecordType> =
-  | FieldOf<Type>
-  | `-${FieldOf<Type>}`
-  | (Type extends 'asset' ? 'assetTitle' : never);
+/** `-date` is latest first. Text is ordered without regard to case. */
+type Order<Type extends RecordType> = FieldOf<Type> | `-${FieldOf<Type>}`;
 
 export interface RecordQuery<Type extends RecordType> {
   where?: Where<Type>;
@@ -32,7 +29,6 @@ const COLUMNS: Record<string, string> = {
   id: 'id',
   propertyId: 'property_id',
   assetId: 'asset_id',
-  assetTitle: 'asset_title',
 };
 
 function checkedName(name: string): string {
