@@ -1,8 +1,10 @@
 import { once } from 'es-toolkit';
 
+import { plainCode } from '@home-equipment/data/words';
+
 import { BRAND_FACTS } from './facts/brands';
 import type { BrandFact } from './facts/shapes';
-import { findPhrases, plainKey, toPhrase } from './phrases';
+import { findPhrases, toPhrase } from './phrases';
 
 export type Brand = Required<BrandFact>;
 
@@ -56,7 +58,7 @@ export function findBrand(name: string | null | undefined): Brand | undefined {
   if (!name) return undefined;
   const words = name.split(/[\s,/-]+/, 8);
   for (let count = words.length; count > 0; count--) {
-    const brand = brandsByKey().get(plainKey(words.slice(0, count).join('')));
+    const brand = brandsByKey().get(plainCode(words.slice(0, count).join('')));
     // "American Range" is not American, the water heater brand.
     if (brand)
       return brand.ordinaryWord &&

@@ -1,10 +1,11 @@
+import { plainCode } from '@home-equipment/data/words';
+
 import { findBrand } from './brands';
 import type { ModelQuery } from './capacity';
 import { typeLineage } from './equipment-types';
 import { toSource } from './facts/citation';
 import { FAULT_TABLES } from './facts/fault-codes';
 import type { Source } from './facts/sources';
-import { plainKey } from './phrases';
 
 /** Codes change between control boards: the label inside the unit's door outranks these. */
 export interface FaultCode {
@@ -40,7 +41,7 @@ export function faultCodes({ brand, type }: UnitQuery): FaultCode[] {
 }
 
 function codeKey(code: string): string {
-  return plainKey(code)
+  return plainCode(code)
     .replace(/(?:FLASH|BLINK)(?:ES|S)?$/, '')
     .replace(/^(E\d)(F\d)$/, '$2$1')
     .replace(/(?<!\d)0+(?=\d)/g, '');

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { plainCode } from '@home-equipment/data/words';
+
 import {
   FUZZ_TIMEOUT,
   promptly,
@@ -21,7 +23,6 @@ import {
   findModelFamilies,
   findPart,
   modelKey,
-  plainKey,
   settleSerial,
 } from './index';
 
@@ -56,7 +57,7 @@ function checkSerial(brand, serial) {
   }
   const settled = settleSerial({ brand, serial });
   if (settled.format === 'corrected') {
-    expect(plainKey(settled.serial)).toHaveLength(plainKey(serial).length);
+    expect(plainCode(settled.serial)).toHaveLength(plainCode(serial).length);
     expect(settleSerial({ brand, serial: settled.serial }).format).toBe('fits');
   } else expect(settled.serial).toBe(serial);
 }

@@ -34,7 +34,6 @@ export {
 export { findModelFamilies, type ModelFamily } from './model-families';
 export { brandKey, modelKey, modelStem } from './model-keys';
 export { type PartSlot, partTemplate } from './part-templates';
-export { plainKey } from './phrases';
 export { decodeSerial, type SerialDate } from './serial-dates';
 export { type SettledSerial, settleSerial } from './serial-formats';
 export type { SerialQuery } from './serial-lines';

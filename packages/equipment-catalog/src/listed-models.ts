@@ -1,8 +1,9 @@
 import { groupBy, once } from 'es-toolkit';
 
+import { plainCode } from '@home-equipment/data/words';
+
 import LISTS from './facts/families/listed.json' with { type: 'json' };
 import type { SourceId } from './facts/sources';
-import { plainKey } from './phrases';
 
 /** A row of a public list. In its pattern, `*` is any one character or none, and a revision or colour may follow. */
 export interface ListedModel {
@@ -50,7 +51,7 @@ export const fixedLength = (pattern: string): number =>
 
 /** The rows of the public lists that a model follows, the closest first. */
 export function findListedModels(model: string): ListedModel[] {
-  const key = plainKey(model);
+  const key = plainCode(model);
   return (rowsByPrefix()[key.slice(0, PREFIX)] ?? [])
     .flatMap(({ row, list }) => {
       if (row[PREFIX] !== '*' && row[PREFIX] !== key[PREFIX]) return [];

@@ -1,7 +1,8 @@
+import { plainCode } from '@home-equipment/data/words';
+
 import { type EquipmentType, findEquipmentType } from './equipment-types';
 import { MODEL_FAMILY_FACTS } from './facts/families';
 import { type Source, sourceOf } from './facts/sources';
-import { plainKey } from './phrases';
 
 export interface ModelFamily {
   /** The brands that sell under this numbering, the most common first. */
@@ -14,7 +15,7 @@ export interface ModelFamily {
 
 /** The families whose numbering a model follows, the closest match first. They are hints, not proof. */
 export function findModelFamilies(model: string): ModelFamily[] {
-  const key = plainKey(model);
+  const key = plainCode(model);
   return MODEL_FAMILY_FACTS.filter(([pattern]) => pattern.test(key))
     .flatMap(([pattern, typeId, brands, source = 'general']) => {
       const type = findEquipmentType(typeId);

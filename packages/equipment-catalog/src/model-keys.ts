@@ -1,5 +1,6 @@
+import { plainCode } from '@home-equipment/data/words';
+
 import { findBrand } from './brands';
-import { plainKey } from './phrases';
 
 /** The form in which brands are compared. Empty for "Unknown", which matches nothing. */
 export function brandKey(brand: string | null | undefined): string {
@@ -8,7 +9,7 @@ export function brandKey(brand: string | null | undefined): string {
 
 /** The form in which models are compared. Empty for "Unknown", which matches nothing. */
 export function modelKey(model: string): string {
-  const key = plainKey(model);
+  const key = plainCode(model);
   return key === 'UNKNOWN' ? '' : key;
 }
 

@@ -1,7 +1,5 @@
 import { plainCode, plainWords } from '@home-equipment/data/words';
 
-export { plainCode as plainKey };
-
 export interface Phrase<Meaning> {
   text: string;
   key: string;

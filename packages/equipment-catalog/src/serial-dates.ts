@@ -1,7 +1,8 @@
+import { plainCode } from '@home-equipment/data/words';
+
 import { SERIAL_RULE_FACTS } from './facts/serials';
 import type { SerialRuleFact } from './facts/shapes';
 import { type Source, sourceOf } from './facts/sources';
-import { plainKey } from './phrases';
 import { factsForLine, type SerialQuery } from './serial-lines';
 
 export interface SerialDate {
@@ -74,7 +75,7 @@ function dateIn(
 export function decodeSerial(
   query: SerialQuery & { today: string },
 ): SerialDate[] {
-  const key = plainKey(query.serial);
+  const key = plainCode(query.serial);
   const byDate = new Map<string, SerialDate>();
   for (const rule of factsForLine(SERIAL_RULE_FACTS, query)) {
     const codes: Codes | undefined = rule.pattern.exec(key)?.groups;

@@ -1,5 +1,6 @@
+import { plainCode } from '@home-equipment/data/words';
+
 import { SERIAL_FORMAT_FACTS } from './facts/serials/formats';
-import { plainKey } from './phrases';
 import { factsForLine, type SerialQuery } from './serial-lines';
 
 export interface SettledSerial {
@@ -38,7 +39,7 @@ export function settleSerial(query: SerialQuery): SettledSerial {
   );
   if (masks.length === 0) return { serial, format: 'unknown' };
 
-  const key = plainKey(serial);
+  const key = plainCode(serial);
   const [best] = masks
     .flatMap(mask => fitToMask(key, mask) ?? [])
     .sort((a, b) => a.corrections - b.corrections);

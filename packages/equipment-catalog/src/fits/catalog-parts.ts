@@ -1,9 +1,10 @@
 import { once } from 'es-toolkit';
 
+import { plainCode } from '@home-equipment/data/words';
+
 import { PART_FACTS } from '../facts/fits';
 import { DATASET_TITLES } from '../facts/fits/datasets';
 import type { PartFact } from '../facts/fits/shapes';
-import { plainKey } from '../phrases';
 
 export interface CatalogPart extends Pick<
   PartFact,
@@ -47,14 +48,16 @@ const partsByNumber = once(
   () =>
     new Map([
       ...PART_FACTS.flatMap(fact =>
-        wordsOf(fact.replaces).map(number => [plainKey(number), fact] as const),
+        wordsOf(fact.replaces).map(
+          number => [plainCode(number), fact] as const,
+        ),
       ),
-      ...PART_FACTS.map(fact => [plainKey(fact.partNumber), fact] as const),
+      ...PART_FACTS.map(fact => [plainCode(fact.partNumber), fact] as const),
     ]),
 );
 
 /** The part that has this number, or that supersedes it. */
 export function findPart(partNumber: string): CatalogPart | undefined {
-  const fact = partsByNumber().get(plainKey(partNumber));
+  const fact = partsByNumber().get(plainCode(partNumber));
   return fact && toPart(fact);
 }

@@ -1,6 +1,8 @@
 import { groupBy } from 'es-toolkit';
 
-import { findBrand, findEquipmentType, partTemplate, plainKey } from '..';
+import { plainCode } from '@home-equipment/data/words';
+
+import { findBrand, findEquipmentType, partTemplate } from '..';
 import { PART_FACTS } from '../facts/fits';
 
 import { findFits } from '.';
@@ -76,7 +78,7 @@ test('every row has a source, and every fit is of one kind', () => {
 test('a number belongs to one part of its maker', () => {
   const uses = PART_FACTS.flatMap(part =>
     [
-      ...new Set([part.partNumber, ...wordsOf(part.replaces)].map(plainKey)),
+      ...new Set([part.partNumber, ...wordsOf(part.replaces)].map(plainCode)),
     ].map(number => ({ part, key: `${makerKey(part.maker)} ${number}` })),
   );
   expect(
@@ -117,7 +119,7 @@ test('no series contradicts what a source lists for one of its models', () => {
       .flatMap(fit => (fit.unconfirmed ? [] : wordsOf(fit.models)))
       .flatMap(model => {
         const covering = rivals.filter(({ matcher }) =>
-          matcher.test(plainKey(model)),
+          matcher.test(plainCode(model)),
         );
         if (covering.length === 0) return [];
         const most = Math.max(...covering.map(({ fixed }) => fixed));

@@ -1,4 +1,5 @@
-import { findPart, plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { findPart } from '@home-equipment/equipment-catalog';
 
 import { overlap, rowText, type TextRun } from '../pdf/text-run';
 
@@ -109,10 +110,10 @@ export async function findInvoiceParts({
   pages,
   model,
 }: Unit & { pages: PageText[] }): Promise<ManualFindings> {
-  const own = plainKey(model ?? '');
+  const own = plainCode(model ?? '');
   return {
     parts: toParts(pages.flatMap(readLines)).filter(
-      ({ partNumber }) => plainKey(partNumber) !== own,
+      ({ partNumber }) => plainCode(partNumber) !== own,
     ),
     filterSizes: sizesOn(pages),
     intervals: [],

@@ -1,6 +1,7 @@
 import { countBy, memoize, uniq, uniqBy } from 'es-toolkit';
 
-import { findPart, plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { findPart } from '@home-equipment/equipment-catalog';
 
 import { type ManualFindings, sizesOn, toParts } from './findings';
 import { findIntervals } from './intervals';
@@ -42,13 +43,13 @@ function otherNumberTest(
   const isInHead = memoize((number: string) => isRunningHead(number, compared));
   const cover = pages.length > 2 && pages[0]!.page === 1 ? pages[0] : undefined;
   const models = new Set(
-    [model, ...(cover ? coverModels(cover) : [])].map(plainKey),
+    [model, ...(cover ? coverModels(cover) : [])].map(plainCode),
   );
   const series = cover ? coverSeries(cover) : [];
   const onCover = new Set(cover?.text.split(/\s+/).map(trimCode));
   const citesAstm = pages.some(({ text }) => text.includes('ASTM'));
   return ({ partNumber, evidence }) => {
-    const key = plainKey(partNumber);
+    const key = plainCode(partNumber);
     return (
       models.has(key) ||
       onCover.has(partNumber) ||

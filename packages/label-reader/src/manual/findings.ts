@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { findFilterSizes } from '../part-label/filter-size';
 
@@ -34,7 +34,7 @@ export function toParts(mentions: Mention[]): ManualFindings['parts'] {
       (namesPart(description) ? 0 : 2) + Number(evidence === 'near'),
   ]);
   const chosen = new Set(
-    uniqBy(ranked, ({ partNumber }) => plainKey(partNumber)),
+    uniqBy(ranked, ({ partNumber }) => plainCode(partNumber)),
   );
   return mentions
     .filter(mention => chosen.has(mention))

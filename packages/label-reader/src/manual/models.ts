@@ -1,12 +1,12 @@
 import { countBy, maxBy, medianBy, uniq } from 'es-toolkit';
 
+import { plainCode } from '@home-equipment/data/words';
 import {
   type Brand,
   findBrand,
   findBrandsInText,
   findModelFamilies,
   modelKey,
-  plainKey,
 } from '@home-equipment/equipment-catalog';
 
 import type { PageText } from './page-text';
@@ -34,9 +34,9 @@ const PAGES_AT_EACH_END = 3;
 
 /** A heading such as "060", "GF80-060" or "GF80*" fits the models that hold it. */
 export function fitsModel(heading: string, model: string): boolean {
-  const key = plainKey(model);
+  const key = plainCode(model);
   return heading.split(/[\s,/&]+/).some(name => {
-    const printed = plainKey(name);
+    const printed = plainCode(name);
     return (
       /\d/.test(printed) &&
       printed.length > 1 &&
@@ -77,7 +77,7 @@ export function coverModels({ text, runs }: PageText): string[] {
 /** How the models on a cover begin: "G12" for the G12R-110, "MUZF" for the MUZ-FS06NA. */
 export function coverSeries({ text }: PageText): string[] {
   const models = text.match(/\b[A-Z][A-Z-]{0,7}\d\d[A-Z\d-]*/g) ?? [];
-  return uniq(models.map(model => plainKey(model).slice(0, SERIES_LETTERS)));
+  return uniq(models.map(model => plainCode(model).slice(0, SERIES_LETTERS)));
 }
 
 /** A manual shortens models to a series, or puts stars for the letters that vary. */
@@ -103,7 +103,7 @@ function otherBrand(pages: PageText[], brand: string): Brand | undefined {
     ...pages.slice(0, PAGES_AT_EACH_END),
     ...pages.slice(-PAGES_AT_EACH_END),
   ]);
-  if (!key || ends.some(({ text }) => plainKey(text).includes(key)))
+  if (!key || ends.some(({ text }) => plainCode(text).includes(key)))
     return undefined;
   const mentions = ends.flatMap(({ text }, at) =>
     findBrandsInText(text).map(mention => ({ ...mention, isCover: at === 0 })),

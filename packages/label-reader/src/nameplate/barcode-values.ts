@@ -1,4 +1,5 @@
-import { plainKey, settleSerial } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { settleSerial } from '@home-equipment/equipment-catalog';
 
 import type { Barcode } from '../ocr/barcodes';
 
@@ -61,17 +62,17 @@ export function applyBarcodes(
     alternatives: read.value ? [read.value] : [],
   });
   if (read.value) {
-    const key = plainKey(read.value);
+    const key = plainCode(read.value);
     const confirmed = {
       ...read,
       confidence: Math.min(CERTAIN, read.placed + CONFIRMATION),
       alternatives: [],
     };
-    if (values.some(value => plainKey(value) === key)) return confirmed;
+    if (values.some(value => plainCode(value) === key)) return confirmed;
     // Some barcodes hold only part of what is printed, or add a prefix to it.
     const nearest = bestOf(values, value => similarity(value, key));
     const lengthGap = nearest
-      ? Math.abs(plainKey(nearest).length - key.length)
+      ? Math.abs(plainCode(nearest).length - key.length)
       : Infinity;
     if (nearest && lengthGap <= 1 && similarity(nearest, key) >= SAME_VALUE) {
       return lengthGap === 0 || isFamiliar(kind, nearest, context)

@@ -1,9 +1,9 @@
+import { plainCode } from '@home-equipment/data/words';
 import {
   type Brand,
   type BrandMention,
   BRANDS,
   findBrandsInText,
-  plainKey,
 } from '@home-equipment/equipment-catalog';
 
 import { usualThickness } from '../image/patch';
@@ -64,7 +64,7 @@ const SPELLINGS = BRANDS.filter(brand => !brand.ordinaryWord)
   .flatMap(brand =>
     [brand.name, ...brand.aliases].map(name => ({
       brand,
-      key: plainKey(name),
+      key: plainCode(name),
     })),
   )
   .filter(({ key }) => !isWording(key, 1));
@@ -97,7 +97,7 @@ function misreadWeight(key: string, text: string): number {
 
 /** Logos are drawn, not typeset, so a name is often read with a letter or two wrong. */
 function misreadNames(line: TextLine): Sighting[] {
-  const text = plainKey(line.text.replace(/0/g, 'O'));
+  const text = plainCode(line.text.replace(/0/g, 'O'));
   if (isWording(line.text)) return [];
   return SPELLINGS.flatMap(({ brand, key }) => {
     const weight = misreadWeight(key, text);
@@ -110,7 +110,7 @@ function mentionWeight(
   lineText: string,
 ): number {
   if (via !== 'name') return WEIGHT.company;
-  const [text, name] = [plainKey(lineText), plainKey(matched)];
+  const [text, name] = [plainCode(lineText), plainCode(matched)];
   const isAlone = text.length <= name.length + STRAY_CHARS;
   if (OPENS_WITH_SUFFIX.test(text.slice(text.indexOf(name) + name.length)))
     return WEIGHT.inText;

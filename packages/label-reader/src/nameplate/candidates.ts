@@ -1,4 +1,5 @@
-import { plainKey, settleSerial } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { settleSerial } from '@home-equipment/equipment-catalog';
 
 import type { TextLine } from '../ocr/read-text';
 
@@ -90,12 +91,12 @@ function familiarity(
 }
 
 function prominence(kind: CodeKind, code: Span): number {
-  const key = plainKey(textOf(code));
+  const key = plainCode(textOf(code));
   const digits = key.replace(/\D/g, '').length;
   if (
     key.length < SHORTEST_ALONE ||
     digits < 2 ||
-    key.length < plainKey(code.line.text).length - STRAY_CHARS
+    key.length < plainCode(code.line.text).length - STRAY_CHARS
   )
     return 0;
   if (digits === key.length) return ALONE[kind].all;

@@ -1,10 +1,10 @@
 import type { HomeModule } from '@home-equipment/data/modules';
+import { plainCode } from '@home-equipment/data/words';
 import {
   EQUIPMENT_TYPES,
   type EquipmentType,
   findBrand,
   findTypesInPlateText,
-  plainKey,
   typeLineage,
 } from '@home-equipment/equipment-catalog';
 
@@ -40,8 +40,8 @@ const PER_VARIANT = 0.01;
 /** A heading names the equipment; a sentence may name anything. */
 const cluesOn = perLine((line): Clue[] => {
   return findTypesInPlateText(line.text).map(({ type, keyword }) => {
-    const { length } = plainKey(keyword);
-    const share = length / plainKey(line.text).length;
+    const { length } = plainCode(keyword);
+    const share = length / plainCode(line.text).length;
     const hasFigures = /\d/.test(line.text);
     return {
       type,

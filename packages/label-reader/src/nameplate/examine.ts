@@ -1,5 +1,5 @@
 import { needsReview } from '@home-equipment/data/readings';
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { loadImage } from '../image/open-image';
 import type { Box } from '../image/patch';
@@ -42,7 +42,7 @@ const PLACED = { found: 0.5, rival: 0.7 };
 const LABEL_END = /^(?:O?D?EL?|R?I?AL|N[O0]|S?N)$/;
 
 function prefersFirst(first: CodeFinding, second: CodeFinding): boolean {
-  const [a, b] = [plainKey(first.value ?? ''), plainKey(second.value ?? '')];
+  const [a, b] = [plainCode(first.value ?? ''), plainCode(second.value ?? '')];
   if (similarity(a, b) < SAME_PRINT) return first.placed >= second.placed;
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
   if (a !== b && long.includes(short)) {
@@ -59,7 +59,7 @@ function reconcile(first: CodeFinding, second: CodeFinding): CodeFinding {
   const [best, other] = prefersFirst(first, second)
     ? [first, second]
     : [second, first];
-  if (!other.value || plainKey(other.value) === plainKey(best.value ?? ''))
+  if (!other.value || plainCode(other.value) === plainCode(best.value ?? ''))
     return best;
   const isRival = other.placed >= PLACED.rival && other.confidence > NOISE;
   const isOffered = isRival || best.placed - other.placed < FAIR;

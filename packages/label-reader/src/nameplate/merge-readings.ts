@@ -3,14 +3,14 @@ import {
   needsReview,
   type ReadField,
 } from '@home-equipment/data/readings';
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { DISPUTED, MAX_ALTERNATIVES } from './evidence';
 
 export type FieldName = keyof NameplateReading;
 
 const isSame = (a: string | null, b: string | null) =>
-  plainKey(a ?? '') === plainKey(b ?? '');
+  plainCode(a ?? '') === plainCode(b ?? '');
 
 /**
  * One field from two photos of a plate. The closer photo was taken to mend what was in doubt, so it wins unless only

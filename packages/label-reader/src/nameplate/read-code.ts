@@ -1,8 +1,5 @@
-import {
-  decodeSerial,
-  plainKey,
-  settleSerial,
-} from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { decodeSerial, settleSerial } from '@home-equipment/equipment-catalog';
 
 import { slicePatch } from '../image/patch';
 import type { Raster } from '../image/raster';
@@ -88,7 +85,7 @@ function plausibility(
 
 /** Readings that differ only in O for 0 or I for 1 saw the same thing. */
 const shapeOf = (text: string) =>
-  plainKey(text).replaceAll('O', '0').replaceAll('I', '1');
+  plainCode(text).replaceAll('O', '0').replaceAll('I', '1');
 
 /** Widely set print is read with a space after each character: "0 0 2 70 3". */
 const closeUp = (text: string) =>
@@ -177,8 +174,8 @@ async function spell(
 
 /** Plates repeat a value on a tear-off sticker, in a second language, or under a bar code with a letter before it. */
 function asCopyOf(code: Span, other: Span): Span | undefined {
-  const key = plainKey(textOf(code));
-  const extra = plainKey(textOf(other)).length - key.length;
+  const key = plainCode(textOf(code));
+  const extra = plainCode(textOf(other)).length - key.length;
   const isPrefixed = extra === 1 && /^[A-Z]/.test(textOf(other));
   const copy = isPrefixed ? { ...other, start: other.start + 1 } : other;
   if (extra !== 0 && !isPrefixed) return undefined;

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { nameplateReading } from '@home-equipment/data/readings';
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { drawPlate } from '../../test/draw-plate';
 import { drawHvacPlate } from '../../test/hvac-plates';
@@ -88,9 +88,9 @@ test.each([0, 1, 2, 3, 4, 5])('reads synthetic HVAC plate %i', async seed => {
   const reading = await read(photo);
   expect([
     reading.brand.value,
-    plainKey(reading.model.value!),
+    plainCode(reading.model.value!),
     reading.serial.value,
-  ]).toEqual([brand, plainKey(model), serial]);
+  ]).toEqual([brand, plainCode(model), serial]);
 });
 
 const notice = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="400">${lettering('Garden party', 40, 150, 80)}${lettering('Saturday at noon', 40, 300, 40)}</svg>`;

@@ -1,4 +1,4 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 /** The fewest edits that turn `word` into `text` or, with `anywhere`, into any part of it. */
 export function editDistance(
@@ -21,7 +21,7 @@ export function editDistance(
 
 /** From 0 to 1, where 1 means the same letters and digits. */
 export function similarity(a: string, b: string): number {
-  const [first, second] = [plainKey(a), plainKey(b)];
+  const [first, second] = [plainCode(a), plainCode(b)];
   return (
     1 - editDistance(first, second) / Math.max(1, first.length, second.length)
   );

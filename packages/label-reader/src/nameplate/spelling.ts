@@ -1,4 +1,4 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import type { ReadChar } from '../ocr/recognise';
 
@@ -141,12 +141,12 @@ export function weighSpellings(
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
   beams.forEach((beam, i) => {
     for (const { text, chance } of beam) {
-      const spelling = pooled.get(plainKey(text)) ?? { text, chance: 0 };
+      const spelling = pooled.get(plainCode(text)) ?? { text, chance: 0 };
       const share = (chance * weights[i]!) / totalWeight;
       // Spaces and punctuation are those of the weightiest reading.
       if (share > spelling.chance) spelling.text = text;
       spelling.chance += share;
-      pooled.set(plainKey(text), spelling);
+      pooled.set(plainCode(text), spelling);
     }
   });
   const spellings = [...pooled.values()];

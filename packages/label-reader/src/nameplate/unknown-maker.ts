@@ -1,4 +1,5 @@
-import { findBrand, plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
+import { findBrand } from '@home-equipment/equipment-catalog';
 
 import { usualThickness } from '../image/patch';
 import type { TextLine } from '../ocr/read-text';
@@ -53,7 +54,7 @@ const isAsLarge = (a: TextLine, b: TextLine) =>
 
 const isName = (text: string) =>
   NAME_ONLY.test(text) &&
-  plainKey(text).length >= SHORTEST &&
+  plainCode(text).length >= SHORTEST &&
   !isWording(text) &&
   !namesEquipment(text);
 
@@ -110,10 +111,12 @@ export function readUnknownMaker(lines: TextLine[]): Finding {
     })),
   ].flatMap(({ line, name, weight }) => {
     if (!name) return [];
-    const key = plainKey(name);
+    const key = plainCode(name);
     const isRepeated =
       key.length > SHORT_NAME &&
-      lines.some(other => other !== line && plainKey(other.text).includes(key));
+      lines.some(
+        other => other !== line && plainCode(other.text).includes(key),
+      );
     return {
       line,
       name,

@@ -1,4 +1,4 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { editDistance } from '../nameplate/similarity';
 import type { ReadRun } from '../pdf/scanned-text';
@@ -27,9 +27,9 @@ export const CHAINS: [string, RegExp][] = [
 
 /** The chain whose logo was read as `name`: a long one may have a letter wrong or an emblem beside it. */
 export function chainCalled(name: string): string | undefined {
-  const read = plainKey(name);
+  const read = plainCode(name);
   return CHAINS.map(([chain]) => chain).find(chain => {
-    const key = plainKey(chain);
+    const key = plainCode(chain);
     return editDistance(key, read) <= (key.length > 5 ? 1 : 0);
   });
 }
@@ -49,7 +49,7 @@ export function domainsOf(rows: ReadRun[][]): string[] {
 
 /** Whether a name spells a web address, or starts it or is started by it. */
 export function matchesDomain(name: string, domain: string): boolean {
-  const [key, host] = [plainKey(name), plainKey(domain)];
+  const [key, host] = [plainCode(name), plainCode(domain)];
   return (
     key === host ||
     (Math.min(key.length, host.length) >= 6 &&

@@ -1,4 +1,4 @@
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { plainCode } from '@home-equipment/data/words';
 
 import { editDistance, similarity } from '../nameplate/similarity';
 import {
@@ -81,13 +81,13 @@ export function findVendor(rows: ReadRun[][]): Found {
   const customer = head.flat().find(run => CUSTOMER.test(run.text));
   const domains = domainsOf(rows);
   const payees = payeesOf(rows).map(({ text }) =>
-    plainKey(withoutLegalForm(text)),
+    plainCode(withoutLegalForm(text)),
   );
   /** Whether the receipt gives the name again, as its web address or as whom to pay. */
   const isEchoed = (name: string): boolean => {
     const bare = withoutLegalForm(name);
     return (
-      payees.includes(plainKey(bare)) ||
+      payees.includes(plainCode(bare)) ||
       domains.some(domain => matchesDomain(bare, domain))
     );
   };
@@ -162,7 +162,7 @@ export function findVendor(rows: ReadRun[][]): Found {
       !head.flat().includes(run) &&
       best.run.height > 1.4 * usualHeight &&
       (best.run.line?.confidence ?? 1) > 0.9 &&
-      editDistance(plainKey(best.value), plainKey(value), true) >
+      editDistance(plainCode(best.value), plainCode(value), true) >
         best.value.length / 2;
     return isRival
       ? { value, confidence: 0.5, alternatives: [best.value], run }
@@ -182,7 +182,7 @@ export function findVendor(rows: ReadRun[][]): Found {
   const confirmed =
     chainCalled(read) ??
     signOffName(read, rows.slice(HEAD_ROWS)) ??
-    (domains.some(domain => plainKey(domain) === plainKey(read))
+    (domains.some(domain => plainCode(domain) === plainCode(read))
       ? read
       : undefined);
   // A logo of several lines, or a name that wraps, is more than the line that was picked.

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { isIdentified } from '@home-equipment/data/rules/blueprint';
-import { NUMBER_WORDS } from '@home-equipment/data/words';
-import { plainKey } from '@home-equipment/equipment-catalog';
+import { NUMBER_WORDS, plainCode } from '@home-equipment/data/words';
 
 import { log } from '../../log';
 import { type Environment, readSettings, webAddress } from '../../settings';
@@ -55,7 +54,7 @@ function numbersIn(text: string): { number: string; unit: string }[] {
     const count = NUMBER_WORDS.indexOf(token) + 1;
     if (count > 1) return { number: String(count), unit };
     return /\d/.test(token) || LARGE_NUMBER_WORDS.includes(token)
-      ? { number: plainKey(token), unit }
+      ? { number: plainCode(token), unit }
       : [];
   });
 }
