@@ -242,7 +242,7 @@ test('one invoice for two units is logged once, split, and done by a contractor 
   await field(page, 'Also covers').selectOption({ label: 'Air conditioner' });
   await field(page, 'Air conditioner').fill('400');
   await press(page, 'Save');
-  await see(page, /no less than its shares/);
+  await see(page, 'The shares come to more than the visit cost');
   await field(page, 'Air conditioner').fill('153');
   await expectAccessible(page, 'NewServiceEntry', 'for two units');
   await press(page, 'Save');

@@ -68,11 +68,15 @@ export function deletionMessage(
     return count ? [countOf(count, singular, plural)] : [];
   });
 
-  const kept = changed.filter(one => one.type === 'receipt').length;
+  const receipts = changed.filter(one => one.type === 'receipt');
+  const kept = receipts.filter(one => !one.record.assetId).length;
+  const handedOver = receipts.length - kept;
   return [
     counts.length && `This also deletes ${listed(counts, 'and')}.`,
     kept &&
       `${countOf(kept, 'receipt')} will stay in this rental's tax ledger.`,
+    handedOver &&
+      `${countOf(handedOver, 'receipt')} will stay with another unit of the same visit.`,
     aiAsset && 'It frees one of the plan’s AI asset slots.',
     'This cannot be undone.',
   ]

@@ -41,8 +41,9 @@ export async function writesToSave(
   const entry =
     values.serviceEntryId &&
     (await device.get('serviceEntry', values.serviceEntryId));
-  // A link holds only to an entry of the receipt's own asset.
-  const isLinked = entry && entry.assetId === assetId;
+  // A log entry belongs to the asset that the receipt is leaving.
+  const isKept = !hasMoved && before?.serviceEntryId === values.serviceEntryId;
+  const isLinked = entry && (isKept || entry.assetId === assetId);
   const fields = isLinked ? values : { ...values, serviceEntryId: null };
   const writes: Write[] = [];
   if (documentId && documentId !== before?.documentId) {

@@ -38,11 +38,12 @@ export default function AssignedAssets({
   const access = usePropertyAccess(property?.id);
   const { data: counts = {} } = useCountsBy('asset', 'propertyId', {
     partnerId,
+    retiredOn: null,
   });
   const { data: partners = [] } = useRecords('partner');
   const { data: assets = [], isPending } = useRecords(
     'asset',
-    { where: { propertyId: property?.id }, orderBy: 'module' },
+    { where: { propertyId: property?.id, retiredOn: null }, orderBy: 'module' },
     { enabled: Boolean(property) },
   );
   if (!property) return null;

@@ -18,7 +18,9 @@ export default function PartnersScreen(): ReactElement {
   const navigation = useNavigation();
   const access = usePropertyAccess(useCurrentProperty()?.id);
   const { data: partners } = useRecords('partner', { orderBy: 'name' });
-  const { data: assetCounts = {} } = useCountsBy('asset', 'partnerId');
+  const { data: assetCounts = {} } = useCountsBy('asset', 'partnerId', {
+    retiredOn: null,
+  });
   const add = {
     label: 'Add partner',
     icon: 'plus',

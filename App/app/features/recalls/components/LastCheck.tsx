@@ -30,7 +30,7 @@ export default function LastCheck({
 }): ReactElement | null {
   const device = useDevice();
   const { user } = useAccount();
-  const { data: assets } = useCount('asset', { propertyId });
+  const { data: assets } = useCount('asset', { propertyId, retiredOn: null });
   const enabled = Boolean(
     usePropertyAccess(propertyId)?.has('recalls') && assets,
   );

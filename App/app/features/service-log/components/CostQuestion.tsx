@@ -40,6 +40,8 @@ export default function CostQuestion({
       {costOptions(typedCents, receiptCents).map(({ value, label }) => (
         <Row
           key={value}
+          button
+          icon={value === 'typed' ? 'pencil-outline' : 'receipt-text-outline'}
           title={label}
           checked={value === 'typed' && keepsTyped}
           disabled={disabled}

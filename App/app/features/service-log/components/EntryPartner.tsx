@@ -39,9 +39,7 @@ export default function EntryPartner({
   if (access?.can('create', 'partner'))
     options.push({ value: newPartnerId, label: 'Add a contractor…' });
   return (
-    <Group
-      footer={isAdding ? 'They are added to your service partners.' : undefined}
-    >
+    <Group>
       <ChoiceField
         control={control}
         name="partnerId"
@@ -57,6 +55,7 @@ export default function EntryPartner({
           label="Contractor’s name"
           kind="name"
           placeholder="Company or person"
+          hint="Added to your service partners."
         />
       )}
       {isAdding && (

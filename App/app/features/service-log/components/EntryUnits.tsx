@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
@@ -59,13 +60,15 @@ export default function EntryUnits({
           disabled={disabled}
           accessory={
             !disabled && (
-              <Button
-                small
-                variant="secondary"
-                label="Remove"
-                accessibilityLabel={`Remove ${nameOf(unit.assetId)}`}
-                onPress={() => remove(index)}
-              />
+              <View style={styles.end}>
+                <Button
+                  small
+                  variant="secondary"
+                  label="Remove"
+                  accessibilityLabel={`Remove ${nameOf(unit.assetId)}`}
+                  onPress={() => remove(index)}
+                />
+              </View>
             )
           }
         />
@@ -85,3 +88,5 @@ export default function EntryUnits({
     </Group>
   );
 }
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

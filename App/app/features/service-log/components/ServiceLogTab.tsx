@@ -5,7 +5,8 @@ import { formatDate } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
 import { formatCents } from '@home-equipment/data/money';
-import { spendingOf } from '@home-equipment/data/rules/costs';
+import { disputedTotal, spendingOf } from '@home-equipment/data/rules/costs';
+import { countOf } from '@home-equipment/data/words';
 
 import Chips from '@app/components/Chips';
 import CustomRow from '@app/components/CustomRow';
@@ -60,18 +61,24 @@ export default function ServiceLogTab({
   const filters = parts.filter(one => one.kind === 'filter' && !one.dismissed);
   const onlyFilter = filters.length === 1 ? filters[0] : undefined;
   const { totalCents, byYear } = spendingOf(entries, receipts);
+  const disputed = Object.values(log.visits).filter(
+    visit => disputedTotal(visit, log.receipts) !== null,
+  ).length;
+  const footer = [
+    !latest &&
+      canLog &&
+      'Log repairs and upkeep, so that the next technician sees what was done.',
+    disputed &&
+      `The total takes the typed cost of ${countOf(disputed, 'entry', 'entries')} whose receipts differ.`,
+    byYear.length &&
+      access?.role === 'employee' &&
+      'Costs leave out the receipts that others added.',
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <>
-      <Group
-        empty="No service has been logged."
-        footer={
-          access?.role === 'employee'
-            ? 'Costs leave out the receipts that others added.'
-            : latest || !canLog
-              ? undefined
-              : 'Log repairs and upkeep, so that the next technician sees what was done.'
-        }
-      >
+      <Group empty="No service has been logged." footer={footer}>
         {canLog && (
           <Row
             button

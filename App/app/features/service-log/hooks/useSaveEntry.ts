@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit';
+
 import { formatDate } from '@home-equipment/data/dates';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import { formatCents } from '@home-equipment/data/money';
@@ -74,11 +76,16 @@ export default function useSaveEntry(
     if (!values) return;
 
     const [ownShare = null] = sharesOf(values, attached);
-    const hasShares = values.otherUnits.some(unit => unit.shareCents !== null);
-    if (hasShares && (ownShare === null || ownShare < 0))
+    const index = values.otherUnits.findIndex(unit => unit.shareCents !== null);
+    if (index >= 0 && (ownShare === null || ownShare < 0))
       return setError(
-        'costCents',
-        { message: 'Enter the whole visit’s cost, no less than its shares' },
+        `otherUnits.${index}.shareCents`,
+        {
+          message:
+            ownShare === null
+              ? 'Enter the cost of the whole visit too'
+              : 'The shares come to more than the visit cost',
+        },
         { shouldFocus: true },
       );
 
@@ -97,7 +104,7 @@ export default function useSaveEntry(
         draft,
         same && links ? { ...values, receiptIds: [same.id] } : values,
         {
-          receipts: same && links ? [same] : receipts,
+          receipts: unionBy(receipts, same ? [same] : [], one => one.id),
           parts: blueprint.parts,
           ownerId: access?.owner.id,
         },

@@ -61,17 +61,23 @@ async function billsOf(
     all.filter(({ date }) => isWithin(date, periods?.behind)).sort(latestFirst);
   const all = await home.list('receipt', assets);
   const vendors = vendorsIn(question, all);
-  const receipts = inPeriod(all);
   if (vendors.length)
     return {
       entries: [],
-      receipts: receipts.filter(({ vendor }) => vendors.includes(vendor)),
+      receipts: inPeriod(all).filter(({ vendor }) => vendors.includes(vendor)),
       payee: vendors.join(' and '),
     };
-  const entries = byPartners(
-    question,
-    inPeriod(await home.list('serviceEntry', assets)),
+  const log = await home.list('serviceEntry', assets);
+  const entries = byPartners(question, inPeriod(log));
+  // As in the log, a linked receipt counts on its entry's day.
+  const days = new Map<string | null, string>(
+    log.map(one => [one.id, one.date]),
   );
+  const receipts = all
+    .filter(one =>
+      isWithin(days.get(one.serviceEntryId) ?? one.date, periods?.behind),
+    )
+    .sort(latestFirst);
   if (!partners) return { entries, receipts };
   const ids = new Set<string | null>(entries.map(({ id }) => id));
   return {
