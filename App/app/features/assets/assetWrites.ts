@@ -1,10 +1,14 @@
+import { isEqual } from 'es-toolkit';
+
+import type { CalendarDate } from '@home-equipment/data/dates';
 import { changedFields } from '@home-equipment/data/edits';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { PlateFrame } from '@home-equipment/data/readings';
+import { datesOfSerial } from '@home-equipment/equipment-catalog/work-out';
 
 import type { Write } from '@app/data';
 
-import type { AssetValues } from './hooks/useAssetForm';
+import { type AssetValues, unitOf } from './hooks/useAssetForm';
 
 /** A photo of a plate, kept on the device under its document's id. */
 export interface KeptPlate {
@@ -21,6 +25,27 @@ export function photoWrite(
     type: 'document',
     id,
     fields: { ...place, kind: 'photo', title: 'Nameplate', frame },
+  };
+}
+
+export function valuesToStore(
+  values: AssetValues,
+  original: Asset | undefined,
+  today: CalendarDate,
+): AssetValues {
+  const { mfgDate, mfgDateSource, workedOut } = values;
+  // A picked date stays when its serial changes, but is then the user's word.
+  const isStale =
+    mfgDateSource === 'serial' &&
+    !datesOfSerial(values, today).candidates.some(one => one.date === mfgDate);
+  // What the next form will guess needs no record, so that a change of notes writes only the notes.
+  const isGuessable =
+    !original?.workedOut &&
+    isEqual(workedOut, unitOf({ ...values, workedOut: null }, today).workedOut);
+  return {
+    ...values,
+    mfgDateSource: isStale ? null : mfgDateSource,
+    workedOut: isGuessable ? null : workedOut,
   };
 }
 

@@ -78,7 +78,7 @@ export function differencesOf(
   });
 }
 
-/** Lays a reading over the fields that are empty, "Unknown" or worked out, and over those named `replaceable`. */
+/** Lays a reading over the fields that are empty, "Unknown" or worked out, and over those that are replaceable. */
 export function withReading(
   known: Unit,
   reading: NameplateReading,

@@ -4,7 +4,6 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 import { newId } from '@home-equipment/data/ids';
-import { datesOfSerial } from '@home-equipment/equipment-catalog/work-out';
 
 import AppText from '@app/components/AppText';
 import FormModal from '@app/components/FormModal';
@@ -14,7 +13,7 @@ import useLeave from '@app/hooks/useLeave';
 import { successFeedback } from '@app/modules/haptics';
 import { BLOCK, METRICS } from '@app/theme';
 
-import { assetWrites, type PlateEvidence } from '../assetWrites';
+import { assetWrites, type PlateEvidence, valuesToStore } from '../assetWrites';
 import type { AssetFormState, AssetValues } from '../hooks/useAssetForm';
 import type { PlateReview } from '../plateReview';
 import { dateConflict } from '../typedDates';
@@ -73,17 +72,11 @@ export default function AssetForm({
 
   async function save(values: AssetValues): Promise<void> {
     if (!(await acceptsDates(values))) return;
-    // A picked date stays when its serial changes, but is then the user's word.
-    const isStale =
-      values.mfgDateSource === 'serial' &&
-      !datesOfSerial(values, today).candidates.some(
-        one => one.date === values.mfgDate,
-      );
     await device.write(
       assetWrites({
         id,
         propertyId,
-        values: isStale ? { ...values, mfgDateSource: null } : values,
+        values: valuesToStore(values, original, today),
         evidence,
         original,
         replacesId,
