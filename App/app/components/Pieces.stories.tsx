@@ -20,6 +20,8 @@ import FormLoader from './FormLoader';
 import FormModal from './FormModal';
 import Gone from './Gone';
 import Group from './Group';
+import GroupFooter from './GroupFooter';
+import Hairline from './Hairline';
 import Icon from './Icon';
 import IconSquare from './IconSquare';
 import Page from './Page';
@@ -27,6 +29,7 @@ import Row from './Row';
 import Spinner from './Spinner';
 import TaskRow from './TaskRow';
 import Thumbnail from './Thumbnail';
+import Touchable from './Touchable';
 
 export default { title: 'Pieces' };
 
@@ -136,6 +139,26 @@ export function Actions(): ReactElement {
           options={[2024, 2025].map(value => ({ value, label: String(value) }))}
         />
       </Group>
+    </Page>
+  );
+}
+
+export function Handmade(): ReactElement {
+  const toast = useToast();
+  return (
+    <Page title="Handmade">
+      <Group header="Touchable and Hairline">
+        <CustomRow>
+          <Touchable onPress={() => toast('Pressed')}>
+            <AppText tone="accent">Dims when pressed</AppText>
+          </Touchable>
+          <Touchable disabled>
+            <Hairline />
+            <AppText tone="accent">Disabled, under a line</AppText>
+          </Touchable>
+        </CustomRow>
+      </Group>
+      <GroupFooter text="GroupFooter: a note under rows that are not in a Group." />
     </Page>
   );
 }
