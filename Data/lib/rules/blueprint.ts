@@ -66,11 +66,6 @@ export function slotPartId(assetId: string, slot: string): string {
   return derivedId(assetId, `part:${slot}`);
 }
 
-/** The form in which part numbers and sizes are compared. */
-export function partKey(number: string): string {
-  return plainCode(number.replace(/×/g, 'x'));
-}
-
 export function isIdentified(
   known: Pick<Part, 'partNumber' | 'size'>,
 ): boolean {
@@ -138,7 +133,7 @@ function withFits(
     own.origin !== 'typed';
   const shown = isFilled ? { ...own, ...fieldsOfFit(best) } : own;
   const isShown = (number: string): boolean =>
-    partKey(number) === partKey(shown.partNumber);
+    plainCode(number) === plainCode(shown.partNumber);
   const listing =
     (own.slot ? inSlot : fits).find(fit =>
       [fit.partNumber, ...fit.replaces].some(isShown),

@@ -1,7 +1,8 @@
 import type { ManualFindings } from '../api/blueprint';
 import type { Part, PartFields } from '../entities/part';
+import { plainCode } from '../words';
 
-import { type BlueprintPart, isIdentified, partKey } from './blueprint';
+import { type BlueprintPart, isIdentified } from './blueprint';
 
 /** A number from elsewhere, which the user can accept. */
 export interface PartSuggestion {
@@ -41,7 +42,7 @@ function lacks(
 ): boolean {
   return !blueprint.some(part =>
     [part[field], ...(part.listing?.replaces ?? [])].some(
-      known => partKey(known) === partKey(value),
+      known => plainCode(known) === plainCode(value),
     ),
   );
 }
@@ -133,7 +134,7 @@ export function twinSuggestions(
     } = twin;
     const target = blueprint.find(part => part.slot && part.slot === twin.slot);
     const field = partNumber ? 'partNumber' : 'size';
-    const key = twin.slot ?? partKey(twin[field]);
+    const key = twin.slot ?? plainCode(twin[field]);
     if (found.has(key) || !lacks(blueprint, field, twin[field])) continue;
     if (target && (target.dismissed || isIdentified(target))) continue;
     found.set(key, {
@@ -193,7 +194,7 @@ export function identityOnLabel(
 ): Identity {
   const isSamePart = label.partNumber
     ? [before.partNumber, ...(before.replaces ?? [])].some(
-        number => partKey(number) === partKey(label.partNumber),
+        number => plainCode(number) === plainCode(label.partNumber),
       ) ||
       (!before.partNumber && !label.size)
     : !label.size || dimensionsOf(label.size) === dimensionsOf(before.size);
@@ -206,5 +207,5 @@ export function identityOnLabel(
 }
 
 function dimensionsOf(size: string): string {
-  return partKey(size.replace(/merv.*/i, ''));
+  return plainCode(size.replace(/merv.*/i, ''));
 }

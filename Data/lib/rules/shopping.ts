@@ -4,8 +4,9 @@ import { groupBy, maxBy, sumBy, uniq } from 'es-toolkit';
 import type { CalendarDate } from '../dates';
 import type { Asset } from '../entities/asset';
 import type { LifecycleTask } from '../entities/lifecycle-task';
+import { plainCode } from '../words';
 
-import { type BlueprintPart, isIdentified, partKey } from './blueprint';
+import { type BlueprintPart, isIdentified } from './blueprint';
 import type { Purchase } from './buying';
 import { dueAfter, type TaskStanding } from './due';
 import { ascending } from './order';
@@ -76,8 +77,8 @@ function keyOf({
   size,
 }: DuePart['part']): string {
   return partNumber
-    ? partKey(listing?.partNumber ?? partNumber)
-    : `${partKey(description)} ${partKey(size)}`;
+    ? plainCode(listing?.partNumber ?? partNumber)
+    : `${plainCode(description)} ${plainCode(size)}`;
 }
 
 /** Sums what is due by part, soonest first. */
@@ -89,7 +90,7 @@ export function shoppingList<Due extends DuePart>(
   for (const [key, alike] of Object.entries(groupBy(parts, keyOf))) {
     // Two makers can use one number.
     const makerOf = (part: DuePart['part']): string =>
-      part.partNumber && partKey(part.maker);
+      part.partNumber && plainCode(part.maker);
     const isShared = uniq(alike.map(makerOf).filter(Boolean)).length > 1;
     for (const part of alike)
       keys.set(part, `${key}:${isShared ? makerOf(part) : ''}`);

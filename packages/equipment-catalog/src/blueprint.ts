@@ -6,9 +6,9 @@ import {
   type BlueprintPart,
   type ListedFit,
   mergeBlueprint,
-  partKey,
   type SlotFact,
 } from '@home-equipment/data/rules/blueprint';
+import { plainCode } from '@home-equipment/data/words';
 
 import { findEquipmentType } from './equipment-types';
 import { findFits } from './fits';
@@ -45,13 +45,13 @@ function bestFirst(builtIn: ListedFit[], loaded: ListedFit[]): ListedFit[] {
       other =>
         other.slot === fit.slot &&
         other.fit === fit.fit &&
-        partKey(other.partNumber) !== partKey(fit.partNumber),
+        plainCode(other.partNumber) !== plainCode(fit.partNumber),
     );
   return uniqBy(
     [...loaded.map(fit => ({ ...fit, isTied: isTied(fit) })), ...builtIn].sort(
       (a, b) => FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit),
     ),
-    fit => `${fit.slot} ${partKey(fit.partNumber)}`,
+    fit => `${fit.slot} ${plainCode(fit.partNumber)}`,
   );
 }
 

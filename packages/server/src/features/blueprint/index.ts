@@ -11,8 +11,8 @@ import {
   type BlueprintPart,
   isIdentified,
   numbersOf,
-  partKey,
 } from '@home-equipment/data/rules/blueprint';
+import { plainCode } from '@home-equipment/data/words';
 
 import type { Api } from '../../http/api';
 import { callerOf } from '../../http/caller';
@@ -46,11 +46,11 @@ export function addBlueprint(api: Api, services: Services): void {
     const filter = { propertyId: params.id };
     const assets = await listReadable(db, access, 'asset', filter);
     const stored = await listReadable(db, access, 'part', filter);
-    const wanted = partKey(query.number);
+    const wanted = plainCode(query.number);
     const hasNumber = (part: BlueprintPart): boolean =>
       isIdentified(part) &&
       [...numbersOf(part), part.size].some(number =>
-        partKey(number).includes(wanted),
+        plainCode(number).includes(wanted),
       );
     const blueprintOf = await loadBlueprints(db, assets, stored);
     return {
