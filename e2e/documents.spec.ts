@@ -5,17 +5,18 @@ import { getAccount } from '@home-equipment/data/api/auth';
 import { scanNameplate } from '@home-equipment/data/api/scans';
 
 import { drawPlate } from '../packages/label-reader/test/draw-plate';
+import { drawReceipt } from '../packages/label-reader/test/draw-receipt';
 import { makeManual } from '../packages/label-reader/test/make-manual';
 import { HOME } from '../packages/server/test/harness';
 
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { button, chooseFiles } from './steps';
+import { button, chooseFiles, choosePhoto, field, press } from './steps';
 
 const PLATE = { brand: 'Carrier', model: '59SC5A060', serial: '2319A40721' };
 
-async function newFurnace(server) {
-  const user = await server.newUser({ plan: 'pro' });
+async function newFurnace(server, plan = 'pro') {
+  const user = await server.newUser({ plan });
   const home = await user.newProperty();
   const furnace = await user.newAsset(home, { name: 'Furnace' });
   return { user, home, furnace };
@@ -238,7 +239,7 @@ test('a page that the server refuses is removed, and the others are joined', asy
   ]);
   await page.getByRole('switch', { name: 'Pages of one document' }).click();
   await button(page, 'Save').click();
-  await expect(page.getByText(/^Not uploaded: /)).toBeVisible({
+  await expect(page.getByText(/^Not uploaded: Page 2: /)).toBeVisible({
     timeout: 30_000,
   });
   await button(page, /^Permit/).click();
@@ -248,4 +249,46 @@ test('a page that the server refuses is removed, and the others are joined', asy
   await expect
     .poll(() => user.list('document'), { timeout: 45_000 })
     .toMatchObject([{ pageCount: 2 }]);
+});
+
+test('a receipt with no signal: its PDF opens before Save, its date is asked for, and its photo is read later', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const { user } = await newFurnace(server, 'fleet');
+  await signIn(user);
+  await button(page, /^Furnace/).click();
+  await page.getByRole('tab', { name: 'Service' }).click();
+  await press(page, 'Add receipt');
+  await expect(field(page, 'Date')).not.toHaveValue('');
+  await context.setOffline(true);
+  await chooseFiles(page, 'Choose file', [await pdf('Invoice.pdf')]);
+  await button(page, 'Receipt attached').click();
+  await expect(page.getByRole('img', { name: 'Page 1 of 3' })).toBeVisible();
+  await button(page, 'Back').click();
+  await press(page, 'Remove file');
+
+  const paper = { vendor: 'ACE HARDWARE', date: '03/14/2025', total: 4250 };
+  await choosePhoto(page, 'Take photo', await drawReceipt(paper), 'a.jpg');
+  await expect(page.getByText('Enter the date on the receipt.')).toBeVisible();
+  await field(page, 'Vendor').fill('Ace');
+  await field(page, 'Total').fill('42.50');
+  await press(page, 'Save');
+  await expect(page.getByText('Enter a real date').first()).toBeVisible();
+  await field(page, 'Date').fill('2025-03-01');
+  await press(page, 'Save');
+
+  await context.setOffline(false);
+  await press(page, /^Ace/);
+  await press(page, /^Read the receipt/);
+  const read = page.getByRole('radio', { name: 'Mar 14, 2025' });
+  await expect(read).toBeVisible({ timeout: 60_000 });
+  await expect(field(page, 'Date')).toHaveValue('2025-03-01');
+  await read.click();
+  await press(page, 'Save');
+  await expect
+    .poll(() => user.list('receipt'))
+    .toMatchObject([{ vendor: 'Ace', date: '2025-03-14', totalCents: 4250 }]);
 });

@@ -15,7 +15,11 @@ export default function useAssetOptions(propertyId: string): Option<string>[] {
       (assets ?? [])
         .map(asset => ({
           value: asset.id,
-          label: dotted(assetTitle(asset), asset.place),
+          label: dotted(
+            assetTitle(asset),
+            asset.place,
+            asset.retiredOn && 'Retired',
+          ),
         }))
         .sort((one, other) => compareText(one.label, other.label)),
     [assets],

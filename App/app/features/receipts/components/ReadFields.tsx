@@ -24,7 +24,7 @@ interface Props {
   disabled: boolean;
 }
 
-/** Vendor, date and total, each flagged until a doubtful reading is changed. */
+/** Vendor, date and total, each flagged until a doubtful reading is changed. A reading that differs from the field is offered. */
 export default function ReadFields({
   form: { control, setValue },
   reading,
@@ -37,31 +37,46 @@ export default function ReadFields({
     read: ReadField<Value> | undefined,
     format: (value: Value) => string,
   ): Omit<FieldNotes, 'label'> {
-    if (!read || !needsReview(read)) return { disabled };
+    const value = values[name];
+    if (!read) {
+      const isAsked = name === 'date' && !value;
+      return {
+        disabled,
+        warning: isAsked ? 'Enter the date on the receipt.' : undefined,
+      };
+    }
     if (read.value === null)
-      return { warning: values[name] ? undefined : 'Could not be read.' };
-    const others = read.alternatives ?? [];
+      return { warning: value ? undefined : 'Could not be read.' };
+    const isDoubtful = needsReview(read);
+    const others = (isDoubtful && read.alternatives) || [];
     return {
       warning:
-        values[name] === read.value ? 'Check against the receipt.' : undefined,
-      accessory: others.length ? (
-        <Chips
-          label="Other readings"
-          value={values[name] as Value}
-          options={[...new Set([read.value, ...others])].map(value => ({
-            value,
-            label: format(value),
-          }))}
-          onChange={(value: string | number) =>
-            setValue(name, value, { shouldDirty: true })
-          }
-        />
-      ) : undefined,
+        isDoubtful && value === read.value
+          ? 'Check against the receipt.'
+          : undefined,
+      accessory:
+        others.length || value !== read.value ? (
+          <Chips
+            label="Other readings"
+            caption={others.length ? undefined : 'Read as'}
+            value={value as Value}
+            options={[...new Set([read.value, ...others])].map(one => ({
+              value: one,
+              label: format(one),
+            }))}
+            onChange={(one: string | number) =>
+              setValue(name, one, { shouldDirty: true })
+            }
+          />
+        ) : undefined,
     };
   }
 
   return (
-    <Group footer="For a refund, enter a negative total.">
+    <Group
+      header={reading && 'Read from the receipt'}
+      footer="For a refund, enter a negative total."
+    >
       <TextField
         control={control}
         name="vendor"

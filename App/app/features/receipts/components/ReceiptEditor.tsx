@@ -80,8 +80,9 @@ export default function ReceiptEditor({
   });
   const { control } = form;
   const { documentId = null, assetId, serviceEntryId } = useWatch({ control });
-  const reader = useReceiptReader(form);
-  const readsFiles = !saved && !!access?.has('receiptReading');
+  const reader = useReceiptReader(form, !!saved);
+  const canRead = !!access?.has('receiptReading');
+  const readsFiles = !saved && canRead;
   const refusal = saved
     ? access?.whyNot('update', 'receipt', saved)
     : access?.whyNot('create', 'receipt');
@@ -166,7 +167,7 @@ export default function ReceiptEditor({
         <Banner
           tone="warning"
           title="The receipt was not read"
-          message={`${reader.error.message} You can type its details instead.`}
+          message={`${reader.error.message} You can type its details now, and have it read later.`}
           actions={[
             { label: 'Try again', onPress: () => reader.read(documentId) },
           ]}
@@ -183,8 +184,14 @@ export default function ReceiptEditor({
             ? 'Vendor, date and total are filled in for you. This uses one scan.'
             : undefined
         }
+        onRead={
+          documentId && canRead && !disabled && !reader.fields && !reader.error
+            ? () => reader.read(documentId)
+            : undefined
+        }
         onChange={kept => {
           form.setValue('documentId', kept, { shouldDirty: true });
+          if (kept) reader.askForDate();
           if (kept && readsFiles) reader.read(kept);
         }}
       />

@@ -13,11 +13,12 @@ import {
 interface Props {
   propertyId: string;
   documentId: string | null;
-  /** Only a saved document opens in the viewer, which also shows PDFs. */
   isSaved: boolean;
   isReading: boolean;
   disabled: boolean;
   footer?: string;
+  /** Given where the file can be read now. */
+  onRead?: () => void;
   onChange: (documentId: string | null) => void;
 }
 
@@ -28,6 +29,7 @@ export default function ReceiptFile({
   isReading,
   disabled,
   footer,
+  onRead,
   onChange,
 }: Props): ReactElement | null {
   const navigation = useNavigation();
@@ -47,9 +49,10 @@ export default function ReceiptFile({
       </Group>
     );
   }
-  const open = isSaved
-    ? () => navigation.navigate('Document', { documentId })
-    : undefined;
+  const open = (): void =>
+    isSaved
+      ? navigation.navigate('Document', { documentId })
+      : navigation.navigate('Photo', { documentId, title: 'Receipt' });
   const refusal = upload?.state === 'refused' ? upload.message : undefined;
   return (
     <>
@@ -70,6 +73,14 @@ export default function ReceiptFile({
             tone="danger"
             busy={isReading}
             onPress={open}
+          />
+        )}
+        {onRead && !isReading && (
+          <Row
+            button
+            title="Read the receipt"
+            detail="1 scan"
+            onPress={onRead}
           />
         )}
         {!disabled && (

@@ -14,40 +14,57 @@ export type ReceiptForm = UseFormReturn<ReceiptInput, unknown, ReceiptValues>;
 
 export interface ReceiptReader {
   read(documentId: string): void;
+  /** Empties a date that nobody entered: with a paper at hand, today's must not pass for its own. */
+  askForDate(): void;
   isReading: boolean;
   error: Error | null;
   fields: ReceiptReading | undefined;
 }
 
-/** Fills the form from a kept file, and leaves alone what the user has entered. */
-export default function useReceiptReader(form: ReceiptForm): ReceiptReader {
+/** Fills the form from a kept file, and leaves alone what the user has entered or saved. */
+export default function useReceiptReader(
+  form: ReceiptForm,
+  isSaved: boolean,
+): ReceiptReader {
   const device = useDevice();
-  const filled = useRef<Record<string, unknown>>({ ...form.getValues() });
+  const filled = useRef<Record<string, unknown>>(
+    isSaved ? {} : { ...form.getValues() },
+  );
 
-  const { mutate, isPending, error, data } = useMutation({
+  function fill(found: Partial<Record<keyof ReceiptInput, unknown>>): void {
+    for (const name of Object.keys(found) as (keyof ReceiptInput)[]) {
+      if (form.getValues(name) !== filled.current[name]) continue;
+      filled.current[name] = found[name];
+      form.setValue(name, found[name] as never, { shouldDirty: true });
+    }
+  }
+
+  const { mutate, isPending, error, data, variables } = useMutation({
     networkMode: 'always',
     async mutationFn(documentId: string) {
-      await device.uploads.sendNow(documentId);
+      const document = await device.get('document', documentId);
+      if (!document?.fileKey) await device.uploads.sendNow(documentId);
       return device.callApi(scanReceipt, { body: { documentId } });
     },
     onSuccess({ fields, suggested }, documentId) {
       // Brings the new count of scans.
       device.syncNow().catch(() => undefined);
       if (form.getValues('documentId') !== documentId) return;
-      const found = {
+      fill({
         vendor: fields.vendor.value ?? '',
-        // An unread date is emptied, so that today's does not pass for it.
         date: fields.date.value,
         totalCents: fields.total.value,
         assetId: form.getValues('assetId') ?? suggested.assetId,
         taxCategory: suggested.taxCategory ?? form.getValues('taxCategory'),
-      };
-      for (const name of Object.keys(found) as (keyof typeof found)[]) {
-        if (form.getValues(name) !== filled.current[name]) continue;
-        filled.current[name] = found[name];
-        form.setValue(name, found[name], { shouldDirty: true });
-      }
+      });
     },
   });
-  return { read: mutate, isReading: isPending, error, fields: data?.fields };
+  const isOfThisFile = variables === form.getValues('documentId');
+  return {
+    read: mutate,
+    askForDate: () => fill({ date: null }),
+    isReading: isPending,
+    error: isOfThisFile ? error : null,
+    fields: isOfThisFile ? data?.fields : undefined,
+  };
 }

@@ -3,8 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { assetTitle } from '@home-equipment/data/entities/asset';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
-import { centsAsDecimal, formatCents } from '@home-equipment/data/money';
+import { formatCents } from '@home-equipment/data/money';
 import { spendingOf } from '@home-equipment/data/rules/costs';
+import { matching } from '@home-equipment/data/search/rank';
+import { SEARCHED } from '@home-equipment/data/search/records';
 
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
@@ -33,13 +35,11 @@ export default function ReceiptsScreen({
   const names = new Map(assets.map(one => [one.id, assetTitle(one)]));
   const assetNameOf = (receipt: Receipt) =>
     names.get(receipt.assetId ?? '') ?? receipt.formerAssetName;
-  const wanted = search.trim().toLowerCase();
-  const receipts = (all ?? []).filter(one =>
-    [one.vendor, one.notes, assetNameOf(one), centsAsDecimal(one.totalCents)]
-      .join('\n')
-      .toLowerCase()
-      .includes(wanted),
-  );
+  const wanted = search.trim();
+  const receipts = matching(all ?? [], search, one => [
+    ...SEARCHED.receipt(one),
+    assetNameOf(one),
+  ]);
   const canAdd = access?.can('create', 'receipt');
   const add = {
     label: 'Add receipt',

@@ -3,6 +3,12 @@ import { ReaderError, type TaskOutput } from '@home-equipment/label-reader';
 
 import type { Services } from '../../services';
 
+function onPage(page: number, error: unknown): unknown {
+  return error instanceof ReaderError
+    ? new ReaderError(error.code, `Page ${page}: ${error.message}`)
+    : error;
+}
+
 /** Makes the one file to keep. Each of several photos takes a turn and a time limit of its own. */
 export async function prepare(
   { reader }: Services,
@@ -12,11 +18,13 @@ export async function prepare(
 ): Promise<TaskOutput<'prepareUpload'>> {
   try {
     const paths: string[] = [];
-    for (const path of received) {
+    for (const [index, path] of received.entries()) {
       const page = { path, outPath: `${path}.page` };
       paths.push(
         received.length > 1
-          ? await reader.run('preparePage', page, { account })
+          ? await reader.run('preparePage', page, { account }).catch(error => {
+              throw onPage(index + 1, error);
+            })
           : path,
       );
     }
