@@ -1,64 +1,13 @@
 // What each release left on a phone must open whole in every later one. Never make its files again.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { act, render, waitFor } from '@testing-library/react-native';
-
 import { sync } from '@home-equipment/data/api/sync';
 import { RECORD_TYPES } from '@home-equipment/data/records';
 
-import { openKeyValueStore } from '@app/db/keyValueStore';
 import { fileStore } from '@app/modules/fileStore';
-import { createStore } from '@app/redux/store';
 
-import { FakeServer } from '../../test/data/fakeServer';
-import { install } from '../../test/data/sqlite';
-import { phone } from '../../test/phone';
+import { goOnline, startOnSavedPhone } from '../../test/data/savedDevice';
 import { searchRecords } from '../features/search/searchRecords';
 
-import { DataProvider, useDevice, useSession } from '.';
 import { listRefused } from './engine/refused';
-
-/** Starts offline, beside the server as that phone last knew it. */
-async function startOnSavedPhone(release) {
-  const read = name =>
-    readFileSync(
-      path.join(__dirname, `../../test/data/release-${release}`, name),
-    );
-  const saved = JSON.parse(read('device.json'));
-  const server = new FakeServer(saved.server.account).install();
-  server.restore(saved.server.log, saved.server.epoch);
-  phone.setOnline(false);
-  await install(saved.databaseName, read('records.sqlite'));
-  const storage = openKeyValueStore();
-  for (const [key, value] of Object.entries(saved.storage))
-    await storage.setItem(key, value);
-  for (const [key, content] of Object.entries(saved.files))
-    await fileStore.write(key, new TextEncoder().encode(content));
-  phone.secrets = new Map(Object.entries(saved.secrets));
-
-  let device;
-  const Ready = () => void (device = useDevice());
-  function Root() {
-    const { status, error } = useSession();
-    if (error) throw error;
-    return status === 'ready' ? <Ready /> : null;
-  }
-  const persisted = createStore(storage);
-  render(
-    <DataProvider store={persisted}>
-      <Root />
-    </DataProvider>,
-  );
-  await waitFor(() => expect(device).toBeDefined(), { timeout: 60_000 });
-  return { saved, server, device, state: persisted.store.getState() };
-}
-
-const goOnline = device =>
-  act(async () => {
-    phone.setOnline(true);
-    await device.sync.everything();
-  });
 
 test.each(['0.1.0', '0.2.0'])('the data of %s opens whole', async release => {
   const { saved, device, state } = await startOnSavedPhone(release);

@@ -35,9 +35,14 @@ export interface SearchScope {
   limit?: number;
 }
 
-type Found = Ranked<{ id: string; retiredOn?: string | null }>;
+type Found = Ranked<{
+  id: string;
+  retiredOn?: string | null;
+  date?: string;
+  assetId?: string | null;
+}>;
 
-/** Of equally close matches, units in use come before retired ones. At last the newest comes first. */
+/** Of equally close matches, units in use come before retired ones. Ties go to the latest date, then to the newest unit. */
 function bestFirst(found: Found[]): Found[] {
   return orderBy(
     found,
@@ -45,7 +50,7 @@ function bestFirst(found: Found[]): Found[] {
       ({ rank }) => Math.floor(rank),
       ({ item }) => !!item.retiredOn,
       ({ rank }) => rank,
-      ({ item }) => item.id,
+      ({ item }) => `${item.date ?? ''} ${item.assetId ?? ''} ${item.id}`,
     ],
     ['asc', 'asc', 'asc', 'desc'],
   );
