@@ -16,10 +16,10 @@ export interface Point {
 /** Where the whole turned photo lies on its stage. */
 export type Placement = Size & Point;
 
-export const WHOLE: PhotoBox = { x: 0, y: 0, width: 1, height: 1 };
+const WHOLE: PhotoBox = { x: 0, y: 0, width: 1, height: 1 };
 
 /** The box after its photo is turned clockwise. */
-export function turnBox(box: PhotoBox, degrees: number): PhotoBox {
+function turnBox(box: PhotoBox, degrees: number): PhotoBox {
   if (degrees % 360 === 0) return box;
   const { x, y, width, height } = box;
   return turnBox(

@@ -9,6 +9,7 @@ import {
   needsReview,
   type PlateSpot,
 } from '@home-equipment/data/readings';
+import { plainCode } from '@home-equipment/data/words';
 import { findEquipmentType } from '@home-equipment/equipment-catalog';
 import {
   impliedValue,
@@ -74,7 +75,11 @@ export function differencesOf(
 ): PlateField[] {
   return PLATE_FIELDS.filter(field => {
     const read = printedField(reading, field);
-    return read && read.confidence !== CHECKED && read.value !== unit[field];
+    return (
+      read &&
+      read.confidence !== CHECKED &&
+      plainCode(read.value ?? '') !== plainCode(unit[field] ?? '')
+    );
   });
 }
 

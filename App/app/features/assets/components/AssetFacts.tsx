@@ -60,9 +60,14 @@ export default function AssetFacts({ asset, onEdit }: Props): ReactElement {
         <View style={styles.identity}>
           <IconSquare {...assetLook(asset)} size={44} />
           <View style={styles.words}>
-            <AppText variant="headline">
-              {headline ?? MODULE_NAMES[asset.module]}
-            </AppText>
+            <View style={styles.headline}>
+              <AppText variant="headline" style={styles.fill}>
+                {headline ?? MODULE_NAMES[asset.module]}
+              </AppText>
+              {asset.aiAsset && (
+                <Badge label="AI asset" tone="accent" icon="creation" />
+              )}
+            </View>
             {!!summary && (
               <AppText variant="subhead" tone="neutral">
                 {summary}
@@ -72,16 +77,11 @@ export default function AssetFacts({ asset, onEdit }: Props): ReactElement {
               <Badge {...warrantyBadge(asset.warrantyEndDate, today)} />
             )}
           </View>
-          {asset.aiAsset && (
-            <View>
-              <Badge label="AI asset" tone="accent" icon="creation" />
-            </View>
-          )}
         </View>
       </CustomRow>
       <View style={styles.plate}>
         <Hairline inset={METRICS.margin} />
-        <View style={styles.codes}>
+        <View style={styles.fill}>
           <DetailRow
             label="Model"
             value={asset.model === UNKNOWN ? null : asset.model}
@@ -124,6 +124,7 @@ export default function AssetFacts({ asset, onEdit }: Props): ReactElement {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: METRICS.gap },
   plate: { flexDirection: 'row' },
-  codes: { flex: 1 },
+  fill: { flex: 1 },
+  headline: { flexDirection: 'row', alignSelf: 'stretch', gap: 8 },
   words: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -35,7 +35,7 @@ export default function ReadPhotoOffer({
   return (
     <Row
       title="Read this photo"
-      subtitle="Uses one scan, and keeps what you typed"
+      detail="1 scan"
       icon="line-scan"
       button
       onPress={() => navigation.navigate('ReadPhoto', { assetId: asset.id })}

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { RequestType } from '@home-equipment/data/entities/service-request';
 
-import Block from '@app/components/Block';
 import Button from '@app/components/Button';
-import ButtonBar from '@app/components/ButtonBar';
 import Group from '@app/components/Group';
 import Row from '@app/components/Row';
 import { usePropertyAccess, useRecord } from '@app/data';
 import useCall from '@app/hooks/useCall';
+import { METRICS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 import { useRequests } from '../hooks/useRequests';
@@ -56,6 +56,22 @@ export default function PartnerPanel({
             }
           />
         )}
+        {!!partner?.email && canRequest && (
+          <View style={styles.requests}>
+            <Button
+              small
+              variant="secondary"
+              label="Request service"
+              onPress={() => setType('service')}
+            />
+            <Button
+              small
+              variant="secondary"
+              label="Request quote"
+              onPress={() => setType('quote')}
+            />
+          </View>
+        )}
         {partner && !partner.email && canRequest && (
           <Row
             button
@@ -76,16 +92,6 @@ export default function PartnerPanel({
           />
         )}
       </Group>
-      {!!partner?.email && canRequest && (
-        <Block>
-          <ButtonBar
-            actions={[
-              { label: 'Request service', onPress: () => setType('service') },
-              { label: 'Request quote', onPress: () => setType('quote') },
-            ]}
-          />
-        </Block>
-      )}
       {partner && type && (
         <RequestSheet
           assetId={asset.id}
@@ -97,3 +103,13 @@ export default function PartnerPanel({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  requests: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: METRICS.margin,
+    paddingBottom: 4,
+  },
+});
