@@ -34,7 +34,7 @@ export default function BuyRow({
           button
           icon="warehouse"
           title={`Order from ${SHOPS.supplyHouse.name}`}
-          subtitle="Supply house"
+          subtitle={searchWords(purchase)}
           onPress={() => buy('supplyHouse', purchase)}
         />
       )}

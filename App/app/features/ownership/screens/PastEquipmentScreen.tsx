@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { formatDate } from '@home-equipment/data/dates';
 import { assetTitle } from '@home-equipment/data/entities/asset';
 
+import { assetLook } from '@app/assetLook';
 import EmptyState from '@app/components/EmptyState';
 import ListPage from '@app/components/ListPage';
 import Row from '@app/components/Row';
 import { useDevice, usePages } from '@app/data';
 import type { ScreenProps } from '@app/routes';
-import { MODULE_LOOKS } from '@app/theme';
 import { dotted } from '@app/utils/dotted';
 
 export default function PastEquipmentScreen({
@@ -37,7 +37,7 @@ export default function PastEquipmentScreen({
       keyOf={asset => asset.id}
       renderRow={asset => (
         <Row
-          {...MODULE_LOOKS[asset.module]}
+          {...assetLook(asset)}
           title={assetTitle(asset)}
           subtitle={dotted(
             asset.retiredOn && `Retired ${formatDate(asset.retiredOn)}`,
