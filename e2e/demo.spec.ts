@@ -10,10 +10,21 @@ import { openTab, press, see } from './steps';
 test('the demo opens furnished, switches plans, and leaves nothing behind', async ({
   page,
 }) => {
+  test.slow();
   const demo = await startDemo(() => {});
   try {
     await page.goto(demo.signInLink);
     await see(page, 'Maple Street');
+    await see(page, /^Warranty ends in \d+ days/);
+    await press(page, /^Past equipment/);
+    await see(page, 'Rheem Gas water heater');
+    await press(page, 'Back');
+    await press(page, /^Goodman Furnace/);
+    await see(page, 'AI asset');
+    await see(page, '16x25x1');
+    await see(page, '0130F00008S');
+    await openTab(page, 'Lifecycle');
+    await see(page, /Every September.*Last done/);
     await openTab(page, 'Reminders');
     await see(page, 'Sweep off the leaves');
     await openTab(page, 'Settings');
