@@ -64,6 +64,21 @@ function inherited(heir: Asset, former: Asset | undefined): Partial<Asset> {
   };
 }
 
+/** A unit that is replaced is retired, and one that is back in use has no successor. */
+async function keepSuccession(
+  { id, propertyId, replacesId, retiredOn }: Asset,
+  before: Asset | null,
+  { store, day }: WriteContext,
+): Promise<void> {
+  const isNamed = replacesId !== before?.replacesId && replacesId !== id;
+  const former = isNamed ? await store.get('asset', replacesId) : undefined;
+  if (former && !former.retiredOn)
+    store.put('asset', { ...former, retiredOn: day });
+  if (retiredOn || !before?.retiredOn) return;
+  for (const heir of await store.find('asset', 'replacesId', [id], propertyId))
+    store.put('asset', { ...heir, replacesId: null });
+}
+
 export const assetEffects: Effects<Asset> = {
   upgrade: ({ typeKey, systemType = '' }, catalog) =>
     typeKey === undefined ? { typeKey: catalog.typeKeyOf(systemType) } : {},
@@ -78,6 +93,7 @@ export const assetEffects: Effects<Asset> = {
 
   async spread(after, before, context) {
     const { day, catalog } = context;
+    await keepSuccession(after, before, context);
     if (!before)
       addTasks(startingTasks(after, day, catalog.upkeepOf), after, context);
     else if (

@@ -78,7 +78,7 @@ export const asset = declareEntity({
     nameplatePhotoId: { to: 'document', onDelete: 'clear' },
     warrantyDocumentId: { to: 'document', onDelete: 'clear' },
     partnerId: { to: 'partner', onDelete: 'clear' },
-    replacesId: { to: 'asset', onDelete: 'clear' },
+    replacesId: { to: 'asset', onDelete: 'clear', onlyWith: 'retiredOn' },
   },
   fixed: ['propertyId'],
   usedOnce: ['scanId'],

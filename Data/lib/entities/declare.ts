@@ -16,6 +16,8 @@ export interface Reference {
   onDelete: 'delete' | 'clear';
   /** A target with these values lives as long as a record holds it, and no longer. */
   holds?: Record<string, unknown>;
+  /** Only a target that has this field set is ever named, so deleting any other needs no search. */
+  onlyWith?: string;
 }
 
 interface Declaration<Fields, ServerFields> {

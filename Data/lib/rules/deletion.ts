@@ -87,7 +87,9 @@ export async function planDeletion(
 
   for (const reference of REFERENCES) {
     if (reference.onDelete !== 'clear') continue;
-    for (const one of await find(reference, deletedOf(reference.to))) {
+    const { to, onlyWith } = reference;
+    const named = deletedOf(to).filter(one => !onlyWith || one[onlyWith]);
+    for (const one of await find(reference, named)) {
       if (!deleted.has(one.record.id)) keep(one);
     }
   }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { recordEndpoints } from '@home-equipment/data/api/records';
 import { sync } from '@home-equipment/data/api/sync';
 
+import { edit } from '../../test/edit';
 import { startTestServer } from '../../test/harness';
 
 let server, user, on;
@@ -16,14 +17,6 @@ beforeEach(async () => {
   on = { propertyId: property.id, assetId: (await user.newAsset(property)).id };
 });
 
-const edit = (action, type, recordId, fields = {}) => ({
-  id: randomUUID(),
-  action,
-  type,
-  recordId,
-  fields,
-  updatedAt: new Date().toISOString(),
-});
 const push = async (...edits) =>
   (await user.call(sync, { body: { edits } })).refused;
 const newTask = fields =>
@@ -157,4 +150,22 @@ test('the edits that release 0.2.0 queued for a new asset’s task apply', async
     intervalDays: 45,
     lastDoneAt: '2025-12-01',
   });
+});
+
+test('a successor retires a unit and takes its place, until that is brought back or deleted', async () => {
+  const { id: partnerId } = await user.create('partner', { name: 'Nordic' });
+  await user.update('asset', on.assetId, { place: 'Attic', partnerId });
+  const replacesId = on.assetId;
+  const heir = await user.newAsset({ id: on.propertyId }, { replacesId });
+  const named = async () => (await user.get('asset', heir.id)).replacesId;
+  expect(heir).toMatchObject({ place: 'Attic', partnerId, retiredOn: null });
+  expect((await user.get('asset', replacesId)).retiredOn).not.toBeNull();
+
+  await user.update('asset', replacesId, { retiredOn: null });
+  expect(await named()).toBeNull();
+
+  await user.update('asset', heir.id, { replacesId, place: 'Garage' });
+  expect((await user.get('asset', heir.id)).place).toBe('Garage');
+  await user.remove('asset', replacesId);
+  expect(await named()).toBeNull();
 });

@@ -12,10 +12,7 @@ import {
   useProperties,
   usePropertyAccess,
   useRecords,
-  type Write,
 } from '@app/data';
-
-import useSuccessors from '../hooks/useSuccessors';
 
 /** What can become of a unit, and the one that it took over from. */
 export default function OwnershipRows({
@@ -27,28 +24,11 @@ export default function OwnershipRows({
   const navigation = useNavigation();
   const device = useDevice();
   const access = usePropertyAccess(asset.propertyId);
-  const successors = useSuccessors(asset);
   const { data: [predecessor] = [] } = useRecords('asset', {
     where: { id: replacesId ?? [] },
   });
   const owned = useProperties().filter(one => one.ownerId === access?.owner.id);
   const canEdit = access?.can('update', 'asset', asset);
-
-  const bringBack = (): Promise<unknown> =>
-    device.write([
-      {
-        action: 'update',
-        type: 'asset',
-        id: assetId,
-        fields: { retiredOn: null },
-      },
-      ...successors.map(({ id }): Write => ({
-        action: 'update',
-        type: 'asset',
-        id,
-        fields: { replacesId: null },
-      })),
-    ]);
 
   return (
     <Group>
@@ -78,7 +58,11 @@ export default function OwnershipRows({
         />
       )}
       {canEdit && !!retiredOn && (
-        <TaskRow icon="restore" title="Bring back into use" task={bringBack} />
+        <TaskRow
+          icon="restore"
+          title="Bring back into use"
+          task={() => device.update('asset', assetId, { retiredOn: null })}
+        />
       )}
       {access?.role === 'owner' && owned.length > 1 && (
         <Row

@@ -72,7 +72,7 @@ export default function PurchaseForm({
 
   return (
     <FormModal
-      title="Purchase and warranty"
+      title="Price and warranty"
       dirty={formState.isDirty}
       onSave={save}
     >
@@ -95,6 +95,8 @@ export default function PurchaseForm({
         {receipts.map(({ id, vendor, date, totalCents }) => (
           <Row
             key={id}
+            button
+            icon="receipt-text-outline"
             title={vendor}
             subtitle={dotted(formatCents(totalCents), formatDate(date))}
             checked={priceCents === totalCents && seller === vendor}

@@ -5,8 +5,7 @@ import { formatDate } from '@home-equipment/data/dates';
 import { type Asset, assetTitle } from '@home-equipment/data/entities/asset';
 
 import Banner from '@app/components/Banner';
-
-import useSuccessors from '../hooks/useSuccessors';
+import { useRecords } from '@app/data';
 
 export default function RetiredBanner({
   asset,
@@ -14,7 +13,11 @@ export default function RetiredBanner({
   asset: Asset;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const [successor] = useSuccessors(asset);
+  const { data: [successor] = [] } = useRecords(
+    'asset',
+    { where: { propertyId: asset.propertyId, replacesId: asset.id }, limit: 1 },
+    { enabled: !!asset.retiredOn },
+  );
   if (!asset.retiredOn) return null;
   return (
     <Banner

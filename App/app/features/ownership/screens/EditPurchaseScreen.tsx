@@ -12,7 +12,7 @@ export default function EditPurchaseScreen({
   const device = useDevice();
   return (
     <FormLoader
-      title="Purchase and warranty"
+      title="Price and warranty"
       load={() => device.get('asset', params.assetId)}
     >
       {asset => <PurchaseForm asset={asset} />}

@@ -7,6 +7,7 @@ import { disputedTotal, spendingOf } from '@home-equipment/data/rules/costs';
 import { ledgerOf } from '@home-equipment/data/rules/ledger';
 
 import { makeManual } from '../../../../label-reader/test/make-manual';
+import { edit } from '../../../test/edit';
 import { startTestServer } from '../../../test/harness';
 import { keepCopies } from '../assistant/record-copies';
 
@@ -16,15 +17,6 @@ beforeAll(async () => {
   pdf = await makeManual([['Owner’s manual']]);
 }, 120_000);
 afterAll(() => server.stop());
-
-const edit = (action, type, recordId, fields = {}) => ({
-  id: randomUUID(),
-  action,
-  type,
-  recordId,
-  fields,
-  updatedAt: new Date().toISOString(),
-});
 
 /** Holds what a device would. */
 function deviceOf(user) {

@@ -19,7 +19,7 @@ import {
   disputedTotal,
   spendingOf,
 } from '@home-equipment/data/rules/costs';
-import { formatSchedule } from '@home-equipment/data/rules/due';
+import { formatSchedule, taskStandings } from '@home-equipment/data/rules/due';
 import {
   formatPurchase,
   formatWarranty,
@@ -109,8 +109,12 @@ async function addParts(
 
 async function addSchedule(
   report: Report,
-  { standings }: Holdings,
+  asset: Asset,
+  held: Holdings,
 ): Promise<void> {
+  const standings = taskStandings({ ...held, assets: [asset] }).filter(
+    ({ state }) => state !== 'stopped',
+  );
   if (!standings.length) return;
   report.heading('Upkeep schedule');
   await report.table(
@@ -231,7 +235,7 @@ export async function addAssetRecord(
   });
   addIdentity(report, asset, held);
   await addParts(report, asset, held);
-  await addSchedule(report, held);
+  await addSchedule(report, asset, held);
   await addHistory(report, held);
   await addCosts(report, held);
   await addReceiptPages(report, services, held);

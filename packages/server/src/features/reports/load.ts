@@ -5,14 +5,11 @@ import type { ReportChoices } from '@home-equipment/data/api/reports';
 import { type CalendarDate, todayIn } from '@home-equipment/data/dates';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { Document } from '@home-equipment/data/entities/document';
+import type { LifecycleTask } from '@home-equipment/data/entities/lifecycle-task';
 import type { Part } from '@home-equipment/data/entities/part';
 import type { Property } from '@home-equipment/data/entities/property';
 import type { Receipt } from '@home-equipment/data/entities/receipt';
 import type { ServiceEntry } from '@home-equipment/data/entities/service-entry';
-import {
-  type TaskStanding,
-  taskStandings,
-} from '@home-equipment/data/rules/due';
 import { visitKey, visitsOf } from '@home-equipment/data/rules/visits';
 
 import {
@@ -34,8 +31,7 @@ export interface Holdings {
   assets: Asset[];
   blueprintOf: BlueprintOf;
   parts: Part[];
-  /** Soonest first, without those that have stopped. */
-  standings: TaskStanding[];
+  tasks: LifecycleTask[];
   entries: ServiceEntry[];
   /** With their entries on other units, and the receipts of those. */
   visits: Record<string, ServiceEntry[]>;
@@ -101,9 +97,7 @@ export async function loadHoldings(
     property,
     shows,
     lacksReceipts: actor.role === 'employee',
-    standings: taskStandings({ assets, tasks, entries, parts }).filter(
-      ({ state }) => state !== 'stopped',
-    ),
+    tasks,
     visits: visitsOf(allEntries),
     visitReceipts: groupBy(
       unionBy(receipts, paidInVisits, one => one.id),
@@ -128,11 +122,11 @@ export function byAsset(
   const partsOf = groupBy(all.parts, assetOf);
   const entriesOf = groupBy(all.entries, assetOf);
   const receiptsOf = groupBy(all.receipts, assetOf);
-  const standingsOf = groupBy(all.standings, ({ task }) => task.assetId);
+  const tasksOf = groupBy(all.tasks, assetOf);
   return assetId => ({
     ...all,
     parts: partsOf[assetId ?? ''] ?? [],
-    standings: standingsOf[assetId ?? ''] ?? [],
+    tasks: tasksOf[assetId ?? ''] ?? [],
     entries: entriesOf[assetId ?? ''] ?? [],
     receipts: receiptsOf[assetId ?? ''] ?? [],
   });
