@@ -64,9 +64,17 @@ const MIGRATIONS: string[][] = [
     `ALTER TABLE records ADD COLUMN warranty_end TEXT AS (nullif(max(
       coalesce(data ->> 'warrantyEndDate', ''), coalesce(data ->> 'laborWarrantyEndDate', '')), ''))`,
     "CREATE INDEX assets_by_warranty ON records (warranty_end) WHERE type = 'asset' AND warranty_end IS NOT NULL",
-    `CREATE INDEX assets_by_age ON records
-      (property_id, data ->> 'typeKey', coalesce(data ->> 'mfgDate', data ->> 'installDate'), id)
-      WHERE type = 'asset' AND data ->> 'retiredOn' IS NULL`,
+    // Home and the lists count and order the assets in service from these alone.
+    'DROP INDEX assets_by_module',
+    'DROP INDEX assets_by_creation',
+    ...Object.entries({
+      module: "data ->> 'module', data ->> 'place', asset_title",
+      creation: "(data ->> 'createdAt') COLLATE NOCASE DESC",
+      age: "data ->> 'typeKey', coalesce(data ->> 'mfgDate', data ->> 'installDate')",
+    }).map(
+      ([name, columns]) => `CREATE INDEX assets_by_${name} ON records
+        (type, property_id, data ->> 'retiredOn', ${columns}, id) WHERE type = 'asset'`,
+    ),
     // Each task's standing, worked out from its asset's records. The triggers note which assets are out of date.
     `CREATE TABLE task_standings (
       id TEXT PRIMARY KEY, asset_id TEXT NOT NULL, property_id TEXT NOT NULL, place TEXT NOT NULL,

@@ -7,6 +7,7 @@ import { taskStandings } from '@home-equipment/data/rules/due';
 import { blueprintOf } from '@home-equipment/equipment-catalog/blueprint';
 
 import { listRecords } from '@app/data';
+import { countRecordsBy } from '@app/data/engine/queries';
 import { listByPlace } from '@app/features/assets/places/listByPlace';
 import { fitsNote, listTwinIds } from '@app/features/blueprint/queries';
 import { listDueDays, listDueTasks } from '@app/features/lifecycle/dueLists';
@@ -285,19 +286,26 @@ test('the order and counts of due tasks follow the due date rule', async () => {
   );
 });
 
-test.each([[{ where: { propertyId: 'p' }, orderBy: '-createdAt' }]])(
-  'a page of %j is read from an index, with no sorting',
-  async query => {
-    const { device } = await setUp();
-    let plan;
-    await listRecords(
-      async (statement, params) =>
-        (plan = await device.sql(`EXPLAIN QUERY PLAN ${statement}`, params)),
-      'asset',
-      query,
-    );
-    const steps = plan.map(step => step.detail).join();
-    expect(steps).toMatch(/INDEX assets_by/);
-    expect(steps).not.toMatch(/TEMP B-TREE/);
-  },
-);
+const IN_SERVICE = { propertyId: 'p', retiredOn: null };
+
+test.each([
+  [
+    'the newest assets',
+    sql =>
+      listRecords(sql, 'asset', { where: IN_SERVICE, orderBy: '-createdAt' }),
+  ],
+  ...['module', 'typeKey'].map(field => [
+    `the counts by ${field}`,
+    sql => countRecordsBy(sql, 'asset', field, IN_SERVICE),
+  ]),
+])('Home finds %s in an index, with no sorting', async (_, read) => {
+  const { device } = await setUp();
+  let plan;
+  await read(
+    async (statement, params) =>
+      (plan = await device.sql(`EXPLAIN QUERY PLAN ${statement}`, params)),
+  );
+  const steps = plan.map(step => step.detail).join();
+  expect(steps).toMatch(/INDEX assets_by_\w+ \(.* <expr>=\?\)/);
+  expect(steps).not.toMatch(/TEMP B-TREE/);
+});

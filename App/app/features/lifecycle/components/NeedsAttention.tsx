@@ -23,29 +23,36 @@ import WarrantyRow from './WarrantyRow';
 
 const MOST_NAMED = 2;
 
-async function readAttention(
+async function readOverdue(
   device: Device,
   propertyId: string,
   today: CalendarDate,
 ) {
   const late = { propertyId, until: addDays(today, -1) };
-  const outlooks = await listOutlooks(device, propertyId, today);
-  const ageing = outlooks.filter(one => one.stage !== 'within');
-  const [overdueCount, [oldest], warranties, firstAgeing] = await Promise.all([
+  const [overdueCount, [oldest]] = await Promise.all([
     countDueTasks(device, late),
     listDueTasks(device, { ...late, limit: 1 }),
+  ]);
+  return { overdueCount, oldest };
+}
+
+async function readEnding(
+  device: Device,
+  propertyId: string,
+  today: CalendarDate,
+) {
+  const [outlooks, warranties] = await Promise.all([
+    listOutlooks(device, propertyId, today),
     listWarrantyEnds(device, today, {
       propertyId,
       until: addDays(today, SOON_DAYS),
     }),
-    withAssets(device, ageing.slice(0, MOST_NAMED)),
   ]);
+  const ageing = outlooks.filter(one => one.stage !== 'within');
   return {
-    overdueCount,
-    oldest,
     warranties,
     ageingCount: ageing.length,
-    firstAgeing,
+    firstAgeing: await withAssets(device, ageing.slice(0, MOST_NAMED)),
   };
 }
 
@@ -57,13 +64,20 @@ export default function NeedsAttention({
 }): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
-  const { data } = useDeviceQuery(
-    ['attention', propertyId, today],
+  const { data: overdue } = useDeviceQuery(
+    ['overdue', propertyId, today],
     DUE_TOPICS,
-    device => readAttention(device, propertyId, today),
+    device => readOverdue(device, propertyId, today),
   );
-  if (!data) return null;
-  const { overdueCount, oldest, warranties, ageingCount, firstAgeing } = data;
+  // Apart, so that a task marked done does not work out every unit's age again.
+  const { data: ending } = useDeviceQuery(
+    ['ending', propertyId, today],
+    ['asset'],
+    device => readEnding(device, propertyId, today),
+  );
+  if (!overdue || !ending) return null;
+  const { overdueCount, oldest } = overdue;
+  const { warranties, ageingCount, firstAgeing } = ending;
   const [warranty] = warranties;
   const toReminders = (): void => navigation.navigate('Reminders');
   return (
