@@ -33,6 +33,24 @@ const classicScript: Plugin = {
   },
 };
 
+const earlyDatabase: Plugin = {
+  name: 'early-database',
+  apply: 'build',
+  transformIndexHtml: {
+    order: 'post',
+    handler(html, { bundle = {} }) {
+      const worker = Object.keys(bundle).find(name =>
+        /sqlite\.worker-.*\.js$/.test(name),
+      );
+      if (!worker) throw new Error("The database's worker was not built.");
+      return html.replace(
+        '<script',
+        `<script defer src="/start-database.js" data-worker="/${worker}"></script><script`,
+      );
+    },
+  },
+};
+
 export default defineConfig({
   root: inApp('web'),
   cacheDir: inApp('../.cache/vite'),
@@ -52,6 +70,7 @@ export default defineConfig({
       }),
     }),
     classicScript,
+    earlyDatabase,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {

@@ -1,5 +1,12 @@
 import type { WorkerReply, WorkerRequest } from './sqlite.worker';
 
+declare global {
+  interface Window {
+    /** From `web/public/start-database.js`. It serves the first database that is opened. */
+    earlyWorker?: Worker;
+  }
+}
+
 interface WorkerLink {
   ask(request: WorkerRequest): Promise<unknown[]>;
   stop(): void;
@@ -7,9 +14,12 @@ interface WorkerLink {
 
 /** The worker answers in the order that it was asked. */
 export function startWorker(): WorkerLink {
-  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
-    type: 'module',
-  });
+  const worker =
+    window.earlyWorker ??
+    new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
+      type: 'module',
+    });
+  delete window.earlyWorker;
   const waiting: ((reply: WorkerReply) => void)[] = [];
   let crash: WorkerReply | undefined;
   worker.onmessage = ({ data }) => waiting.shift()?.(data);
