@@ -132,4 +132,13 @@ export const APPLIANCES_TASKS: TaskFact[] = [
     intervalDays: 365,
     source: 'monthlyChores',
   },
+  {
+    types: ['cooktop'],
+    key: 'clean-burners',
+    title: 'Clean the burners',
+    howTo:
+      'Let it cool. On gas, wash the grates and caps, clear the ports with a wire and dry them, taking care of the ceramic igniters. On electric, clean the glass or the drip bowls.',
+    intervalDays: 90,
+    source: 'cooktopCare',
+  },
 ];

@@ -164,4 +164,13 @@ export const HVAC_TASKS: TaskFact[] = [
     slot: 'washable-filter',
     source: 'dehumidifierCare',
   },
+  {
+    types: ['exhaust-fan'],
+    key: 'clean-fan',
+    title: 'Clean the fan and its grille',
+    howTo:
+      'Turn it off at its breaker. Pull the grille down, squeeze its spring clips and wash it. Vacuum the fan and its housing, and refit the grille when it is dry.',
+    intervalDays: 365,
+    source: 'exhaustFanCare',
+  },
 ];

@@ -108,4 +108,13 @@ export const OUTDOORS_TASKS: TaskFact[] = [
     intervalDays: 365,
     source: 'engineCare',
   },
+  {
+    types: ['grill'],
+    key: 'clean-and-check',
+    title: 'Clean the grill and check for gas leaks',
+    howTo:
+      'With the grill cold and the gas off, scrape out the grease and clear the burner tubes. Then open the supply with the knobs off, and brush soapy water on the hose and joints. If it bubbles, shut the gas off and do not light it.',
+    intervalDays: 365,
+    source: 'grillCare',
+  },
 ];

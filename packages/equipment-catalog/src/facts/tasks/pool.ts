@@ -61,4 +61,13 @@ export const POOL_TASKS: TaskFact[] = [
     replacesPart: true,
     source: 'spaCare',
   },
+  {
+    types: ['pool-heater'],
+    key: 'service',
+    title: 'Have the heater serviced',
+    howTo:
+      'Clear leaves and plants from its vents and from above its flue. Have a technician clean the burners, remove any nests, and check the heat exchanger and the gas pressure before you first light it.',
+    intervalDays: 365,
+    source: 'poolHeaterCare',
+  },
 ];

@@ -85,4 +85,13 @@ export const POWER_TASKS: TaskFact[] = [
     intervalDays: 180,
     source: 'solarCare',
   },
+  {
+    types: ['solar-inverter'],
+    key: 'clear-airflow',
+    title: 'Clear the inverter’s cooling fins',
+    howTo:
+      'Without opening it, brush dust, leaves and nests from its fins and vents. Look for a fault on its display and for damaged cables. Leave any wiring to an electrician: the panels’ cables are live in daylight.',
+    intervalDays: 182,
+    source: 'inverterCare',
+  },
 ];

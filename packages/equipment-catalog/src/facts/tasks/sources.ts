@@ -201,4 +201,29 @@ export const UPKEEP_SOURCES = {
     'Dehumidifier King',
     'https://dehumidifierking.com/how-to-clean-a-dehumidifier-filter/',
   ],
+  poolHeaterCare: [
+    'trade',
+    'Clean Waves Pools',
+    'https://cleanwavespools.com/knowledgebase/pool-maintenance/pool-heater-maintenance',
+  ],
+  exhaustFanCare: [
+    'trade',
+    'West Bay Mechanical',
+    'https://www.westbaymechanical.com/post/how-to-maintain-and-clean-bathroom-exhaust-fans',
+  ],
+  grillCare: [
+    'trade',
+    'A public health department’s grill safety checks',
+    'http://stegencohealth.org/front-page-news-items/1480-time-to-do-safety-checks-for-the-outdoor-grill',
+  ],
+  inverterCare: [
+    'trade',
+    'Sunflx inverter manual',
+    'https://www.easymanua.ls/sunflx/sei-8k-sp/manual?p=52',
+  ],
+  cooktopCare: [
+    'trade',
+    'Home Preservation Manual',
+    'https://homepreservationmanual.com/appliances/cooktops',
+  ],
 } as const;
