@@ -15,4 +15,7 @@ export const DATASET_TITLES: Record<string, string> = {
   'mcostigliola321/clunk-your-appliance-assistant': MAKERS_PAGES,
   'BuckNorris0506/bucksites-tools': MAKERS_PAGES,
   'tnappliancerepair-hub/tn-appliance-tools': 'A repair firm’s job records',
+  'Newenglandsupplyhouse/2026-04-20-build-me-a-help-page-for':
+    'A supply house’s product names',
+  'booyajones/industrial-fixes': 'A repair guide, from a public repository',
 };
