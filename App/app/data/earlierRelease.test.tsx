@@ -1,4 +1,4 @@
-// What each release left on a phone must open whole in every later one. Never make its files again.
+// What each release stored on the device must open whole in every later one. Never make its files again.
 import { sync } from '@home-equipment/data/api/sync';
 import { RECORD_TYPES } from '@home-equipment/data/records';
 
