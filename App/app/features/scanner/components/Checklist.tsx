@@ -37,6 +37,7 @@ export default function Checklist({
   return (
     <Group
       title="Walk through the house"
+      footer="Tap one to scan its nameplate."
       action={{
         label: 'Hide',
         onPress: () => withUndo('Checklist hidden', setDismissed),

@@ -111,7 +111,7 @@ test("pointing and three closer photos are free, but only on one's own unsaved s
 });
 
 test('the limits hold under parallel requests', async () => {
-  const { user, property, scanNew, usage } = await newHome();
+  const { user, property, scan, scanNew, usage } = await newHome();
   const answers = await Promise.all(
     Array.from({ length: 12 }, () => scanNew()),
   );
@@ -121,6 +121,18 @@ test('the limits hold under parallel requests', async () => {
   );
   expect(await usage()).toMatchObject({ scans: 10, aiAssets: 3 });
   expect((await scanNew()).body.reason).toBe('ai_assets_full');
+
+  // An AI asset's own plate needs no slot, so only the scans are lacking.
+  const [documentId, assets] = [
+    await user.upload(property, plate),
+    await user.list('asset'),
+  ];
+  const reasonFor = async aiAsset => {
+    const assetId = assets.find(one => one.aiAsset === aiAsset).id;
+    return (await scan(documentId, { position: HOME, assetId })).body.reason;
+  };
+  expect(await reasonFor(true)).toBe('scans_used');
+  expect(await reasonFor(false)).toBe('ai_assets_full');
 });
 
 test('the trial ends after 30 days, and a paid allowance renews', async () => {
