@@ -92,7 +92,9 @@ export default function NeedsAttention({
           onPress={toReminders}
         />
       )}
-      {warranty && warranties.length === 1 && <WarrantyRow {...warranty} />}
+      {warranty && warranties.length === 1 && (
+        <WarrantyRow {...warranty} namesProperty={false} />
+      )}
       {warranties.length > 1 && (
         <Row
           icon="shield-check"

@@ -13,14 +13,16 @@ export default function WarrantyRow({
   title,
   asset,
   due,
-}: Deadline): ReactElement {
+  namesProperty = true,
+}: Deadline & { namesProperty?: boolean }): ReactElement {
   const navigation = useNavigation();
+  const properties = useProperties();
   return (
     <Row
       icon="shield-check"
       iconColor="orange"
       title={`${title} ${formatTimeLeft(due, useToday())}`}
-      subtitle={whereIs(asset, useProperties())}
+      subtitle={whereIs(asset, namesProperty ? properties : [])}
       onPress={() => navigation.navigate('Asset', { assetId: asset.id })}
     />
   );
