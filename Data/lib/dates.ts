@@ -53,8 +53,22 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return dayjs.utc(date).add(days, 'day').format(CALENDAR_FORMAT);
+function numbersOf(date: PartialDate): [number, number, number] {
+  return [
+    +date.slice(0, 4),
+    +(date.slice(5, 7) || 1),
+    +(date.slice(8, 10) || 1),
+  ];
+}
+
+const padded = (number: number, length = 2): string =>
+  String(number).padStart(length, '0');
+
+/** The library's `add` and `format` are too slow for a fleet's due dates. */
+export function addDays(date: PartialDate, days: number): CalendarDate {
+  const [year, month, day] = numbersOf(date);
+  const sum = new Date(Date.UTC(year, month - 1, day + days));
+  return `${padded(sum.getUTCFullYear(), 4)}-${padded(sum.getUTCMonth() + 1)}-${padded(sum.getUTCDate())}`;
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
@@ -63,13 +77,12 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
 
 /** Whole months. The last day of a short month completes one. The library's `diff` is too slow for a fleet's ages. */
 export function monthsBetween(from: PartialDate, to: CalendarDate): number {
-  const [fromYear = 0, fromMonth = 1, fromDay = 1] = from
-    .split('-')
-    .map(Number);
-  const [year = 0, month = 1, day = 1] = to.split('-').map(Number);
-  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const [fromYear, fromMonth, fromDay] = numbersOf(from);
+  const [year, month, day] = numbersOf(to);
   const months = (year - fromYear) * 12 + month - fromMonth;
-  return day < Math.min(fromDay, lastDay) ? months - 1 : months;
+  const isShort =
+    day < fromDay && day < new Date(Date.UTC(year, month, 0)).getUTCDate();
+  return isShort ? months - 1 : months;
 }
 
 export function formatDate(date: PartialDate): string {

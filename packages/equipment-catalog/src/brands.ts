@@ -29,6 +29,8 @@ export const BRANDS: Brand[] = BRAND_FACTS.map(fact => ({
   ...fact,
 }));
 
+const BRANDS_BY_NAME = new Map(BRANDS.map(brand => [brand.name, brand]));
+
 const brandPhrases = once(() =>
   BRANDS.flatMap(brand => {
     const phrase = (matched: string, via: BrandMention['via']) => {
@@ -56,6 +58,8 @@ export function findBrandsInText(text: string): BrandMention[] {
 /** The brand that a name stands for, in any spelling, also with words after it ("Rheem Performance"). */
 export function findBrand(name: string | null | undefined): Brand | undefined {
   if (!name) return undefined;
+  const named = BRANDS_BY_NAME.get(name);
+  if (named) return named;
   const words = name.split(/[\s,/-]+/, 8);
   for (let count = words.length; count > 0; count--) {
     const brand = brandsByKey().get(plainCode(words.slice(0, count).join('')));

@@ -90,7 +90,10 @@ export async function readShopping(
         partId,
         partSlot,
         due: other && other.due < due ? other.due : due,
-        times: Math.max(timesFrom(due), other?.times ?? 0),
+        times: Math.max(
+          timesFrom(due < span.today ? span.today : due),
+          other?.times ?? 0,
+        ),
       });
     }
   }

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, memoize, uniqBy } from 'es-toolkit';
 
 import type { ModelQuery } from '../capacity';
 import { EQUIPMENT_TYPES, typeLineage } from '../equipment-types';
@@ -56,11 +56,11 @@ function listedClaims(brand: string, model: string, types: string[]): Claim[] {
     });
 }
 
-function variantsOf(type: string | undefined): string[] {
-  return EQUIPMENT_TYPES.filter(
-    ({ variantOf }) => type && variantOf === type,
-  ).map(({ id }) => id);
-}
+const variantsOf = memoize((type: string | undefined): string[] =>
+  EQUIPMENT_TYPES.filter(({ variantOf }) => type && variantOf === type).map(
+    ({ id }) => id,
+  ),
+);
 
 function patternClaims(brand: string, model: string, types: string[]): Claim[] {
   // A "Dryer" takes a gas dryer's igniter only where its model says that it is one.

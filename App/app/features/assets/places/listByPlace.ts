@@ -43,14 +43,12 @@ export async function listByPlace(
     .slice(0, limit)
     .map(([id]) => id);
 
-  const assets = keyBy(
-    await device.list('asset', { where: { id: ids } }),
-    asset => asset.id,
-  );
-  const tasks = groupBy(
-    await readStandings(device.sql, ids),
-    ({ task }) => task.assetId,
-  );
+  const [records, standings] = await Promise.all([
+    device.list('asset', { where: { id: ids } }),
+    readStandings(device.sql, ids),
+  ]);
+  const assets = keyBy(records, asset => asset.id);
+  const tasks = groupBy(standings, ({ task }) => task.assetId);
   return ids.flatMap(id => {
     const asset = assets[id];
     return asset ? { asset, tasks: tasks[id] ?? [] } : [];

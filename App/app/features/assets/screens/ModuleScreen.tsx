@@ -1,10 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { groupBy } from 'es-toolkit';
 
 import { MODULE_NAMES } from '@home-equipment/data/modules';
-import { placeIdOf, placeKey } from '@home-equipment/data/rules/places';
+import {
+  type Place,
+  placeIdOf,
+  placeKey,
+} from '@home-equipment/data/rules/places';
 
 import ChoiceRow from '@app/components/ChoiceRow';
 import EmptyState from '@app/components/EmptyState';
@@ -28,6 +32,7 @@ import usePlaces from '../places/usePlaces';
 
 // No place's key has a capital.
 const GROUPED = 'GROUPED';
+const NO_PLACES: Place[] = [];
 
 export default function ModuleScreen({
   route,
@@ -38,7 +43,7 @@ export default function ModuleScreen({
   const choose = useActionMenu();
   const propertyId = useCurrentProperty()?.id;
   const canAdd = usePropertyAccess(propertyId)?.can('create', 'asset');
-  const places = usePlaces(propertyId, module) ?? [];
+  const places = usePlaces(propertyId, module) ?? NO_PLACES;
   const [view, setView] = useState<string | null>(null);
   const place = places.find(({ key }) => key === view);
   const { items, isLoading, loadMore } = usePages(
@@ -62,6 +67,22 @@ export default function ModuleScreen({
           items: itemsIn[key] ?? [],
         }))
       : [{ key: module, items }];
+  // A large building has hundreds of places, which need not be drawn again with each page.
+  const filter = useMemo(
+    () => (
+      <ChoiceRow
+        label="Show"
+        noneLabel="All places"
+        options={[
+          { value: GROUPED, label: 'Grouped by place' },
+          ...places.map(({ key, name }) => ({ value: key, label: name })),
+        ]}
+        value={view}
+        onChange={setView}
+      />
+    ),
+    [places, view],
+  );
   const scan = {
     label: 'Scan a nameplate',
     onPress: () => navigation.navigate('Scanner', { module }),
@@ -91,16 +112,7 @@ export default function ModuleScreen({
       before={
         (places.length > 1 || place) && (
           <Group>
-            <ChoiceRow
-              label="Show"
-              noneLabel="All places"
-              options={[
-                { value: GROUPED, label: 'Grouped by place' },
-                ...places.map(({ key, name }) => ({ value: key, label: name })),
-              ]}
-              value={view}
-              onChange={setView}
-            />
+            {filter}
             {place && propertyId && (
               <Row
                 title={`Everything in ${place.name}`}
