@@ -118,6 +118,43 @@ test('a search opens an added manual at the page with the words', async ({
   await expect(page.getByRole('img', { name: 'Page 1 of 3' })).toBeInViewport();
 });
 
+test('search leads with the closest match, marks retired units, and says what is still being read', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { user, home } = await newFurnace(server);
+  const add = fields => user.newAsset(home, { name: 'Boiler', ...fields });
+  await add({ place: 'Unit 2' });
+  await add({ place: 'Unit 2', retiredOn: '2024-05-01' });
+  await add({ place: 'Unit 21' });
+  await add({ place: 'Unit 8', serial: 'SN1200' });
+  await signIn(user);
+  await openDocuments(page);
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/api/files?*', route =>
+    held.then(() => route.continue()),
+  );
+  await button(page, 'Add documents').click();
+  await chooseFiles(page, 'Choose files', [
+    await pdf('Lease.pdf', [['The boiler of Unit 2 is serviced yearly.']]),
+  ]);
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+
+  await page.getByRole('searchbox').last().fill('Unit 2');
+  await expect(page.getByRole('button', { name: /^Boiler/ })).toHaveText([
+    /Unit 2(?!.*(1|Retired))/,
+    /Retired/,
+    /Unit 21/,
+  ]);
+  await expect(page.getByText(/^1 document is still being read/)).toBeVisible();
+  release();
+  await expect(button(page, /^Lease.*Page 1/)).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(/still being read/)).toBeHidden();
+});
+
 test('a document is opened, shared, renamed, moved and deleted', async ({
   page,
   server,

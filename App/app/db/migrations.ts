@@ -97,9 +97,8 @@ const MIGRATIONS: string[][] = [
     // Every row gets its search text anew when the store is brought up to date.
     'DROP INDEX records_by_text',
     "UPDATE records SET search = '' WHERE search != ''",
-    // A prefix of 8 is the mark and one character.
     `CREATE VIRTUAL TABLE record_terms USING fts5(
-      terms, content = '', detail = none, columnsize = 0, prefix = 8, tokenize = "ascii tokenchars '_'")`,
+      terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '_'")`,
     `CREATE TRIGGER terms_after_insert AFTER INSERT ON records WHEN new.search != ''
       BEGIN INSERT INTO record_terms (rowid, terms) VALUES (new.rowid, ${markedTerms('new')}); END`,
     `CREATE TRIGGER terms_after_delete AFTER DELETE ON records WHEN old.search != ''

@@ -4,7 +4,7 @@ import { stemmer } from 'stemmer';
 
 import { plainWords } from '../words';
 
-import { asPair, isPair, splitText, termOf } from './terms';
+import { asPair, isPair, shortStartOf, splitText, termOf } from './terms';
 
 const MAX_WORDS = 12;
 const SHORTEST_STEM = 3;
@@ -48,10 +48,11 @@ const whole = (word: string): Condition => ({
   term: termOf(word),
   isWhole: true,
 });
-const begun = (word: string): Condition => ({
-  term: termOf(word),
-  isWhole: false,
-});
+
+function begun(word: string): Condition {
+  const start = shortStartOf(word);
+  return start ? whole(start) : { term: termOf(word), isWhole: false };
+}
 
 function combine(kind: 'all' | 'any', parts: Condition[]): Condition {
   const distinct = uniqBy(parts, part => JSON.stringify(part));

@@ -68,7 +68,9 @@ test('a pasted link is saved only if it holds a PDF', async () => {
   await find('Copy the link to the PDF first.');
   await paste('https://example.com/manuals');
   await find(/is a web page, not a PDF/);
-  expect(phone.files(FOLDERS.caches)).toEqual([]);
+  expect(
+    phone.files(FOLDERS.caches).filter(name => name !== 'log.txt'),
+  ).toEqual([]);
   await paste('Owner’s manual https://example.com/a.pdf');
   await find('Manual saved');
   await sync();

@@ -6,7 +6,13 @@ import {
   searchDocuments,
 } from '@home-equipment/data/api/search';
 
-import { OfflineError, useCount, useDevice, useSyncStatus } from '@app/data';
+import {
+  conditionOf,
+  OfflineError,
+  useDevice,
+  useDeviceQuery,
+  useSyncStatus,
+} from '@app/data';
 import useDebounced from '@app/hooks/useDebounced';
 
 const ASK_AGAIN_MS = 3000;
@@ -14,7 +20,7 @@ const ASK_AGAIN_MS = 3000;
 interface PageMatches {
   matches: PageMatch[];
   isSearching: boolean;
-  /** How many documents the server has yet to receive or to read. */
+  /** How many documents the server has yet to read, or to receive from this device. */
   unread: number;
   /** Why the text inside documents was not searched. */
   failure: string | null;
@@ -28,10 +34,18 @@ export default function usePageMatches(
   const device = useDevice();
   const { isOffline } = useSyncStatus();
   const place = assetId ? { assetId } : { propertyId };
-  const { data: unsent = 0 } = useCount('document', {
-    ...place,
-    fileKey: null,
-  });
+  const { data: unsent = 0 } = useDeviceQuery(
+    ['unsentDocuments', place],
+    ['queue', 'document'],
+    async ({ sql }) => {
+      const { condition, params } = conditionOf('document', place);
+      const rows = await sql(
+        `SELECT 1 FROM records WHERE ${condition} AND id IN (SELECT document_id FROM uploads WHERE state = 'queued')`,
+        params,
+      );
+      return rows.length;
+    },
+  );
   const typed = text.trim().slice(0, MAX_QUERY_LENGTH);
   const query = useDebounced(typed);
   const { data, error, isLoading, isPlaceholderData } = useQuery({

@@ -1,5 +1,6 @@
 // The shared way of matching, in PostgreSQL's notation. No term holds a character that needs escaping.
 import { type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import { type Condition, spell } from '@home-equipment/data/search/query';
 import { termsOf } from '@home-equipment/data/search/terms';
@@ -9,10 +10,10 @@ const MAX_CHARACTERS = 200_000;
 
 /** A page's tsvector. Its words have positions, by which `ts_rank` counts them and sees which stand close. */
 export function wordsOfPage(text: string): string {
-  const { words, endings } = termsOf(text.slice(0, MAX_CHARACTERS));
+  const { words, fragments } = termsOf([text.slice(0, MAX_CHARACTERS)]);
   const all = [
     ...words.map((term, at) => `${term}:${at + 1}A `),
-    ...endings.map(term => `${term} `),
+    ...uniq(fragments).map(term => `${term} `),
   ].join('');
   return all.slice(0, all.lastIndexOf(' ', MAX_CHARACTERS) + 1);
 }
