@@ -71,13 +71,13 @@ export function tasksOfPart(
   );
 }
 
-/** When it is next to be replaced. `standings` come soonest first. */
+/** When it is next to be replaced, unless there is no record to count from. `standings` come soonest first. */
 export function partDueAt(
   part: BlueprintPart,
   standings: TaskStanding[],
 ): CalendarDate | undefined {
   return standings.find(
     ({ task, state }) =>
-      state !== 'stopped' && tasksOfPart(part, [task]).length,
+      state === 'tracked' && tasksOfPart(part, [task]).length,
   )?.due;
 }

@@ -322,3 +322,24 @@ test.each([
     sizes,
   );
 });
+
+test('a part of an old unit with no record is not overdue', () => {
+  const old = { ...fridge, installDate: '2010' };
+  const task = {
+    id: 'a',
+    assetId: old.id,
+    title: 'Replace it',
+    partSlot: 'water-filter',
+    intervalDays: 30,
+    months: [],
+    trackedFrom: '2026-01-01',
+  };
+  const standings = taskStandings({
+    assets: [old],
+    tasks: [task],
+    entries: [],
+    parts: [],
+  });
+  expect(standings).toMatchObject([{ state: 'noRecord' }]);
+  expect(partDueAt(filterOf(old, []), standings)).toBeUndefined();
+});

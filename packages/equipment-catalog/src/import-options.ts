@@ -5,6 +5,7 @@ import type { RowCatalog } from '@home-equipment/data/csv/read-row';
 import { describeModel } from './describe-model';
 import { findEquipmentType } from './equipment-types';
 import { dateBySerial } from './serial-narrowing';
+import { guessWorkedOut } from './work-out';
 
 // A list names the same few types and models again and again, and is previewed anew at each choice.
 const typeOf = memoize((text: string) => findEquipmentType(text));
@@ -30,11 +31,15 @@ export const CATALOG_IMPORT_OPTIONS: RowCatalog = {
       asset.serial &&
       !asset.mfgDate &&
       dateBySerial({ ...asset, type: typeOf(type), today }).settled;
-    return {
+    const unit: typeof asset = {
       ...asset,
       systemType: type,
       capacity: asset.capacity || (fits && known.capacity) || '',
       ...(made && { mfgDate: made.date, mfgDateSource: 'serial' }),
     };
+    if (given || !type) return unit;
+    // Nothing else tells that the type came from the model, and so should follow it.
+    const workedOut = { ...guessWorkedOut(unit, today), systemType: type };
+    return { ...unit, workedOut };
   },
 };

@@ -6,6 +6,7 @@ import type { Asset } from '@home-equipment/data/entities/asset';
 import type { Part } from '@home-equipment/data/entities/part';
 import { newId } from '@home-equipment/data/ids';
 import type { BlueprintPart } from '@home-equipment/data/rules/blueprint';
+import type { TaskStanding } from '@home-equipment/data/rules/due';
 import {
   type DuePart,
   type Need,
@@ -23,7 +24,8 @@ import { modelName, readLoadedFits } from './queries';
 /** A fleet can need one filter in a thousand places. */
 export const MOST_UNITS_NAMED = 5;
 
-export type DueNeed = DuePart & Pick<Need, 'partId' | 'partSlot'>;
+export type DueNeed = DuePart &
+  Pick<Need, 'partId' | 'partSlot'> & { hasNoRecord: boolean };
 
 export interface Shopping {
   lines: ShoppingLine<DueNeed>[];
@@ -40,11 +42,13 @@ interface Span {
 async function readNeeds(
   device: Device,
   { until, propertyId }: Span,
-): Promise<[Need, [assetId: string, due: CalendarDate][]][]> {
+): Promise<
+  [Need, [assetId: string, due: CalendarDate, state: TaskStanding['state']][]][]
+> {
   await refreshStandings(device);
   return selectJson(
     device.sql,
-    `SELECT '[' || need || ',' || json_group_array(json_array(asset_id, due)) || ']' AS data
+    `SELECT '[' || need || ',' || json_group_array(json_array(asset_id, due, state)) || ']' AS data
      FROM task_standings INDEXED BY standings_by_need
      WHERE need IS NOT NULL AND due <= ? AND coalesce(property_id = ?, true) GROUP BY need`,
     [until, propertyId ?? null],
@@ -77,7 +81,7 @@ export async function readShopping(
     const usual = once(() => partOf(anyId, []));
     const timesFrom = memoize((due: CalendarDate) => timesDue(need, due, span));
 
-    for (const [assetId, due] of units) {
+    for (const [assetId, due, state] of units) {
       const stored = storedOf[assetId]?.filter(isNeeded) ?? [];
       const part = stored.length ? partOf(assetId, stored) : usual();
       if (!part) continue;
@@ -89,6 +93,7 @@ export async function readShopping(
         assetId,
         partId,
         partSlot,
+        hasNoRecord: state === 'noRecord',
         due: other && other.due < due ? other.due : due,
         times: Math.max(
           timesFrom(due < span.today ? span.today : due),

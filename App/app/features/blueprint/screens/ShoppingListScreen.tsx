@@ -138,11 +138,15 @@ export default function ShoppingListScreen(): ReactElement {
             <AppText
               key={`${need.assetId} ${need.partId ?? need.partSlot}`}
               variant="footnote"
-              tone={need.due < today ? 'danger' : 'neutral'}
+              tone={
+                need.due < today && !need.hasNoRecord ? 'danger' : 'neutral'
+              }
             >
               {dotted(
                 unitOf(need),
-                formatTimeLeft(need.due, today),
+                need.hasNoRecord
+                  ? 'no record of a change'
+                  : formatTimeLeft(need.due, today),
                 need.times > 1 && `${need.times} changes`,
                 need.part.fit === 'likely' && FIT_LABELS.likely,
               )}
