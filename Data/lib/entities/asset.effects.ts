@@ -43,7 +43,8 @@ async function reviseTasks(
       !entries.some(entry => entry.taskIds.includes(task.id));
     if (!is && isUnused) store.drop({ type: 'lifecycleTask', record: task });
     else if (task.intervalDays === was.intervalDays) {
-      const timing = is ? pick(is, TIMING) : { source: 'typical' as const };
+      const asMade = TIMING.filter(name => isEqual(task[name], was[name]));
+      const timing = is ? pick(is, asMade) : { source: 'typical' as const };
       if (task.source === was.source)
         store.put('lifecycleTask', { ...task, ...timing });
     }

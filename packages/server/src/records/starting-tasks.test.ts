@@ -94,3 +94,13 @@ test('a deleted task stays deleted when its asset is edited', async () => {
   await user.update('asset', asset.id, { systemType: 'Furnace' });
   expect(await user.list('lifecycleTask')).toHaveLength(tasks.length - 1);
 });
+
+test('a task that was renamed and kept its source, as in release 0.2.0, keeps its name when the asset is corrected', async () => {
+  const { user, asset, tasks } = await addFurnace();
+  const { id, source } = tasks.find(isFilterTask);
+  const title = 'Filter, from the box in the garage';
+  await user.update('lifecycleTask', id, { title });
+  await user.update('lifecycleTask', id, { source });
+  await user.update('asset', asset.id, { installDate: '2019' });
+  expect(await user.get('lifecycleTask', id)).toMatchObject({ title });
+});
