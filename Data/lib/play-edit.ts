@@ -3,6 +3,7 @@ import { writeWithEffects } from './effects';
 import type { WriteContext } from './entities/effect-types';
 import { type AnyRecord, entityOf, type TypedRecord } from './records';
 import { deleteRecord } from './rules/deletion';
+import { asStored } from './up-to-date';
 
 /**
  * Shows what an edit will do once the server takes it, with no check of roles or stamps. Returns what it deleted.
@@ -33,7 +34,7 @@ export async function playEdit(
     await write(newRecord(edit, userId, fields));
   } else if (before && action === 'update') {
     const latest = updatedAt > before.updatedAt ? { updatedAt } : {};
-    await write({ ...before, ...fields, ...latest });
+    await write({ ...asStored(before), ...fields, ...latest });
   } else if (before && action === 'delete') {
     return deleteRecord({ type, record: before }, store);
   }

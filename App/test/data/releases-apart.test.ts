@@ -39,6 +39,16 @@ test('keeps a later release’s records, fields and choices, and syncs the rest'
   expect(server.all('asset')).toMatchObject([later]);
 });
 
+test('a choice made offline shows in place of a later release’s', async () => {
+  const { server, asset, device } = await setUp();
+  server.change(asset.id, { module: 'garden' });
+  await device.syncNow();
+  await device.update('asset', asset.id, { module: 'solar' });
+  expect(await device.get('asset', asset.id)).toMatchObject({
+    module: 'solar',
+  });
+});
+
 test('sends nothing to a server that would drop fields, and says which side to update', async () => {
   const { server, asset, device } = await setUp();
   await device.create('partner', { name: 'Polar Heating' });
