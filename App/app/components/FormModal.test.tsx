@@ -135,6 +135,20 @@ test('a double tap saves once', async () => {
   expect(save).toHaveBeenCalledTimes(1);
 });
 
+test('a form takes no taps while it saves, and takes them again if that fails', async () => {
+  let fail;
+  save.mockReturnValue(new Promise((_, reject) => (fail = reject)));
+  const hasDate = () => !!screen.queryByRole('button', { name: 'Clear Date' });
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
+  await press('Clear Date');
+  expect(hasDate()).toBe(true);
+  await act(async () => fail(new Error('The device is out of space.')));
+  await press('Clear Date');
+  expect(hasDate()).toBe(false);
+});
+
 test.each(['12,34', '-5'])(
   'the amount %s blocks the save and stays on screen',
   async amount => {

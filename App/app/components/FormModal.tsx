@@ -82,11 +82,16 @@ export default function FormModal({
       }
     >
       <View ref={top} collapsable={false} />
-      <RevealContext value={reveal}>{children}</RevealContext>
+      {/* A screen opened during a save would be the one that leaving closes. */}
+      <View style={[styles.fields, busy && styles.inert]}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   error: { marginTop: 8, marginBottom: 4 },
+  fields: { flexGrow: 1, flexShrink: 1 },
+  inert: { pointerEvents: 'none' },
 });
