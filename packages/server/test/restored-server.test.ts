@@ -1,4 +1,4 @@
-// The app's own sync engine against a real server that goes back to a backup.
+// The app's own sync engine against a real server that goes back to a backup, or does otherwise than it foresaw.
 import { cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
@@ -137,5 +137,82 @@ test('what devices changed after the backup comes back, and undoes nothing later
     expect(stored.map(one => one.id)).toContain(addedId);
     expect(await phone.list('asset')).toEqual(stored);
     expect(phone.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+  },
+);
+
+async function ownerWithPhone() {
+  const user = await original.newUser({ plan: 'pro' });
+  // With no lock, no trial starts.
+  const { id: propertyId } = await user.newProperty({ lat: null, lng: null });
+  const api = createApi({ serverUrl: original.url, token: user.token });
+  const phone = await deviceOf(user, api);
+  await phone.syncNow();
+  async function addFurnace() {
+    const assetId = await phone.create('asset', {
+      propertyId,
+      module: 'hvac',
+      brand: 'Acme',
+      model: 'F1',
+      systemType: 'Furnace',
+    });
+    const tasks = await phone.list('lifecycleTask', { where: { assetId } });
+    const done = {
+      action: 'create',
+      type: 'serviceEntry',
+      id: newId(),
+      fields: {
+        propertyId,
+        assetId,
+        date: '2026-01-05',
+        description: tasks[0].title,
+        taskIds: [tasks[0].id],
+      },
+    };
+    return { assetId, tasks, done };
+  }
+  return { user, phone, addFurnace };
+}
+
+test('offline work on a new asset’s tasks is kept, though the server starts none', async () => {
+  const { user, phone, addFurnace } = await ownerWithPhone();
+  const { tasks, done } = await addFurnace();
+  await phone.write([done]);
+  await phone.update('lifecycleTask', tasks[1].id, { intervalDays: 45 });
+  await user.setPlan('free');
+  await phone.syncNow();
+
+  expect(phone.backlog.get()).toMatchObject({ pending: 0, refused: 0 });
+  expect(await user.get('serviceEntry', done.id)).toMatchObject(done.fields);
+  expect(await user.get('lifecycleTask', tasks[1].id)).toMatchObject({
+    intervalDays: 45,
+  });
+});
+
+(process.env.TEST_DATABASE_URL ? test.skip : test)(
+  'after a restore, a deleted starting task stays deleted, and a Done that was undone and repeated stands',
+  async () => {
+    const { user, phone, addFurnace } = await ownerWithPhone();
+    const { done } = await addFurnace();
+    for (const write of [done, { ...done, action: 'delete' }, done]) {
+      await phone.write([write]);
+      await phone.syncNow();
+    }
+    const database = path.join(original.dataFolder, 'database');
+    cpSync(database, `${database}.earlier`, { recursive: true });
+
+    const { assetId, tasks } = await addFurnace();
+    await phone.delete('lifecycleTask', tasks[0].id);
+    await phone.syncNow();
+    await original.restart(() => {
+      rmSync(database, { recursive: true });
+      cpSync(`${database}.earlier`, database, { recursive: true });
+    });
+    await phone.syncNow();
+
+    expect({
+      tasks: (await user.list('lifecycleTask', { assetId })).length,
+      entries: (await user.list('serviceEntry')).length,
+      ...phone.backlog.get(),
+    }).toMatchObject({ tasks: tasks.length - 1, entries: 1, refused: 0 });
   },
 );

@@ -87,17 +87,19 @@ async function requeueUpdates(sql: Sql): Promise<void> {
   await enqueue(sql, edits, 'front');
 }
 
-/** The backup may have been restored to undo these very deletes, so each waits for the user. */
-async function holdDeletes(sql: Sql): Promise<void> {
+const HAS_RECORD = `EXISTS (SELECT 1 FROM records WHERE id = acknowledged.data ->> 'recordId')`;
+
+async function takeDeletes(sql: Sql, condition: string): Promise<Edit[]> {
   const traces = await takeTraces(
     sql,
-    `data ->> 'action' = 'delete' AND EXISTS (
-       SELECT 1 FROM records WHERE id = acknowledged.data ->> 'recordId')`,
+    `data ->> 'action' = 'delete' AND ${condition}`,
   );
-  const edits = traces.map(({ names: _, ...edit }) => ({
-    ...edit,
-    fields: {},
-  }));
+  return traces.map(({ names: _, ...edit }) => ({ ...edit, fields: {} }));
+}
+
+/** The backup may have been restored to undo these very deletes, so each waits for the user. */
+async function holdDeletes(sql: Sql): Promise<void> {
+  const edits = await takeDeletes(sql, HAS_RECORD);
   await enqueue(sql, edits);
   await sql(
     `UPDATE edits SET state = 'refused', refusal = ? WHERE id ${IN_LIST}`,
@@ -108,11 +110,13 @@ async function holdDeletes(sql: Sql): Promise<void> {
 /** At the start of the fresh pull, with the queued edits lifted off the records. */
 export async function doubtAllRecords(sql: Sql): Promise<void> {
   await requeueUpdates(sql);
+  // What was made again since its deletion is meant to stay.
+  await takeDeletes(sql, HAS_RECORD);
   await sql('UPDATE records SET feed = ?', [UNCONFIRMED]);
   await sql("UPDATE edits SET state = 'pending' WHERE state = 'accepted'");
 }
 
-function creationOf(target: TypedRecord): Edit {
+export function creationOf(target: TypedRecord): Edit {
   const { type, record } = target;
   return {
     id: newId(),
@@ -146,7 +150,12 @@ export async function resendUnconfirmed(
   const rank = ({ type, record }: TypedRecord): number =>
     effectsOf(type).goesFirst?.(record) ? -1 : RECORD_TYPES.indexOf(type);
   mine.sort((one, other) => rank(one) - rank(other));
-  await enqueue(sql, postponeForwardLinks(mine.map(creationOf)), 'front');
+  // A record that is sent again has its effects again, and may so make one that was deleted.
+  const deletes = mine.length
+    ? await takeDeletes(sql, `NOT ${HAS_RECORD}`)
+    : [];
+  const creations = postponeForwardLinks(mine.map(creationOf));
+  await enqueue(sql, [...creations, ...deletes], 'front');
   await requeueLostFiles(sql, UNCONFIRMED);
   await sql('DELETE FROM records WHERE feed = ?', [UNCONFIRMED]);
   await holdDeletes(sql);

@@ -20,6 +20,7 @@ import { notFound, parseOrRefuse, Refusal } from '@home-equipment/data/refusal';
 import type { Sql } from '../../db/connection';
 
 import { accessTo } from './access';
+import { withForeseenMade } from './foreseen';
 import { IN_LIST } from './lists';
 import { Overlay } from './overlay';
 import { enqueue, readQueue } from './queue';
@@ -123,19 +124,22 @@ export async function applyWrites(
   const refusedRecords = new Set(refused.map(one => one.edit.recordId));
   const edits: Edit[] = [];
   const deleted: string[][] = [];
+  async function storeEdits(): Promise<void> {
+    await overlay.flush();
+    await enqueue(sql, await withForeseenMade(sql, edits.splice(0)));
+  }
   for (const draft of postponeForwardLinks(wanted)) {
     const edit = await check({ overlay, account, now }, draft);
     if (!edit) continue;
     deleted.push(await overlay.apply(edit));
     if (edit.action === 'update' && refusedRecords.has(edit.recordId)) {
       // The fix may refer to a record that this call makes.
-      await enqueue(sql, edits.splice(0));
+      await storeEdits();
       await fixRefused(sql, edit);
     }
     edits.push(edit);
   }
-  await overlay.flush();
-  await enqueue(sql, edits);
+  await storeEdits();
 
   await sql(
     `DELETE FROM edits WHERE state = 'refused' AND record_id ${IN_LIST}`,
