@@ -101,7 +101,7 @@ test('edits and photos that were queued when the app was killed arrive later, on
     await button(page, /^Furnace/).click();
     relay.fault = () => 'no signal';
     await button(page, /^Edit/).click();
-    await page.getByLabel('Place').fill('Behind the stairs');
+    await page.getByLabel('Place', { exact: true }).fill('Behind the stairs');
     await button(page, 'Save').click();
     await page.getByRole('tab', { name: 'Documents' }).click();
     await button(page, 'Add documents').click();

@@ -101,7 +101,7 @@ test("one tap takes a part from the maker's range, or a size", async () => {
   act(() => app.navigation.navigate('Part', furnace.at('air-filter')));
   await find('Sizes for this cabinet');
   await press('20x25x1');
-  await find('20x25x1 Air filter');
+  await screen.findAllByText('20x25x1 Air filter', {}, PATIENT);
   await app.sync();
   expect(server.all('part')).toMatchObject([
     { partNumber: 'EDR4RXD1', origin: 'catalog', fitConfirmed: false },
