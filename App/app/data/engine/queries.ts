@@ -121,10 +121,13 @@ export async function countRecordsBy<Type extends RecordType>(
   where?: Where<Type>,
 ): Promise<Counts> {
   const { condition, params } = conditionOf(type, where);
-  const rows = await sql<{ value: SqlValue; count: number }>(
-    `SELECT ${columnOf(field)} AS value, count(*) AS count
-     FROM records WHERE ${condition} GROUP BY 1`,
-    params,
+  return Object.fromEntries(
+    await selectJson<[value: string, count: number]>(
+      sql,
+      `SELECT json_array(value, count) AS data FROM (
+         SELECT ${columnOf(field)} AS value, count(*) AS count
+         FROM records WHERE ${condition} GROUP BY 1)`,
+      params,
+    ),
   );
-  return Object.fromEntries(rows.map(row => [String(row.value), row.count]));
 }
