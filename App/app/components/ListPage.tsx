@@ -1,7 +1,16 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { Platform, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Freeze } from 'react-freeze';
 
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import { COLUMN } from '@app/theme';
 
@@ -52,6 +61,24 @@ function cellsOf<Item>(section: ListSection<Item>): Cell<Item>[] {
 // By default the list would hold its place, and hide a row added at the top.
 const SHOW_NEW_ROWS = { disabled: true };
 
+/** In a browser a covered screen's rows measure nothing, so the list would draw them all, and ask for every page. */
+function WhileShown<Item>({
+  list,
+  children,
+}: {
+  list: RefObject<FlashListRef<Item> | null>;
+  children: ReactNode;
+}): ReactElement {
+  const isWeb = Platform.OS === 'web';
+  const isCovered = !useIsFocused() && isWeb;
+  useEffect(() => {
+    // A scroll that ended under cover was reported as one to the top.
+    const node = isWeb && !isCovered && list.current?.getScrollableNode();
+    if (node?.scrollTop) node.dispatchEvent(new Event('scroll'));
+  }, [isWeb, isCovered, list]);
+  return <Freeze freeze={isCovered}>{children}</Freeze>;
+}
+
 /** A Page for lists of any length: only the rows in view are drawn. */
 export default function ListPage<Item>({
   sections,
@@ -64,6 +91,7 @@ export default function ListPage<Item>({
   onEndReached,
   ...frame
 }: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Cell<Item>>>(null);
   const cells = useMemo(() => sections.flatMap(cellsOf), [sections]);
 
   function renderCell(cell: Cell<Item>): ReactElement {
@@ -88,32 +116,35 @@ export default function ListPage<Item>({
   return (
     <ScreenFrame {...frame} scrolls>
       {({ scrollProps, heading, bottomInset }) => (
-        <FlashList
-          {...scrollProps}
-          data={cells}
-          getItemType={cell => cell.kind}
-          keyExtractor={cell =>
-            `${cell.section.key}/${cell.kind === 'row' ? keyOf(cell.item) : cell.kind}`
-          }
-          renderItem={({ item }) => (
-            <View style={COLUMN}>{renderCell(item)}</View>
-          )}
-          CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={SHOW_NEW_ROWS}
-          onEndReached={onEndReached}
-          ListHeaderComponent={
-            <View style={COLUMN}>
-              {heading}
-              {before}
-              {cells.length === 0 && (loading ? <Group loading /> : empty)}
-            </View>
-          }
-          ListFooterComponent={
-            <View style={[COLUMN, { paddingBottom: bottomInset }]}>
-              {after}
-            </View>
-          }
-        />
+        <WhileShown list={list}>
+          <FlashList
+            ref={list}
+            {...scrollProps}
+            data={cells}
+            getItemType={cell => cell.kind}
+            keyExtractor={cell =>
+              `${cell.section.key}/${cell.kind === 'row' ? keyOf(cell.item) : cell.kind}`
+            }
+            renderItem={({ item }) => (
+              <View style={COLUMN}>{renderCell(item)}</View>
+            )}
+            CellRendererComponent={ListCell}
+            maintainVisibleContentPosition={SHOW_NEW_ROWS}
+            onEndReached={onEndReached}
+            ListHeaderComponent={
+              <View style={COLUMN}>
+                {heading}
+                {before}
+                {cells.length === 0 && (loading ? <Group loading /> : empty)}
+              </View>
+            }
+            ListFooterComponent={
+              <View style={[COLUMN, { paddingBottom: bottomInset }]}>
+                {after}
+              </View>
+            }
+          />
+        </WhileShown>
       )}
     </ScreenFrame>
   );
