@@ -1,7 +1,11 @@
 import { isEqual, pick } from 'es-toolkit';
 
 import { hasFeature } from '../rules/plans';
-import { type StartingTask, startingTasks } from '../rules/starting-tasks';
+import {
+  type StartingTask,
+  startingTaskId,
+  startingTasks,
+} from '../rules/starting-tasks';
 
 import type { Asset } from './asset';
 import type { Effects, WriteContext } from './effect-types';
@@ -11,13 +15,17 @@ const TIMING = ['title', 'intervalDays', 'months', 'onceOn', 'source'] as const;
 
 function addTasks(
   tasks: StartingTask[],
-  { createdAt }: Asset,
+  { id, createdAt, declinedTasks }: Asset,
   { store, owner, now }: WriteContext,
 ): void {
   if (!hasFeature(owner, 'automaticTasks', now)) return;
   // The asset's own stamp, so that edits which a device queued for its copy of a task still win.
   const made = { createdAt, updatedAt: createdAt, byUserId: null };
-  for (const task of tasks) store.put('lifecycleTask', { ...task, ...made });
+  const declined = declinedTasks.map(key => startingTaskId(id, { key }));
+  for (const task of tasks) {
+    if (!declined.includes(task.id))
+      store.put('lifecycleTask', { ...task, ...made });
+  }
 }
 
 /** A corrected unit's tasks follow the catalogue, as far as its owner has not made them their own. */

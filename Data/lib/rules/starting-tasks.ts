@@ -33,7 +33,10 @@ type Unit = Pick<
   'id' | 'propertyId' | 'brand' | 'model' | 'typeKey' | 'installDate'
 >;
 
-function startingTaskId(assetId: string, { key }: Upkeep): string {
+export function startingTaskId(
+  assetId: string,
+  { key }: Pick<Upkeep, 'key'>,
+): string {
   return derivedId(assetId, `task:${key}`);
 }
 

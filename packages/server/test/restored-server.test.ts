@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { getAccount } from '@home-equipment/data/api/auth';
 import { newId } from '@home-equipment/data/ids';
+import { upkeepOfTask } from '@home-equipment/data/rules/starting-tasks';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import { createApi } from '../../../App/app/data/api/client';
 import { Device } from '../../../App/app/data/engine/device';
@@ -201,7 +203,10 @@ test('offline work on a new asset’s tasks is kept, though the server starts no
     cpSync(database, `${database}.earlier`, { recursive: true });
 
     const { assetId, tasks } = await addFurnace();
+    const asset = await phone.get('asset', assetId);
+    const { key } = upkeepOfTask(tasks[0], asset, CATALOG_FACTS.upkeepOf);
     await phone.delete('lifecycleTask', tasks[0].id);
+    await phone.update('asset', assetId, { declinedTasks: [key] });
     await phone.syncNow();
     await original.restart(() => {
       rmSync(database, { recursive: true });

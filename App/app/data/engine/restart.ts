@@ -87,19 +87,16 @@ async function requeueUpdates(sql: Sql): Promise<void> {
   await enqueue(sql, edits, 'front');
 }
 
-const HAS_RECORD = `EXISTS (SELECT 1 FROM records WHERE id = acknowledged.data ->> 'recordId')`;
-
-async function takeDeletes(sql: Sql, condition: string): Promise<Edit[]> {
-  const traces = await takeTraces(
-    sql,
-    `data ->> 'action' = 'delete' AND ${condition}`,
-  );
-  return traces.map(({ names: _, ...edit }) => ({ ...edit, fields: {} }));
-}
+const DELETE_OF_HELD_RECORD = `data ->> 'action' = 'delete' AND EXISTS (
+  SELECT 1 FROM records WHERE id = acknowledged.data ->> 'recordId')`;
 
 /** The backup may have been restored to undo these very deletes, so each waits for the user. */
 async function holdDeletes(sql: Sql): Promise<void> {
-  const edits = await takeDeletes(sql, HAS_RECORD);
+  const traces = await takeTraces(sql, DELETE_OF_HELD_RECORD);
+  const edits = traces.map(({ names: _, ...edit }) => ({
+    ...edit,
+    fields: {},
+  }));
   await enqueue(sql, edits);
   await sql(
     `UPDATE edits SET state = 'refused', refusal = ? WHERE id ${IN_LIST}`,
@@ -111,7 +108,7 @@ async function holdDeletes(sql: Sql): Promise<void> {
 export async function doubtAllRecords(sql: Sql): Promise<void> {
   await requeueUpdates(sql);
   // What was made again since its deletion is meant to stay.
-  await takeDeletes(sql, HAS_RECORD);
+  await takeTraces(sql, DELETE_OF_HELD_RECORD);
   await sql('UPDATE records SET feed = ?', [UNCONFIRMED]);
   await sql("UPDATE edits SET state = 'pending' WHERE state = 'accepted'");
 }
@@ -150,12 +147,7 @@ export async function resendUnconfirmed(
   const rank = ({ type, record }: TypedRecord): number =>
     effectsOf(type).goesFirst?.(record) ? -1 : RECORD_TYPES.indexOf(type);
   mine.sort((one, other) => rank(one) - rank(other));
-  // A record that is sent again has its effects again, and may so make one that was deleted.
-  const deletes = mine.length
-    ? await takeDeletes(sql, `NOT ${HAS_RECORD}`)
-    : [];
-  const creations = postponeForwardLinks(mine.map(creationOf));
-  await enqueue(sql, [...creations, ...deletes], 'front');
+  await enqueue(sql, postponeForwardLinks(mine.map(creationOf)), 'front');
   await requeueLostFiles(sql, UNCONFIRMED);
   await sql('DELETE FROM records WHERE feed = ?', [UNCONFIRMED]);
   await holdDeletes(sql);

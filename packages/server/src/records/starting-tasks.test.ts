@@ -1,5 +1,7 @@
 import { addDays, todayIn } from '@home-equipment/data/dates';
 import { taskStandings } from '@home-equipment/data/rules/due';
+import { upkeepOfTask } from '@home-equipment/data/rules/starting-tasks';
+import { CATALOG_FACTS } from '@home-equipment/equipment-catalog/record-facts';
 
 import { startTestServer } from '../../test/harness';
 
@@ -103,4 +105,15 @@ test('a task that was renamed and kept its source, as in release 0.2.0, keeps it
   await user.update('lifecycleTask', id, { source });
   await user.update('asset', asset.id, { installDate: '2019' });
   expect(await user.get('lifecycleTask', id)).toMatchObject({ title });
+});
+
+test('a declined task does not return when a wrong type is put right again', async () => {
+  const { user, asset, tasks } = await addFurnace();
+  const task = tasks.find(isFilterTask);
+  const { key } = upkeepOfTask(task, asset, CATALOG_FACTS.upkeepOf);
+  await user.remove('lifecycleTask', task.id);
+  await user.update('asset', asset.id, { declinedTasks: [key] });
+  for (const systemType of ['Water heater', 'Gas furnace'])
+    await user.update('asset', asset.id, { systemType });
+  expect(await user.list('lifecycleTask')).toHaveLength(tasks.length - 1);
 });
