@@ -48,7 +48,8 @@ const FITS_NOTE = 'blueprint:fits:';
 
 /** By their text in the `asset_kind` column. */
 const kinds = new Map<string, Kind>();
-const slotsByType = new Map<string | null, Slot[]>();
+/** The models of a series share their fits, and so their parts. */
+const slotsByFits = new Map<string, Slot[]>();
 
 /** The same for every spelling of a model. Empty where the brand or model is unknown. */
 export function modelName({ brand, model }: Model): string {
@@ -130,10 +131,13 @@ function computeSlots(kind: Kind, loadedFits?: ListedFit[]): Slot[] {
 
 function builtInSlots(kind: Kind): Slot[] {
   const { brand, model, typeKey } = kind;
-  if (findFits({ brand, model, type: typeKey }).length)
-    return computeSlots(kind);
-  const slots = slotsByType.get(typeKey) ?? computeSlots(kind);
-  slotsByType.set(typeKey, slots);
+  const fits = findFits({ brand, model, type: typeKey }).map(
+    ({ slot, partNumber, fit, listedModel, isTied, source }) =>
+      `${slot} ${partNumber} ${fit} ${listedModel} ${isTied} ${source.url}`,
+  );
+  const key = [typeKey, ...fits].join('\n');
+  const slots = slotsByFits.get(key) ?? computeSlots(kind);
+  slotsByFits.set(key, slots);
   return slots;
 }
 
