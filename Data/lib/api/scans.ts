@@ -35,8 +35,7 @@ export const scanNameplate = {
   response: z.object({
     scanId: id,
     fields: nameplateReading,
-    /** Servers of release 0.2.0 leave it out. */
-    photo: platePhoto.optional(),
+    photo: platePhoto,
   }),
 } satisfies Endpoint;
 

@@ -169,7 +169,9 @@ function destinationsIn(trace) {
       await server.stop();
     }
 
-    const named = Object.values(env)
+    // The app shows these two addresses; the server never opens them.
+    const { TERMS_URL: _terms, PRIVACY_URL: _privacy, ...reached } = env;
+    const named = Object.values(reached)
       .filter(value => value.includes('://'))
       .map(value => new URL(value).host);
     expect(destinationsIn(readFileSync(trace, 'utf8'))).toEqual(new Set(named));
