@@ -32,7 +32,7 @@ test('acceptance 5: Done logs the service and moves the due date on', async ({
   });
   await signIn(user);
   await page.getByRole('tab', { name: 'Reminders' }).click();
-  await see(page, /Due Apr 1, 2025 · \d+ days overdue/);
+  await see(page, /Due Apr 1, 2025 · \d+ (days|years) overdue/);
 
   // A Done that is taken back must not swallow the next one's log entry.
   await press(page, 'Mark done: Change the filter');

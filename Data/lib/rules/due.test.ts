@@ -1,7 +1,7 @@
 import { newId } from '../ids';
 
 import { slotPartId } from './blueprint';
-import { taskStandings } from './due';
+import { formatTimeLeft, taskStandings } from './due';
 
 const assetId = newId();
 const filterId = slotPartId(assetId, 'air-filter');
@@ -81,4 +81,12 @@ test.each([
   expect(
     standing({ months, lastDoneAt }, { asset: { installDate: '2010' } }),
   ).toMatchObject({ due, state: 'tracked' });
+});
+
+test.each([
+  ['2027-04-10', 'in 90 days'],
+  ['2031-01-09', 'in 4 years'],
+  ['2024-01-10', '3 years overdue'],
+])('%s is %s', (due, words) => {
+  expect(formatTimeLeft(due, '2027-01-10')).toBe(words);
 });

@@ -151,9 +151,14 @@ export function isOverdue(
 
 export function formatTimeLeft(due: CalendarDate, today: CalendarDate): string {
   const days = daysBetween(today, due);
-  if (days < 0) return `${countOf(-days, 'day')} overdue`;
+  const length = Math.abs(days);
+  const span =
+    length < 730
+      ? countOf(length, 'day')
+      : countOf(Math.round(length / 365), 'year');
+  if (days < 0) return `${span} overdue`;
   if (days < 2) return days ? 'tomorrow' : 'today';
-  return `in ${countOf(days, 'day')}`;
+  return `in ${span}`;
 }
 
 export function formatInterval(days: number): string {
