@@ -77,11 +77,11 @@ const MIGRATIONS: string[][] = [
     ),
     // Each task's standing, worked out from its asset's records. The triggers note which assets are out of date.
     `CREATE TABLE task_standings (
-      id TEXT PRIMARY KEY, asset_id TEXT NOT NULL, property_id TEXT NOT NULL, place TEXT NOT NULL,
-      state TEXT NOT NULL, due TEXT NOT NULL, last_done TEXT, need TEXT) WITHOUT ROWID`,
+      id TEXT NOT NULL, asset_id TEXT NOT NULL, property_id TEXT NOT NULL, place TEXT NOT NULL,
+      state TEXT NOT NULL, due TEXT NOT NULL, last_done TEXT, need TEXT,
+      PRIMARY KEY (asset_id, id)) WITHOUT ROWID`,
     'CREATE INDEX standings_by_need ON task_standings (need, due, property_id, asset_id, state) WHERE need IS NOT NULL',
     'CREATE INDEX standings_by_due ON task_standings (state, due, place, id, property_id)',
-    'CREATE INDEX standings_by_asset ON task_standings (asset_id)',
     'CREATE TABLE stale_assets (id TEXT PRIMARY KEY) WITHOUT ROWID',
     ...[
       ['INSERT', 'new'],
