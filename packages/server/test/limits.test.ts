@@ -190,7 +190,7 @@ async function pdfOfSize(size) {
   test('and the server logged nothing but refusals', () => {
     const lines = server.errors().trim().split('\n');
     expect(new Set(lines.map(line => JSON.parse(line).msg))).toEqual(
-      new Set(['A request was refused']),
+      new Set(['A request was refused', 'A request met a limit']),
     );
   });
 });

@@ -100,8 +100,9 @@ export async function withSheets<Result>(
     return parts;
   }
 
+  const kind = await kindOfFile(path);
   try {
-    switch (await kindOfFile(path)) {
+    switch (kind) {
       case 'email':
         return await use(await openEmail());
       case 'pdf':
