@@ -102,14 +102,10 @@ export async function withSheets<Result>(
 
   const kind = await kindOfFile(path);
   try {
-    switch (kind) {
-      case 'email':
-        return await use(await openEmail());
-      case 'pdf':
-        return await use([await openPart(await readFile(path))]);
-      case 'other':
-        return await use([await sheetsOfImage(path)]);
-    }
+    if (kind === 'email') return await use(await openEmail());
+    if (kind === 'pdf')
+      return await use([await openPart(await readFile(path))]);
+    return await use([await sheetsOfImage(path)]);
   } finally {
     for (const pdf of opened) pdf.close();
   }
