@@ -300,6 +300,8 @@ test('a receipt with no signal: its PDF opens before Save, its date is asked for
   await page.getByRole('tab', { name: 'Service' }).click();
   await press(page, 'Add receipt');
   await expect(field(page, 'Date')).not.toHaveValue('');
+  // The PDF viewer loads late, and works offline once the service worker has it.
+  await page.waitForFunction('navigator.serviceWorker.controller');
   await context.setOffline(true);
   await chooseFiles(page, 'Choose file', [await pdf('Invoice.pdf')]);
   await button(page, 'Receipt attached').click();
