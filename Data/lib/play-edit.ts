@@ -1,7 +1,8 @@
 import { type Edit, newRecord } from './edits';
 import { writeWithEffects } from './effects';
 import type { WriteContext } from './entities/effect-types';
-import { type AnyRecord, entityOf, type TypedRecord } from './records';
+import { linksOf } from './links';
+import type { AnyRecord, TypedRecord } from './records';
 import { deleteRecord } from './rules/deletion';
 import { asStored } from './up-to-date';
 
@@ -26,10 +27,8 @@ export async function playEdit(
     );
 
   if (!before && action === 'create') {
-    const { references } = entityOf(type);
-    for (const [field, { to, onDelete }] of Object.entries(references)) {
-      const id = onDelete === 'delete' && (fields[field] as string | null);
-      if (id && !(await store.get(to as typeof type, id))) return [];
+    for (const link of linksOf(type, fields)) {
+      if (link.isParent && !(await store.get(link.type, link.id))) return [];
     }
     await write(newRecord(edit, userId, fields));
   } else if (before && action === 'update') {

@@ -1,10 +1,10 @@
 // A record that a queued edit brought about is only foreseen: a server with another plan or catalogue may never make it.
 import { type Edit, withoutDefaults } from '@home-equipment/data/edits';
+import { linksOf } from '@home-equipment/data/links';
 
 import type { Sql } from '../../db/connection';
 
 import { IN_LIST } from './lists';
-import { linksOf } from './references';
 import { creationOf } from './restart';
 import { selectTyped } from './rows';
 

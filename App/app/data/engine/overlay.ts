@@ -6,6 +6,7 @@ import type {
   WriteContext,
 } from '@home-equipment/data/entities/effect-types';
 import type { Property } from '@home-equipment/data/entities/property';
+import { linksOf } from '@home-equipment/data/links';
 import { playEdit } from '@home-equipment/data/play-edit';
 import {
   entityOf,
@@ -20,7 +21,6 @@ import type { Sql } from '../../db/connection';
 
 import { IN_LIST } from './lists';
 import { conditionOf, countRecords } from './queries';
-import { linksOf } from './references';
 import { deleteRows, putRows, selectTyped } from './rows';
 
 /** Takes every queued edit's effect off the records, which leaves what the server last sent. */

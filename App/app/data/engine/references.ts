@@ -1,26 +1,6 @@
 import type { Edit, Fields } from '@home-equipment/data/edits';
 import { newId } from '@home-equipment/data/ids';
-import { entityOf, idsIn, type RecordType } from '@home-equipment/data/records';
-
-export interface Link {
-  field: string;
-  id: string;
-  type: RecordType;
-  /** The record cannot outlive this one. */
-  isParent: boolean;
-}
-
-export function linksOf(type: RecordType, fields: Fields): Link[] {
-  return Object.entries(entityOf(type).references).flatMap(
-    ([field, { to, onDelete }]) =>
-      idsIn(fields[field]).map(id => ({
-        field,
-        id,
-        type: to as RecordType,
-        isParent: onDelete === 'delete',
-      })),
-  );
-}
+import { linksOf } from '@home-equipment/data/links';
 
 /**
  * An asset names its photo, and the photo its asset, but the server takes no reference to what it

@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 
 import type { Edit } from '@home-equipment/data/edits';
 import type { Account } from '@home-equipment/data/entities/account';
+import { linksOf } from '@home-equipment/data/links';
 import type { AnyRecord, RecordType } from '@home-equipment/data/records';
 
 import type { Sql } from '../../db/connection';
@@ -10,7 +11,6 @@ import type { Sql } from '../../db/connection';
 import { IN_LIST } from './lists';
 import { liftOverlay } from './overlay';
 import { dequeue, readQueue, type Reason, replayQueue, requeue } from './queue';
-import { linksOf } from './references';
 import { selectTyped } from './rows';
 import { dropUploads, type KeptFile, readUploads } from './uploadRows';
 

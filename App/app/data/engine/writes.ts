@@ -9,6 +9,7 @@ import {
 import { effectsOf } from '@home-equipment/data/effects';
 import type { Account } from '@home-equipment/data/entities/account';
 import { newId } from '@home-equipment/data/ids';
+import { linksOf } from '@home-equipment/data/links';
 import {
   entityOf,
   type InputOf,
@@ -24,7 +25,7 @@ import { withForeseenMade } from './foreseen';
 import { IN_LIST } from './lists';
 import { Overlay } from './overlay';
 import { enqueue, readQueue } from './queue';
-import { linksOf, postponeForwardLinks } from './references';
+import { postponeForwardLinks } from './references';
 import { fixRefused } from './refused';
 import { dropUploads, settleUploads } from './uploadRows';
 

@@ -15,6 +15,7 @@ import { effectsOf, writeWithEffects } from '@home-equipment/data/effects';
 import type { Asset } from '@home-equipment/data/entities/asset';
 import type { WriteContext } from '@home-equipment/data/entities/effect-types';
 import { id as idSchema } from '@home-equipment/data/fields';
+import { linksOf } from '@home-equipment/data/links';
 import {
   entityOf,
   idsIn,
@@ -43,11 +44,7 @@ export async function loadForEdits(
 ): Promise<void> {
   const referenced = edits
     .filter(edit => isRecordType(edit.type))
-    .flatMap(({ type, fields }) =>
-      Object.keys(entityOf(type).references).flatMap(name =>
-        idsIn(fields[name]),
-      ),
-    );
+    .flatMap(({ type, fields }) => linksOf(type, fields).map(link => link.id));
   const targetIds = [...new Set(referenced)].flatMap(
     id => idSchema.safeParse(id).data ?? [],
   );
